@@ -1,0 +1,45 @@
+import { addDays } from "date-fns";
+import { eq } from "drizzle-orm";
+import { errors, jwtVerify, SignJWT } from "jose";
+
+import type { Dependencies } from "../dependencies";
+import { ProblemError } from "../http/problem";
+import { users, type User } from "./tables";
+
+const TOKEN_ISSUER = "ringwell";
+const TOKEN_LIFETIME_DAYS = 30;
+
+export function signToken(user: User, { config, getCurrentTime }: Dependencies): Promise<string> {
+  const now = getCurrentTime();
+  return new SignJWT()
+    .setProtectedHeader({ alg: "HS256" })
+    .setIssuer(TOKEN_ISSUER)
+    .setSubject(user.id)
+    .setIssuedAt(now)
+    .setExpirationTime(addDays(now, TOKEN_LIFETIME_DAYS))
+    .sign(Buffer.from(config.tokenSecret));
+}
+
+async function readTokenSubject(token: string, { config, getCurrentTime }: Dependencies) {
+  try {
+    const { payload } = await jwtVerify(token, Buffer.from(config.tokenSecret), {
+      algorithms: ["HS256"],
+      issuer: TOKEN_ISSUER,
+      currentDate: getCurrentTime(),
+    });
+    return payload.sub;
+  } catch (error) {
+    if (error instanceof errors.JOSEError) return undefined;
+    throw error;
+  }
+}
+
+/** Reads the user on every call, so a deleted account or a changed role takes effect at once. */
+export async function authenticateToken(token: string, dependencies: Dependencies): Promise<User> {
+  const userId = await readTokenSubject(token, dependencies);
+  const [user] = userId ? await dependencies.database.select().from(users).where(eq(users.id, userId)) : [];
+  if (user) return user;
+  throw new ProblemError(401, "unauthenticated", "The bearer token is missing, invalid or expired", {
+    "WWW-Authenticate": "Bearer",
+  });
+}

@@ -1,0 +1,54 @@
+import { isSupportedCountry, type CountryCode } from "libphonenumber-js/max";
+import { z } from "zod";
+
+import { readSettings, type Environment } from "./settings";
+
+const databaseSettingsSchema = z.object({
+  DATABASE_URL: z
+    .url({ protocol: /^postgres(ql)?$/ })
+    .describe("PostgreSQL's address, such as postgresql://USER:PASSWORD@HOST:5432/ringwell"),
+  HOME_REGION: z
+    .custom<CountryCode>((value) => typeof value === "string" && isSupportedCountry(value))
+    .default("US")
+    .describe("an upper-case ISO 3166-1 region code, such as US"),
+});
+
+const serverSettingsSchema = databaseSettingsSchema.extend({
+  TOKEN_SECRET: z.string().min(32).describe("a random string of at least 32 characters"),
+  HASH_SECRET: z.string().min(32).describe("a second random string of at least 32 characters"),
+  HOST: z.string().default("0.0.0.0").describe("the address to listen on"),
+  PORT: z.coerce.number().int().min(0).max(65_535).default(3000).describe("a TCP port number"),
+  TRUSTED_PROXY_COUNT: z.coerce
+    .number()
+    .int()
+    .min(0)
+    .default(0)
+    .describe("the number of reverse proxies in front of the server"),
+  CORS_ORIGIN: z.string().optional().describe("the browser origin that may call the API"),
+  LOG_LEVEL: z
+    .enum(["debug", "info", "warn", "error", "silent"])
+    .default("info")
+    .describe("debug, info, warn, error or silent"),
+});
+
+/** The settings of commands that only need the database. */
+export function readDatabaseConfig(environment: Environment) {
+  const settings = readSettings(databaseSettingsSchema, environment);
+  return { databaseUrl: settings.DATABASE_URL, homeRegion: settings.HOME_REGION };
+}
+
+export function readConfig(environment: Environment) {
+  const settings = readSettings(serverSettingsSchema, environment);
+  return {
+    ...readDatabaseConfig(environment),
+    tokenSecret: settings.TOKEN_SECRET,
+    hashSecret: settings.HASH_SECRET,
+    host: settings.HOST,
+    port: settings.PORT,
+    trustedProxyCount: settings.TRUSTED_PROXY_COUNT,
+    corsOrigin: settings.CORS_ORIGIN,
+    logLevel: settings.LOG_LEVEL,
+  };
+}
+
+export type Config = ReturnType<typeof readConfig>;

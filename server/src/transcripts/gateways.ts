@@ -1,0 +1,7 @@
+import type { Environment } from "../config/settings";
+
+export type TranscriptsGateways = object;
+
+export function createTranscriptsGateways(_environment: Environment): TranscriptsGateways {
+  return {};
+}

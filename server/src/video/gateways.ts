@@ -1,0 +1,7 @@
+import type { Environment } from "../config/settings";
+
+export type VideoGateways = object;
+
+export function createVideoGateways(_environment: Environment): VideoGateways {
+  return {};
+}
