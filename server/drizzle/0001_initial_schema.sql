@@ -1,4 +1,13 @@
 CREATE TYPE "public"."user_role" AS ENUM('user', 'moderator');--> statement-breakpoint
+CREATE TYPE "public"."report_status" AS ENUM('active', 'disputed', 'removed', 'withdrawn');--> statement-breakpoint
+CREATE TYPE "public"."spam_category" AS ENUM('scam', 'ads', 'loan', 'survey', 'other');--> statement-breakpoint
+CREATE TABLE "one_time_codes" (
+	"recipient_hash" text PRIMARY KEY NOT NULL,
+	"code_hash" text NOT NULL,
+	"attempt_count" integer NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "users" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"auth_subject" text NOT NULL,
@@ -11,8 +20,71 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_auth_subject_unique" UNIQUE("auth_subject")
 );
 --> statement-breakpoint
+CREATE TABLE "businesses" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"number" text NOT NULL,
+	"category" text NOT NULL,
+	"address" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lon" double precision NOT NULL,
+	"verified" boolean DEFAULT false NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "rate_limits" (
 	"key" varchar(255) PRIMARY KEY NOT NULL,
 	"points" integer DEFAULT 0 NOT NULL,
 	"expire" bigint
 );
+--> statement-breakpoint
+CREATE TABLE "complaints" (
+	"number" text NOT NULL,
+	"series" bigint NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"category" "spam_category" NOT NULL,
+	"count" integer NOT NULL,
+	"status" "report_status" DEFAULT 'active' NOT NULL,
+	CONSTRAINT "complaints_number_series_created_at_category_pk" PRIMARY KEY("number","series","created_at","category")
+);
+--> statement-breakpoint
+CREATE TABLE "number_reputations" (
+	"number" text PRIMARY KEY NOT NULL,
+	"report_count" integer NOT NULL,
+	"recent_reporter_count" integer NOT NULL,
+	"scam_count" integer NOT NULL,
+	"ads_count" integer NOT NULL,
+	"loan_count" integer NOT NULL,
+	"survey_count" integer NOT NULL,
+	"other_count" integer NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"expires_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "report_submissions" (
+	"submitter_hash" text NOT NULL,
+	"idempotency_key" uuid NOT NULL,
+	"received_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "report_submissions_submitter_hash_idempotency_key_pk" PRIMARY KEY("submitter_hash","idempotency_key")
+);
+--> statement-breakpoint
+CREATE TABLE "spam_reports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"reporter_id" uuid,
+	"reporter_hash" text NOT NULL,
+	"number" text NOT NULL,
+	"category" "spam_category" NOT NULL,
+	"note" text,
+	"status" "report_status" DEFAULT 'active' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"received_at" timestamp (3) with time zone NOT NULL,
+	"closed_at" timestamp (3) with time zone,
+	CONSTRAINT "spam_reports_reporter_hash_unique" UNIQUE("reporter_hash")
+);
+--> statement-breakpoint
+ALTER TABLE "spam_reports" ADD CONSTRAINT "spam_reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "businesses_number_index" ON "businesses" USING btree ("number");--> statement-breakpoint
+CREATE INDEX "number_reputations_top_index" ON "number_reputations" USING btree ("report_count" desc,"number");--> statement-breakpoint
+CREATE INDEX "number_reputations_expiry_index" ON "number_reputations" USING btree ("expires_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "spam_reports_reporter_index" ON "spam_reports" USING btree ("reporter_id","number");--> statement-breakpoint
+CREATE INDEX "spam_reports_number_index" ON "spam_reports" USING btree ("number","created_at","status","category");

@@ -1,4 +1,4 @@
-import { pgEnum, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import { integer, pgEnum, pgTable, text, uuid } from "drizzle-orm/pg-core";
 
 import { defineTimestamp } from "../database/columns";
 
@@ -18,3 +18,11 @@ export const users = pgTable("users", {
 });
 
 export type User = typeof users.$inferSelect;
+
+export const oneTimeCodes = pgTable("one_time_codes", {
+  /** A keyed hash of the purpose and the number. */
+  recipientHash: text("recipient_hash").primaryKey(),
+  codeHash: text("code_hash").notNull(),
+  attemptCount: integer("attempt_count").notNull(),
+  expiresAt: defineTimestamp("expires_at").notNull(),
+});

@@ -3,14 +3,13 @@ import { z } from "zod";
 
 import { readSettings, type Environment } from "./settings";
 
+const regionSchema = z.custom<CountryCode>((value) => typeof value === "string" && isSupportedCountry(value));
+
 const databaseSettingsSchema = z.object({
   DATABASE_URL: z
     .url({ protocol: /^postgres(ql)?$/ })
     .describe("PostgreSQL's address, such as postgresql://USER:PASSWORD@HOST:5432/ringwell"),
-  HOME_REGION: z
-    .custom<CountryCode>((value) => typeof value === "string" && isSupportedCountry(value))
-    .default("US")
-    .describe("an upper-case ISO 3166-1 region code, such as US"),
+  HOME_REGION: regionSchema.default("US").describe("an upper-case ISO 3166-1 region code, such as US"),
 });
 
 const serverSettingsSchema = databaseSettingsSchema.extend({
@@ -24,6 +23,18 @@ const serverSettingsSchema = databaseSettingsSchema.extend({
     .min(0)
     .default(0)
     .describe("the number of reverse proxies in front of the server"),
+  SMS_REGIONS: z
+    .string()
+    .transform((list) => list.split(",").map((region) => region.trim()))
+    .pipe(z.array(regionSchema))
+    .optional()
+    .describe("the comma-separated regions whose mobile numbers may receive codes, such as US,CA"),
+  CODES_PER_ADDRESS_PER_HOUR: z.coerce
+    .number()
+    .int()
+    .positive()
+    .default(3_000)
+    .describe("the number of one-time codes that one IP address may request in an hour"),
   CORS_ORIGIN: z.string().optional().describe("the browser origin that may call the API"),
   LOG_LEVEL: z
     .enum(["debug", "info", "warn", "error", "silent"])
@@ -46,6 +57,8 @@ export function readConfig(environment: Environment) {
     host: settings.HOST,
     port: settings.PORT,
     trustedProxyCount: settings.TRUSTED_PROXY_COUNT,
+    smsRegions: settings.SMS_REGIONS ?? [settings.HOME_REGION],
+    codesPerAddressPerHour: settings.CODES_PER_ADDRESS_PER_HOUR,
     corsOrigin: settings.CORS_ORIGIN,
     logLevel: settings.LOG_LEVEL,
   };

@@ -11,6 +11,12 @@ export function createTextSchema(maxLength: number) {
     .refine((text) => !text.includes("\0") && text.isWellFormed(), "must be well-formed text without NUL");
 }
 
+/** An ISO 8601 time from 1970 on, parsed to a Date. PostgreSQL rejects some earlier ones, such as year 0. */
+export const timestampInputSchema = z.iso
+  .datetime({ offset: true })
+  .transform((text) => new Date(text))
+  .refine((time) => time.getTime() >= 0, "must not be before 1970");
+
 export function createPageSchema<Item extends z.ZodType>(itemSchema: Item) {
   return z.object({ items: z.array(itemSchema), nextCursor: z.string().nullable() });
 }

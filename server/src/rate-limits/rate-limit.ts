@@ -6,17 +6,24 @@ import type { Dependencies } from "../dependencies";
 import { ProblemError } from "../http/problem";
 import { rateLimits } from "./tables";
 
+type RateLimitDependencies = Pick<Dependencies, "database" | "config">;
+
 interface RateLimitOptions {
   name: string;
   maxCount: number;
   windowSec: number;
 }
 
-/** Returns a function that counts one use by `key` across all instances, and throws a 429 past `maxCount`. */
-export function createRateLimit(
-  { database, config }: Pick<Dependencies, "database" | "config">,
+interface RateLimiter {
+  /** Counts one use by `key` across all instances, and throws a 429 past `maxCount`. */
+  countUse(key: string): Promise<void>;
+  resetCount(key: string): Promise<void>;
+}
+
+export function createRateLimiter(
+  { database, config }: RateLimitDependencies,
   { name, maxCount, windowSec }: RateLimitOptions,
-): (key: string) => Promise<void> {
+): RateLimiter {
   const limiter = new RateLimiterPostgres({
     storeClient: database.$client,
     storeType: "pool",
@@ -26,21 +33,27 @@ export function createRateLimit(
     points: maxCount,
     duration: windowSec,
   });
+  // Keys are phone numbers, user IDs and IP addresses, so only their hashes are stored.
+  const hashKey = (key: string) => hashWithSecret(config.hashSecret, "rate-limit", key);
 
-  return async (key) => {
-    try {
-      // Keys are phone numbers, user IDs and IP addresses, so only their hashes are stored.
-      await limiter.consume(hashWithSecret(config.hashSecret, "rate-limit", key));
-    } catch (error) {
-      if (!(error instanceof RateLimiterRes)) throw error;
-      throw new ProblemError(
-        429,
-        "rate_limited",
-        `${name} is limited to ${maxCount} per ${windowSec} seconds`,
-        {
-          "Retry-After": String(Math.ceil(error.msBeforeNext / 1000)),
-        },
-      );
-    }
+  return {
+    async countUse(key) {
+      try {
+        await limiter.consume(hashKey(key));
+      } catch (error) {
+        if (!(error instanceof RateLimiterRes)) throw error;
+        const detail = `${name} is limited to ${maxCount} per ${windowSec} seconds`;
+        const retryAfterSec = Math.ceil(error.msBeforeNext / 1000);
+        throw new ProblemError(429, "rate_limited", detail, { "Retry-After": String(retryAfterSec) });
+      }
+    },
+    async resetCount(key) {
+      await limiter.delete(hashKey(key));
+    },
   };
+}
+
+/** Returns the `countUse` function of a limiter that is never reset. */
+export function createRateLimit(dependencies: RateLimitDependencies, options: RateLimitOptions) {
+  return createRateLimiter(dependencies, options).countUse;
 }

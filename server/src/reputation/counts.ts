@@ -1,0 +1,89 @@
+import { sql } from "drizzle-orm";
+
+import type { QueryExecutor } from "../database/connection";
+import { RECENT_WINDOW_DAYS, REPORT_WINDOW_DAYS } from "./score";
+import type { NumberReputation } from "./tables";
+
+const NUMBER_LOCK_NAMESPACE = 1;
+/** PostgreSQL's lock table is small, so numbers share this many locks. */
+export const NUMBER_LOCK_COUNT = 64;
+
+// Hours, because the length of an interval in days depends on the session's time zone.
+const REPORT_WINDOW = sql.raw(`interval '${REPORT_WINDOW_DAYS * 24} hours'`);
+const RECENT_WINDOW = sql.raw(`interval '${RECENT_WINDOW_DAYS * 24} hours'`);
+
+export function isExpired({ expiresAt }: NumberReputation, now: Date): boolean {
+  return expiresAt !== null && expiresAt <= now;
+}
+
+/**
+ * Serializes changes to the reports, complaints and counts of `numbers` until `transaction` ends. Call it
+ * before writing any of those rows. Locks are taken in ascending order, so callers cannot deadlock.
+ */
+export async function lockNumbers(transaction: QueryExecutor, numbers: string[]): Promise<void> {
+  await transaction.execute(sql`
+    select pg_advisory_xact_lock(${NUMBER_LOCK_NAMESPACE}, lock_id)
+    from (
+      select distinct hashtext(number) & ${NUMBER_LOCK_COUNT - 1} as lock_id
+      from unnest(${sql.param(numbers)}::text[]) as number
+      order by lock_id
+    ) as locks`);
+}
+
+/** Counts the reports and complaints of the distinct, locked `numbers` as of `now`, and stores what changed. */
+export async function storeCounts(transaction: QueryExecutor, numbers: string[], now: Date): Promise<void> {
+  const currentTime = sql`${now.toISOString()}::timestamptz`;
+  const isCounted = sql`number = any(${sql.param(numbers)}::text[])
+    and status in ('active', 'disputed') and created_at > ${currentTime} - ${REPORT_WINDOW}`;
+
+  await transaction.execute(sql`
+    with report_groups as (
+      select number, category, count(*) as count, min(created_at) as first_created_at,
+        created_at > ${currentTime} - ${RECENT_WINDOW} as is_recent
+      from spam_reports where ${isCounted}
+      group by number, category, is_recent
+    ), series_totals as (
+      select *, sum(count) over (partition by number, series) as series_total
+      from complaints where ${isCounted}
+    ), ranked_complaints as (
+      select *, rank() over (partition by number order by series_total desc, series) as series_rank
+      from series_totals
+    ), evidence as (
+      select number, category, count, is_recent,
+        first_created_at + case when is_recent then ${RECENT_WINDOW} else ${REPORT_WINDOW} end as expires_at
+      from report_groups
+      union all
+      select number, category, count, false, created_at + ${REPORT_WINDOW}
+      from ranked_complaints where series_rank = 1
+      union all
+      select unnest(${sql.param(numbers)}::text[]), null, 0, false, null
+    )
+    insert into number_reputations as stored (number, report_count, recent_reporter_count,
+      scam_count, ads_count, loan_count, survey_count, other_count, expires_at, updated_at)
+    select number, sum(count),
+      coalesce(sum(count) filter (where is_recent), 0),
+      coalesce(sum(count) filter (where category = 'scam'), 0),
+      coalesce(sum(count) filter (where category = 'ads'), 0),
+      coalesce(sum(count) filter (where category = 'loan'), 0),
+      coalesce(sum(count) filter (where category = 'survey'), 0),
+      coalesce(sum(count) filter (where category = 'other'), 0),
+      min(expires_at), ${currentTime}
+    from evidence group by number
+    on conflict (number) do update
+    set (report_count, recent_reporter_count, scam_count, ads_count, loan_count, survey_count, other_count,
+      expires_at, updated_at) = (excluded.report_count, excluded.recent_reporter_count, excluded.scam_count,
+      excluded.ads_count, excluded.loan_count, excluded.survey_count, excluded.other_count,
+      excluded.expires_at, excluded.updated_at)
+    where (stored.recent_reporter_count, stored.scam_count, stored.ads_count, stored.loan_count,
+      stored.survey_count, stored.other_count, stored.expires_at) is distinct from
+      (excluded.recent_reporter_count, excluded.scam_count, excluded.ads_count, excluded.loan_count,
+      excluded.survey_count, excluded.other_count, excluded.expires_at)`);
+}
+
+/** Brings the stored counts of the distinct `numbers` up to `now`, in a transaction of its own. */
+export async function refreshCounts(database: QueryExecutor, numbers: string[], now: Date): Promise<void> {
+  await database.transaction(async (transaction) => {
+    await lockNumbers(transaction, numbers);
+    await storeCounts(transaction, numbers, now);
+  });
+}
