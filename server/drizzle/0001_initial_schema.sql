@@ -1,6 +1,7 @@
 CREATE TYPE "public"."user_role" AS ENUM('user', 'moderator');--> statement-breakpoint
 CREATE TYPE "public"."report_status" AS ENUM('active', 'disputed', 'removed', 'withdrawn');--> statement-breakpoint
 CREATE TYPE "public"."spam_category" AS ENUM('scam', 'ads', 'loan', 'survey', 'other');--> statement-breakpoint
+CREATE TYPE "public"."video_call_status" AS ENUM('calling', 'ringing', 'active', 'missed');--> statement-breakpoint
 CREATE TABLE "one_time_codes" (
 	"recipient_hash" text PRIMARY KEY NOT NULL,
 	"code_hash" text NOT NULL,
@@ -82,9 +83,21 @@ CREATE TABLE "spam_reports" (
 	CONSTRAINT "spam_reports_reporter_hash_unique" UNIQUE("reporter_hash")
 );
 --> statement-breakpoint
+CREATE TABLE "video_calls" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"caller_id" uuid NOT NULL,
+	"callee_id" uuid NOT NULL,
+	"status" "video_call_status" NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "spam_reports" ADD CONSTRAINT "spam_reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "video_calls" ADD CONSTRAINT "video_calls_caller_id_users_id_fk" FOREIGN KEY ("caller_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "video_calls" ADD CONSTRAINT "video_calls_callee_id_users_id_fk" FOREIGN KEY ("callee_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "businesses_number_index" ON "businesses" USING btree ("number");--> statement-breakpoint
 CREATE INDEX "number_reputations_top_index" ON "number_reputations" USING btree ("report_count" desc,"number");--> statement-breakpoint
 CREATE INDEX "number_reputations_expiry_index" ON "number_reputations" USING btree ("expires_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "spam_reports_reporter_index" ON "spam_reports" USING btree ("reporter_id","number");--> statement-breakpoint
-CREATE INDEX "spam_reports_number_index" ON "spam_reports" USING btree ("number","created_at","status","category");
+CREATE INDEX "spam_reports_number_index" ON "spam_reports" USING btree ("number","created_at","status","category");--> statement-breakpoint
+CREATE INDEX "video_calls_caller_id_index" ON "video_calls" USING btree ("caller_id");--> statement-breakpoint
+CREATE INDEX "video_calls_callee_id_index" ON "video_calls" USING btree ("callee_id");

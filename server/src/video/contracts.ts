@@ -37,7 +37,12 @@ const signalSchema = z
       candidate: z.string().max(MAX_CANDIDATE_LENGTH),
       sdpMid: createTextSchema(32),
     }),
-    z.object({ kind: z.literal("media"), isMuted: z.boolean(), isCameraOn: z.boolean(), isHeld: z.boolean() }),
+    z.object({
+      kind: z.literal("media"),
+      isMuted: z.boolean(),
+      isCameraOn: z.boolean(),
+      isHeld: z.boolean(),
+    }),
   ])
   .meta({ id: "VideoSignal" });
 

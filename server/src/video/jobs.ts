@@ -11,6 +11,8 @@ export const deleteStaleCallsJob: Job = {
   name: "delete_stale_video_calls",
   schedule: "17 * * * *",
   async run({ database, getCurrentTime }) {
-    await database.delete(videoCalls).where(lt(videoCalls.createdAt, subDays(getCurrentTime(), RETENTION_DAYS)));
+    await database
+      .delete(videoCalls)
+      .where(lt(videoCalls.createdAt, subDays(getCurrentTime(), RETENTION_DAYS)));
   },
 };

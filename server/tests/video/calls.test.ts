@@ -44,7 +44,10 @@ test("refuses a call to the caller's own number", async () => {
 test("refuses the ID of an existing call", async () => {
   const { caller, callee, callId } = await startUnansweredCall();
 
-  expect((await requestCall(caller, callee, callId)).body).toMatchObject({ status: 409, code: "call_exists" });
+  expect((await requestCall(caller, callee, callId)).body).toMatchObject({
+    status: 409,
+    code: "call_exists",
+  });
 });
 
 test("limits the calls that one user starts", async () => {
