@@ -1,6 +1,8 @@
 CREATE TYPE "public"."user_role" AS ENUM('user', 'moderator');--> statement-breakpoint
+CREATE TYPE "public"."media_content_type" AS ENUM('image/jpeg', 'audio/wav', 'audio/mp4');--> statement-breakpoint
 CREATE TYPE "public"."report_status" AS ENUM('active', 'disputed', 'removed', 'withdrawn');--> statement-breakpoint
 CREATE TYPE "public"."spam_category" AS ENUM('scam', 'ads', 'loan', 'survey', 'other');--> statement-breakpoint
+CREATE TYPE "public"."transcription_status" AS ENUM('queued', 'done', 'failed');--> statement-breakpoint
 CREATE TYPE "public"."video_call_status" AS ENUM('calling', 'ringing', 'active', 'missed');--> statement-breakpoint
 CREATE TABLE "one_time_codes" (
 	"recipient_hash" text PRIMARY KEY NOT NULL,
@@ -31,6 +33,18 @@ CREATE TABLE "businesses" (
 	"lon" double precision NOT NULL,
 	"verified" boolean DEFAULT false NOT NULL,
 	"updated_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "media" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"owner_id" uuid,
+	"content_type" "media_content_type" NOT NULL,
+	"size_bytes" integer NOT NULL,
+	"duration_ms" integer,
+	"channel_count" integer,
+	"width" integer,
+	"height" integer,
+	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "rate_limits" (
@@ -83,6 +97,16 @@ CREATE TABLE "spam_reports" (
 	CONSTRAINT "spam_reports_reporter_hash_unique" UNIQUE("reporter_hash")
 );
 --> statement-breakpoint
+CREATE TABLE "transcriptions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"media_id" uuid,
+	"status" "transcription_status" DEFAULT 'queued' NOT NULL,
+	"segments" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "transcriptions_media_id_unique" UNIQUE("media_id")
+);
+--> statement-breakpoint
 CREATE TABLE "video_calls" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"caller_id" uuid NOT NULL,
@@ -91,13 +115,34 @@ CREATE TABLE "video_calls" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "voice_messages" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sender_id" uuid NOT NULL,
+	"recipient_number" text NOT NULL,
+	"media_id" uuid NOT NULL,
+	"duration_sec" integer NOT NULL,
+	"heard_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "voice_messages_media_id_unique" UNIQUE("media_id")
+);
+--> statement-breakpoint
+ALTER TABLE "media" ADD CONSTRAINT "media_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "spam_reports" ADD CONSTRAINT "spam_reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "transcriptions" ADD CONSTRAINT "transcriptions_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "transcriptions" ADD CONSTRAINT "transcriptions_media_id_media_id_fk" FOREIGN KEY ("media_id") REFERENCES "public"."media"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "video_calls" ADD CONSTRAINT "video_calls_caller_id_users_id_fk" FOREIGN KEY ("caller_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "video_calls" ADD CONSTRAINT "video_calls_callee_id_users_id_fk" FOREIGN KEY ("callee_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "voice_messages" ADD CONSTRAINT "voice_messages_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "voice_messages" ADD CONSTRAINT "voice_messages_recipient_number_users_auth_subject_fk" FOREIGN KEY ("recipient_number") REFERENCES "public"."users"("auth_subject") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "voice_messages" ADD CONSTRAINT "voice_messages_media_id_media_id_fk" FOREIGN KEY ("media_id") REFERENCES "public"."media"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "businesses_number_index" ON "businesses" USING btree ("number");--> statement-breakpoint
+CREATE INDEX "media_owner_id_index" ON "media" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "number_reputations_top_index" ON "number_reputations" USING btree ("report_count" desc,"number");--> statement-breakpoint
 CREATE INDEX "number_reputations_expiry_index" ON "number_reputations" USING btree ("expires_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "spam_reports_reporter_index" ON "spam_reports" USING btree ("reporter_id","number");--> statement-breakpoint
 CREATE INDEX "spam_reports_number_index" ON "spam_reports" USING btree ("number","created_at","status","category");--> statement-breakpoint
+CREATE INDEX "transcriptions_owner_id_index" ON "transcriptions" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "video_calls_caller_id_index" ON "video_calls" USING btree ("caller_id");--> statement-breakpoint
-CREATE INDEX "video_calls_callee_id_index" ON "video_calls" USING btree ("callee_id");
+CREATE INDEX "video_calls_callee_id_index" ON "video_calls" USING btree ("callee_id");--> statement-breakpoint
+CREATE INDEX "voice_messages_inbox_index" ON "voice_messages" USING btree ("recipient_number","created_at","id");--> statement-breakpoint
+CREATE INDEX "voice_messages_sender_id_index" ON "voice_messages" USING btree ("sender_id");

@@ -1,6 +1,14 @@
+import { fileURLToPath } from "node:url";
+
 import type { Config } from "../../src/config/config";
+import { createDirectoryStore } from "../../src/media/directory-store";
 import type { MediaGateways } from "../../src/media/gateways";
 
-export async function createMediaFakes(_config: Config): Promise<MediaGateways> {
-  return {};
+/** Each database has its own directory, since the files belong to its rows. */
+export function getDevMediaDirectory({ databaseUrl }: Pick<Config, "databaseUrl">): string {
+  return fileURLToPath(new URL(`../../.cache/media${new URL(databaseUrl).pathname}`, import.meta.url));
+}
+
+export async function createMediaFakes(config: Config): Promise<MediaGateways> {
+  return { mediaStore: createDirectoryStore(getDevMediaDirectory(config)) };
 }

@@ -1,0 +1,24 @@
+import { copyFile, mkdir, open, rm } from "node:fs/promises";
+import { dirname, join } from "node:path";
+
+import type { MediaStore } from "./store";
+
+export function createDirectoryStore(directory: string): MediaStore {
+  /** The ID's first two characters name a subdirectory, which keeps each directory small. */
+  function getFilePath(id: string): string {
+    return join(directory, id.slice(0, 2), id);
+  }
+
+  return {
+    async saveFile(id, sourcePath) {
+      await mkdir(dirname(getFilePath(id)), { recursive: true, mode: 0o700 });
+      await copyFile(sourcePath, getFilePath(id));
+    },
+    async readFile(id, range) {
+      return (await open(getFilePath(id))).createReadStream(range);
+    },
+    async deleteFile(id) {
+      await rm(getFilePath(id), { force: true });
+    },
+  };
+}

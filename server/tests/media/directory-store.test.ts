@@ -1,0 +1,4 @@
+import { testStoreBehavior } from "./store-behavior";
+import { startMediaServer } from "./support";
+
+testStoreBehavior(startMediaServer);
