@@ -1,3 +1,7 @@
 import type { Area } from "../area";
+import { createSipCredentialsRoute, getRatePlanRoute } from "./subscriber-routes";
+import { requestVerificationCodeRoute, verifySubscriberRoute } from "./verification-routes";
 
-export const operatorArea: Area = {};
+export const operatorArea: Area = {
+  routes: [requestVerificationCodeRoute, verifySubscriberRoute, getRatePlanRoute, createSipCredentialsRoute],
+};
