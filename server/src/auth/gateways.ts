@@ -6,7 +6,9 @@ import { readSettings, type Environment } from "../config/settings";
 import { createSmppSender } from "./smpp-sender";
 
 const smppSettingsSchema = z.object({
-  SMPP_URL: z.url({ protocol: /^s?smpp$/, hostname: /./ }).describe("the SMSC's address, such as smpp://HOST:2775, or ssmpp:// for TLS"),
+  SMPP_URL: z
+    .url({ protocol: /^s?smpp$/, hostname: /./ })
+    .describe("the SMSC's address, such as smpp://HOST:2775, or ssmpp:// for TLS"),
   SMPP_SYSTEM_ID: z.string().describe("the SMSC account's system ID"),
   SMPP_PASSWORD: z.string().describe("the SMSC account's password"),
   SMPP_SOURCE_ADDRESS: z

@@ -1,5 +1,5 @@
 import type { Area } from "../area";
-import { refreshExpiredCountsJob } from "./decay";
+import { deleteExpiredComplaintsJob, refreshExpiredCountsJob } from "./decay";
 import { createReportRoute, getReputationRoute, listReportsRoute, withdrawReportRoute } from "./routes";
 import { reputationUpdatedEvent } from "./schemas";
 import { deleteOldSubmissionsJob } from "./submissions";
@@ -14,6 +14,6 @@ export const reputationArea: Area = {
     listReportsRoute,
     withdrawReportRoute,
   ],
-  jobs: [refreshExpiredCountsJob, deleteOldSubmissionsJob],
+  jobs: [refreshExpiredCountsJob, deleteExpiredComplaintsJob, deleteOldSubmissionsJob],
   events: [reputationUpdatedEvent],
 };

@@ -6,7 +6,7 @@ import type { NumberReputation } from "./tables";
 
 const NUMBER_LOCK_NAMESPACE = 1;
 /** PostgreSQL's lock table is small, so numbers share this many locks. */
-export const NUMBER_LOCK_COUNT = 64;
+const NUMBER_LOCK_COUNT = 64;
 
 // Hours, because the length of an interval in days depends on the session's time zone.
 const REPORT_WINDOW = sql.raw(`interval '${REPORT_WINDOW_DAYS * 24} hours'`);

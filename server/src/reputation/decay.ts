@@ -1,8 +1,10 @@
+import { subDays } from "date-fns";
 import { lte } from "drizzle-orm";
 
 import type { Job } from "../jobs/job";
 import { refreshCounts } from "./counts";
-import { numberReputations } from "./tables";
+import { REPORT_WINDOW_DAYS } from "./score";
+import { complaints, numberReputations } from "./tables";
 
 const BATCH_SIZE = 500;
 
@@ -23,5 +25,14 @@ export const refreshExpiredCountsJob: Job = {
       const numbers = rows.map((row) => row.number);
       await refreshCounts(database, numbers, now);
     }
+  },
+};
+
+export const deleteExpiredComplaintsJob: Job = {
+  name: "delete_expired_complaints",
+  schedule: "41 4 * * *",
+  async run({ database, getCurrentTime }) {
+    const cutoffTime = subDays(getCurrentTime(), REPORT_WINDOW_DAYS + 1);
+    await database.delete(complaints).where(lte(complaints.createdAt, cutoffTime));
   },
 };

@@ -62,7 +62,7 @@ export const complaints = pgTable(
   {
     number: text("number").notNull(),
     /** Rows of one series add up. Different series can describe the same complaints, so only the largest counts. */
-    series: bigint("series", { mode: "number" }).notNull(),
+    series: bigint("series", { mode: "bigint" }).notNull(),
     createdAt: defineTimestamp("created_at").notNull(),
     category: spamCategory("category").notNull(),
     count: integer("count").notNull(),
