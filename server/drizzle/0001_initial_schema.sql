@@ -97,6 +97,12 @@ CREATE TABLE "spam_reports" (
 	CONSTRAINT "spam_reports_reporter_hash_unique" UNIQUE("reporter_hash")
 );
 --> statement-breakpoint
+CREATE TABLE "today_feeds" (
+	"url" text PRIMARY KEY NOT NULL,
+	"content" jsonb NOT NULL,
+	"fetched_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "transcriptions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"owner_id" uuid NOT NULL,

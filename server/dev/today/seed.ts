@@ -1,3 +1,6 @@
 import type { Dependencies } from "../../src/dependencies";
+import { refreshFeeds } from "../../src/today/refresh-feeds";
 
-export async function seedToday(_dependencies: Dependencies): Promise<void> {}
+export async function seedToday(dependencies: Dependencies): Promise<void> {
+  await refreshFeeds(dependencies);
+}

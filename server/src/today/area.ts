@@ -1,3 +1,46 @@
-import type { Area } from "../area";
+import { z } from "zod";
 
-export const todayArea: Area = {};
+import type { Area } from "../area";
+import { defineRoute } from "../http/route";
+import { createFeedCardLoader } from "./feed-cards";
+import { refreshFeedsJob } from "./refresh-feeds";
+import { todaySchema } from "./schemas";
+import { createWeatherCardLoader } from "./weather-cards";
+
+function createDegreesSchema(limit: number) {
+  return z.string().trim().min(1).transform(Number).pipe(z.number().min(-limit).max(limit));
+}
+
+const getTodayRoute = defineRoute(
+  {
+    operationId: "getToday",
+    summary: "Get the weather, news and music cards",
+    method: "get",
+    path: "/today",
+    access: "guest",
+    query: z
+      .object({ lat: createDegreesSchema(90).optional(), lon: createDegreesSchema(180).optional() })
+      .refine(
+        ({ lat, lon }) => (lat === undefined) === (lon === undefined),
+        "lat and lon must be given together",
+      ),
+    response: todaySchema,
+  },
+  (dependencies) => {
+    const loadFeedCards = createFeedCardLoader(dependencies);
+    const loadWeatherCards = createWeatherCardLoader(dependencies);
+
+    return async ({ query: { lat, lon } }) => {
+      const [weatherCards, feedCards] = await Promise.all([
+        lat === undefined || lon === undefined ? [] : loadWeatherCards({ lat, lon }),
+        loadFeedCards(),
+      ]);
+      return {
+        cards: [...weatherCards, ...feedCards],
+        hasWeatherSource: dependencies.weatherSource !== undefined,
+      };
+    };
+  },
+);
+
+export const todayArea: Area = { routes: [getTodayRoute], jobs: [refreshFeedsJob] };
