@@ -1,0 +1,5 @@
+import type { DirectoryServices } from "@/lib/services/directory-services";
+
+export function createDirectoryAdapters(): DirectoryServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { RecordingsServices } from "@/lib/services/recordings-services";
+
+export function createRecordingsAdapters(): RecordingsServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { OperatorServices } from "@/lib/services/operator-services";
+
+export function createOperatorFakes() {
+  return {} satisfies OperatorServices;
+}

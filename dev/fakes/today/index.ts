@@ -1,0 +1,5 @@
+import type { TodayServices } from "@/lib/services/today-services";
+
+export function createTodayFakes() {
+  return {} satisfies TodayServices;
+}

@@ -1,0 +1,5 @@
+import type { VideoServices } from "@/lib/services/video-services";
+
+export function createVideoFakes() {
+  return {} satisfies VideoServices;
+}

@@ -1,0 +1,5 @@
+import type { Fakes } from "@/dev/fakes/fakes";
+
+export function OperatorSection(_props: { fakes: Fakes }) {
+  return null;
+}

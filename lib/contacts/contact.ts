@@ -1,0 +1,21 @@
+export interface ContactPhone {
+  /** As users read it, such as "Mobile". */
+  label: string;
+  /** As it was saved, with any formatting. */
+  number: string;
+}
+
+export interface Contact {
+  id: string;
+  name: string;
+  phones: ContactPhone[];
+  photoUri: string | null;
+  isFavorite: boolean;
+  /** `month` is 1 to 12. */
+  birthday: { month: number; day: number } | null;
+}
+
+export interface ContactMatch {
+  contact: Contact;
+  phone: ContactPhone;
+}

@@ -1,0 +1,87 @@
+import { and, asc, eq, isNull } from "drizzle-orm";
+import pLimit from "p-limit";
+import { createStore } from "zustand";
+
+import type { ApiClient } from "@/lib/api/client";
+import { ApiError, isRetryable } from "@/lib/api/errors";
+import type { Database } from "@/lib/database/database";
+import { createEmitter } from "@/lib/services/subscription";
+import type { Session } from "@/lib/session/session";
+
+import { sendRow } from "./send-row";
+import { outboxRows, type OutboxRequest, type OutboxRow } from "./tables";
+
+interface OutboxSources {
+  database: Database;
+  api: ApiClient;
+  session: Session;
+  generateUuid(): string;
+}
+
+interface SettledRow {
+  row: OutboxRow;
+  /** Null if the server accepted the row. */
+  refusal: ApiError | null;
+}
+
+/** Holds reports, withdrawals and disputes until the server has answered them, and sends them in order. */
+export async function loadOutbox({ database, api, session, generateUuid }: OutboxSources) {
+  const readRows = () => database.select().from(outboxRows).orderBy(asc(outboxRows.sequence));
+  const initialRows = await readRows();
+  const store = createStore(() => ({ rows: initialRows }));
+  const settledRows = createEmitter<SettledRow>();
+  const enqueue = pLimit(1);
+
+  const getUserId = () => session.store.getState().user?.id ?? null;
+  const reloadRows = async () => store.setState({ rows: await readRows() });
+
+  /** Rejects, and keeps the row, if a later attempt can succeed. */
+  async function settleRow(row: OutboxRow): Promise<void> {
+    let refusal: ApiError | null = null;
+    try {
+      await sendRow(api, row);
+    } catch (error) {
+      if (!(error instanceof ApiError) || isRetryable(error) || error.status === 401) throw error;
+      refusal = error;
+    }
+    await database.delete(outboxRows).where(eq(outboxRows.sequence, row.sequence));
+    await reloadRows();
+    settledRows.emit({ row, refusal });
+  }
+
+  async function sendRows(): Promise<void> {
+    const userId = getUserId();
+    if (!userId || store.getState().rows.length === 0) return;
+    await database.update(outboxRows).set({ userId }).where(isNull(outboxRows.userId));
+    await reloadRows();
+    for (const row of store.getState().rows) {
+      if (row.userId === getUserId()) await settleRow(row);
+    }
+  }
+
+  return {
+    store,
+    onRowSettled: settledRows.subscribe,
+    flushRows: () => enqueue(sendRows),
+
+    async addRow(number: string, request: OutboxRequest): Promise<void> {
+      const row = {
+        number,
+        request,
+        idempotencyKey: generateUuid(),
+        userId: getUserId(),
+        createdAt: Date.now(),
+      };
+      await database.insert(outboxRows).values(row);
+      await reloadRows();
+    },
+
+    /** A guest's rows have never been sent, so removing them needs no withdrawal. */
+    async removeGuestRows(number: string): Promise<void> {
+      await database.delete(outboxRows).where(and(eq(outboxRows.number, number), isNull(outboxRows.userId)));
+      await reloadRows();
+    },
+  };
+}
+
+export type Outbox = Awaited<ReturnType<typeof loadOutbox>>;

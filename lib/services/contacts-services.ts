@@ -1,0 +1,5 @@
+import type { ContactService } from "./contacts";
+
+export interface ContactsServices {
+  contacts: ContactService;
+}
