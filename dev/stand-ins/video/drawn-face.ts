@@ -14,8 +14,20 @@ export interface Portrait {
 }
 
 export const PORTRAITS = {
-  front: { skin: "#E8B592", shadow: "#CF9572", hair: "#2B2230", shirt: "#1F7A6D", wall: ["#A9C7DE", "#5F86A8"] },
-  peer: { skin: "#B97D55", shadow: "#9C6340", hair: "#17141C", shirt: "#3450A8", wall: ["#BFD8CE", "#5E8F86"] },
+  front: {
+    skin: "#E8B592",
+    shadow: "#CF9572",
+    hair: "#2B2230",
+    shirt: "#1F7A6D",
+    wall: ["#A9C7DE", "#5F86A8"],
+  },
+  peer: {
+    skin: "#B97D55",
+    shadow: "#9C6340",
+    hair: "#17141C",
+    shirt: "#3450A8",
+    wall: ["#BFD8CE", "#5E8F86"],
+  },
 } satisfies Record<string, Portrait>;
 
 /** The eye distance as a fraction of the frame's width. */
@@ -48,7 +60,11 @@ function drawHalfFace(context: Context, { hair, shadow }: Portrait): void {
   strokePath(context, hair, 8, "M24-30Q52-44 82-27");
   const freckles = Array.from({ length: FRECKLE_COUNT }, (_, index) => {
     const radius = Math.sqrt(index / FRECKLE_COUNT);
-    return describeCircle(62 + 32 * radius * Math.cos(index * 2.4), 52 + 22 * radius * Math.sin(index * 2.4), 1.3);
+    return describeCircle(
+      62 + 32 * radius * Math.cos(index * 2.4),
+      52 + 22 * radius * Math.sin(index * 2.4),
+      1.3,
+    );
   });
   fillPath(context, shadow, freckles.join(""));
 }
@@ -56,7 +72,11 @@ function drawHalfFace(context: Context, { hair, shadow }: Portrait): void {
 /** Draws a head and shoulders in face space times 100. */
 function drawPerson(context: Context, portrait: Portrait): void {
   const { skin, shadow, hair, shirt } = portrait;
-  fillPath(context, hair, "M-138 0C-150-230 150-230 138 0C140 90 160 170 120 220H-120C-160 170-140 90-138 0Z");
+  fillPath(
+    context,
+    hair,
+    "M-138 0C-150-230 150-230 138 0C140 90 160 170 120 220H-120C-160 170-140 90-138 0Z",
+  );
   fillPath(context, shirt, "M-340 900C-340 320-280 270-70 240H70C280 270 340 320 340 900Z");
   fillPath(context, shadow, "M-54 120V210Q-58 236-76 242Q0 330 76 242Q58 236 54 210V120Z");
   const shading = context.createRadialGradient(0, 20, 70, 0, 20, 200);
