@@ -1,3 +1,17 @@
 import type { Area } from "../area";
+import { createDisputeRoute } from "./disputes";
+import { createEditRoute, listEditsRoute, withdrawEditRoute } from "./edit-routes";
+import { decideCaseRoute, getQueueRoute, listDecisionsRoute, setVerificationRoute } from "./moderator-routes";
 
-export const moderationArea: Area = {};
+export const moderationArea: Area = {
+  routes: [
+    createDisputeRoute,
+    createEditRoute,
+    listEditsRoute,
+    withdrawEditRoute,
+    getQueueRoute,
+    listDecisionsRoute,
+    decideCaseRoute,
+    setVerificationRoute,
+  ],
+};

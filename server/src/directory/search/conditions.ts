@@ -1,0 +1,87 @@
+import { sql, type SQL } from "drizzle-orm";
+import { AsYouType, type CountryCode } from "libphonenumber-js/max";
+
+import { findKnownCategory } from "../categories";
+import { buildSearchName, splitWords } from "./words";
+
+const MAX_WORD_COUNT = 8;
+/** A trigram index cannot find a shorter string inside a word. */
+const MIN_SUBSTRING_LENGTH = 3;
+const PHONE_NUMBER_PATTERN = /^\+?[\d\s().\-–]+$/;
+
+export interface Tier {
+  condition: SQL;
+  /** Whether `condition` is a range of the name index. */
+  isNameRange?: boolean;
+}
+
+/** Conditions on `search_name`, `category` and `number`. */
+export interface MatchConditions {
+  /** Selects every match. */
+  any: SQL;
+  /** Subsets of the matches that rank before the rest, the best first. */
+  preferredTiers: Tier[];
+}
+
+function escapeLikePattern(text: string): string {
+  return text.replace(/[\\%_]/g, "\\$&");
+}
+
+function joinConditions(conditions: SQL[], operator: "and" | "or"): SQL {
+  return sql`(${sql.join(conditions, sql.raw(` ${operator} `))})`;
+}
+
+function matchWordStart(word: string): SQL {
+  return sql`search_name like ${`% ${escapeLikePattern(word)}%`}`;
+}
+
+/** Matches `word` anywhere in the name, or as the name of the business's category. */
+function matchWord(word: string): SQL {
+  const nameCondition =
+    word.length < MIN_SUBSTRING_LENGTH
+      ? matchWordStart(word)
+      : sql`search_name like ${`%${escapeLikePattern(word)}%`}`;
+  return sql`(${nameCondition} or category = ${findKnownCategory(word) ?? word})`;
+}
+
+export function splitQuery(query: string): string[] {
+  return [...new Set(splitWords(query))].slice(0, MAX_WORD_COUNT);
+}
+
+function buildNameConditions(query: string): MatchConditions {
+  const words = splitQuery(query);
+  if (words.length === 0) return { any: sql`false`, preferredTiers: [] };
+  return {
+    any: joinConditions(words.map(matchWord), "and"),
+    preferredTiers: [
+      {
+        condition: sql`search_name like ${`${escapeLikePattern(buildSearchName(query))}%`}`,
+        isNameRange: true,
+      },
+      { condition: joinConditions(words.map(matchWordStart), "and") },
+    ],
+  };
+}
+
+export function buildMatchConditions(query: string, homeRegion: CountryCode): MatchConditions {
+  if (query === "") return { any: sql`true`, preferredTiers: [] };
+
+  const nameConditions = buildNameConditions(query);
+  const digits = query.replace(/\D/g, "");
+  if (!PHONE_NUMBER_PATTERN.test(query) || digits.length < MIN_SUBSTRING_LENGTH) return nameConditions;
+
+  // AsYouType removes a trunk or international prefix from an incomplete number.
+  const formatter = new AsYouType(homeRegion);
+  formatter.input(query);
+  const numberStart = sql`number like ${`${formatter.getNumberValue() ?? digits}%`}`;
+  return {
+    any: joinConditions([numberStart, sql`number like ${`%${digits}%`}`, nameConditions.any], "or"),
+    preferredTiers: [{ condition: numberStart }],
+  };
+}
+
+/** `alternatives` holds, for each word of the query, the word and its corrections. */
+export function buildCorrectedConditions(alternatives: string[][]): MatchConditions {
+  const matchAlternatives = (words: string[]) => joinConditions(words.map(matchWord), "or");
+  return { any: joinConditions(alternatives.map(matchAlternatives), "and"), preferredTiers: [] };
+}
