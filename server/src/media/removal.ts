@@ -11,7 +11,7 @@ import { media } from "./tables";
 const MAX_REMOVAL_ATTEMPTS = 5;
 
 /** Deletes every unreferenced file that has no owner: released files, and those of deleted accounts. */
-export async function deleteReleasedMedia({ database, mediaStore }: Dependencies): Promise<void> {
+async function deleteReleasedMedia({ database, mediaStore }: Dependencies): Promise<void> {
   const releasedFiles = await database
     .select({ id: media.id })
     .from(media)

@@ -43,7 +43,7 @@ export async function saveUpload(
   const upload = await database.transaction(async (transaction) => {
     // The lock makes one user's concurrent uploads check the quota in turn.
     const [owner] = await transaction.select().from(users).where(eq(users.id, ownerId)).for("no key update");
-    if (!owner) throw new ProblemError(401, "invalid_token", "The account was deleted during the upload");
+    if (!owner) throw new ProblemError(401, "unauthenticated", "The account was deleted during the upload");
     await requireQuota(transaction, ownerId, file.sizeBytes);
     const values = { ownerId, ...file, ...properties, createdAt: getCurrentTime() };
     return getOnlyRow(await transaction.insert(media).values(values).returning());

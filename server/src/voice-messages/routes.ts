@@ -1,0 +1,133 @@
+import { and, count, desc, eq, isNull, sql } from "drizzle-orm";
+import { z } from "zod";
+
+import { users } from "../auth/tables";
+import { decodeCursor, encodeCursor } from "../http/cursor";
+import { defineRoute } from "../http/route";
+import { createPageSchema, timestampInputSchema } from "../http/schemas";
+import { numberInputSchema, requireValidNumber } from "../numbers/phone-number";
+import { createRateLimit } from "../rate-limits/rate-limit";
+import { deliverVoiceMessage } from "./delivery";
+import { isInInboxOf } from "./inbox";
+import { deleteVoiceMessages } from "./removal";
+import { serializeVoiceMessage, voiceMessageSchema } from "./schemas";
+import { voiceMessages } from "./tables";
+
+const PAGE_SIZE = 50;
+
+const cursorSchema = z.object({ createdAt: timestampInputSchema, id: z.uuid() });
+const paramsSchema = z.object({ id: z.uuid() });
+
+function isBeforeCursor(cursor: string) {
+  const { createdAt, id } = decodeCursor(cursorSchema, cursor);
+  return sql`(${voiceMessages.createdAt}, ${voiceMessages.id}) < (${createdAt}, ${id})`;
+}
+
+export const sendVoiceMessageRoute = defineRoute(
+  {
+    operationId: "sendVoiceMessage",
+    summary: "Send uploaded audio of at most 60 s to another user",
+    method: "post",
+    path: "/voice-messages",
+    access: "user",
+    body: z.object({ recipientNumber: numberInputSchema, mediaId: z.uuid() }),
+    status: 201,
+    response: voiceMessageSchema,
+  },
+  (dependencies) => {
+    const limitMessages = createRateLimit(dependencies, {
+      name: "voice-message",
+      maxCount: 60,
+      windowSec: 3600,
+    });
+    return async ({ user, body }) => {
+      const { number } = requireValidNumber(body.recipientNumber, dependencies.config.homeRegion);
+      await limitMessages(user.id);
+      return deliverVoiceMessage(dependencies, user, number, body.mediaId);
+    };
+  },
+);
+
+export const listVoiceMessagesRoute = defineRoute(
+  {
+    operationId: "listVoiceMessages",
+    summary: "List received messages, newest first",
+    method: "get",
+    path: "/voice-messages",
+    access: "user",
+    query: z.object({ cursor: z.string().optional() }),
+    response: createPageSchema(voiceMessageSchema),
+  },
+  ({ database }) =>
+    async ({ user, query: { cursor } }) => {
+      const rows = await database
+        .select({ message: voiceMessages, senderNumber: users.authSubject })
+        .from(voiceMessages)
+        .innerJoin(users, eq(users.id, voiceMessages.senderId))
+        .where(and(isInInboxOf(user), cursor ? isBeforeCursor(cursor) : undefined))
+        .orderBy(desc(voiceMessages.createdAt), desc(voiceMessages.id))
+        .limit(PAGE_SIZE + 1);
+      const items = rows
+        .slice(0, PAGE_SIZE)
+        .map(({ message, senderNumber }) => serializeVoiceMessage(message, senderNumber));
+      const lastItem = rows.length > PAGE_SIZE ? items.at(-1) : undefined;
+      return {
+        items,
+        nextCursor: lastItem ? encodeCursor({ createdAt: lastItem.createdAt, id: lastItem.id }) : null,
+      };
+    },
+);
+
+export const countUnheardMessagesRoute = defineRoute(
+  {
+    operationId: "countUnheardVoiceMessages",
+    summary: "Count unheard messages by sender, so that the phone can leave out the numbers it blocks",
+    method: "get",
+    path: "/voice-messages/unheard",
+    access: "user",
+    response: z.object({ items: z.array(z.object({ senderNumber: z.string(), unheardCount: z.int() })) }),
+  },
+  ({ database }) =>
+    async ({ user }) => ({
+      items: await database
+        .select({ senderNumber: users.authSubject, unheardCount: count() })
+        .from(voiceMessages)
+        .innerJoin(users, eq(users.id, voiceMessages.senderId))
+        .where(and(isInInboxOf(user), isNull(voiceMessages.heardAt)))
+        .groupBy(users.authSubject),
+    }),
+);
+
+export const markMessageHeardRoute = defineRoute(
+  {
+    operationId: "markVoiceMessageHeard",
+    summary: "Mark a received message as heard",
+    method: "put",
+    path: "/voice-messages/{id}/heard",
+    access: "user",
+    params: paramsSchema,
+    status: 204,
+  },
+  ({ database, getCurrentTime }) =>
+    async ({ user, params }) => {
+      await database
+        .update(voiceMessages)
+        .set({ heardAt: getCurrentTime() })
+        .where(and(eq(voiceMessages.id, params.id), isInInboxOf(user), isNull(voiceMessages.heardAt)));
+    },
+);
+
+export const deleteVoiceMessageRoute = defineRoute(
+  {
+    operationId: "deleteVoiceMessage",
+    summary: "Delete a received message and its clip",
+    method: "delete",
+    path: "/voice-messages/{id}",
+    access: "user",
+    params: paramsSchema,
+    status: 204,
+  },
+  ({ database }) =>
+    ({ user, params }) =>
+      deleteVoiceMessages(database, and(eq(voiceMessages.id, params.id), isInInboxOf(user))),
+);
