@@ -1,1 +1,8 @@
-export type VideoServices = object;
+import type { CameraService, VideoView } from "./camera";
+import type { WebRtcService } from "./web-rtc";
+
+export interface VideoServices {
+  webRtc: WebRtcService;
+  camera: CameraService;
+  VideoView: VideoView;
+}

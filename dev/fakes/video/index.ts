@@ -1,5 +1,64 @@
+import { createElement } from "react";
+import { View } from "react-native";
+
+import type { CameraFacing, VideoViewProps } from "@/lib/services/camera";
 import type { VideoServices } from "@/lib/services/video-services";
 
+import { FakePeerConnection } from "./peer-connection";
+import { createFakeStream } from "./stream";
+
+function createFakeWebRtc() {
+  const connections: FakePeerConnection[] = [];
+  const openStreams = new Set<MediaStream>();
+  return {
+    connections,
+    openStreams,
+    createPeerConnection(configuration: RTCConfiguration) {
+      connections.push(new FakePeerConnection(configuration));
+      return connections.at(-1) as unknown as RTCPeerConnection;
+    },
+    async openMicrophone() {
+      const stream = createFakeStream("audio");
+      openStreams.add(stream);
+      return stream;
+    },
+    releaseStream: (stream: MediaStream) => void openStreams.delete(stream),
+    playRemoteAudio: () => () => undefined,
+  };
+}
+
+function createFakeCamera() {
+  const state = {
+    isBroken: false,
+    stream: null as MediaStream | null,
+    facing: "user" as CameraFacing,
+    beauty: 0,
+    itemTexture: null as number | null,
+  };
+  return {
+    state,
+    async openCamera() {
+      if (state.isBroken) throw new Error("The fake camera is broken");
+      state.stream = createFakeStream("video");
+      return {
+        stream: state.stream,
+        setFacing: async (facing: CameraFacing) => void (state.facing = facing),
+        close: async () => void (state.stream = null),
+      };
+    },
+    setBeauty: (beauty: number) => void (state.beauty = beauty),
+    setItemTexture: async (texture: number | null) => void (state.itemTexture = texture),
+  };
+}
+
+function FakeVideoView({ accessibilityLabel }: VideoViewProps) {
+  return createElement(View, { accessible: true, accessibilityLabel });
+}
+
 export function createVideoFakes() {
-  return {} satisfies VideoServices;
+  return {
+    webRtc: createFakeWebRtc(),
+    camera: createFakeCamera(),
+    VideoView: FakeVideoView,
+  } satisfies VideoServices;
 }

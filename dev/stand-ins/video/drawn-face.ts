@@ -21,6 +21,13 @@ export const PORTRAITS = {
     shirt: "#1F7A6D",
     wall: ["#A9C7DE", "#5F86A8"],
   },
+  back: {
+    skin: "#F0C4A4",
+    shadow: "#D9A584",
+    hair: "#4A2C22",
+    shirt: "#5B3FA0",
+    wall: ["#CFC6E8", "#8579B5"],
+  },
   peer: {
     skin: "#B97D55",
     shadow: "#9C6340",

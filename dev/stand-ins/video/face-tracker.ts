@@ -1,0 +1,33 @@
+import { NO_EYES, type Eyes } from "./effects-renderer";
+
+/** Filled by publish-face-model.js when Metro starts. */
+const ASSETS_PATH = "/face-detection/";
+/** The model's input is 128 pixels square, so a larger copy of the frame would add nothing. */
+const DETECTION_SIZE = 256;
+
+/** Finds the eyes with the model that the Android module runs. */
+export async function loadFaceTracker() {
+  const { FaceDetection } = await import("@mediapipe/face_detection");
+  const detector = new FaceDetection({ locateFile: (fileName) => ASSETS_PATH + fileName });
+  const canvas = document.createElement("canvas");
+  const context = canvas.getContext("2d", { willReadFrequently: true })!;
+  let eyes = NO_EYES;
+
+  detector.setOptions({ model: "short", minDetectionConfidence: 0.5 });
+  detector.onResults(({ detections: [face] }) => {
+    const [left, right] = face?.landmarks ?? [];
+    eyes = face ? [left.x, left.y, right.x, right.y] : NO_EYES;
+  });
+  await detector.initialize();
+
+  return async function trackEyes(frame: VideoFrame): Promise<Eyes> {
+    const scale = DETECTION_SIZE / Math.max(frame.displayWidth, frame.displayHeight);
+    canvas.width = frame.displayWidth * scale;
+    canvas.height = frame.displayHeight * scale;
+    context.drawImage(frame, 0, 0, canvas.width, canvas.height);
+    await detector.send({ image: canvas });
+    return eyes;
+  };
+}
+
+export type FaceTracker = Awaited<ReturnType<typeof loadFaceTracker>>;
