@@ -1,15 +1,12 @@
 import { z } from "zod";
 
 import type { Area } from "../area";
+import { decimalTextSchema, latSchema, lonSchema } from "../directory/schemas";
 import { defineRoute } from "../http/route";
 import { createFeedCardLoader } from "./feed-cards";
 import { refreshFeedsJob } from "./refresh-feeds";
 import { todaySchema } from "./schemas";
 import { createWeatherCardLoader } from "./weather-cards";
-
-function createDegreesSchema(limit: number) {
-  return z.string().trim().min(1).transform(Number).pipe(z.number().min(-limit).max(limit));
-}
 
 const getTodayRoute = defineRoute(
   {
@@ -19,7 +16,7 @@ const getTodayRoute = defineRoute(
     path: "/today",
     access: "guest",
     query: z
-      .object({ lat: createDegreesSchema(90).optional(), lon: createDegreesSchema(180).optional() })
+      .object({ lat: decimalTextSchema.pipe(latSchema).optional(), lon: decimalTextSchema.pipe(lonSchema).optional() })
       .refine(
         ({ lat, lon }) => (lat === undefined) === (lon === undefined),
         "lat and lon must be given together",

@@ -1,0 +1,85 @@
+import { makeZip } from "client-zip";
+import { eq } from "drizzle-orm";
+
+import { users, type User } from "../auth/tables";
+import { serializeUser } from "../auth/user";
+import type { Dependencies } from "../dependencies";
+import { directoryEdits, disputes, moderationCases, moderationDecisions } from "../moderation/tables";
+import { serializeReport } from "../reputation/serialize";
+import { spamReports } from "../reputation/tables";
+import { media, type Media, type MediaContentType } from "../media/tables";
+import { listThemes } from "../themes/themes";
+import { transcriptions } from "../transcripts/tables";
+import { isInInboxOf } from "../voice-messages/inbox";
+import { voiceMessages } from "../voice-messages/tables";
+
+const FILE_EXTENSIONS: Record<MediaContentType, string> = {
+  "image/jpeg": "jpg",
+  "audio/mp4": "m4a",
+  "audio/wav": "wav",
+};
+
+async function readRecords({ database, getCurrentTime }: Dependencies, user: User) {
+  const selectVoiceMessages = () =>
+    database
+      .select({
+        senderNumber: users.authSubject,
+        recipientNumber: voiceMessages.recipientNumber,
+        mediaId: voiceMessages.mediaId,
+        durationSec: voiceMessages.durationSec,
+        createdAt: voiceMessages.createdAt,
+      })
+      .from(voiceMessages)
+      .innerJoin(users, eq(users.id, voiceMessages.senderId));
+  const reports = await database.select().from(spamReports).where(eq(spamReports.reporterId, user.id));
+
+  return {
+    exportedAt: getCurrentTime(),
+    account: { ...serializeUser(user, getCurrentTime()), lastActiveAt: user.lastActiveAt },
+    spamReports: reports.map(serializeReport),
+    disputes: await database
+      .select({
+        number: moderationCases.subject,
+        note: disputes.note,
+        status: moderationCases.status,
+        createdAt: disputes.createdAt,
+      })
+      .from(disputes)
+      .innerJoin(moderationCases, eq(moderationCases.id, disputes.caseId))
+      .where(eq(disputes.authorId, user.id)),
+    directoryEdits: await database.select().from(directoryEdits).where(eq(directoryEdits.authorId, user.id)),
+    moderationDecisions: await database
+      .select()
+      .from(moderationDecisions)
+      .where(eq(moderationDecisions.moderatorId, user.id)),
+    themes: await listThemes(database, user.id),
+    sentVoiceMessages: await selectVoiceMessages().where(eq(voiceMessages.senderId, user.id)),
+    receivedVoiceMessages: await selectVoiceMessages().where(isInInboxOf(user)),
+    transcriptions: await database.select().from(transcriptions).where(eq(transcriptions.ownerId, user.id)),
+  };
+}
+
+async function listFiles({ database }: Dependencies, user: User): Promise<Media[]> {
+  const receivedFiles = await database
+    .select({ media })
+    .from(voiceMessages)
+    .innerJoin(media, eq(media.id, voiceMessages.mediaId))
+    .where(isInInboxOf(user));
+  const ownFiles = await database.select().from(media).where(eq(media.ownerId, user.id));
+  return [...ownFiles, ...receivedFiles.map((row) => row.media).filter((file) => file.ownerId !== user.id)];
+}
+
+/** Returns a ZIP of `account.json` and `files/<mediaId>.<extension>`. It reads one file at a time. */
+export async function createExportArchive(dependencies: Dependencies, user: User) {
+  const records = await readRecords(dependencies, user);
+  const files = await listFiles(dependencies, user);
+
+  async function* listEntries() {
+    yield { name: "account.json", input: JSON.stringify(records, null, 2) };
+    for (const { id, contentType, createdAt } of files) {
+      const name = `files/${id}.${FILE_EXTENSIONS[contentType]}`;
+      yield { name, lastModified: createdAt, input: await dependencies.mediaStore.readFile(id) };
+    }
+  }
+  return makeZip(listEntries());
+}

@@ -1,0 +1,55 @@
+import { and, desc, eq } from "drizzle-orm";
+
+import { users } from "../auth/tables";
+import type { QueryExecutor } from "../database/connection";
+import type { Dependencies } from "../dependencies";
+import { ProblemError } from "../http/problem";
+import { releaseMedia } from "../media/removal";
+import { requireOwnedMedia } from "../media/uploads";
+import { assertThemeImage } from "./image";
+import type { ThemeInput } from "./schemas";
+import { themes, type Theme } from "./tables";
+
+const MAX_THEME_COUNT = 30;
+
+export function listThemes(executor: QueryExecutor, ownerId: string): Promise<Theme[]> {
+  return executor.select().from(themes).where(eq(themes.ownerId, ownerId)).orderBy(desc(themes.createdAt), themes.id);
+}
+
+/** Creates the theme `id`, or replaces it. A background that it no longer uses is deleted. */
+export function saveTheme(
+  { database, mediaStore, getCurrentTime }: Dependencies,
+  { id, ownerId }: Pick<Theme, "id" | "ownerId">,
+  input: ThemeInput,
+): Promise<Theme> {
+  return database.transaction(async (transaction) => {
+    // The lock makes one user's concurrent requests check the limit in turn.
+    await transaction.select().from(users).where(eq(users.id, ownerId)).for("no key update");
+    const ownThemes = await listThemes(transaction, ownerId);
+    const previous = ownThemes.find((theme) => theme.id === id);
+    if (!previous && ownThemes.length >= MAX_THEME_COUNT) {
+      throw new ProblemError(409, "too_many_themes", `A user can have at most ${MAX_THEME_COUNT} themes`);
+    }
+    await assertThemeImage(mediaStore, await requireOwnedMedia(transaction, ownerId, input.mediaId));
+
+    const [theme] = await transaction
+      .insert(themes)
+      .values({ ...input, id, ownerId, createdAt: getCurrentTime() })
+      .onConflictDoUpdate({ target: themes.id, set: input, setWhere: eq(themes.ownerId, ownerId) })
+      .returning();
+    if (!theme) throw new ProblemError(404, "theme_not_found", `This user has no theme with id ${id}`);
+    if (previous && previous.mediaId !== theme.mediaId) await releaseMedia(transaction, [previous.mediaId]);
+    return theme;
+  });
+}
+
+/** Does nothing when the user has no such theme, so a retry is safe. */
+export function deleteTheme({ database }: Dependencies, { id, ownerId }: Pick<Theme, "id" | "ownerId">) {
+  return database.transaction(async (transaction) => {
+    const [theme] = await transaction
+      .delete(themes)
+      .where(and(eq(themes.id, id), eq(themes.ownerId, ownerId)))
+      .returning();
+    if (theme) await releaseMedia(transaction, [theme.mediaId]);
+  });
+}
