@@ -17,7 +17,9 @@ function linearizeChannel(channel: number): number {
 
 /** WCAG relative luminance, plus the 0.05 that the contrast formula adds to both sides. */
 function calculateLuminance([red, green, blue]: Rgb): number {
-  return 0.2126 * linearizeChannel(red) + 0.7152 * linearizeChannel(green) + 0.0722 * linearizeChannel(blue) + 0.05;
+  return (
+    0.2126 * linearizeChannel(red) + 0.7152 * linearizeChannel(green) + 0.0722 * linearizeChannel(blue) + 0.05
+  );
 }
 
 /** Whether `textColor` contrasts more with black than with white. */
@@ -37,7 +39,9 @@ export function calculateScrimOpacity(pixels: Rgb[], textColor: string): number 
   const scrimChannel = isLightText ? 0 : 255;
 
   function isReadable(pixel: Rgb, opacity: number): boolean {
-    const luminance = calculateLuminance(pixel.map((channel) => channel + (scrimChannel - channel) * opacity) as Rgb);
+    const luminance = calculateLuminance(
+      pixel.map((channel) => channel + (scrimChannel - channel) * opacity) as Rgb,
+    );
     return (isLightText ? textLuminance / luminance : luminance / textLuminance) >= TARGET_CONTRAST;
   }
 
@@ -50,5 +54,8 @@ export function calculateScrimOpacity(pixels: Rgb[], textColor: string): number 
 
 /** Splits decoded RGBA bytes into pixels. */
 export function listPixels(rgbaBytes: Uint8Array): Rgb[] {
-  return Array.from({ length: rgbaBytes.length / 4 }, (_, index) => [...rgbaBytes.subarray(index * 4, index * 4 + 3)] as Rgb);
+  return Array.from(
+    { length: rgbaBytes.length / 4 },
+    (_, index) => [...rgbaBytes.subarray(index * 4, index * 4 + 3)] as Rgb,
+  );
 }

@@ -29,7 +29,9 @@ export function mixColors(colors: string[], fraction: number): string {
   const position = Math.min(Math.max(fraction, 0), 0.9999) * (colors.length - 1);
   const index = Math.floor(position);
   const channels = [1, 3, 5].map((offset) => {
-    const [start = 0, end = 0] = colors.slice(index).map((color) => parseInt(color.slice(offset, offset + 2), 16));
+    const [start = 0, end = 0] = colors
+      .slice(index)
+      .map((color) => parseInt(color.slice(offset, offset + 2), 16));
     return Math.round(start + (end - start) * (position - index));
   });
   return `rgb(${channels.join()})`;
@@ -74,7 +76,11 @@ export class Canvas {
 
   /** `start` and `end` are fractions of the filled shape's bounds. */
   createGradient(stops: string[], [x1, y1]: Point = [0, 0], [x2, y2]: Point = [0, 1]): string {
-    return this.addDefinition("linearGradient", `x1="${x1}" y1="${y1}" x2="${x2}" y2="${y2}"`, formatStops(stops));
+    return this.addDefinition(
+      "linearGradient",
+      `x1="${x1}" y1="${y1}" x2="${x2}" y2="${y2}"`,
+      formatStops(stops),
+    );
   }
 
   createRadialGradient(stops: string[], [x, y]: Point = [0.5, 0.5], radius = 0.5): string {
@@ -121,7 +127,13 @@ export class Canvas {
   }
 
   strokePath(path: string, stroke: string, strokeWidth: number, attributes: Attributes = {}): void {
-    this.fillPath(path, "none", { stroke, strokeWidth, strokeLinecap: "round", strokeLinejoin: "round", ...attributes });
+    this.fillPath(path, "none", {
+      stroke,
+      strokeWidth,
+      strokeLinecap: "round",
+      strokeLinejoin: "round",
+      ...attributes,
+    });
   }
 
   drawGroup(attributes: Attributes, drawContent: () => void): void {

@@ -3,7 +3,14 @@ import { createRange, formatPath, HEIGHT, sampleCurve, WIDTH, type Canvas, type 
 const GLOW_ALPHAS = ["FF", "D9", "8C", "47", "17", "00"];
 
 /** `color` is `#RRGGBB`. */
-export function drawGlow(canvas: Canvas, center: Point, radius: number, color: string, opacity = 1, aspect = 1) {
+export function drawGlow(
+  canvas: Canvas,
+  center: Point,
+  radius: number,
+  color: string,
+  opacity = 1,
+  aspect = 1,
+) {
   const fill = canvas.createRadialGradient(GLOW_ALPHAS.map((alpha) => color + alpha));
   canvas.drawEllipse(center, radius, radius * aspect, { fill, opacity });
 }
@@ -12,7 +19,10 @@ export function drawStars(canvas: Canvas, count: number, maxY: number) {
   for (const _ of createRange(count)) {
     const y = canvas.getRandom(0, maxY);
     const opacity = canvas.getRandom(0.25, 0.95) * (1 - (y / maxY) ** 3);
-    canvas.drawCircle([canvas.getRandom(0, WIDTH), y], 0.3 + canvas.getRandom() ** 6 * 0.8, { fill: "#FFFFFF", opacity });
+    canvas.drawCircle([canvas.getRandom(0, WIDTH), y], 0.3 + canvas.getRandom() ** 6 * 0.8, {
+      fill: "#FFFFFF",
+      opacity,
+    });
   }
 }
 
@@ -21,7 +31,8 @@ export function createNoise(canvas: Canvas, wavelength: number, octaveCount: num
   const phases = createRange(octaveCount).map(() => canvas.getRandom(0, 2 * Math.PI));
   return (x: number) =>
     phases.reduce(
-      (sum, phase, octave) => sum + 0.7 * 0.48 ** octave * Math.sin((2 * Math.PI * x * 1.93 ** octave) / wavelength + phase),
+      (sum, phase, octave) =>
+        sum + 0.7 * 0.48 ** octave * Math.sin((2 * Math.PI * x * 1.93 ** octave) / wavelength + phase),
       0,
     );
 }
@@ -42,7 +53,10 @@ interface RidgeOptions {
 }
 
 /** Draws a line of hills, and returns the function of its height. */
-export function drawRidge(canvas: Canvas, { y, amplitude, wavelength = 300, octaveCount = 6, stops }: RidgeOptions) {
+export function drawRidge(
+  canvas: Canvas,
+  { y, amplitude, wavelength = 300, octaveCount = 6, stops }: RidgeOptions,
+) {
   const getNoise = createNoise(canvas, wavelength, octaveCount);
   const getY = (x: number) => y + amplitude * getNoise(x);
   fillBelow(canvas, getY, stops);
@@ -70,7 +84,10 @@ export function drawReflection(canvas: Canvas, [x, y]: Point, width: number, len
   const rippleCount = Math.round(length / 2.2);
   for (const index of createRange(rippleCount)) {
     const depth = index / rippleCount;
-    const center: Point = [x + canvas.getRandom(-0.4, 0.4) * width * (0.3 + depth), y + 1 + length * depth ** 1.35];
+    const center: Point = [
+      x + canvas.getRandom(-0.4, 0.4) * width * (0.3 + depth),
+      y + 1 + length * depth ** 1.35,
+    ];
     const opacity = 0.85 * (1 - depth) ** 1.6;
     canvas.drawEllipse(center, width * canvas.getRandom(0.15, 0.6), 0.35 + depth, { fill: color, opacity });
   }
@@ -84,7 +101,14 @@ export function drawBirds(canvas: Canvas, positions: Point[], color: string) {
 }
 
 /** Draws a pointed leaf or petal from `[x, y]` in the direction of `angleDeg`. */
-export function drawLeaf(canvas: Canvas, [x, y]: Point, length: number, width: number, angleDeg: number, fill: string) {
+export function drawLeaf(
+  canvas: Canvas,
+  [x, y]: Point,
+  length: number,
+  width: number,
+  angleDeg: number,
+  fill: string,
+) {
   const path = `M0 0Q${length * 0.35} ${-width} ${length} 0Q${length * 0.35} ${width} 0 0Z`;
   canvas.fillPath(path, fill, { transform: `translate(${x} ${y}) rotate(${angleDeg})` });
 }

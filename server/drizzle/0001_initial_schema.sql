@@ -6,6 +6,7 @@ CREATE TYPE "public"."decision_kind" AS ENUM('dispute', 'edit', 'review', 'verif
 CREATE TYPE "public"."decision_outcome" AS ENUM('approve', 'reject');--> statement-breakpoint
 CREATE TYPE "public"."report_status" AS ENUM('active', 'disputed', 'removed', 'withdrawn');--> statement-breakpoint
 CREATE TYPE "public"."spam_category" AS ENUM('scam', 'ads', 'loan', 'survey', 'other');--> statement-breakpoint
+CREATE TYPE "public"."button_style" AS ENUM('round', 'square');--> statement-breakpoint
 CREATE TYPE "public"."transcription_status" AS ENUM('queued', 'done', 'failed');--> statement-breakpoint
 CREATE TYPE "public"."video_call_status" AS ENUM('calling', 'ringing', 'active', 'missed');--> statement-breakpoint
 CREATE TABLE "one_time_codes" (
@@ -153,6 +154,17 @@ CREATE TABLE "spam_reports" (
 	CONSTRAINT "spam_reports_reporter_hash_unique" UNIQUE("reporter_hash")
 );
 --> statement-breakpoint
+CREATE TABLE "themes" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"media_id" uuid NOT NULL,
+	"text_color" text NOT NULL,
+	"button_style" "button_style" NOT NULL,
+	"scrim_opacity" double precision NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "today_feeds" (
 	"url" text PRIMARY KEY NOT NULL,
 	"content" jsonb NOT NULL,
@@ -196,6 +208,8 @@ ALTER TABLE "disputes" ADD CONSTRAINT "disputes_case_id_moderation_cases_id_fk" 
 ALTER TABLE "disputes" ADD CONSTRAINT "disputes_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "moderation_cases" ADD CONSTRAINT "moderation_cases_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "spam_reports" ADD CONSTRAINT "spam_reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "themes" ADD CONSTRAINT "themes_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "themes" ADD CONSTRAINT "themes_media_id_media_id_fk" FOREIGN KEY ("media_id") REFERENCES "public"."media"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "transcriptions" ADD CONSTRAINT "transcriptions_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "transcriptions" ADD CONSTRAINT "transcriptions_media_id_media_id_fk" FOREIGN KEY ("media_id") REFERENCES "public"."media"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "video_calls" ADD CONSTRAINT "video_calls_caller_id_users_id_fk" FOREIGN KEY ("caller_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -224,6 +238,8 @@ CREATE INDEX "number_reputations_top_index" ON "number_reputations" USING btree 
 CREATE INDEX "number_reputations_expiry_index" ON "number_reputations" USING btree ("expires_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "spam_reports_reporter_index" ON "spam_reports" USING btree ("reporter_id","number");--> statement-breakpoint
 CREATE INDEX "spam_reports_number_index" ON "spam_reports" USING btree ("number","created_at","status","category");--> statement-breakpoint
+CREATE INDEX "themes_owner_id_index" ON "themes" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "themes_media_id_index" ON "themes" USING btree ("media_id");--> statement-breakpoint
 CREATE INDEX "transcriptions_owner_id_index" ON "transcriptions" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "video_calls_caller_id_index" ON "video_calls" USING btree ("caller_id");--> statement-breakpoint
 CREATE INDEX "video_calls_callee_id_index" ON "video_calls" USING btree ("callee_id");--> statement-breakpoint

@@ -1,4 +1,13 @@
-import { convertFromPolar, createRange, formatPath, mixColors, sampleCurve, WIDTH, type Canvas, type Point } from "../canvas";
+import {
+  convertFromPolar,
+  createRange,
+  formatPath,
+  mixColors,
+  sampleCurve,
+  WIDTH,
+  type Canvas,
+  type Point,
+} from "../canvas";
 import type { Drawing } from "../drawing";
 import { createNoise, drawGlow } from "../motifs";
 
@@ -30,9 +39,17 @@ function drawSilk(canvas: Canvas) {
     const strand = index / 110;
     const points = sampleCurve(90, (fraction) => [
       fraction * WIDTH,
-      450 - 90 * fraction + 62 * Math.sin(fraction * 5.2 + strand * 2.9) + (strand - 0.5) * 130 * Math.cos(fraction * 3.6 + 0.3),
+      450 -
+        90 * fraction +
+        62 * Math.sin(fraction * 5.2 + strand * 2.9) +
+        (strand - 0.5) * 130 * Math.cos(fraction * 3.6 + 0.3),
     ]);
-    canvas.strokePath(formatPath(points), mixColors(["#2FE3FF", "#6F6BFF", "#FF5FC8", "#FFB98A"], strand), 0.5, { opacity: 0.7 });
+    canvas.strokePath(
+      formatPath(points),
+      mixColors(["#2FE3FF", "#6F6BFF", "#FF5FC8", "#FFB98A"], strand),
+      0.5,
+      { opacity: 0.7 },
+    );
   }
 }
 
@@ -48,7 +65,11 @@ function drawPulse(canvas: Canvas) {
       return [fraction * WIDTH, baseY - noise * 1.4 - strength * envelope * 34 * (1.15 + noise)];
     });
     canvas.fillPath(`${formatPath(points)}V660H0Z`, "#06120F");
-    canvas.strokePath(formatPath(points), mixColors(["#0F3A33", "#1BB58A", "#C4FF8A"], strength), 0.7 + strength * 0.5);
+    canvas.strokePath(
+      formatPath(points),
+      mixColors(["#0F3A33", "#1BB58A", "#C4FF8A"], strength),
+      0.7 + strength * 0.5,
+    );
   }
 }
 
@@ -65,9 +86,17 @@ function drawPrism(canvas: Canvas) {
     for (const column of createRange(9)) {
       const corners = grid.slice(row, row + 2).flatMap((points) => points.slice(column, column + 2));
       for (const triangle of [corners.slice(0, 3), corners.slice(1)]) {
-        const position = triangle.reduce((sum, [x, y]) => sum + y + (x - 180) * 0.25, 0) / 3 / 670 + canvas.getRandom(-0.035, 0.035);
-        const fill = canvas.createGradient([mixColors(colors, position - 0.02), mixColors(colors, position + 0.02)]);
-        canvas.fillPath(`${formatPath(triangle)}Z`, fill, { stroke: mixColors(colors, position), strokeWidth: 0.5 });
+        const position =
+          triangle.reduce((sum, [x, y]) => sum + y + (x - 180) * 0.25, 0) / 3 / 670 +
+          canvas.getRandom(-0.035, 0.035);
+        const fill = canvas.createGradient([
+          mixColors(colors, position - 0.02),
+          mixColors(colors, position + 0.02),
+        ]);
+        canvas.fillPath(`${formatPath(triangle)}Z`, fill, {
+          stroke: mixColors(colors, position),
+          strokeWidth: 0.5,
+        });
       }
     }
   }
@@ -82,13 +111,20 @@ function drawLagoon(canvas: Canvas) {
     const radius = 14 + 350 * (1 - depth) ** 1.7;
     const points = sampleCurve(200, (fraction) => {
       const angle = fraction * 2 * Math.PI;
-      const wobble = 0.16 * Math.sin(2 * angle + 2.2 + depth) + 0.11 * Math.sin(3 * angle + depth * 3) + 0.05 * Math.sin(5 * angle - depth * 4);
+      const wobble =
+        0.16 * Math.sin(2 * angle + 2.2 + depth) +
+        0.11 * Math.sin(3 * angle + depth * 3) +
+        0.05 * Math.sin(5 * angle - depth * 4);
       return convertFromPolar([170 + 44 * depth, 380 + 10 * depth], radius * (1 + wobble), angle);
     });
     const outline = `${formatPath(points)}Z`;
     canvas.fillPath(outline, mixColors(colors, depth));
     canvas.drawGroup({ clipPath: canvas.createClip(outline) }, () =>
-      canvas.strokePath(outline, "#01121C", 6, { filter: canvas.createBlur(3.5), opacity: 0.6, transform: "translate(1 2)" }),
+      canvas.strokePath(outline, "#01121C", 6, {
+        filter: canvas.createBlur(3.5),
+        opacity: 0.6,
+        transform: "translate(1 2)",
+      }),
     );
   }
 }

@@ -26,7 +26,10 @@ export async function deleteAccount(database: Database, user: User): Promise<voi
       .delete(voiceMessages)
       .where(eq(voiceMessages.recipientNumber, user.authSubject))
       .returning();
-    await releaseMedia(transaction, receivedMessages.map((message) => message.mediaId));
+    await releaseMedia(
+      transaction,
+      receivedMessages.map((message) => message.mediaId),
+    );
 
     await transaction.delete(users).where(eq(users.id, user.id));
     await enqueueMediaRemoval(transaction);

@@ -18,7 +18,10 @@ const listThemesRoute = defineRoute(
     response: createPageSchema(themeSchema),
   },
   ({ database }) =>
-    async ({ user }) => ({ items: (await listThemes(database, user.id)).map(serializeTheme), nextCursor: null }),
+    async ({ user }) => ({
+      items: (await listThemes(database, user.id)).map(serializeTheme),
+      nextCursor: null,
+    }),
 );
 
 const saveThemeRoute = defineRoute(

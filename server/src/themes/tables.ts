@@ -23,7 +23,10 @@ export const themes = pgTable(
     scrimOpacity: doublePrecision("scrim_opacity").notNull(),
     createdAt: defineTimestamp("created_at").notNull(),
   },
-  (table) => [index("themes_owner_id_index").on(table.ownerId), index("themes_media_id_index").on(table.mediaId)],
+  (table) => [
+    index("themes_owner_id_index").on(table.ownerId),
+    index("themes_media_id_index").on(table.mediaId),
+  ],
 );
 
 export type Theme = typeof themes.$inferSelect;

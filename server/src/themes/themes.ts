@@ -13,7 +13,11 @@ import { themes, type Theme } from "./tables";
 const MAX_THEME_COUNT = 30;
 
 export function listThemes(executor: QueryExecutor, ownerId: string): Promise<Theme[]> {
-  return executor.select().from(themes).where(eq(themes.ownerId, ownerId)).orderBy(desc(themes.createdAt), themes.id);
+  return executor
+    .select()
+    .from(themes)
+    .where(eq(themes.ownerId, ownerId))
+    .orderBy(desc(themes.createdAt), themes.id);
 }
 
 /** Creates the theme `id`, or replaces it. A background that it no longer uses is deleted. */

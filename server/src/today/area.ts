@@ -16,7 +16,10 @@ const getTodayRoute = defineRoute(
     path: "/today",
     access: "guest",
     query: z
-      .object({ lat: decimalTextSchema.pipe(latSchema).optional(), lon: decimalTextSchema.pipe(lonSchema).optional() })
+      .object({
+        lat: decimalTextSchema.pipe(latSchema).optional(),
+        lon: decimalTextSchema.pipe(lonSchema).optional(),
+      })
       .refine(
         ({ lat, lon }) => (lat === undefined) === (lon === undefined),
         "lat and lon must be given together",

@@ -67,16 +67,19 @@ test("refuses the 31st theme", async () => {
   expect(responses.flatMap(({ body }) => body.code ?? [])).toEqual(["too_many_themes"]);
 });
 
-test.each([{ name: " " }, { name: "x".repeat(31) }, { textColor: "white" }, { buttonStyle: "oval" }, { scrimOpacity: 2 }])(
-  "refuses %o",
-  async (fields) => {
-    const { user } = await startWithUser();
+test.each([
+  { name: " " },
+  { name: "x".repeat(31) },
+  { textColor: "white" },
+  { buttonStyle: "oval" },
+  { scrimOpacity: 2 },
+])("refuses %o", async (fields) => {
+  const { user } = await startWithUser();
 
-    const { body } = await putTheme(user, { mediaId: await uploadBackground(user), ...fields }).expect(400);
+  const { body } = await putTheme(user, { mediaId: await uploadBackground(user), ...fields }).expect(400);
 
-    expect(body.detail).toContain(Object.keys(fields)[0]);
-  },
-);
+  expect(body.detail).toContain(Object.keys(fields)[0]);
+});
 
 describe("the background", () => {
   const GPS_XMP = '<x:xmpmeta xmlns:x="adobe:ns:meta/"><GPSLatitude>37,47N</GPSLatitude></x:xmpmeta>';
@@ -84,7 +87,11 @@ describe("the background", () => {
   test.each([
     { fault: "is landscape", image: createBackground(1920, 1080), expected: /1080 × 1920/ },
     { fault: "is rotated", image: createBackground().withMetadata({ orientation: 3 }), expected: /upright/ },
-    { fault: "has an EXIF position", image: createBackground().withExif({ IFD3: { GPSLatitude: "37/1 47/1 0/1" } }), expected: /location/ },
+    {
+      fault: "has an EXIF position",
+      image: createBackground().withExif({ IFD3: { GPSLatitude: "37/1 47/1 0/1" } }),
+      expected: /location/,
+    },
     { fault: "has an XMP position", image: createBackground().withXmp(GPS_XMP), expected: /location/ },
   ])("is refused when it $fault", async ({ image, expected }) => {
     const { user } = await startWithUser();
@@ -96,7 +103,10 @@ describe("the background", () => {
 
   test("is accepted with EXIF data that holds no position", async () => {
     const { user } = await startWithUser();
-    const mediaId = await uploadBackground(user, createBackground().withExif({ IFD0: { Software: "Encoder" } }));
+    const mediaId = await uploadBackground(
+      user,
+      createBackground().withExif({ IFD0: { Software: "Encoder" } }),
+    );
 
     await putTheme(user, { mediaId }).expect(200);
   });

@@ -1,0 +1,50 @@
+import { strFromU8, unzipSync } from "fflate";
+import { expect, test } from "vitest";
+
+import { SPAM_NUMBER, startServerWithActiveUser, USER_TEXT } from "./support";
+
+async function downloadExport(user) {
+  const response = await user.client.get("/me/export").responseType("blob").expect(200);
+  const { "account.json": json, ...files } = unzipSync(response.body);
+  return { records: JSON.parse(strFromU8(json)), files };
+}
+
+test("holds the user's records from every feature", async () => {
+  const { user, friend } = await startServerWithActiveUser();
+
+  expect((await downloadExport(user)).records).toMatchObject({
+    account: { authSubject: user.authSubject, displayName: USER_TEXT },
+    spamReports: [{ number: SPAM_NUMBER, note: USER_TEXT }],
+    disputes: [{ number: SPAM_NUMBER, note: USER_TEXT }],
+    directoryEdits: [{ proposed: { name: `${USER_TEXT} Cafe` } }],
+    moderationDecisions: [{ decision: "approve" }],
+    themes: [{ name: USER_TEXT }],
+    sentVoiceMessages: [{ recipientNumber: friend.authSubject }],
+    receivedVoiceMessages: [{ senderNumber: friend.authSubject }],
+    transcriptions: [{ status: "queued" }],
+  });
+});
+
+test("holds the user's own and received files", async () => {
+  const { user, theme, audioIds } = await startServerWithActiveUser();
+
+  const { files } = await downloadExport(user);
+
+  const expectedNames = [`files/${theme.mediaId}.jpg`, ...audioIds.map((id) => `files/${id}.wav`)];
+  expect(Object.keys(files).sort()).toEqual(expectedNames.sort());
+});
+
+test("holds each file unchanged", async () => {
+  const { user, theme } = await startServerWithActiveUser();
+
+  const { files } = await downloadExport(user);
+
+  const { body: expected } = await user.client.get(theme.backgroundUrl);
+  expect(expected.equals(files[`files/${theme.mediaId}.jpg`])).toBe(true);
+});
+
+test("holds nothing that another user wrote", async () => {
+  const { friend } = await startServerWithActiveUser();
+
+  expect(JSON.stringify((await downloadExport(friend)).records)).not.toContain(USER_TEXT);
+});
