@@ -4,12 +4,12 @@ import { users, type User } from "../auth/tables";
 import type { Database } from "../database/connection";
 import { sessionEndedEvent } from "../events/contracts";
 import { publishEvent } from "../events/publish";
-import { enqueueMediaRemoval, releaseMedia } from "../media/removal";
+import { enqueueMediaRemoval } from "../media/removal";
 import { spamReports } from "../reputation/tables";
 import { endCall } from "../video/call-service";
 import { matchParticipant } from "../video/queries";
 import { videoCalls } from "../video/tables";
-import { voiceMessages } from "../voice-messages/tables";
+import { deleteReceivedMessages } from "../voice-messages/removal";
 
 /** Deletes the user. Foreign keys delete the rows that the user owned, and detach the spam reports. */
 export async function deleteAccount(database: Database, user: User): Promise<void> {
@@ -20,17 +20,7 @@ export async function deleteAccount(database: Database, user: User): Promise<voi
     // The lock makes a concurrent request finish first, or fail, so that it cannot add a note afterwards.
     await transaction.select().from(users).where(eq(users.id, user.id)).for("update");
     await transaction.update(spamReports).set({ note: null }).where(eq(spamReports.reporterId, user.id));
-
-    // The files of received messages belong to their senders, so no foreign key releases them.
-    const receivedMessages = await transaction
-      .delete(voiceMessages)
-      .where(eq(voiceMessages.recipientNumber, user.authSubject))
-      .returning();
-    await releaseMedia(
-      transaction,
-      receivedMessages.map((message) => message.mediaId),
-    );
-
+    await deleteReceivedMessages(transaction, user);
     await transaction.delete(users).where(eq(users.id, user.id));
     await enqueueMediaRemoval(transaction);
     await publishEvent(transaction, `user:${user.id}`, sessionEndedEvent, {});

@@ -1,0 +1,20 @@
+import { toByteArray } from "base64-js";
+import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
+
+import type { ImageEditor } from "@/lib/services/image-editor";
+
+export const imageEditor: ImageEditor = {
+  async renderJpeg(sourceUri, { crop, size, quality }) {
+    const context = ImageManipulator.manipulate(sourceUri);
+    try {
+      if (crop) context.crop(crop);
+      const image = await context.resize(size).renderAsync();
+      const { uri, base64 = "" } = await image
+        .saveAsync({ format: SaveFormat.JPEG, compress: quality, base64: true })
+        .finally(() => image.release());
+      return { uri, bytes: toByteArray(base64) };
+    } finally {
+      context.release();
+    }
+  },
+};

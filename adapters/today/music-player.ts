@@ -1,0 +1,39 @@
+import { createAudioPlayer, setAudioModeAsync, type AudioStatus } from "expo-audio";
+
+import { runInBackground } from "@/lib/runtime/background";
+import type { MusicPlayer, PlaybackStatus } from "@/lib/services/music-player";
+
+function getPlaybackState(status: AudioStatus): PlaybackStatus["state"] {
+  if (status.error) return "failed";
+  if (status.didJustFinish) return "finished";
+  if (status.playing) return "playing";
+  return status.isBuffering ? "loading" : "paused";
+}
+
+export const musicPlayer: MusicPlayer = {
+  startPlayback({ url, title, source, imageUrl }, onStatus) {
+    // Lock screen controls require the "doNotMix" mode.
+    runInBackground(
+      setAudioModeAsync({ playsInSilentMode: true, shouldPlayInBackground: true, interruptionMode: "doNotMix" }),
+    );
+    const player = createAudioPlayer({ uri: url });
+    const subscription = player.addListener("playbackStatusUpdate", (status) =>
+      onStatus({ state: getPlaybackState(status), positionSec: status.currentTime, durationSec: status.duration || 0 }),
+    );
+    player.setActiveForLockScreen(true, { title, artist: source, artworkUrl: imageUrl ?? undefined });
+    player.play();
+
+    return {
+      play: () => player.play(),
+      pause: () => player.pause(),
+      seekTo: (positionSec) => player.seekTo(positionSec),
+      release() {
+        subscription.remove();
+        player.pause();
+        player.clearLockScreenControls();
+        player.remove();
+        player.release();
+      },
+    };
+  },
+};
