@@ -14,11 +14,19 @@ export const musicPlayer: MusicPlayer = {
   startPlayback({ url, title, source, imageUrl }, onStatus) {
     // Lock screen controls require the "doNotMix" mode.
     runInBackground(
-      setAudioModeAsync({ playsInSilentMode: true, shouldPlayInBackground: true, interruptionMode: "doNotMix" }),
+      setAudioModeAsync({
+        playsInSilentMode: true,
+        shouldPlayInBackground: true,
+        interruptionMode: "doNotMix",
+      }),
     );
     const player = createAudioPlayer({ uri: url });
     const subscription = player.addListener("playbackStatusUpdate", (status) =>
-      onStatus({ state: getPlaybackState(status), positionSec: status.currentTime, durationSec: status.duration || 0 }),
+      onStatus({
+        state: getPlaybackState(status),
+        positionSec: status.currentTime,
+        durationSec: status.duration || 0,
+      }),
     );
     player.setActiveForLockScreen(true, { title, artist: source, artworkUrl: imageUrl ?? undefined });
     player.play();

@@ -27,7 +27,11 @@ export function getVisibleFractions(photo: Size, zoom: number): Size {
 }
 
 /** Drags the photo by `x` and `y` (fractions of the frame) and scales it, without uncovering the frame. */
-export function adjustFraming(photo: Size, framing: Framing, change: { x?: number; y?: number; scale?: number }): Framing {
+export function adjustFraming(
+  photo: Size,
+  framing: Framing,
+  change: { x?: number; y?: number; scale?: number },
+): Framing {
   "worklet";
   const zoom = clampValue(framing.zoom * (change.scale ?? 1), 1, MAX_ZOOM);
   const { width, height } = getVisibleFractions(photo, zoom);

@@ -11,7 +11,11 @@ export const MAX_IMAGE_BYTES = 2_000_000;
 /** Photos fit at the first quality. The others are for pictures that are mostly noise. */
 const QUALITIES = [0.88, 0.7, 0.5, 0.3];
 
-export async function renderThemeImage(editor: ImageEditor, photoUri: string, crop: CropRect): Promise<JpegFile> {
+export async function renderThemeImage(
+  editor: ImageEditor,
+  photoUri: string,
+  crop: CropRect,
+): Promise<JpegFile> {
   for (const quality of QUALITIES) {
     const file = await editor.renderJpeg(photoUri, { crop, size: THEME_IMAGE_SIZE, quality });
     if (file.bytes.length <= MAX_IMAGE_BYTES) return file;

@@ -21,7 +21,9 @@ export function listUpcomingBirthdays(contacts: Contact[], now: number): Upcomin
   return contacts
     .flatMap((contact) => {
       const { birthday } = contact;
-      const dates = birthday ? [getBirthdayInYear(birthday, year), getBirthdayInYear(birthday, year + 1)] : [];
+      const dates = birthday
+        ? [getBirthdayInYear(birthday, year), getBirthdayInYear(birthday, year + 1)]
+        : [];
       return dates.map((date) => ({ contact, date, daysLeft: differenceInCalendarDays(date, now) }));
     })
     .filter(({ daysLeft }) => daysLeft >= 0 && daysLeft < LOOKAHEAD_DAYS)

@@ -48,10 +48,13 @@ export async function loadTodayCards({ services, api, permissions }: Core) {
     const query = position && formatCoarsePosition(position);
     const { cards, hasWeatherSource } = await readData(api.GET("/today", { params: { query }, signal }));
 
-    const needsLastWeather = hasWeatherSource && permissions.isGranted("location") && !findCard(cards, "weather");
+    const needsLastWeather =
+      hasWeatherSource && permissions.isGranted("location") && !findCard(cards, "weather");
     const lastWeather = needsLastWeather ? findCard(store.getState().cards, "weather") : undefined;
     const updatedAt = Date.now();
-    runInBackground(store.save({ cards: lastWeather ? [lastWeather, ...cards] : cards, hasWeatherSource, updatedAt }));
+    runInBackground(
+      store.save({ cards: lastWeather ? [lastWeather, ...cards] : cards, hasWeatherSource, updatedAt }),
+    );
     return updatedAt;
   }
 

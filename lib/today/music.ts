@@ -12,7 +12,13 @@ interface MusicState extends PlaybackStatus {
   nextTracks: Track[];
 }
 
-const IDLE_STATE: MusicState = { track: null, nextTracks: [], state: "paused", positionSec: 0, durationSec: 0 };
+const IDLE_STATE: MusicState = {
+  track: null,
+  nextTracks: [],
+  state: "paused",
+  positionSec: 0,
+  durationSec: 0,
+};
 
 export function isPlaybackActive(state: PlaybackStatus["state"]): boolean {
   return state === "playing" || state === "loading";
@@ -71,7 +77,10 @@ export function createMusic({ services, calls, addCleanup }: Core) {
     if (playback) runInBackground(playback.seekTo(positionSec));
   }
 
-  addCleanup(stopPlayback, calls.store.subscribe(() => hasCall() && pausePlayback()));
+  addCleanup(
+    stopPlayback,
+    calls.store.subscribe(() => hasCall() && pausePlayback()),
+  );
 
   return { store, playTracks, playNextTrack, togglePlayback, pausePlayback, stopPlayback, seekTo };
 }

@@ -39,7 +39,9 @@ export function formatTemperature(temperatureC: number, region: CountryCode): st
 
 /** "8 mph" or "13 km/h" */
 export function formatWindSpeed(speedKmh: number, region: CountryCode): string {
-  return MPH_REGIONS.includes(region) ? `${Math.round(speedKmh / KM_PER_MILE)} mph` : `${Math.round(speedKmh)} km/h`;
+  return MPH_REGIONS.includes(region)
+    ? `${Math.round(speedKmh / KM_PER_MILE)} mph`
+    : `${Math.round(speedKmh)} km/h`;
 }
 
 /** The hours from the present one on, labelled "Now", "3 PM" and so on. A cached forecast loses its past hours. */

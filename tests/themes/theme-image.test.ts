@@ -1,17 +1,24 @@
 import { renderThemeImage } from "@/lib/themes/theme-image";
 
 function createEditor(bytesAtFullQuality) {
-  return { renderJpeg: async (_uri, { quality }) => ({ bytes: new Uint8Array(Math.round(bytesAtFullQuality * quality)) }) };
+  return {
+    renderJpeg: async (_uri, { quality }) => ({
+      bytes: new Uint8Array(Math.round(bytesAtFullQuality * quality)),
+    }),
+  };
 }
 
 test.each([
   { bytesAtFullQuality: 1_000_000, expected: 880_000 },
   { bytesAtFullQuality: 3_000_000, expected: 1_500_000 },
-])("uses the best quality that fits 2 MB, from $bytesAtFullQuality bytes", async ({ bytesAtFullQuality, expected }) => {
-  const { bytes } = await renderThemeImage(createEditor(bytesAtFullQuality), "photo", undefined);
+])(
+  "uses the best quality that fits 2 MB, from $bytesAtFullQuality bytes",
+  async ({ bytesAtFullQuality, expected }) => {
+    const { bytes } = await renderThemeImage(createEditor(bytesAtFullQuality), "photo", undefined);
 
-  expect(bytes.length).toBe(expected);
-});
+    expect(bytes.length).toBe(expected);
+  },
+);
 
 test("rejects an image that fits at no quality", async () => {
   await expect(renderThemeImage(createEditor(9_000_000), "photo", undefined)).rejects.toThrow(/exceeds/);

@@ -23,7 +23,10 @@ test.each([
 });
 
 test("starts the hours at the present one, in the forecast's time zone", () => {
-  expect(listUpcomingHours(forecast, now).map(({ label }) => label)).toEqual(["Now", expect.stringMatching(/^8\sPM$/)]);
+  expect(listUpcomingHours(forecast, now).map(({ label }) => label)).toEqual([
+    "Now",
+    expect.stringMatching(/^8\sPM$/),
+  ]);
 });
 
 test("starts the days at the present one, in the forecast's time zone", () => {

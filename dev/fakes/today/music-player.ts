@@ -12,7 +12,11 @@ export function createFakeMusicPlayer() {
 
   const player: MusicPlayer = {
     startPlayback({ url, durationSec }, onStatus) {
-      current = { url, onStatus, status: { state: "playing", positionSec: 0, durationSec: durationSec ?? 0 } };
+      current = {
+        url,
+        onStatus,
+        status: { state: "playing", positionSec: 0, durationSec: durationSec ?? 0 },
+      };
       onStatus(current.status);
       return {
         play: () => simulateStatus({ state: "playing" }),
