@@ -49,12 +49,13 @@ const MAX_HEADERLESS_COLUMN_COUNT = 4;
 const COUNT_PATTERN = /^(\d+|\d{1,3}(?:[\s,.'’]\d{3})+)(?:[.,]0{1,2})?$/;
 
 export function mapCategory(text: string): SpamCategory {
-  return CATEGORY_PATTERNS.find(([, pattern]) => pattern.test(text))?.[0] ?? "other";
+  const normalizedText = text.normalize("NFKC");
+  return CATEGORY_PATTERNS.find(([, pattern]) => pattern.test(normalizedText))?.[0] ?? "other";
 }
 
 /** Parses a whole number, with any thousands separators and a zero fraction. */
 export function parseCount(text: string): number | undefined {
-  const integerPart = COUNT_PATTERN.exec(text)?.[1];
+  const integerPart = COUNT_PATTERN.exec(text.normalize("NFKC"))?.[1];
   return integerPart === undefined ? undefined : Number(integerPart.replaceAll(/\D/g, ""));
 }
 

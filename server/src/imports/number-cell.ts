@@ -1,15 +1,15 @@
 import type { CountryCode } from "libphonenumber-js/max";
 
-import { parseValidNumber } from "../numbers/phone-number";
+import { normalizeNumber } from "../numbers/phone-number";
 import { InvalidRowError } from "./csv-rows";
 
-/** Spreadsheets keep a number as text with `'…` or `="…"`, and can give it a zero fraction. */
-const SPREADSHEET_MARKUP_PATTERN = /^['=]"?|"$|(?<=^\+?\d{7,})[.,]0{1,2}$/g;
+/** Spreadsheets keep a number as text with `'…` or `="…"`, or give it thousands commas or a zero fraction. */
+const SPREADSHEET_MARKUP_PATTERN = /^['=]"?|"$|,(?=\d{3}\b)|(?<=^\+?\d{7,})[.,]0{1,2}$/g;
 const SCIENTIFIC_NOTATION_PATTERN = /^[\d.,]+e\+?\d+$/i;
 
 /** Returns the E.164 form of a cell, or `undefined` if it holds no valid number. */
 export function parseNumberCell(text: string, homeRegion: CountryCode): string | undefined {
-  return parseValidNumber(text.replaceAll(SPREADSHEET_MARKUP_PATTERN, ""), homeRegion)?.number;
+  return normalizeNumber(text.replaceAll(SPREADSHEET_MARKUP_PATTERN, ""), homeRegion);
 }
 
 /** Returns the E.164 form of a cell, or throws InvalidRowError. */
