@@ -4,7 +4,7 @@ import { z } from "zod";
 import { decodeCursor, encodeCursor } from "../http/cursor";
 import { defineRoute } from "../http/route";
 import { createPageSchema, createTextSchema, timestampInputSchema } from "../http/schemas";
-import { numberInputSchema, requireValidNumber } from "../numbers/phone-number";
+import { numberInputSchema, requireNormalizedNumber } from "../numbers/phone-number";
 import { createReputationLookup } from "./lookup";
 import { submitReport, withdrawReport } from "./reports";
 import { reputationSchema, spamCategorySchema, spamReportSchema } from "./schemas";
@@ -30,7 +30,7 @@ export const getReputationRoute = defineRoute(
   (dependencies) => {
     const lookUpReputation = createReputationLookup(dependencies);
     return ({ params }) =>
-      lookUpReputation(requireValidNumber(params.number, dependencies.config.homeRegion).number);
+      lookUpReputation(requireNormalizedNumber(params.number, dependencies.config.homeRegion));
   },
 );
 
@@ -56,7 +56,7 @@ export const createReportRoute = defineRoute(
   (dependencies) => {
     const lookUpReputation = createReputationLookup(dependencies);
     return async ({ body, user }) => {
-      const { number } = requireValidNumber(body.number, dependencies.config.homeRegion);
+      const number = requireNormalizedNumber(body.number, dependencies.config.homeRegion);
       const report = await submitReport(dependencies, user, { ...body, number });
       return { report: serializeReport(report), reputation: await lookUpReputation(number) };
     };
@@ -111,6 +111,6 @@ export const withdrawReportRoute = defineRoute(
       withdrawReport(
         dependencies,
         user,
-        requireValidNumber(params.number, dependencies.config.homeRegion).number,
+        requireNormalizedNumber(params.number, dependencies.config.homeRegion),
       ),
 );

@@ -59,7 +59,9 @@ export const listTopReputationsRoute = defineRoute(
 
       response.type("json").vary("Accept-Encoding");
       response.set({ ETag: etag, "Cache-Control": `public, max-age=0, s-maxage=${PROXY_CACHE_SEC}` });
-      if (request.acceptsEncodings("gzip")) response.set("Content-Encoding", "gzip").send(compressedJson);
+      // `request.fresh` is false under `no-cache`, which fetch adds to every conditional request.
+      if (request.get("If-None-Match")?.includes(etag)) response.status(304).end();
+      else if (request.acceptsEncodings("gzip")) response.set("Content-Encoding", "gzip").send(compressedJson);
       else response.send(json);
       return undefined;
     };
