@@ -20,7 +20,7 @@ export async function createMigratedDatabase(databaseUrl: string): Promise<void>
 export async function createDevDependencies(config: Config): Promise<Dependencies> {
   return {
     config,
-    database: await connectDatabase(config.databaseUrl),
+    database: await connectDatabase(config.databaseUrl, config.databasePoolSize),
     logger: createLogger(config.logLevel),
     getCurrentTime: () => new Date(),
     ...(await createFakeGateways(config)),

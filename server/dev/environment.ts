@@ -7,6 +7,9 @@ export const devEnvironment = {
   HASH_SECRET: "development-only-hash-secret-00000",
   HOST: "127.0.0.1",
   CORS_ORIGIN: "*",
+  // Tests and benchmarks send every request from one address.
+  REQUESTS_PER_ADDRESS_PER_MINUTE: "100000000",
+  CODES_PER_ADDRESS_PER_HOUR: "1000000",
   LOG_LEVEL: "warn",
   ...process.env,
 } satisfies Environment;

@@ -1,32 +1,48 @@
 import cors from "cors";
 import express, { type Express } from "express";
-import helmet from "helmet";
+import helmet, { type HelmetOptions } from "helmet";
 
 import type { Dependencies } from "./dependencies";
 import { createErrorHandler } from "./http/error-handler";
+import { jsonBodyHandlers } from "./http/json-body";
 import { ProblemError } from "./http/problem";
-import { createRequestLog } from "./http/request-log";
+import { createRequestLog, REQUEST_ID_HEADER } from "./http/request-log";
+import type { Metrics } from "./metrics/metrics";
+import { createAddressLimit } from "./rate-limits/address-limit";
 import { routes } from "./registry";
 
-const MAX_JSON_BODY_SIZE = "32kb";
+/** Headers that only govern the display of HTML pages are left out, since no route serves one. */
+const HELMET_OPTIONS: HelmetOptions = {
+  contentSecurityPolicy: { useDefaults: false, directives: { defaultSrc: "'none'", frameAncestors: "'none'" } },
+  crossOriginOpenerPolicy: false,
+  crossOriginResourcePolicy: { policy: "cross-origin" },
+  originAgentCluster: false,
+  referrerPolicy: false,
+  xDnsPrefetchControl: false,
+  xDownloadOptions: false,
+  xFrameOptions: false,
+  xPermittedCrossDomainPolicies: false,
+  xXssProtection: false,
+};
 
 function convertToExpressPath(openApiPath: string): string {
   return openApiPath.replaceAll(/\{(\w+)\}/g, ":$1");
 }
 
-export function createApp(dependencies: Dependencies): Express {
+export function createApp(dependencies: Dependencies, metrics: Metrics): Express {
   const { config, logger } = dependencies;
   const app = express();
   app.set("trust proxy", config.trustedProxyCount);
   app.set("etag", false);
-  app.use(createRequestLog(logger));
-  app.use(helmet({ crossOriginResourcePolicy: { policy: "cross-origin" } }));
-  if (config.corsOrigin)
-    app.use(cors({ origin: config.corsOrigin, exposedHeaders: ["ETag", "Retry-After"] }));
+  app.use(createRequestLog(logger, metrics));
+  app.use(helmet(HELMET_OPTIONS));
+  if (config.corsOrigin) {
+    app.use(cors({ origin: config.corsOrigin, exposedHeaders: ["Date", "ETag", "Retry-After", REQUEST_ID_HEADER] }));
+  }
+  app.use(createAddressLimit(config.requestsPerAddressPerMinute));
 
-  const parseJson = express.json({ limit: MAX_JSON_BODY_SIZE });
   for (const { contract, createRequestHandler } of routes) {
-    const bodyParsers = contract.body ? [parseJson] : [];
+    const bodyParsers = contract.body ? jsonBodyHandlers : [];
     app[contract.method](
       convertToExpressPath(contract.path),
       ...bodyParsers,

@@ -14,15 +14,17 @@ await runCommand(async () => {
   const config = readConfig(process.env);
   const gateways = createGateways(process.env);
   const logger = createLogger(config.logLevel);
-  const database = await connectDatabase(config.databaseUrl);
+  const database = await connectDatabase(config.databaseUrl, config.databasePoolSize);
   await migrateDatabase(database);
 
   const dependencies = { ...gateways, config, logger, database, getCurrentTime: () => new Date() };
   const worker = await startWorker(dependencies, jobs);
   const server = await startServer(dependencies);
-  logger.info({ url: server.url }, "Listening");
+  const stopSignal = Promise.race([once(process, "SIGTERM"), once(process, "SIGINT")]);
+  logger.info({ url: server.url, metricsUrl: server.metricsUrl }, "Listening");
 
-  await Promise.race([once(process, "SIGTERM"), once(process, "SIGINT")]);
+  await stopSignal;
+  logger.info("Draining");
   await Promise.all([server.stop(), worker.stop()]);
   await database.$client.end();
   process.exit(0);

@@ -1,5 +1,4 @@
 import { secondsInHour } from "date-fns/constants";
-import { eq } from "drizzle-orm";
 import type { CountryCode, PhoneNumber } from "libphonenumber-js/max";
 import { z } from "zod";
 
@@ -10,8 +9,8 @@ import { numberInputSchema, requireValidNumber } from "../numbers/phone-number";
 import { createRateLimit } from "../rate-limits/rate-limit";
 import { CODE_LIFETIME_MINUTES, codeSchema, createOneTimeCodes } from "./one-time-codes";
 import { signInUser } from "./sign-in";
-import { users, type User } from "./tables";
-import { signToken } from "./tokens";
+import type { User } from "./tables";
+import { recordActivity, signToken } from "./tokens";
 import { serializeUser, userSchema } from "./user";
 
 const sessionSchema = z.object({ token: z.string(), user: userSchema }).meta({ id: "Session" });
@@ -99,8 +98,7 @@ export const refreshSessionRoute = defineRoute(
   },
   (dependencies) =>
     async ({ user }) => {
-      const { database, getCurrentTime } = dependencies;
-      await database.update(users).set({ lastActiveAt: getCurrentTime() }).where(eq(users.id, user.id));
+      await recordActivity(user, dependencies);
       return createSession(user, dependencies);
     },
 );

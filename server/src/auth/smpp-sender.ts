@@ -35,13 +35,13 @@ function describeSource(address: string) {
   return { source_addr: address, source_addr_ton: typeOfNumber, source_addr_npi: NUMBERING_PLAN.unknown };
 }
 
-/** Resolves when the SMSC accepts the request. A timeout destroys `session`, since its link is probably dead. */
+/** Resolves when the SMSC accepts the request. A timeout is also an error of `session`, whose link is probably dead. */
 function sendRequest(session: Session, command: Command, fields: object, timeoutMs: number): Promise<void> {
   return new Promise((resolve, reject) => {
     const handleClose = () => settleRequest("connection_closed");
     const timer = setTimeout(() => {
       settleRequest("timeout");
-      session.destroy();
+      session.emit("error", new SmppError("timeout"));
     }, timeoutMs);
 
     function settleRequest(failure?: string): void {

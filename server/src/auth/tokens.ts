@@ -1,4 +1,4 @@
-import { addDays } from "date-fns";
+import { addDays, differenceInHours } from "date-fns";
 import { eq } from "drizzle-orm";
 import { errors, jwtVerify, SignJWT } from "jose";
 
@@ -8,6 +8,7 @@ import { users, type User } from "./tables";
 
 const TOKEN_ISSUER = "ringwell";
 const TOKEN_LIFETIME_DAYS = 30;
+const ACTIVITY_PRECISION_HOURS = 24;
 
 export function signToken(user: User, { config, getCurrentTime }: Dependencies): Promise<string> {
   const now = getCurrentTime();
@@ -21,25 +22,39 @@ export function signToken(user: User, { config, getCurrentTime }: Dependencies):
 }
 
 async function readTokenSubject(token: string, { config, getCurrentTime }: Dependencies) {
-  try {
-    const { payload } = await jwtVerify(token, Buffer.from(config.tokenSecret), {
-      algorithms: ["HS256"],
-      issuer: TOKEN_ISSUER,
-      currentDate: getCurrentTime(),
-    });
-    return payload.sub;
-  } catch (error) {
-    if (error instanceof errors.JOSEError) return undefined;
-    throw error;
+  const secrets = [config.tokenSecret, config.secondaryTokenSecret].filter((secret) => secret !== undefined);
+  for (const secret of secrets) {
+    try {
+      const { payload } = await jwtVerify(token, Buffer.from(secret), {
+        algorithms: ["HS256"],
+        issuer: TOKEN_ISSUER,
+        requiredClaims: ["exp"],
+        currentDate: getCurrentTime(),
+      });
+      return payload.sub;
+    } catch (error) {
+      if (!(error instanceof errors.JOSEError)) throw error;
+    }
   }
+  return undefined;
+}
+
+/** Sets `lastActiveAt`, from which sign-in decides whether the number may have a new holder. */
+export async function recordActivity(user: User, { database, getCurrentTime }: Dependencies): Promise<void> {
+  await database.update(users).set({ lastActiveAt: getCurrentTime() }).where(eq(users.id, user.id));
 }
 
 /** Reads the user on every call, so a deleted account or a changed role takes effect at once. */
 export async function authenticateToken(token: string, dependencies: Dependencies): Promise<User> {
   const userId = await readTokenSubject(token, dependencies);
   const [user] = userId ? await dependencies.database.select().from(users).where(eq(users.id, userId)) : [];
-  if (user) return user;
-  throw new ProblemError(401, "unauthenticated", "The bearer token is missing, invalid or expired", {
-    "WWW-Authenticate": "Bearer",
-  });
+  if (!user) {
+    throw new ProblemError(401, "unauthenticated", "The bearer token is missing, invalid or expired", {
+      "WWW-Authenticate": "Bearer",
+    });
+  }
+  if (differenceInHours(dependencies.getCurrentTime(), user.lastActiveAt) >= ACTIVITY_PRECISION_HOURS) {
+    await recordActivity(user, dependencies);
+  }
+  return user;
 }

@@ -1,11 +1,13 @@
-import { WebSocket } from "ws";
+import { WebSocket, type RawData } from "ws";
 import { z } from "zod";
 
 import { authenticateToken } from "../auth/tokens";
 import type { Dependencies } from "../dependencies";
+import { assertNestingDepth } from "../http/json-body";
 import { ProblemError } from "../http/problem";
 import { parseInput } from "../http/schemas";
-import { parseValidNumber } from "../numbers/phone-number";
+import { normalizeNumber } from "../numbers/phone-number";
+import { CLOSE_CODES } from "./close-codes";
 import {
   authenticatedEvent,
   authenticateMessage,
@@ -14,6 +16,7 @@ import {
   subscribeMessage,
 } from "./contracts";
 import type { ClientMessage, MessageContract } from "./event";
+import { createMessageCounter, MESSAGE_LIMIT_DETAIL } from "./message-limit";
 import type { Subscriptions } from "./subscriptions";
 import type { Topic } from "./topic";
 
@@ -45,6 +48,7 @@ export function createConnectionHandler(
     let publicTopics: Topic[] = [];
     let privateTopics: Topic[] = [];
     let previousMessage = Promise.resolve();
+    const countMessage = createMessageCounter();
 
     function sendEvent<Schema extends z.ZodType>(
       { type }: MessageContract<Schema>,
@@ -61,10 +65,10 @@ export function createConnectionHandler(
     function handleSubscribe(data: unknown): void {
       const { numbers, businessIds } = parseInput(subscribeMessage.schema, data, "data");
       const validNumbers = numbers.flatMap(
-        (text) => parseValidNumber(text, dependencies.config.homeRegion) ?? [],
+        (text) => normalizeNumber(text, dependencies.config.homeRegion) ?? [],
       );
       publicTopics = [
-        ...validNumbers.map(({ number }): Topic => `number:${number}`),
+        ...validNumbers.map((number): Topic => `number:${number}`),
         ...businessIds.map((id): Topic => `business:${id.toLowerCase()}`),
       ];
       updateTopics();
@@ -82,6 +86,7 @@ export function createConnectionHandler(
 
     async function handleMessage(text: string): Promise<void> {
       const { type, data } = parseEnvelope(text);
+      assertNestingDepth(data);
       if (type === subscribeMessage.type) return handleSubscribe(data);
       if (type === authenticateMessage.type) return handleAuthenticate(data);
 
@@ -98,10 +103,17 @@ export function createConnectionHandler(
       sendEvent(errorEvent, { code: "internal_error", detail: "The server could not process the message" });
     }
 
-    // Messages are handled in arrival order, so that one sent right after `authenticate` is authenticated.
-    socket.on("message", (buffer) => {
+    function enqueueMessage(buffer: RawData): void {
+      if (socket.readyState !== WebSocket.OPEN) return;
+      if (countMessage() === "exceeded") {
+        sendEvent(errorEvent, { code: "rate_limited", detail: MESSAGE_LIMIT_DETAIL });
+        return socket.close(CLOSE_CODES.policyViolation);
+      }
+      // Messages are handled in arrival order, so that one sent right after `authenticate` is authenticated.
       previousMessage = previousMessage.then(() => handleMessage(buffer.toString())).catch(reportError);
-    });
+    }
+
+    socket.on("message", enqueueMessage);
     socket.on("error", () => socket.terminate());
     socket.on("close", () => subscriptions.removeSubscriber(socket));
   };

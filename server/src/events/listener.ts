@@ -1,6 +1,7 @@
 import pg from "pg";
 import type { Logger } from "pino";
 
+import { CONNECTION_OPTIONS } from "../database/connection";
 import { decodeNotification, NOTIFICATION_CHANNEL, type Notification } from "./notification";
 
 const RECONNECT_DELAY_MS = 500;
@@ -20,7 +21,7 @@ export async function startListener({ databaseUrl, logger, onNotification, onRec
   let isStopped = false;
 
   async function connectClient(): Promise<void> {
-    client = new pg.Client({ connectionString: databaseUrl, keepAlive: true });
+    client = new pg.Client({ connectionString: databaseUrl, ...CONNECTION_OPTIONS });
     client.on("error", (error) => logger.warn({ error }, "Event listener connection failed"));
     client.on("notification", ({ payload }) => payload && onNotification(decodeNotification(payload)));
     await client.connect();

@@ -1,8 +1,12 @@
 import type { Server } from "node:http";
 
+import { millisecondsInDay } from "date-fns/constants";
 import { WebSocketServer, type WebSocket } from "ws";
 
 import type { Dependencies } from "../dependencies";
+import { MAX_JSON_BYTES } from "../http/json-body";
+import type { Metrics } from "../metrics/metrics";
+import { CLOSE_CODES } from "./close-codes";
 import { createConnectionHandler } from "./connection";
 import { heartbeatEvent, sessionEndedEvent } from "./contracts";
 import type { ClientMessage } from "./event";
@@ -10,25 +14,37 @@ import { startListener } from "./listener";
 import type { Notification } from "./notification";
 import { Subscriptions } from "./subscriptions";
 
-const MAX_MESSAGE_BYTES = 32 * 1024;
 const MAX_BUFFERED_BYTES = 256 * 1024;
 const HEARTBEAT_INTERVAL_MS = 25_000;
-const CLOSE_CODES = { policyViolation: 1008, serviceRestart: 1012 };
+const CLOSE_TIMEOUT_MS = 3_000;
+/** A client presents its token again when it reconnects, so a socket cannot long outlive its token. */
+const MAX_SOCKET_LIFETIME_MS = millisecondsInDay;
 
 /** Serves `/events` on `httpServer`, and forwards the events that any instance publishes. */
 export async function startSocketServer(
   httpServer: Server,
   dependencies: Dependencies,
   messages: ClientMessage[],
+  { openSockets }: Metrics,
 ) {
   const socketServer = new WebSocketServer({
     noServer: true,
     path: "/events",
-    maxPayload: MAX_MESSAGE_BYTES,
+    maxPayload: MAX_JSON_BYTES,
   });
   const subscriptions = new Subscriptions<WebSocket>();
   const handleConnection = createConnectionHandler(dependencies, messages, subscriptions);
   const socketsAwaitingPong = new WeakSet<WebSocket>();
+
+  function acceptSocket(socket: WebSocket): void {
+    const lifetimeTimer = setTimeout(() => socket.close(CLOSE_CODES.serviceRestart), MAX_SOCKET_LIFETIME_MS);
+    openSockets.inc();
+    socket.on("close", () => {
+      openSockets.dec();
+      clearTimeout(lifetimeTimer);
+    });
+    handleConnection(socket);
+  }
 
   function deliverNotification({ topic, event }: Notification): void {
     const text = JSON.stringify(event);
@@ -40,7 +56,7 @@ export async function startSocketServer(
   }
 
   function sendHeartbeat(socket: WebSocket): void {
-    if (socketsAwaitingPong.has(socket)) return socket.terminate();
+    if (socketsAwaitingPong.has(socket) || socket.bufferedAmount > MAX_BUFFERED_BYTES) return socket.terminate();
     socketsAwaitingPong.add(socket);
     socket.once("pong", () => socketsAwaitingPong.delete(socket));
     socket.ping();
@@ -63,7 +79,7 @@ export async function startSocketServer(
     HEARTBEAT_INTERVAL_MS,
   );
   httpServer.on("upgrade", (request, socket, head) => {
-    socketServer.handleUpgrade(request, socket, head, handleConnection);
+    socketServer.handleUpgrade(request, socket, head, acceptSocket);
   });
 
   return {
@@ -71,6 +87,7 @@ export async function startSocketServer(
       clearInterval(heartbeatTimer);
       socketServer.close();
       closeAllSockets();
+      setTimeout(() => socketServer.clients.forEach((socket) => socket.terminate()), CLOSE_TIMEOUT_MS).unref();
       await listener.stop();
     },
   };

@@ -1,3 +1,5 @@
+import { setTimeout } from "node:timers/promises";
+
 import { sql } from "drizzle-orm";
 import { z } from "zod";
 
@@ -5,22 +7,40 @@ import type { Area } from "../area";
 import { ProblemError } from "../http/problem";
 import { defineRoute } from "../http/route";
 
+const READINESS_TIMEOUT_MS = 5_000;
+
+const healthSchema = z.object({ status: z.literal("ok") });
+
 const getHealthRoute = defineRoute(
   {
     operationId: "getHealth",
-    summary: "Check that the database answers",
+    summary: "Check readiness: the database answers",
     method: "get",
     path: "/health",
     access: "guest",
-    response: z.object({ status: z.literal("ok") }),
+    response: healthSchema,
   },
   ({ database }) =>
     async () => {
-      await database.execute(sql`select 1`).catch(() => {
-        throw new ProblemError(503, "database_unavailable", "The database does not answer");
-      });
+      const isReady = await Promise.race([
+        database.execute(sql`select 1`).then(Boolean, () => false),
+        setTimeout(READINESS_TIMEOUT_MS, false, { ref: false }),
+      ]);
+      if (!isReady) throw new ProblemError(503, "database_unavailable", "The database does not answer");
       return { status: "ok" as const };
     },
 );
 
-export const healthArea: Area = { routes: [getHealthRoute] };
+const getLivenessRoute = defineRoute(
+  {
+    operationId: "getLiveness",
+    summary: "Check liveness: the process answers",
+    method: "get",
+    path: "/health/live",
+    access: "guest",
+    response: healthSchema,
+  },
+  () => async () => ({ status: "ok" as const }),
+);
+
+export const healthArea: Area = { routes: [getHealthRoute, getLivenessRoute] };

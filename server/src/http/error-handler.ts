@@ -3,7 +3,9 @@ import { STATUS_CODES } from "node:http";
 import type { ErrorRequestHandler } from "express";
 import type { Logger } from "pino";
 
+import { isConnectionError } from "../database/errors";
 import { ProblemError } from "./problem";
+import { REQUEST_ID_HEADER } from "./request-log";
 
 const PARSER_ERROR_CODES: Record<number, string> = {
   413: "payload_too_large",
@@ -17,7 +19,7 @@ function isParserError(error: unknown): error is Error & { status: number } {
   );
 }
 
-function convertToProblem(error: unknown, logger: Logger): ProblemError {
+function convertToProblem(error: unknown, logger: Logger, requestId: unknown): ProblemError {
   if (error instanceof ProblemError) return error;
   if (isParserError(error)) {
     return new ProblemError(
@@ -26,13 +28,16 @@ function convertToProblem(error: unknown, logger: Logger): ProblemError {
       error.message,
     );
   }
-  logger.error({ error }, "Request failed");
+  logger.error({ error, requestId }, "Request failed");
+  if (isConnectionError(error)) {
+    return new ProblemError(503, "service_unavailable", "A service that the server needs does not answer");
+  }
   return new ProblemError(500, "internal_error", "The server could not complete the request");
 }
 
 export function createErrorHandler(logger: Logger): ErrorRequestHandler {
   return (error, _request, response, _next) => {
-    const { status, code, message, headers } = convertToProblem(error, logger);
+    const { status, code, message, headers } = convertToProblem(error, logger, response.get(REQUEST_ID_HEADER));
     if (response.headersSent) {
       response.destroy();
       return;

@@ -1,17 +1,30 @@
+import { randomUUID } from "node:crypto";
+
 import type { RequestHandler } from "express";
 import type { Logger } from "pino";
 
-/** Logs the route pattern instead of the URL, which can hold a phone number, a coordinate or search text. */
-export function createRequestLog(logger: Logger): RequestHandler {
+import type { Metrics } from "../metrics/metrics";
+
+export const REQUEST_ID_HEADER = "X-Request-Id";
+
+/** A proxy's UUID, with or without hyphens. Other values are not logged, since a client can choose them. */
+const REQUEST_ID_PATTERN = /^[\da-f]{8}(-?[\da-f]{4}){3}-?[\da-f]{12}$/i;
+
+/** Records the route pattern instead of the URL, which can hold a phone number, a coordinate or search text. */
+export function createRequestLog(logger: Logger, { requestDuration }: Metrics): RequestHandler {
   return (request, response, next) => {
     const startTime = performance.now();
-    response.once("finish", () => {
-      logger.info({
-        method: request.method,
-        route: request.route?.path,
-        status: response.statusCode,
-        durationMs: Math.round(performance.now() - startTime),
-      });
+    const proxyRequestId = request.get(REQUEST_ID_HEADER) ?? "";
+    const requestId = REQUEST_ID_PATTERN.test(proxyRequestId) ? proxyRequestId : randomUUID();
+    response.setHeader(REQUEST_ID_HEADER, requestId);
+
+    response.on("finish", () => {
+      const durationMs = performance.now() - startTime;
+      const { method } = request;
+      const route: string = request.route?.path ?? "unmatched";
+      const status = response.statusCode;
+      requestDuration.observe({ method, route, status }, durationMs / 1000);
+      logger.info({ requestId, method, route, status, durationMs: Math.round(durationMs) });
     });
     next();
   };

@@ -1,4 +1,4 @@
-import { pino, type DestinationStream, type Logger } from "pino";
+import { destination, pino, type DestinationStream, type Logger } from "pino";
 
 /** Error messages can quote query parameters, such as phone numbers, so only the type, code and frames are logged. */
 function serializeError(error: unknown): object {
@@ -12,6 +12,6 @@ function serializeError(error: unknown): object {
 }
 
 /** Log an error as `logger.error({ error }, "message")`. */
-export function createLogger(level: string, destination?: DestinationStream): Logger {
-  return pino({ level, serializers: { error: serializeError } }, destination);
+export function createLogger(level: string, stream: DestinationStream = destination({ sync: false })): Logger {
+  return pino({ level, serializers: { error: serializeError } }, stream);
 }

@@ -20,10 +20,19 @@ interface RateLimiter {
   resetCount(key: string): Promise<void>;
 }
 
+/** Turns rate-limiter-flexible's rejection into a 429. A failure of its store is returned unchanged. */
+export function convertRejection(rejection: unknown, { name, maxCount, windowSec }: RateLimitOptions): unknown {
+  if (!(rejection instanceof RateLimiterRes)) return rejection;
+  const detail = `${name} is limited to ${maxCount} per ${windowSec} seconds`;
+  const retryAfterSec = Math.ceil(rejection.msBeforeNext / 1000);
+  return new ProblemError(429, "rate_limited", detail, { "Retry-After": String(retryAfterSec) });
+}
+
 export function createRateLimiter(
   { database, config }: RateLimitDependencies,
-  { name, maxCount, windowSec }: RateLimitOptions,
+  options: RateLimitOptions,
 ): RateLimiter {
+  const { name, maxCount, windowSec } = options;
   const limiter = new RateLimiterPostgres({
     storeClient: database.$client,
     storeType: "pool",
@@ -38,14 +47,9 @@ export function createRateLimiter(
 
   return {
     async countUse(key) {
-      try {
-        await limiter.consume(hashKey(key));
-      } catch (error) {
-        if (!(error instanceof RateLimiterRes)) throw error;
-        const detail = `${name} is limited to ${maxCount} per ${windowSec} seconds`;
-        const retryAfterSec = Math.ceil(error.msBeforeNext / 1000);
-        throw new ProblemError(429, "rate_limited", detail, { "Retry-After": String(retryAfterSec) });
-      }
+      await limiter.consume(hashKey(key)).catch((rejection: unknown) => {
+        throw convertRejection(rejection, options);
+      });
     },
     async resetCount(key) {
       await limiter.delete(hashKey(key));

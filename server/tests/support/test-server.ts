@@ -59,6 +59,7 @@ export async function startTestServer({ environment = {}, startTime = new Date()
 
   return {
     url: server.url,
+    metricsUrl: server.metricsUrl,
     dependencies,
     database: dependencies.database,
     guest: supertest(server.url),
