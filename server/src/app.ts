@@ -13,7 +13,10 @@ import { routes } from "./registry";
 
 /** Headers that only govern the display of HTML pages are left out, since no route serves one. */
 const HELMET_OPTIONS: HelmetOptions = {
-  contentSecurityPolicy: { useDefaults: false, directives: { defaultSrc: "'none'", frameAncestors: "'none'" } },
+  contentSecurityPolicy: {
+    useDefaults: false,
+    directives: { defaultSrc: "'none'", frameAncestors: "'none'" },
+  },
   crossOriginOpenerPolicy: false,
   crossOriginResourcePolicy: { policy: "cross-origin" },
   originAgentCluster: false,
@@ -37,7 +40,9 @@ export function createApp(dependencies: Dependencies, metrics: Metrics): Express
   app.use(createRequestLog(logger, metrics));
   app.use(helmet(HELMET_OPTIONS));
   if (config.corsOrigin) {
-    app.use(cors({ origin: config.corsOrigin, exposedHeaders: ["Date", "ETag", "Retry-After", REQUEST_ID_HEADER] }));
+    app.use(
+      cors({ origin: config.corsOrigin, exposedHeaders: ["Date", "ETag", "Retry-After", REQUEST_ID_HEADER] }),
+    );
   }
   app.use(createAddressLimit(config.requestsPerAddressPerMinute));
 

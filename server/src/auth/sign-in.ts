@@ -8,7 +8,10 @@ import { users, type User } from "./tables";
 const NUMBER_RECYCLING_DAYS = 90;
 
 /** Returns the account of the E.164 `number`, whose holder has just confirmed a code. Creates it if missing. */
-export async function signInUser({ database, getCurrentTime }: Pick<Dependencies, "database" | "getCurrentTime">, number: string): Promise<User> {
+export async function signInUser(
+  { database, getCurrentTime }: Pick<Dependencies, "database" | "getCurrentTime">,
+  number: string,
+): Promise<User> {
   const now = getCurrentTime();
 
   // After a long inactivity the number can have a new holder, who must not inherit privileges or messages.

@@ -18,13 +18,20 @@ const databaseSettingsSchema = z.object({
 
 const serverSettingsSchema = databaseSettingsSchema.extend({
   TOKEN_SECRET: z.string().min(32).describe("a random string of at least 32 characters"),
-  SECONDARY_TOKEN_SECRET: z.string().min(32).optional().describe("another TOKEN_SECRET whose tokens are accepted"),
+  SECONDARY_TOKEN_SECRET: z
+    .string()
+    .min(32)
+    .optional()
+    .describe("another TOKEN_SECRET whose tokens are accepted"),
   HASH_SECRET: z.string().min(32).describe("a second random string of at least 32 characters"),
   HOST: z.string().default("0.0.0.0").describe("the address to listen on"),
   PORT: portSchema.default(3000).describe("a TCP port number"),
   METRICS_HOST: z.string().default("127.0.0.1").describe("the address to serve metrics on"),
   METRICS_PORT: portSchema.optional().describe("a TCP port number other than PORT"),
-  DATABASE_POOL_SIZE: countSchema.min(2).default(DEFAULT_POOL_SIZE).describe("a connection count of at least 2"),
+  DATABASE_POOL_SIZE: countSchema
+    .min(2)
+    .default(DEFAULT_POOL_SIZE)
+    .describe("a connection count of at least 2"),
   TRUSTED_PROXY_COUNT: z.coerce
     .number()
     .int()
@@ -37,7 +44,9 @@ const serverSettingsSchema = databaseSettingsSchema.extend({
     .pipe(z.array(regionSchema))
     .optional()
     .describe("the comma-separated regions whose mobile numbers may receive codes, such as US,CA"),
-  REQUESTS_PER_ADDRESS_PER_MINUTE: countSchema.default(30_000).describe("the number of requests that one IP address may send to an instance in a minute"),
+  REQUESTS_PER_ADDRESS_PER_MINUTE: countSchema
+    .default(30_000)
+    .describe("the number of requests that one IP address may send to an instance in a minute"),
   CODES_PER_ADDRESS_PER_HOUR: countSchema
     .default(3_000)
     .describe("the number of one-time codes that one IP address may request in an hour"),

@@ -7,7 +7,11 @@ import { OperatorError } from "../config/operator-error";
 export const DEFAULT_POOL_SIZE = 20;
 
 /** TCP keep-alive detects a database host that has disappeared without closing its connections. */
-export const CONNECTION_OPTIONS = { connectionTimeoutMillis: 5_000, keepAlive: true, keepAliveInitialDelayMillis: 10_000 };
+export const CONNECTION_OPTIONS = {
+  connectionTimeoutMillis: 5_000,
+  keepAlive: true,
+  keepAliveInitialDelayMillis: 10_000,
+};
 
 export type Database = NodePgDatabase & { $client: pg.Pool };
 

@@ -56,7 +56,8 @@ export async function startSocketServer(
   }
 
   function sendHeartbeat(socket: WebSocket): void {
-    if (socketsAwaitingPong.has(socket) || socket.bufferedAmount > MAX_BUFFERED_BYTES) return socket.terminate();
+    if (socketsAwaitingPong.has(socket) || socket.bufferedAmount > MAX_BUFFERED_BYTES)
+      return socket.terminate();
     socketsAwaitingPong.add(socket);
     socket.once("pong", () => socketsAwaitingPong.delete(socket));
     socket.ping();
@@ -87,7 +88,10 @@ export async function startSocketServer(
       clearInterval(heartbeatTimer);
       socketServer.close();
       closeAllSockets();
-      setTimeout(() => socketServer.clients.forEach((socket) => socket.terminate()), CLOSE_TIMEOUT_MS).unref();
+      setTimeout(
+        () => socketServer.clients.forEach((socket) => socket.terminate()),
+        CLOSE_TIMEOUT_MS,
+      ).unref();
       await listener.stop();
     },
   };

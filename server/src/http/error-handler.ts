@@ -37,7 +37,11 @@ function convertToProblem(error: unknown, logger: Logger, requestId: unknown): P
 
 export function createErrorHandler(logger: Logger): ErrorRequestHandler {
   return (error, _request, response, _next) => {
-    const { status, code, message, headers } = convertToProblem(error, logger, response.get(REQUEST_ID_HEADER));
+    const { status, code, message, headers } = convertToProblem(
+      error,
+      logger,
+      response.get(REQUEST_ID_HEADER),
+    );
     if (response.headersSent) {
       response.destroy();
       return;

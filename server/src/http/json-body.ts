@@ -9,7 +9,11 @@ const MAX_NESTING_DEPTH = 8;
 export function assertNestingDepth(value: unknown, depth = 1): void {
   if (typeof value !== "object" || value === null) return;
   if (depth > MAX_NESTING_DEPTH) {
-    throw new ProblemError(400, "invalid_request", `JSON must be nested at most ${MAX_NESTING_DEPTH} levels deep`);
+    throw new ProblemError(
+      400,
+      "invalid_request",
+      `JSON must be nested at most ${MAX_NESTING_DEPTH} levels deep`,
+    );
   }
   for (const child of Object.values(value)) assertNestingDepth(child, depth + 1);
 }

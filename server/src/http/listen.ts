@@ -15,9 +15,14 @@ interface ListenOptions {
 }
 
 /** Returns the URL that `server` listens on. */
-export async function startListening(server: Server, { host, port, settingNames }: ListenOptions): Promise<string> {
+export async function startListening(
+  server: Server,
+  { host, port, settingNames }: ListenOptions,
+): Promise<string> {
   await once(server.listen(port, host), "listening").catch((error: NodeJS.ErrnoException) => {
-    throw new OperatorError(`Cannot listen on ${host}:${port} (${error.code}). Set ${settingNames} to a free address.`);
+    throw new OperatorError(
+      `Cannot listen on ${host}:${port} (${error.code}). Set ${settingNames} to a free address.`,
+    );
   });
   return `http://${host}:${(server.address() as AddressInfo).port}`;
 }

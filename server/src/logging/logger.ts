@@ -12,6 +12,9 @@ function serializeError(error: unknown): object {
 }
 
 /** Log an error as `logger.error({ error }, "message")`. */
-export function createLogger(level: string, stream: DestinationStream = destination({ sync: false })): Logger {
+export function createLogger(
+  level: string,
+  stream: DestinationStream = destination({ sync: false }),
+): Logger {
   return pino({ level, serializers: { error: serializeError } }, stream);
 }

@@ -1,4 +1,9 @@
-import { getCountryCallingCode, parsePhoneNumberFromString, PhoneNumber, type CountryCode } from "libphonenumber-js/max";
+import {
+  getCountryCallingCode,
+  parsePhoneNumberFromString,
+  PhoneNumber,
+  type CountryCode,
+} from "libphonenumber-js/max";
 
 import { ProblemError } from "../http/problem";
 import { createTextSchema } from "../http/schemas";

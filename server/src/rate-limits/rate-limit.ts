@@ -21,7 +21,10 @@ interface RateLimiter {
 }
 
 /** Turns rate-limiter-flexible's rejection into a 429. A failure of its store is returned unchanged. */
-export function convertRejection(rejection: unknown, { name, maxCount, windowSec }: RateLimitOptions): unknown {
+export function convertRejection(
+  rejection: unknown,
+  { name, maxCount, windowSec }: RateLimitOptions,
+): unknown {
   if (!(rejection instanceof RateLimiterRes)) return rejection;
   const detail = `${name} is limited to ${maxCount} per ${windowSec} seconds`;
   const retryAfterSec = Math.ceil(rejection.msBeforeNext / 1000);

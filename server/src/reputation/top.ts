@@ -61,7 +61,8 @@ export const listTopReputationsRoute = defineRoute(
       response.set({ ETag: etag, "Cache-Control": `public, max-age=0, s-maxage=${PROXY_CACHE_SEC}` });
       // `request.fresh` is false under `no-cache`, which fetch adds to every conditional request.
       if (request.get("If-None-Match")?.includes(etag)) response.status(304).end();
-      else if (request.acceptsEncodings("gzip")) response.set("Content-Encoding", "gzip").send(compressedJson);
+      else if (request.acceptsEncodings("gzip"))
+        response.set("Content-Encoding", "gzip").send(compressedJson);
       else response.send(json);
       return undefined;
     };

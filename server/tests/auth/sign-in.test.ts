@@ -13,7 +13,8 @@ const WRONG_CODE = "000000";
 async function startSignInServer(options?) {
   const server = await startTestServer(options);
   const requestCode = (number = NUMBER) => server.guest.post("/auth/code").send({ number });
-  const verifyCode = (code = DEV_CODE, number = NUMBER) => server.guest.post("/auth/verify").send({ number, code });
+  const verifyCode = (code = DEV_CODE, number = NUMBER) =>
+    server.guest.post("/auth/verify").send({ number, code });
 
   async function signIn(number = NUMBER) {
     await requestCode(number).expect(204);
@@ -36,7 +37,11 @@ describe("codes", () => {
   });
 
   test("are six random digits in production", () => {
-    const environment = { SMPP_URL: "smpp://127.0.0.1:2775", SMPP_SYSTEM_ID: "id", SMPP_PASSWORD: "password" };
+    const environment = {
+      SMPP_URL: "smpp://127.0.0.1:2775",
+      SMPP_SYSTEM_ID: "id",
+      SMPP_PASSWORD: "password",
+    };
     const codes = Array.from({ length: 200 }, createAuthGateways(environment).generateCode);
 
     expect(codes.filter((code) => !/^\d{6}$/.test(code))).toEqual([]);
@@ -187,7 +192,12 @@ describe("accounts", () => {
     { days: 90, expected: { role: "user", isSubscriber: false, displayName: "" } },
   ])("have the role $expected.role after $days inactive days", async ({ days, expected }) => {
     const { createUser, signIn, advanceTime } = await startSignInServer();
-    const columns = { authSubject: NUMBER, role: "moderator", displayName: "Dana", subscriberVerifiedAt: new Date() };
+    const columns = {
+      authSubject: NUMBER,
+      role: "moderator",
+      displayName: "Dana",
+      subscriberVerifiedAt: new Date(),
+    };
     const { id } = await createUser(columns);
     advanceTime({ days });
 

@@ -84,7 +84,9 @@ test("rejects when the SMSC is down", async () => {
   const { smsc, sender } = await connectSender();
   smsc.stopServer();
 
-  await expect(sender.sendSms(NUMBER, "text")).rejects.toMatchObject({ code: "bind_transmitter:connection_closed" });
+  await expect(sender.sendSms(NUMBER, "text")).rejects.toMatchObject({
+    code: "bind_transmitter:connection_closed",
+  });
 });
 
 test.each(["bind_transmitter", "submit_sm"])("recovers after %s times out", async (command) => {

@@ -19,9 +19,18 @@ function signClaims(claims, secret, alg = "HS256") {
 test.each([
   { name: "signed with another secret", createToken: (claims) => signClaims(claims, OTHER_SECRET) },
   { name: "unsigned", createToken: (claims) => new UnsecuredJWT(claims).encode() },
-  { name: "signed with another algorithm", createToken: (claims, secret) => signClaims(claims, secret, "HS512") },
-  { name: "of another issuer", createToken: (claims, secret) => signClaims({ ...claims, iss: "other" }, secret) },
-  { name: "without expiry", createToken: (claims, secret) => signClaims({ ...claims, exp: undefined }, secret) },
+  {
+    name: "signed with another algorithm",
+    createToken: (claims, secret) => signClaims(claims, secret, "HS512"),
+  },
+  {
+    name: "of another issuer",
+    createToken: (claims, secret) => signClaims({ ...claims, iss: "other" }, secret),
+  },
+  {
+    name: "without expiry",
+    createToken: (claims, secret) => signClaims({ ...claims, exp: undefined }, secret),
+  },
   { name: "malformed", createToken: () => "a.b.c" },
 ])("refuses a token that is $name", async ({ createToken }) => {
   const server = await startTestServer();
@@ -66,7 +75,9 @@ test("renews a token of the secondary secret under the primary one", async () =>
   const { token } = await oldServer.createUser();
   const { databaseUrl, tokenSecret } = oldServer.dependencies.config;
   const environment = { DATABASE_URL: databaseUrl, TOKEN_SECRET: OTHER_SECRET };
-  const rotatingServer = await startTestServer({ environment: { ...environment, SECONDARY_TOKEN_SECRET: tokenSecret } });
+  const rotatingServer = await startTestServer({
+    environment: { ...environment, SECONDARY_TOKEN_SECRET: tokenSecret },
+  });
   const newServer = await startTestServer({ environment });
 
   const { body } = await rotatingServer.guest.post("/auth/refresh").auth(token, { type: "bearer" });

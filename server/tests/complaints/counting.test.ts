@@ -14,7 +14,10 @@ const { SAMPLE_DATA_DIRECTORY } = process.env;
 
 /** Each row is `category,count,date` of SPAM_NUMBER. */
 function importRows(server, ...rows) {
-  return importText(server, ["number,category,count,date", ...rows.map((row) => `${SPAM_NUMBER},${row}`)].join("\n"));
+  return importText(
+    server,
+    ["number,category,count,date", ...rows.map((row) => `${SPAM_NUMBER},${row}`)].join("\n"),
+  );
 }
 
 function readTables({ database }) {
@@ -55,7 +58,11 @@ test.each(["scam,7,2027-01-01", "scam,,2027-01-01", "scam,7,", ",,"])(
 test.each([
   { name: "an updated total", files: [["ads,12,2027-01-01"], ["ads,15,2027-01-09"]], expected: 15 },
   { name: "an older total", files: [["ads,15,2027-01-09"], ["ads,12,2027-01-01"]], expected: 15 },
-  { name: "a total with a new category", files: [["ads,12,2027-01-01"], ["scam,12,2027-01-01"]], expected: 12 },
+  {
+    name: "a total with a new category",
+    files: [["ads,12,2027-01-01"], ["scam,12,2027-01-01"]],
+    expected: 12,
+  },
   { name: "a plain list after a total", files: [["ads,12,2027-01-01"], [",,"]], expected: 12 },
   { name: "totals by category", files: [["ads,2,2027-01-01", "scam,3,2027-01-04"]], expected: 5 },
   { name: "equal complaints in one file", files: [["ads,,2027-01-01", "ads,,2027-01-01"]], expected: 2 },

@@ -21,8 +21,14 @@ test.each([
   { name: "no header", content: ROW },
   { name: "no header and another column order", content: "2025550190;24.12.2026;3;debt" },
   { name: "a BOM and CRLF", content: `\uFEFF${HEADER}\r\n${ROW}\r\n` },
-  { name: "UTF-16 and tabs", content: Buffer.from(`\uFEFF${HEADER}\n${ROW}`.replaceAll(",", "\t"), "utf16le") },
-  { name: "semicolons", content: "Phone Number;Category;Count;Date\n(202) 555-0190;Debt, old;3,0;24/12/2026" },
+  {
+    name: "UTF-16 and tabs",
+    content: Buffer.from(`\uFEFF${HEADER}\n${ROW}`.replaceAll(",", "\t"), "utf16le"),
+  },
+  {
+    name: "semicolons",
+    content: "Phone Number;Category;Count;Date\n(202) 555-0190;Debt, old;3,0;24/12/2026",
+  },
   { name: "a title and blank rows", content: `Complaints,,,\n\n${HEADER}\n,,,\n${ROW}\n\n` },
   { name: "a number kept as text", content: `${HEADER}\n="+12025550190",debt,3,46380` },
 ])("reads a file with $name", async ({ content }) => {
@@ -82,7 +88,11 @@ test.each([
   { name: "ambiguous dates", content: `${HEADER}\n2025550190,scam,1,1/2/2027`, expected: "--date-order" },
   { name: "no number column", content: "name,city\nAda,Reno", expected: "has no header" },
   { name: "an early open quote", content: `${HEADER}\n2025550190,"scam,1,`, expected: "is not valid CSV" },
-  { name: "a late open quote", content: `${HEADER}\n${`${ROW}\n`.repeat(9_000)}"`, expected: "is not valid CSV" },
+  {
+    name: "a late open quote",
+    content: `${HEADER}\n${`${ROW}\n`.repeat(9_000)}"`,
+    expected: "is not valid CSV",
+  },
 ])("refuses a file with $name, and stores nothing", async ({ content, expected }) => {
   const server = await startTestServer({ startTime });
 
@@ -91,7 +101,9 @@ test.each([
 });
 
 test("names a file that does not exist", async () => {
-  await expect(importFile(await startTestServer(), "missing.csv")).rejects.toThrow("missing.csv cannot be read");
+  await expect(importFile(await startTestServer(), "missing.csv")).rejects.toThrow(
+    "missing.csv cannot be read",
+  );
 });
 
 test.each([

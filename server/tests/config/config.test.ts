@@ -15,7 +15,9 @@ test.each([
   { name: "SMS_REGIONS", value: "US,XX" },
   { name: "PORT", value: "http" },
 ])("says in one line what to set when $name is $value", ({ name, value }) => {
-  expect(() => readConfig({ ...devEnvironment, [name]: value })).toThrow(new RegExp(`^Set ${name} to [^\\n]+$`));
+  expect(() => readConfig({ ...devEnvironment, [name]: value })).toThrow(
+    new RegExp(`^Set ${name} to [^\\n]+$`),
+  );
 });
 
 test("requires the SMSC's settings", () => {
@@ -29,7 +31,9 @@ test("sends codes to the home region by default", () => {
 test("names an unreachable database without its password", async () => {
   const host = `127.0.0.1:${await getPort()}`;
 
-  const error = await connectDatabase(`postgresql://user:hunter2@${host}/ringwell`).catch((failure) => failure);
+  const error = await connectDatabase(`postgresql://user:hunter2@${host}/ringwell`).catch(
+    (failure) => failure,
+  );
 
   expect(error.message).toContain(`Cannot connect to PostgreSQL at ${host}/ringwell`);
   expect(error.message).not.toContain("hunter2");

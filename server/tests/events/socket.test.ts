@@ -33,7 +33,9 @@ test("answers a message that is not JSON with an error event", async () => {
 
 test("delivers a report on one instance to a subscriber on another", async () => {
   const server = await startTestServer();
-  const otherServer = await startTestServer({ environment: { DATABASE_URL: server.dependencies.config.databaseUrl } });
+  const otherServer = await startTestServer({
+    environment: { DATABASE_URL: server.dependencies.config.databaseUrl },
+  });
   const { subscribeTo, takeEvent } = await otherServer.openSocket();
   await subscribeTo({ numbers: ["(202) 555-0190"] });
 
@@ -96,7 +98,9 @@ test("refuses an event that does not fit a notification", async () => {
   const { database } = await startTestServer();
   const text = randomBytes(8_000).toString("hex");
 
-  await expect(publishEvent(database, "user:1", sampleEvent, { text })).rejects.toMatchObject({ status: 413 });
+  await expect(publishEvent(database, "user:1", sampleEvent, { text })).rejects.toMatchObject({
+    status: 413,
+  });
 });
 
 test("refuses an invalid token", async () => {

@@ -40,7 +40,10 @@ describe("errors", () => {
     const response = await guest.get(`/reputation/${SPAM_NUMBER}`);
 
     expectProblem(response, 500, "internal_error");
-    expect(JSON.parse(lines[0])).toMatchObject({ requestId: response.headers["x-request-id"], msg: "Request failed" });
+    expect(JSON.parse(lines[0])).toMatchObject({
+      requestId: response.headers["x-request-id"],
+      msg: "Request failed",
+    });
     expect(response.text + lines.join("")).not.toMatch(/2025550190|number_reputations/);
   });
 });
@@ -48,7 +51,12 @@ describe("errors", () => {
 describe("limits", () => {
   test.each([
     { name: "malformed JSON", text: "{", status: 400, detail: "JSON" },
-    { name: "a body over 32 kB", text: JSON.stringify({ number: "1".repeat(33_000) }), status: 413, detail: "large" },
+    {
+      name: "a body over 32 kB",
+      text: JSON.stringify({ number: "1".repeat(33_000) }),
+      status: 413,
+      detail: "large",
+    },
     { name: "deep nesting", text: "[".repeat(10_000) + "]".repeat(10_000), status: 400, detail: "8 levels" },
   ])("refuse $name", async ({ text, status, detail }) => {
     const { guest } = await startTestServer();
@@ -74,7 +82,11 @@ describe("request IDs", () => {
     const { headers } = await guest.get(`/reputation/${SPAM_NUMBER}`);
 
     const entry = JSON.parse(await vi.waitUntil(() => lines[0]));
-    expect(entry).toMatchObject({ requestId: headers["x-request-id"], route: "/reputation/:number", status: 200 });
+    expect(entry).toMatchObject({
+      requestId: headers["x-request-id"],
+      route: "/reputation/:number",
+      status: 200,
+    });
   });
 
   test.each([

@@ -36,7 +36,8 @@ describe("a lookup", () => {
   test("names the verified business among those that share the number", async () => {
     const server = await startTestServer();
     const columns = { number: SPAM_NUMBER, category: "other", address: "1 Main St", lat: 0, lon: 0 };
-    for (const name of ["First", "Verified", "Last"]) await createBusiness(server.database, { ...columns, name }, new Date());
+    for (const name of ["First", "Verified", "Last"])
+      await createBusiness(server.database, { ...columns, name }, new Date());
     await server.database.update(businesses).set({ verified: true }).where(eq(businesses.name, "Verified"));
 
     expect((await getReputation(server)).business).toEqual({
@@ -51,7 +52,14 @@ describe("a lookup", () => {
   test("gets its own answer when it shares a batch", async () => {
     const { dependencies } = await startTestServer();
     await seedReputation(dependencies);
-    const numbers = ["+13055550164", SPAM_NUMBER, "+12025550173", "+13125550118", "+12025550173", "+12125550147"];
+    const numbers = [
+      "+13055550164",
+      SPAM_NUMBER,
+      "+12025550173",
+      "+13125550118",
+      "+12025550173",
+      "+12125550147",
+    ];
 
     const reputations = await Promise.all(numbers.map(createReputationLookup(dependencies)));
 
@@ -92,7 +100,9 @@ describe("decay", () => {
 
     await refreshExpiredCountsJob.run(server.dependencies);
 
-    expect(await server.database.select().from(numberReputations)).toMatchObject([{ recentReporterCount: 0 }]);
+    expect(await server.database.select().from(numberReputations)).toMatchObject([
+      { recentReporterCount: 0 },
+    ]);
   });
 });
 

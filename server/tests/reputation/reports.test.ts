@@ -17,12 +17,16 @@ async function startServerWithUser() {
 }
 
 function reportDistinctNumbers(user, count, firstNumber = 13122000000) {
-  return Promise.all(Array.from({ length: count }, (_, index) => postReport(user, { number: `+${firstNumber + index}` })));
+  return Promise.all(
+    Array.from({ length: count }, (_, index) => postReport(user, { number: `+${firstNumber + index}` })),
+  );
 }
 
 function changeStatus({ database, dependencies }, from, to) {
   const change = { number: SPAM_NUMBER, from: [from], to };
-  return database.transaction((transaction) => changeReportStatus(transaction, change, dependencies.getCurrentTime()));
+  return database.transaction((transaction) =>
+    changeReportStatus(transaction, change, dependencies.getCurrentTime()),
+  );
 }
 
 describe("a report", () => {
@@ -51,13 +55,19 @@ describe("a report", () => {
 
     await postReport(user, { category: "loan" });
 
-    expect(await getReputation(server)).toMatchObject({ reportCount: 1, categoryCounts: { scam: 0, loan: 1 } });
+    expect(await getReputation(server)).toMatchObject({
+      reportCount: 1,
+      categoryCounts: { scam: 0, loan: 1 },
+    });
   });
 
   test("is counted once per user under concurrent requests", async () => {
     const { server, user } = await startServerWithUser();
 
-    await Promise.all([reportAsNewUsers(server, 30), ...Array.from({ length: 10 }, () => postReport(user).expect(201))]);
+    await Promise.all([
+      reportAsNewUsers(server, 30),
+      ...Array.from({ length: 10 }, () => postReport(user).expect(201)),
+    ]);
 
     expect((await getReputation(server)).reportCount).toBe(31);
   });
@@ -155,7 +165,11 @@ describe("a report from the outbox", () => {
     const idempotencyKey = randomUUID();
     await postReport(user, { idempotencyKey });
 
-    expectProblem(await postReport(user, { idempotencyKey, number: "+12025550191" }), 409, "idempotency_key_reused");
+    expectProblem(
+      await postReport(user, { idempotencyKey, number: "+12025550191" }),
+      409,
+      "idempotency_key_reused",
+    );
   });
 });
 

@@ -20,7 +20,10 @@ export async function importFile({ database, dependencies }, path, options = {})
   const lines = [];
   const reporter = createImportReporter({ log: (line) => lines.push(line), error: () => {} });
   const now = dependencies.getCurrentTime();
-  return { ...(await importComplaints(database, { path, homeRegion: "US", now, reporter, ...options })), lines };
+  return {
+    ...(await importComplaints(database, { path, homeRegion: "US", now, reporter, ...options })),
+    lines,
+  };
 }
 
 export async function importText(server, content, options = {}) {

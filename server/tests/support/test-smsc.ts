@@ -17,7 +17,8 @@ export async function startTestSmsc() {
     });
     session.on("submit_sm", (pdu) => {
       smsc.submissions.push(pdu);
-      if (smsc.ignoredCommand !== pdu.command) session.send(pdu.response({ command_status: smsc.submitStatus }));
+      if (smsc.ignoredCommand !== pdu.command)
+        session.send(pdu.response({ command_status: smsc.submitStatus }));
     });
   });
   await once(server.listen(0, "127.0.0.1"), "listening");
@@ -25,7 +26,11 @@ export async function startTestSmsc() {
   const url = `smpp://127.0.0.1:${server.address().port}`;
   const smsc = {
     url,
-    environment: { SMPP_URL: url, SMPP_SYSTEM_ID: SMSC_ACCOUNT.systemId, SMPP_PASSWORD: SMSC_ACCOUNT.password },
+    environment: {
+      SMPP_URL: url,
+      SMPP_SYSTEM_ID: SMSC_ACCOUNT.systemId,
+      SMPP_PASSWORD: SMSC_ACCOUNT.password,
+    },
     sessions: server.sessions,
     submissions: [],
     bindCount: 0,
