@@ -16,7 +16,7 @@ const decisionSchema = z
   .object({
     id: z.uuid(),
     caseId: z.uuid().nullable().describe("The queue item's ID"),
-    moderatorId: z.uuid(),
+    moderatorId: z.uuid().nullable().describe("Null once the moderator has deleted their account"),
     kind: z.enum(decisionKind.enumValues),
     decision: z.enum(decisionOutcome.enumValues),
     subject: z.string().describe("The business's ID, or the E.164 number of a dispute or a new listing"),

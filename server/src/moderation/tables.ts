@@ -84,13 +84,13 @@ export const disputes = pgTable(
 export const decisionKind = pgEnum("decision_kind", [...caseKind.enumValues, "verification"]);
 export const decisionOutcome = pgEnum("decision_outcome", ["approve", "reject"]);
 
-/** The audit log. Rows are never changed, and outlive the accounts and listings that they describe. */
+/** The audit log. Rows outlive the accounts and listings that they describe. */
 export const moderationDecisions = pgTable(
   "moderation_decisions",
   {
     id: uuid("id").primaryKey().defaultRandom(),
     caseId: uuid("case_id"),
-    moderatorId: uuid("moderator_id").notNull(),
+    moderatorId: uuid("moderator_id").references(() => users.id, { onDelete: "set null" }),
     kind: decisionKind("kind").notNull(),
     decision: decisionOutcome("decision").notNull(),
     /** As `moderationCases.subject`. */

@@ -1,0 +1,32 @@
+import { readDatabaseConfig } from "../config/config";
+import { OperatorError, runCommand } from "../config/operator-error";
+import { connectDatabase } from "../database/connection";
+import { migrateDatabase } from "../database/migrate";
+import { importBusinesses } from "../directory/import/import-businesses";
+import { resolveArgumentPath } from "../imports/argument-path";
+import { createImportReporter, formatCount } from "../imports/reporter";
+
+await runCommand(async () => {
+  const [path, ...extraArguments] = process.argv.slice(2);
+  if (!path || extraArguments.length > 0) {
+    throw new OperatorError("Usage: npm run import:businesses -- FILE.osm.pbf|FILE.csv");
+  }
+
+  const { databaseUrl, homeRegion } = readDatabaseConfig(process.env);
+  const database = await connectDatabase(databaseUrl);
+  await migrateDatabase(database);
+  const { addedCount, updatedCount, unchangedCount, skippedCount } = await importBusinesses(database, {
+    path: resolveArgumentPath(path),
+    homeRegion,
+    now: new Date(),
+    reporter: createImportReporter(),
+  }).finally(() => database.$client.end());
+
+  console.log(
+    `Added: ${formatCount(addedCount)}. Updated: ${formatCount(updatedCount)}. ` +
+      `Unchanged: ${formatCount(unchangedCount)}. Skipped: ${formatCount(skippedCount)}.`,
+  );
+  if (addedCount + updatedCount + unchangedCount === 0) {
+    throw new OperatorError(`${path} holds no valid business.`);
+  }
+});
