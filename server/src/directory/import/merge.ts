@@ -39,11 +39,12 @@ const UPDATE_STATEMENT = `
     and (${COLUMN_NAMES.map((name) => `stored.${name}`).join(", ")}) is distinct from (${MERGED_VALUES})
   returning stored.search_name || ' ' || stored.category as text`;
 
+/** Rows are shuffled, because positions that arrive in order make the GiST index split badly. */
 const INSERT_STATEMENT = `
   insert into businesses (source_key, ${COLUMN_NAMES.join(", ")}, updated_at)
   select source_key, name, search_name, number, coalesce(category, '${FALLBACK_CATEGORY}'), coalesce(address, ''),
     lat, lon, coalesce(verified, false), $3
-  from staged_businesses where row_index between $1 and $2
+  from staged_businesses where row_index between $1 and $2 order by md5(source_key)
   on conflict (source_key) do nothing
   returning search_name || ' ' || category as text`;
 
