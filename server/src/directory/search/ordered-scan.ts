@@ -47,11 +47,15 @@ export async function scanInOrder(
     return (await executor.execute<Pick<SortPosition, "sortKey" | "id">>(statement)).rows;
   };
 
+  // The index does not order ties by ID, so both limits include them.
   const windowMatches = await selectFirstRows(sql`(
-    select ${sortKey} as sort_key, id, search_name, category, number from ${businesses}
-    where ${range} and ${isAfterCursor}
-    order by ${sortKey} fetch first ${sql.raw(String(windowSize))} rows with ties
-  ) as ordered_window where ${condition}`);
+    select sort_key, id from (
+      select ${sortKey} as sort_key, id, search_name, category, number from ${businesses}
+      where ${range} and ${isAfterCursor}
+      order by sort_key fetch first (${windowSize}::int) rows with ties
+    ) as ordered_window
+    where ${condition} order by sort_key fetch first (${limit}::int) rows with ties
+  ) as window_matches`);
   if (windowMatches.length === limit) return windowMatches;
 
   // `offset 0` keeps the planner from walking the whole ordered index.
