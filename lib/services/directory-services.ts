@@ -1,1 +1,5 @@
-export type DirectoryServices = object;
+import type { MapService } from "./maps";
+
+export interface DirectoryServices {
+  maps: MapService;
+}

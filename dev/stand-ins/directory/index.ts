@@ -1,6 +1,7 @@
+import { loadTileBundle } from "@/adapters/directory/tile-bundle";
 import type { Fakes } from "@/dev/fakes/fakes";
 import type { DirectoryServices } from "@/lib/services/directory-services";
 
-export function createDirectoryStandIns(_fakes: Fakes): Partial<DirectoryServices> {
-  return {};
+export function createDirectoryStandIns(fakes: Fakes): Partial<DirectoryServices> {
+  return { maps: { ...fakes.maps, tileBundle: loadTileBundle() } };
 }

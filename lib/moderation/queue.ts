@@ -1,0 +1,54 @@
+import { infiniteQueryOptions } from "@tanstack/react-query";
+
+import { readData, type ApiClient } from "@/lib/api/client";
+import { ACCOUNT_QUERY_KEY } from "@/lib/api/query-client";
+import type { Schemas } from "@/lib/api/types";
+
+export type QueueItem = Schemas["QueueItem"];
+export type Decision = Schemas["ModerationDecision"]["decision"];
+
+export const QUEUE_QUERY_KEY = [ACCOUNT_QUERY_KEY, "moderation-queue"];
+
+export const DECISION_ERROR_MESSAGES = {
+  already_decided: "Someone else has already dealt with this.",
+  moderator_required: "Only moderators can do this.",
+};
+
+export function getQueueQueryOptions(api: ApiClient) {
+  return infiniteQueryOptions({
+    queryKey: QUEUE_QUERY_KEY,
+    queryFn: ({ pageParam: cursor }) => readData(api.GET("/moderation/queue", { params: { query: { cursor } } })),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page) => page.nextCursor,
+  });
+}
+
+export interface DecisionText {
+  label: string;
+  /** What the decision does for everyone, shown before it is confirmed. */
+  consequence: string;
+}
+
+const DECISION_TEXTS = {
+  dispute: {
+    approve: { label: "Clear label", consequence: "All reports of this number are removed, for everyone." },
+    reject: { label: "Keep label", consequence: "The reports stay, and callers are still warned." },
+  },
+  edit: {
+    approve: { label: "Approve", consequence: "Everyone sees the change at once." },
+    reject: { label: "Reject", consequence: "The directory stays as it is." },
+  },
+  changeReview: {
+    approve: { label: "Keep", consequence: "The change stays. You can verify the business on its page." },
+    reject: { label: "Undo", consequence: "The listing goes back to how it was." },
+  },
+  listingReview: {
+    approve: { label: "Keep", consequence: "The business stays in the directory." },
+    reject: { label: "Remove", consequence: "The business is removed from the directory." },
+  },
+} satisfies Record<string, Record<Decision, DecisionText>>;
+
+export function getDecisionTexts(item: QueueItem): Record<Decision, DecisionText> {
+  if (item.kind !== "review") return DECISION_TEXTS[item.kind];
+  return item.before ? DECISION_TEXTS.changeReview : DECISION_TEXTS.listingReview;
+}
