@@ -17,7 +17,15 @@ function convertToCoordinate({ lat, lon }: Position) {
 }
 
 /** react-native-maps with the vendor's base map off, showing only the operator's tiles. */
-export function NativeMap({ size, tileServer, camera, onCameraChange, pin, userPosition, route }: MapSurfaceProps) {
+export function NativeMap({
+  size,
+  tileServer,
+  camera,
+  onCameraChange,
+  pin,
+  userPosition,
+  route,
+}: MapSurfaceProps) {
   const mapRef = useRef<MapView>(null);
   const reportedCamera = useRef<MapCamera>(null);
   const isMovedByUser = useRef(false);
@@ -61,7 +69,13 @@ export function NativeMap({ size, tileServer, camera, onCameraChange, pin, userP
         shouldReplaceMapContent
         zIndex={-1}
       />
-      {route && <Polyline coordinates={route.map(convertToCoordinate)} strokeColor={PALETTES.light.primary} strokeWidth={6} />}
+      {route && (
+        <Polyline
+          coordinates={route.map(convertToCoordinate)}
+          strokeColor={PALETTES.light.primary}
+          strokeWidth={6}
+        />
+      )}
       {pin && <Marker coordinate={convertToCoordinate(pin)} pinColor={FIXED_COLORS.end} />}
       {userPosition && (
         <Marker coordinate={convertToCoordinate(userPosition)} anchor={{ x: 0.5, y: 0.5 }}>

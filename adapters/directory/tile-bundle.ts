@@ -11,7 +11,9 @@ export function loadTileBundle(): TileBundle | null {
   if (!keys.includes(INFO_KEY)) return null;
 
   const tileKeys = keys.filter((key) => key !== INFO_KEY);
-  const tiles = new Map(tileKeys.map((key) => [key.slice("./".length, -".png".length), bundledFiles<number>(key)]));
+  const tiles = new Map(
+    tileKeys.map((key) => [key.slice("./".length, -".png".length), bundledFiles<number>(key)]),
+  );
   return {
     info: mapInfoSchema.parse(bundledFiles(INFO_KEY)),
     maxZoom: Math.max(...[...tiles.keys()].map((address) => parseInt(address, 10))),

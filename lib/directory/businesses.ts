@@ -30,7 +30,10 @@ export function getBusinessQueryOptions(api: ApiClient, id: string) {
   });
 }
 
-export function getSearchQueryOptions(api: ApiClient, { query, categories, position, sort, limit }: BusinessSearch) {
+export function getSearchQueryOptions(
+  api: ApiClient,
+  { query, categories, position, sort, limit }: BusinessSearch,
+) {
   const parameters = {
     q: query.trim(),
     category: categories?.join(),
@@ -50,7 +53,10 @@ export function getSearchQueryOptions(api: ApiClient, { query, categories, posit
 }
 
 /** Finds a business in the results of any search, so that its page opens without waiting. */
-export function findSearchResult({ queryClient }: Pick<Core, "queryClient">, id: string): Business | undefined {
+export function findSearchResult(
+  { queryClient }: Pick<Core, "queryClient">,
+  id: string,
+): Business | undefined {
   return queryClient
     .getQueriesData<InfiniteData<{ items: Business[] }>>({ queryKey: [SEARCH_QUERY_KEY] })
     .flatMap(([, results]) => results?.pages.flatMap((page) => page.items) ?? [])
@@ -58,11 +64,15 @@ export function findSearchResult({ queryClient }: Pick<Core, "queryClient">, id:
 }
 
 /** Refetches what a change of one business can affect: searches, and the lookups of its old and new number. */
-export function invalidateBusiness({ queryClient }: Pick<Core, "queryClient">, { id, number }: { id: string; number?: string }) {
+export function invalidateBusiness(
+  { queryClient }: Pick<Core, "queryClient">,
+  { id, number }: { id: string; number?: string },
+) {
   void queryClient.invalidateQueries({ queryKey: [BUSINESS_QUERY_KEY, id] });
   void queryClient.invalidateQueries({ queryKey: [SEARCH_QUERY_KEY] });
   void queryClient.invalidateQueries({
     queryKey: [REPUTATION_QUERY_KEY],
-    predicate: ({ queryKey, state }) => queryKey[1] === number || (state.data as Reputation | undefined)?.business?.id === id,
+    predicate: ({ queryKey, state }) =>
+      queryKey[1] === number || (state.data as Reputation | undefined)?.business?.id === id,
   });
 }

@@ -15,15 +15,25 @@ export interface FieldChange {
 }
 
 export function getChangePosition(change: ListingChange | null): Position | undefined {
-  return change?.lat === undefined || change.lon === undefined ? undefined : { lat: change.lat, lon: change.lon };
+  return change?.lat === undefined || change.lon === undefined
+    ? undefined
+    : { lat: change.lat, lon: change.lon };
 }
 
 /** Describes each field of `after` in the user's words. `before` is null for a new listing. */
-export function describeChanges(before: ListingChange | null, after: ListingChange, homeRegion: CountryCode): FieldChange[] {
+export function describeChanges(
+  before: ListingChange | null,
+  after: ListingChange,
+  homeRegion: CountryCode,
+): FieldChange[] {
   const textFields = [
     { field: "name", label: "Name", formatValue: String },
     { field: "number", label: "Phone", formatValue: (number: string) => formatNumber(number, homeRegion) },
-    { field: "category", label: "Category", formatValue: (category: string) => getCategoryDetails(category).label },
+    {
+      field: "category",
+      label: "Category",
+      formatValue: (category: string) => getCategoryDetails(category).label,
+    },
     { field: "address", label: "Address", formatValue: (address: string) => address || "No address" },
   ] as const;
 
@@ -35,5 +45,11 @@ export function describeChanges(before: ListingChange | null, after: ListingChan
 
   const [oldPosition, newPosition] = [getChangePosition(before), getChangePosition(after)];
   if (!oldPosition || !newPosition) return changes;
-  return [...changes, { label: "Pin", after: `Moved ${formatDistance(measureDistanceM(oldPosition, newPosition), homeRegion)}` }];
+  return [
+    ...changes,
+    {
+      label: "Pin",
+      after: `Moved ${formatDistance(measureDistanceM(oldPosition, newPosition), homeRegion)}`,
+    },
+  ];
 }

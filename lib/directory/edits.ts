@@ -26,7 +26,10 @@ export const EDIT_ERROR_MESSAGES = {
 
 export function createListingFormSchema(homeRegion: CountryCode) {
   const numberSchema = z.string().transform((text, context) => {
-    const phoneNumber = parsePhoneNumberFromString(text.trim(), { defaultCountry: homeRegion, extract: false });
+    const phoneNumber = parsePhoneNumberFromString(text.trim(), {
+      defaultCountry: homeRegion,
+      extract: false,
+    });
     const isNational = phoneNumber?.countryCallingCode === getCountryCallingCode(homeRegion);
     if (isNational && phoneNumber.isValid()) return phoneNumber.number as string;
     context.addIssue("Enter a full national number, with its area code.");
@@ -37,14 +40,20 @@ export function createListingFormSchema(homeRegion: CountryCode) {
     number: numberSchema,
     category: z.string().min(1, "Choose a category."),
     address: z.string().trim(),
-    position: z.custom<Position | null>().pipe(z.object({ lat: z.number(), lon: z.number() }, "Place the pin on the map.")),
+    position: z
+      .custom<Position | null>()
+      .pipe(z.object({ lat: z.number(), lon: z.number() }, "Place the pin on the map.")),
   });
 }
 
 export type ListingFormValues = z.input<ReturnType<typeof createListingFormSchema>>;
 export type ListingFormResult = z.output<ReturnType<typeof createListingFormSchema>>;
 
-export function createFormValues(business: Business | undefined, number: string, homeRegion: CountryCode): ListingFormValues {
+export function createFormValues(
+  business: Business | undefined,
+  number: string,
+  homeRegion: CountryCode,
+): ListingFormValues {
   return {
     name: business?.name ?? "",
     number: formatNumber(business?.number ?? number, homeRegion),
@@ -55,8 +64,13 @@ export function createFormValues(business: Business | undefined, number: string,
 }
 
 /** Sends only what the user changed, so that it cannot undo a change that was approved while the form was open. */
-export function buildProposal({ position, ...fields }: ListingFormResult, business: Business | undefined): ListingChange {
-  const changedFields = Object.entries(fields).filter(([field, value]) => business?.[field as keyof typeof fields] !== value);
+export function buildProposal(
+  { position, ...fields }: ListingFormResult,
+  business: Business | undefined,
+): ListingChange {
+  const changedFields = Object.entries(fields).filter(
+    ([field, value]) => business?.[field as keyof typeof fields] !== value,
+  );
   const hasMoved = position.lat !== business?.lat || position.lon !== business.lon;
   return { ...Object.fromEntries(changedFields), ...(hasMoved && position) };
 }
@@ -64,7 +78,8 @@ export function buildProposal({ position, ...fields }: ListingFormResult, busine
 export function getEditsQueryOptions(api: ApiClient) {
   return infiniteQueryOptions({
     queryKey: EDITS_QUERY_KEY,
-    queryFn: ({ pageParam: cursor }) => readData(api.GET("/directory-edits", { params: { query: { cursor } } })),
+    queryFn: ({ pageParam: cursor }) =>
+      readData(api.GET("/directory-edits", { params: { query: { cursor } } })),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
     meta: { isLive: true },

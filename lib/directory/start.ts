@@ -8,7 +8,10 @@ import { loadRecentBusinesses } from "./recent-businesses";
 
 export async function startDirectory(core: Core) {
   const { api, events, queryClient, services } = core;
-  const [recentBusinesses, mapInfo] = await Promise.all([loadRecentBusinesses(services.storage), loadMapInfo(core)]);
+  const [recentBusinesses, mapInfo] = await Promise.all([
+    loadRecentBusinesses(services.storage),
+    loadMapInfo(core),
+  ]);
 
   function applyUpdate(business: Business): void {
     queryClient.setQueryData(getBusinessQueryOptions(api, business.id).queryKey, business);

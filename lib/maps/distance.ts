@@ -36,8 +36,12 @@ function formatLongDistance(value: number, unit: string): string {
 /** "300 ft" and "0.3 mi" where road signs use miles, otherwise "90 m" and "1.2 km". */
 export function formatDistance(distanceM: number, homeRegion: CountryCode): string {
   if (!MILE_REGIONS.includes(homeRegion)) {
-    return distanceM < 995 ? formatShortDistance(distanceM, "m") : formatLongDistance(distanceM / 1_000, "km");
+    return distanceM < 995
+      ? formatShortDistance(distanceM, "m")
+      : formatLongDistance(distanceM / 1_000, "km");
   }
   const miles = distanceM / METERS_PER_MILE;
-  return miles < 0.1 ? formatShortDistance(distanceM / METERS_PER_FOOT, "ft") : formatLongDistance(miles, "mi");
+  return miles < 0.1
+    ? formatShortDistance(distanceM / METERS_PER_FOOT, "ft")
+    : formatLongDistance(miles, "mi");
 }

@@ -28,7 +28,11 @@ export function createGuidance(initialRoute: Route, findRoute: (origin: Position
     nextRerouteTime = Infinity;
     try {
       const route = await findRoute(origin);
-      store.setState(({ position }) => ({ route, progress: calculateProgress(route, position), hasRerouteFailed: false }));
+      store.setState(({ position }) => ({
+        route,
+        progress: calculateProgress(route, position),
+        hasRerouteFailed: false,
+      }));
     } catch {
       store.setState({ hasRerouteFailed: true });
     }
@@ -37,7 +41,9 @@ export function createGuidance(initialRoute: Route, findRoute: (origin: Position
 
   async function updatePosition(position: Position): Promise<void> {
     const { route, progress: previous } = store.getState();
-    const progress = previous.hasArrived ? previous : calculateProgress(route, position, previous.segmentIndex);
+    const progress = previous.hasArrived
+      ? previous
+      : calculateProgress(route, position, previous.segmentIndex);
     store.setState({ position, progress });
     if (progress.isOffRoute && Date.now() >= nextRerouteTime) await replaceRoute(position);
   }

@@ -27,8 +27,12 @@ function snapToSegment(position: Position, start: Position, end: Position): Posi
   const segment = measureOffset(start, end);
   const offset = measureOffset(start, position);
   const squaredLength = segment.x ** 2 + segment.y ** 2;
-  const fraction = squaredLength && clamp((offset.x * segment.x + offset.y * segment.y) / squaredLength, 0, 1);
-  return { lat: start.lat + (end.lat - start.lat) * fraction, lon: start.lon + (end.lon - start.lon) * fraction };
+  const fraction =
+    squaredLength && clamp((offset.x * segment.x + offset.y * segment.y) / squaredLength, 0, 1);
+  return {
+    lat: start.lat + (end.lat - start.lat) * fraction,
+    lon: start.lon + (end.lon - start.lon) * fraction,
+  };
 }
 
 function findNearestSegment(points: Position[], position: Position, firstIndex: number) {
@@ -47,18 +51,27 @@ function findNearestSegment(points: Position[], position: Position, firstIndex: 
 }
 
 function measureLengthM(points: Position[]): number {
-  return points.reduce((total, point, index) => total + measureDistanceM(points[index - 1] ?? point, point), 0);
+  return points.reduce(
+    (total, point, index) => total + measureDistanceM(points[index - 1] ?? point, point),
+    0,
+  );
 }
 
 /** Locates `position` on `route`, at or after `previousSegmentIndex`, so that progress never runs backward. */
 export function calculateProgress(route: Route, position: Position, previousSegmentIndex = 0): RouteProgress {
-  const { segmentIndex, snappedPosition, distanceM } = findNearestSegment(route.points, position, previousSegmentIndex);
+  const { segmentIndex, snappedPosition, distanceM } = findNearestSegment(
+    route.points,
+    position,
+    previousSegmentIndex,
+  );
   const remainingPoints = [snappedPosition, ...route.points.slice(segmentIndex + 1)];
   const remainingDistanceM = measureLengthM(remainingPoints);
   const currentStep = route.steps.findLast((step) => step.pointIndex <= segmentIndex);
   const laterSteps = route.steps.filter((step) => step.pointIndex > segmentIndex);
   const [nextStep] = laterSteps;
-  const distanceToNextStepM = measureLengthM(remainingPoints.slice(0, (nextStep?.pointIndex ?? 0) - segmentIndex + 1));
+  const distanceToNextStepM = measureLengthM(
+    remainingPoints.slice(0, (nextStep?.pointIndex ?? 0) - segmentIndex + 1),
+  );
   const secondsPerMeter = currentStep?.distanceM ? currentStep.durationS / currentStep.distanceM : 0;
   const isNearLine = distanceM <= OFF_ROUTE_DISTANCE_M;
 
@@ -68,7 +81,10 @@ export function calculateProgress(route: Route, position: Position, previousSegm
     nextStep,
     distanceToNextStepM,
     remainingDistanceM,
-    remainingDurationS: laterSteps.reduce((total, step) => total + step.durationS, distanceToNextStepM * secondsPerMeter),
+    remainingDurationS: laterSteps.reduce(
+      (total, step) => total + step.durationS,
+      distanceToNextStepM * secondsPerMeter,
+    ),
     // Someone who starts away from any road has not left the route, and a new one would be the same.
     isOffRoute: !isNearLine && measureDistanceM(position, route.origin) > OFF_ROUTE_DISTANCE_M,
     hasArrived: isNearLine && remainingDistanceM <= ARRIVAL_DISTANCE_M,

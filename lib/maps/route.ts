@@ -49,7 +49,12 @@ export function formatTravelTime(durationS: number): string {
   return formatDuration(Math.max(60, durationS));
 }
 
-export function getRouteQueryOptions(api: ApiClient, origin: Position, destination: Position, mode: TravelMode) {
+export function getRouteQueryOptions(
+  api: ApiClient,
+  origin: Position,
+  destination: Position,
+  mode: TravelMode,
+) {
   const query = { from: `${origin.lat},${origin.lon}`, to: `${destination.lat},${destination.lon}`, mode };
   return queryOptions({
     queryKey: ["route", query, origin],

@@ -17,7 +17,8 @@ export const DECISION_ERROR_MESSAGES = {
 export function getQueueQueryOptions(api: ApiClient) {
   return infiniteQueryOptions({
     queryKey: QUEUE_QUERY_KEY,
-    queryFn: ({ pageParam: cursor }) => readData(api.GET("/moderation/queue", { params: { query: { cursor } } })),
+    queryFn: ({ pageParam: cursor }) =>
+      readData(api.GET("/moderation/queue", { params: { query: { cursor } } })),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
   });

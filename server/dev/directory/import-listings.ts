@@ -11,7 +11,9 @@ import type { TownBusiness } from "./town-businesses";
 const COLUMNS = [...LISTING_FIELDS, "verified"] as const;
 
 export function formatListingsAsCsv(listings: TownBusiness[]): string {
-  const rows = listings.map((listing) => COLUMNS.map((column) => `"${String(listing[column]).replaceAll('"', '""')}"`));
+  const rows = listings.map((listing) =>
+    COLUMNS.map((column) => `"${String(listing[column]).replaceAll('"', '""')}"`),
+  );
   return [COLUMNS, ...rows].map((cells) => `${cells.join()}\n`).join("");
 }
 

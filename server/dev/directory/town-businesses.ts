@@ -17,7 +17,13 @@ export type TownBusiness = Listing & { verified: boolean };
 export const SPOOFED_BANK_NUMBER = "+16695550190";
 
 /** The listings that tests and screenshots refer to. */
-const FIXED_BUSINESSES: [name: string, category: string, number: string, position: GridPoint, verified: boolean][] = [
+const FIXED_BUSINESSES: [
+  name: string,
+  category: string,
+  number: string,
+  position: GridPoint,
+  verified: boolean,
+][] = [
   ["Harbor Dental", "dentist", "+14155550126", [-0.5, 1.8], true],
   ["Maya's Kitchen", "restaurant", "+14155550129", [1.4, -1.2], true],
   ["Ferry Lane Coffee", "cafe", "+16695550191", [0.8, 0.2], true],
@@ -28,8 +34,22 @@ const FIXED_BUSINESSES: [name: string, category: string, number: string, positio
 
 /** Each category's names, and the patterns that make more of them from `NAME_STEMS`. */
 const NAMES_BY_CATEGORY: Record<string, string[]> = {
-  cafe: ["Coffee & Rye", "Little Heron Coffee", "Second Shift Coffee", "Café Lumière", "* Coffee Bar", "* Tea Room"],
-  restaurant: ["Taquería El Faro Azul", "Phở Bến Cảng", "* Pizza", "* Grill", "* Noodle House", "* Oyster Bar"],
+  cafe: [
+    "Coffee & Rye",
+    "Little Heron Coffee",
+    "Second Shift Coffee",
+    "Café Lumière",
+    "* Coffee Bar",
+    "* Tea Room",
+  ],
+  restaurant: [
+    "Taquería El Faro Azul",
+    "Phở Bến Cảng",
+    "* Pizza",
+    "* Grill",
+    "* Noodle House",
+    "* Oyster Bar",
+  ],
   bar: ["The Salty Lantern", "* Taproom", "* Tavern"],
   bakery: ["Crumb & Crust", "* Bakery"],
   doctor: ["* Family Clinic", "* Eye Care"],
@@ -59,8 +79,28 @@ const NAMES_BY_CATEGORY: Record<string, string[]> = {
 };
 
 const NAME_STEMS = [
-  ...["Juniper", "Dockside", "Tidewater", "Blue Gull", "Old Mill", "Seaglass", "Bellweather", "Driftwood", "Kestrel"],
-  ...["Signal Hill", "Anchor", "Saltmarsh", "Evergreen", "Bayview", "Compass", "Larkspur", "Creekside", "Marigold"],
+  ...[
+    "Juniper",
+    "Dockside",
+    "Tidewater",
+    "Blue Gull",
+    "Old Mill",
+    "Seaglass",
+    "Bellweather",
+    "Driftwood",
+    "Kestrel",
+  ],
+  ...[
+    "Signal Hill",
+    "Anchor",
+    "Saltmarsh",
+    "Evergreen",
+    "Bayview",
+    "Compass",
+    "Larkspur",
+    "Creekside",
+    "Marigold",
+  ],
   ...["Sandpiper", "Granary", "Windward", "Beacon", "Quarry Hill"],
 ];
 const STEM_COUNT_PER_PATTERN = 5;
@@ -80,7 +120,8 @@ export function listTownBusinesses(): TownBusiness[] {
   function pickPosition(): GridPoint {
     const column = pickNumber(WEST_COLUMN / 2, 2.5) + pickNumber(WEST_COLUMN / 2, 2.5);
     const row = Math.round(pickNumber(-4, 4) + pickNumber(-4, 4)) + pickItem([-0.2, 0.2]);
-    const isOnStreet = Math.abs(column - Math.round(column)) < 0.15 || Math.abs(column - row - BOULEVARD_OFFSET) < 0.3;
+    const isOnStreet =
+      Math.abs(column - Math.round(column)) < 0.15 || Math.abs(column - row - BOULEVARD_OFFSET) < 0.3;
     const isUnbuilt = column > SHORE_COLUMN || Math.floor(row) === CREEK_ROW || isInPark([column, row]);
     return isOnStreet || isUnbuilt ? pickPosition() : [column, row];
   }

@@ -5,6 +5,8 @@ import { createTownTileSource } from "./town-tiles";
 
 /** Serves the fictional town, unless ROUTING_GRAPH_DIRECTORY or MAP_TILES_PATH names real data. */
 export async function createMapsFakes(_config: Config): Promise<MapsGateways> {
-  const { router = createTownRouter(), tileSource = createTownTileSource() } = createMapsGateways(process.env);
+  const { router = createTownRouter(), tileSource = createTownTileSource() } = createMapsGateways(
+    process.env,
+  );
   return { router, tileSource };
 }

@@ -47,15 +47,24 @@ function encodeElement(element: OsmElement, getStringIndex: (text?: string) => n
     } else if (element.type === "way") {
       pbf.writePackedSVarint(8, calculateDeltas(element.refs));
     } else {
-      pbf.writePackedVarint(8, element.members.map(() => getStringIndex("outer")));
+      pbf.writePackedVarint(
+        8,
+        element.members.map(() => getStringIndex("outer")),
+      );
       pbf.writePackedSVarint(9, calculateDeltas(element.members.map(({ ref }) => ref)));
-      pbf.writePackedVarint(10, element.members.map(({ type }) => ELEMENT_TYPES.indexOf(type)));
+      pbf.writePackedVarint(
+        10,
+        element.members.map(({ type }) => ELEMENT_TYPES.indexOf(type)),
+      );
     }
   });
 }
 
 export function encodeOsmHeader(): Buffer {
-  return encodeFileBlock("OSMHeader", encodeMessage((pbf) => pbf.writeStringField(4, "OsmSchema-V0.6")));
+  return encodeFileBlock(
+    "OSMHeader",
+    encodeMessage((pbf) => pbf.writeStringField(4, "OsmSchema-V0.6")),
+  );
 }
 
 export function encodeOsmBlock(elements: OsmElement[]): Buffer {
@@ -72,7 +81,9 @@ export function encodeOsmBlock(elements: OsmElement[]): Buffer {
       }
     }),
   );
-  const stringTable = encodeMessage((pbf) => stringIndexes.forEach((_, text) => pbf.writeStringField(1, text)));
+  const stringTable = encodeMessage((pbf) =>
+    stringIndexes.forEach((_, text) => pbf.writeStringField(1, text)),
+  );
   const block = encodeMessage((pbf) => {
     pbf.writeBytesField(1, stringTable);
     for (const group of groups) pbf.writeBytesField(2, group);

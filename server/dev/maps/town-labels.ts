@@ -29,8 +29,11 @@ function createAreaLabel(text: string, style: Label["style"], position: GridPoin
 
 function listAreaLabels(zoom: number): Label[] {
   if (zoom < 15) return [createAreaLabel("Port Alder", "town", [-3, 0])];
-  if (zoom === 15) return DISTRICTS.map(({ name, position }) => createAreaLabel(name.toUpperCase(), "district", position));
-  return PARKS.map(({ name, from, to }) => createAreaLabel(name, "park", [(from[0] + to[0]) / 2, (from[1] + to[1]) / 2]));
+  if (zoom === 15)
+    return DISTRICTS.map(({ name, position }) => createAreaLabel(name.toUpperCase(), "district", position));
+  return PARKS.map(({ name, from, to }) =>
+    createAreaLabel(name, "park", [(from[0] + to[0]) / 2, (from[1] + to[1]) / 2]),
+  );
 }
 
 /** Labels stand mid-block, staggered from one street to the next. */
@@ -59,7 +62,8 @@ export function listLabels(zoom: number): Label[] {
   const labels: Label[] = [];
   for (const candidate of candidates) {
     const { x, y } = candidate.center;
-    if (labels.every(({ center }) => Math.hypot(center.x - x, center.y - y) > minDistance)) labels.push(candidate);
+    if (labels.every(({ center }) => Math.hypot(center.x - x, center.y - y) > minDistance))
+      labels.push(candidate);
   }
   return labels;
 }

@@ -118,7 +118,13 @@ function createStreet(name: string, from: GridPoint, to: GridPoint): Street[] {
     const kind = isPath ? "footway" : (MAJOR_STREET_KINDS[name] ?? "residential");
     const lastPart = parts.at(-1);
     if (lastPart?.kind === kind) lastPart.points.push(end);
-    else parts.push({ name: isPath ? "" : name, kind, points: [start, end], isOneWay: ONE_WAY_STREETS.includes(name) });
+    else
+      parts.push({
+        name: isPath ? "" : name,
+        kind,
+        points: [start, end],
+        isOneWay: ONE_WAY_STREETS.includes(name),
+      });
   }
   return parts;
 }

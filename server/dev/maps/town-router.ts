@@ -20,21 +20,22 @@ function listStreetElements(): OsmElement[] {
     nodes.set(point.join(), node);
     return node.id;
   }
-  const ways = listStreets().map(
-    ({ name, kind, points, isOneWay }, index): OsmElement => ({
-      type: "way",
-      id: index + 1,
-      refs: points.map(getNodeId),
-      tags: { highway: kind, oneway: isOneWay ? "yes" : "no", ...(name && { name }) },
-    }),
-  );
+  const ways = listStreets().map(({ name, kind, points, isOneWay }, index): OsmElement => ({
+    type: "way",
+    id: index + 1,
+    refs: points.map(getNodeId),
+    tags: { highway: kind, oneway: isOneWay ? "yes" : "no", ...(name && { name }) },
+  }));
   return [...nodes.values(), ...ways];
 }
 
 /** Builds the town's graph as the operator's command would, once for each version of the plan. */
 async function openTownGraph(): Promise<Router> {
   const extract = encodeOsmFile(listStreetElements());
-  const graphDirectory = join(CACHE_DIRECTORY, `town-graph-${createHash("sha1").update(extract).digest("hex")}`);
+  const graphDirectory = join(
+    CACHE_DIRECTORY,
+    `town-graph-${createHash("sha1").update(extract).digest("hex")}`,
+  );
   if (!isRoutingGraph(graphDirectory)) {
     const extractPath = join(tmpdir(), `ringwell-town-${randomUUID()}.osm.pbf`);
     await writeFile(extractPath, extract);
@@ -53,5 +54,7 @@ async function openTownGraph(): Promise<Router> {
 /** The graph is built with the first request, so that the server starts without delay. */
 export function createTownRouter(): Router {
   let router: Promise<Router> | undefined;
-  return { findRoute: async (from, to, mode) => (await (router ??= openTownGraph())).findRoute(from, to, mode) };
+  return {
+    findRoute: async (from, to, mode) => (await (router ??= openTownGraph())).findRoute(from, to, mode),
+  };
 }

@@ -32,7 +32,10 @@ function traceRectangle([west, south]: GridPoint, [east, north]: GridPoint): Gri
 }
 
 function traceCreek(): GridPoint[] {
-  const centerLine = traceLine([-OUTSKIRTS_BLOCKS, CREEK_ROW + 0.5], [WATERLINE_COLUMN + 0.3, CREEK_ROW + 0.5]);
+  const centerLine = traceLine(
+    [-OUTSKIRTS_BLOCKS, CREEK_ROW + 0.5],
+    [WATERLINE_COLUMN + 0.3, CREEK_ROW + 0.5],
+  );
   const traceBank = (side: number) =>
     centerLine.map(([column, row]): GridPoint => {
       const halfWidth = 0.07 + 0.16 * Math.exp((column - SHORE_COLUMN) / 3);
@@ -64,9 +67,11 @@ function listBuildings(): Shape[] {
       if (row === CREEK_ROW) continue;
       const scale = Math.hypot(column, row) < DOWNTOWN_RADIUS_BLOCKS ? 1 : 0.55;
       for (const [frontRow, direction] of [[row + 0.12, 1] as const, [row + 0.88, -1] as const]) {
-        for (let west = column + 0.1; west < column + 0.84; ) {
+        for (let west = column + 0.1; west < column + 0.84;) {
           const east = Math.min(column + 0.9, west + scale * pickNumber(0.12, 0.32));
-          outlines.push(traceRectangle([west, frontRow], [east, frontRow + direction * scale * pickNumber(0.22, 0.37)]));
+          outlines.push(
+            traceRectangle([west, frontRow], [east, frontRow + direction * scale * pickNumber(0.22, 0.37)]),
+          );
           west = east + 0.012 / scale ** 2;
         }
       }

@@ -44,10 +44,15 @@ export function createTownRenderer(): (address: TileAddress) => string {
     const isNearTile = (point: WorldPoint) =>
       convertToTile(point).every((value) => Math.abs(value - TILE_POINTS / 2) < TILE_POINTS);
     const formatPoints = (points: WorldPoint[]) =>
-      points.flatMap(convertToTile).map((value) => value.toFixed(2)).join();
+      points
+        .flatMap(convertToTile)
+        .map((value) => value.toFixed(2))
+        .join();
 
     const areas = shapes
-      .filter(({ kind, points }) => kind !== "building" || (zoom >= MIN_BUILDING_ZOOM && points.some(isNearTile)))
+      .filter(
+        ({ kind, points }) => kind !== "building" || (zoom >= MIN_BUILDING_ZOOM && points.some(isNearTile)),
+      )
       .map(({ kind, points }) => `<polygon points="${formatPoints(points)}" fill="${SHAPE_COLORS[kind]}"/>`);
 
     const roads = (["casing", "fill"] as const).flatMap((layer) =>
@@ -65,7 +70,8 @@ export function createTownRenderer(): (address: TileAddress) => string {
       .flatMap(({ text, style, center, angleDeg }) => {
         const transform = `translate(${formatPoints([center])}) rotate(${angleDeg})`;
         return ['stroke="#FFF" stroke-opacity="0.8" stroke-width="2.5"', ""].map(
-          (halo) => `<text transform="${transform}" y="3.4" ${LABEL_ATTRIBUTES[style]} ${halo}>${text}</text>`,
+          (halo) =>
+            `<text transform="${transform}" y="3.4" ${LABEL_ATTRIBUTES[style]} ${halo}>${text}</text>`,
         );
       });
 

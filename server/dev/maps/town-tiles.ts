@@ -13,7 +13,9 @@ export function createTownTileSource(): TileSource {
     async readTile(address) {
       if (address.z < TOWN_MAP_INFO.minZoom || address.z > TOWN_MAP_INFO.maxZoom) return undefined;
       renderTile ??= createTownRenderer();
-      return sharp(Buffer.from(renderTile(address))).png({ compressionLevel: 3 }).toBuffer();
+      return sharp(Buffer.from(renderTile(address)))
+        .png({ compressionLevel: 3 })
+        .toBuffer();
     },
   };
 }

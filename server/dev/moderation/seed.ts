@@ -28,7 +28,9 @@ export async function seedModerationQueue(dependencies: Dependencies): Promise<v
   const editors = await Promise.all(SAMPLE_EDITOR_NUMBERS.map((number) => signInUser(dependencies, number)));
 
   async function proposeChange(name: string | undefined, proposal: Proposal, authorCount: number) {
-    const business = name ? getOnlyRow(await database.select().from(businesses).where(eq(businesses.name, name))) : undefined;
+    const business = name
+      ? getOnlyRow(await database.select().from(businesses).where(eq(businesses.name, name)))
+      : undefined;
     for (const editor of editors.slice(0, authorCount)) {
       await submitEdit(dependencies, editor, { businessId: business?.id, proposal });
     }
@@ -36,7 +38,11 @@ export async function seedModerationQueue(dependencies: Dependencies): Promise<v
 
   await proposeChange("Coffee & Rye", { number: "+16695550194", address: "5 Front Street" }, 2);
   for (const [index, editor] of editors.entries()) {
-    await submitReport(dependencies, editor, { number: SPOOFED_BANK_NUMBER, category: "scam", note: REPORT_NOTES[index] });
+    await submitReport(dependencies, editor, {
+      number: SPOOFED_BANK_NUMBER,
+      category: "scam",
+      note: REPORT_NOTES[index],
+    });
   }
   const bank = await signInUser(dependencies, SPOOFED_BANK_NUMBER);
   const note = "This is our front desk. It only receives calls, so someone is imitating it.";
@@ -47,5 +53,9 @@ export async function seedModerationQueue(dependencies: Dependencies): Promise<v
   );
   await proposeChange("Crumb & Crust", { name: "Crumb & Crust Bakehouse" }, 3);
   const newListing = { name: "Slack Tide Gelato", number: "+16695550195", category: "restaurant" };
-  await proposeChange(undefined, { ...newListing, address: "22 Anchor Street", ...projectPoint([2.45, -1.8]) }, 1);
+  await proposeChange(
+    undefined,
+    { ...newListing, address: "22 Anchor Street", ...projectPoint([2.45, -1.8]) },
+    1,
+  );
 }

@@ -19,9 +19,13 @@ const argumentsSchema = z.object({
 });
 
 await runCommand(async () => {
-  const result = argumentsSchema.safeParse(parseArgs({ options: { "max-megabytes": { type: "string" } }, strict: false }));
+  const result = argumentsSchema.safeParse(
+    parseArgs({ options: { "max-megabytes": { type: "string" } }, strict: false }),
+  );
   if (!result.success) {
-    throw new OperatorError("Usage: npm run bundle:tiles -- TILE_DIRECTORY|FILE.pmtiles [--max-megabytes 20]");
+    throw new OperatorError(
+      "Usage: npm run bundle:tiles -- TILE_DIRECTORY|FILE.pmtiles [--max-megabytes 20]",
+    );
   }
   const { positionals, values } = result.data;
 
@@ -33,5 +37,7 @@ await runCommand(async () => {
     values["max-megabytes"] * BYTES_PER_MEGABYTE,
   );
   const size = `${(byteCount / BYTES_PER_MEGABYTE).toFixed(1)} MB`;
-  console.log(`Bundled ${tileCount} tiles of zoom ${minZoom} to ${maxZoom} (${size}) into ${OUTPUT_DIRECTORY}.`);
+  console.log(
+    `Bundled ${tileCount} tiles of zoom ${minZoom} to ${maxZoom} (${size}) into ${OUTPUT_DIRECTORY}.`,
+  );
 });

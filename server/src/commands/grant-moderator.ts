@@ -19,6 +19,8 @@ await runCommand(async () => {
 
   const database = await connectDatabase(databaseUrl);
   await migrateDatabase(database);
-  await setUserRole({ database, getCurrentTime: () => new Date() }, number, role).finally(() => database.$client.end());
+  await setUserRole({ database, getCurrentTime: () => new Date() }, number, role).finally(() =>
+    database.$client.end(),
+  );
   console.log(`${number} now has the role ${role}.`);
 });

@@ -13,7 +13,10 @@ export const mapsSettingsSchema = z.object({
     .refine(isRoutingGraph)
     .optional()
     .describe("a directory that npm run build:routing-graph wrote"),
-  MAP_TILES_PATH: z.string().optional().describe("a directory of {z}/{x}/{y}.png tiles, or a .pmtiles archive"),
+  MAP_TILES_PATH: z
+    .string()
+    .optional()
+    .describe("a directory of {z}/{x}/{y}.png tiles, or a .pmtiles archive"),
   MAP_ATTRIBUTION: z.string().default("© OpenStreetMap contributors").describe("the map data's credit"),
 });
 
@@ -24,7 +27,10 @@ export interface MapsGateways {
 }
 
 export function createMapsGateways(environment: Environment): MapsGateways {
-  const { ROUTING_GRAPH_DIRECTORY, MAP_TILES_PATH, MAP_ATTRIBUTION } = readSettings(mapsSettingsSchema, environment);
+  const { ROUTING_GRAPH_DIRECTORY, MAP_TILES_PATH, MAP_ATTRIBUTION } = readSettings(
+    mapsSettingsSchema,
+    environment,
+  );
   return {
     router: ROUTING_GRAPH_DIRECTORY ? createValhallaRouter(ROUTING_GRAPH_DIRECTORY) : undefined,
     tileSource: MAP_TILES_PATH ? openTileSource(MAP_TILES_PATH, MAP_ATTRIBUTION) : undefined,

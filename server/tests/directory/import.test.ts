@@ -35,7 +35,10 @@ describe("CSV", () => {
   test("reads semicolons with decimal commas", async () => {
     const { importFile, searchBusinesses } = await startDirectoryServer();
 
-    await importFile("a.csv", "\uFEFFName;Phone;Latitude;Longitude\r\nHarbor Dental;4155550126;37,79;-122,4\r\n");
+    await importFile(
+      "a.csv",
+      "\uFEFFName;Phone;Latitude;Longitude\r\nHarbor Dental;4155550126;37,79;-122,4\r\n",
+    );
 
     expect(await searchBusinesses()).toMatchObject([{ lat: 37.79, lon: -122.4, category: "other" }]);
   });
@@ -43,7 +46,10 @@ describe("CSV", () => {
   test.each([
     { row: ",4155550127,,,37,-122,", expected: "Skipped row 3: name is empty" },
     { row: "A,555,,,37,-122,", expected: 'Skipped row 3: number "555" is not a full phone number' },
-    { row: "A,+442079460000,,,37,-122,", expected: "Skipped row 3: number +442079460000 is not a national number" },
+    {
+      row: "A,+442079460000,,,37,-122,",
+      expected: "Skipped row 3: number +442079460000 is not a national number",
+    },
     { row: "A,4155550127,,,-122,37,", expected: 'Skipped row 3: lat "-122"' },
     { row: "A,4155550127,,,0,0,", expected: "Skipped row 3: lat and lon are both 0" },
     { row: "A,4155550127,,,37,-122,maybe", expected: 'Skipped row 3: verified "maybe"' },
@@ -118,7 +124,13 @@ describe("OpenStreetMap", () => {
     id: 1,
     lat: 37.79,
     lon: -122.4,
-    tags: { name: "Little Heron", amenity: "cafe", phone: "+1-415-555-0161", "addr:housenumber": "5", "addr:street": "Front Street" },
+    tags: {
+      name: "Little Heron",
+      amenity: "cafe",
+      phone: "+1-415-555-0161",
+      "addr:housenumber": "5",
+      "addr:street": "Front Street",
+    },
   };
   const corners = [
     { type: "node", id: 2, lat: 37.7, lon: -122.5 },
@@ -132,7 +144,13 @@ describe("OpenStreetMap", () => {
     await importFile("a.osm.pbf", encodeOsmFile([cafeNode]));
 
     expect(await searchBusinesses()).toMatchObject([
-      { name: "Little Heron", number: "+14155550161", category: "cafe", address: "5 Front Street", isFromOpenStreetMap: true },
+      {
+        name: "Little Heron",
+        number: "+14155550161",
+        category: "cafe",
+        address: "5 Front Street",
+        isFromOpenStreetMap: true,
+      },
     ]);
   });
 
@@ -156,7 +174,10 @@ describe("OpenStreetMap", () => {
   test("reports an outline whose nodes are missing", async () => {
     const { importFile } = await startDirectoryServer();
 
-    const { messages } = await importFile("a.osm.pbf", encodeOsmFile([{ type: "way", id: 9, refs: [2], tags: hotelTags }]));
+    const { messages } = await importFile(
+      "a.osm.pbf",
+      encodeOsmFile([{ type: "way", id: 9, refs: [2], tags: hotelTags }]),
+    );
 
     expect(messages).toEqual(["Skipped way/9: the file holds none of its nodes"]);
   });
@@ -168,7 +189,10 @@ describe("OpenStreetMap", () => {
     const moderator = await createUser({ role: "moderator" });
     await moderator.client.put(`/businesses/${id}/verification`).send({ verified: true }).expect(200);
 
-    await importFile("a.osm.pbf", encodeOsmFile([{ ...cafeNode, tags: { ...cafeNode.tags, phone: "4155550163" } }]));
+    await importFile(
+      "a.osm.pbf",
+      encodeOsmFile([{ ...cafeNode, tags: { ...cafeNode.tags, phone: "4155550163" } }]),
+    );
 
     expect(await searchBusinesses()).toMatchObject([{ id, number: "+14155550163", verified: false }]);
   });

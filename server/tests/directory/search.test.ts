@@ -8,7 +8,10 @@ async function readAllNames(guest, query) {
   const names = [];
   let cursor;
   do {
-    const { body } = await guest.get("/businesses").query({ ...query, cursor }).expect(200);
+    const { body } = await guest
+      .get("/businesses")
+      .query({ ...query, cursor })
+      .expect(200);
     names.push(...body.items.map((business) => business.name));
     cursor = body.nextCursor ?? undefined;
   } while (cursor);
@@ -113,14 +116,20 @@ describe("order", () => {
   });
 
   test("finds the nearest matches beyond thousands of nearer businesses", async () => {
-    const nearby = Array.from({ length: 1_500 }, (_, index) => ({ name: `Filler ${index}`, lat: 37.79 + index / 1e5 }));
+    const nearby = Array.from({ length: 1_500 }, (_, index) => ({
+      name: `Filler ${index}`,
+      lat: 37.79 + index / 1e5,
+    }));
     const { searchNames } = await startDirectoryServer([
       ...nearby,
       { name: "Lobster East", lon: -70 },
       { name: "Lobster West", lon: -100 },
     ]);
 
-    expect(await searchNames({ ...ORIGIN, q: "lobster", sort: "distance" })).toEqual(["Lobster West", "Lobster East"]);
+    expect(await searchNames({ ...ORIGIN, q: "lobster", sort: "distance" })).toEqual([
+      "Lobster West",
+      "Lobster East",
+    ]);
   });
 });
 
@@ -143,11 +152,17 @@ describe("paging", () => {
   });
 });
 
-test.each(["lat=&lon=", "lat=1", "lat=91&lon=0", "sort=price", "cursor=abc", "limit=0", "q=a%00", `q=${"a".repeat(101)}`])(
-  "refuses %s with a 400",
-  async (queryText) => {
-    const { guest } = await startDirectoryServer();
+test.each([
+  "lat=&lon=",
+  "lat=1",
+  "lat=91&lon=0",
+  "sort=price",
+  "cursor=abc",
+  "limit=0",
+  "q=a%00",
+  `q=${"a".repeat(101)}`,
+])("refuses %s with a 400", async (queryText) => {
+  const { guest } = await startDirectoryServer();
 
-    expect((await guest.get(`/businesses?${queryText}`)).status).toBe(400);
-  },
-);
+  expect((await guest.get(`/businesses?${queryText}`)).status).toBe(400);
+});

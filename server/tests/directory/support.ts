@@ -28,7 +28,10 @@ export async function createTemporaryDirectory() {
 /** Starts a server whose directory holds `listings`: names, or columns over `DEFAULT_LISTING`. */
 export async function startDirectoryServer(listings = []) {
   const server = await startTestServer();
-  const rows = listings.map((listing) => ({ ...DEFAULT_LISTING, ...(typeof listing === "string" ? { name: listing } : listing) }));
+  const rows = listings.map((listing) => ({
+    ...DEFAULT_LISTING,
+    ...(typeof listing === "string" ? { name: listing } : listing),
+  }));
   await importListings(server.dependencies, rows);
 
   async function searchBusinesses(query = {}) {
@@ -38,7 +41,12 @@ export async function startDirectoryServer(listings = []) {
   async function importPath(path) {
     const messages = [];
     const reporter = createImportReporter({ log: (message) => messages.push(message), error() {} });
-    const summary = await importBusinesses(server.database, { path, homeRegion: "US", now: new Date(), reporter });
+    const summary = await importBusinesses(server.database, {
+      path,
+      homeRegion: "US",
+      now: new Date(),
+      reporter,
+    });
     return { ...summary, messages };
   }
 

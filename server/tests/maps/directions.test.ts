@@ -27,7 +27,12 @@ test("names the turns, with the distance to the next one", async () => {
   const { body } = await requestRoute({ to: formatPoint([0, -0.5]), mode: "walking" });
 
   expect(body.steps).toMatchObject([
-    { maneuver: "depart", instruction: "Walk west on Ferry Lane", pointIndex: 0, distanceM: expect.closeTo(62, -1) },
+    {
+      maneuver: "depart",
+      instruction: "Walk west on Ferry Lane",
+      pointIndex: 0,
+      distanceM: expect.closeTo(62, -1),
+    },
     { maneuver: "left", instruction: "Turn left onto Harbor Avenue", distanceM: expect.closeTo(52, -1) },
     { maneuver: "arrive" },
   ]);
@@ -55,5 +60,8 @@ test.each([
 });
 
 test("answers 503 when no graph is configured", async () => {
-  expect((await requestRoute({}, { router: undefined })).body).toMatchObject({ status: 503, code: "routing_unavailable" });
+  expect((await requestRoute({}, { router: undefined })).body).toMatchObject({
+    status: 503,
+    code: "routing_unavailable",
+  });
 });

@@ -40,7 +40,9 @@ async function listBundledTiles(directory) {
 }
 
 test("serves a cacheable tile from a directory", async () => {
-  const { guest } = await startTestServer(createMapsGateways({ MAP_TILES_PATH: await createTileDirectory() }));
+  const { guest } = await startTestServer(
+    createMapsGateways({ MAP_TILES_PATH: await createTileDirectory() }),
+  );
 
   const { body, headers } = await guest.get("/tiles/2/0/1.png");
 
@@ -49,7 +51,9 @@ test("serves a cacheable tile from a directory", async () => {
 });
 
 test("serves a tile from a PMTiles archive", async () => {
-  const { guest } = await startTestServer(createMapsGateways({ MAP_TILES_PATH: await createTileArchive("world") }));
+  const { guest } = await startTestServer(
+    createMapsGateways({ MAP_TILES_PATH: await createTileArchive("world") }),
+  );
 
   expect((await guest.get("/tiles/0/0/0.png")).body.toString()).toBe("world");
 });
@@ -66,7 +70,9 @@ test.each([
   { path: "/tiles/2/4/0.png", expected: 400 },
   { path: "/tiles/2/..%2F1%2F0/0.png", expected: 400 },
 ])("answers $path with $expected", async ({ path, expected }) => {
-  const { guest } = await startTestServer(createMapsGateways({ MAP_TILES_PATH: await createTileDirectory() }));
+  const { guest } = await startTestServer(
+    createMapsGateways({ MAP_TILES_PATH: await createTileDirectory() }),
+  );
 
   expect((await guest.get(path)).status).toBe(expected);
 });

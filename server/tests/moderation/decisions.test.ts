@@ -51,7 +51,9 @@ test("applies concurrent approvals once", async () => {
   await proposeEdit(NEW_LISTING, { businessId: null });
   const [{ id }] = await readQueue();
 
-  const responses = await Promise.all([1, 2, 3].map(() => moderator.client.post(`/moderation/${id}`).send({ decision: "approve" })));
+  const responses = await Promise.all(
+    [1, 2, 3].map(() => moderator.client.post(`/moderation/${id}`).send({ decision: "approve" })),
+  );
 
   expect(responses.map(({ status }) => status).sort()).toEqual([200, 409, 409]);
   expect(await searchNames({ q: "slack" })).toEqual(["Slack Tide"]);
@@ -68,7 +70,8 @@ test("restores the original verified listing when a review of two changes is rej
 });
 
 test("removes a listing that users added, with its pending edits, when its review is rejected", async () => {
-  const { proposeThreeTimes, proposeEdit, decideFirstItem, searchBusinesses, readQueue } = await startModerationServer();
+  const { proposeThreeTimes, proposeEdit, decideFirstItem, searchBusinesses, readQueue } =
+    await startModerationServer();
   await proposeThreeTimes(NEW_LISTING, { businessId: null });
   const [{ id: businessId }] = await searchBusinesses({ q: "slack" });
   await proposeEdit({ address: "2 Pine Street" }, { businessId });
@@ -89,8 +92,18 @@ test("records who decided what, with the listing before and after", async () => 
   const { body } = await moderator.client.get("/moderation/decisions");
 
   expect(body.items).toMatchObject([
-    { kind: "verification", moderatorId: moderator.id, before: { verified: true }, after: { verified: false } },
-    { kind: "edit", note: "Confirmed by phone", before: { name: "Harbor Dental" }, after: { name: "Bay Dental" } },
+    {
+      kind: "verification",
+      moderatorId: moderator.id,
+      before: { verified: true },
+      after: { verified: false },
+    },
+    {
+      kind: "edit",
+      note: "Confirmed by phone",
+      before: { name: "Harbor Dental" },
+      after: { name: "Bay Dental" },
+    },
   ]);
 });
 
@@ -100,7 +113,9 @@ test("pages through the queue, oldest first", async () => {
   for (const address of addresses) await proposeEdit({ address });
 
   const { body: firstPage } = await moderator.client.get("/moderation/queue");
-  const { body: secondPage } = await moderator.client.get("/moderation/queue").query({ cursor: firstPage.nextCursor });
+  const { body: secondPage } = await moderator.client
+    .get("/moderation/queue")
+    .query({ cursor: firstPage.nextCursor });
 
   expect([...firstPage.items, ...secondPage.items].map((item) => item.after.address)).toEqual(addresses);
 });

@@ -9,7 +9,11 @@ const NUMBER = "+12025550190";
 async function startDisputeServer() {
   const server = await startModerationServer();
   for (const note of ["Asked for my PIN", null, null]) {
-    await (await server.createUser()).client.post("/reports").send({ number: NUMBER, category: "scam", note });
+    await (
+      await server.createUser()
+    ).client
+      .post("/reports")
+      .send({ number: NUMBER, category: "scam", note });
   }
   const holder = await server.createUser({ authSubject: NUMBER });
   return {
@@ -39,13 +43,19 @@ test("shows the moderator the reports and the disputes as evidence", async () =>
     reputation: { number: NUMBER, score: 70 },
     disputes: [{ note: "This is our clinic", isFromNumberHolder: true }],
   });
-  expect(item.reports).toContainEqual(expect.objectContaining({ category: "scam", note: "Asked for my PIN" }));
+  expect(item.reports).toContainEqual(
+    expect.objectContaining({ category: "scam", note: "Asked for my PIN" }),
+  );
 });
 
 test("groups the disputes of one number, counting each user once", async () => {
   const { sendDispute, createUser, readQueue } = await startDisputeServer();
 
-  await Promise.all([sendDispute(), sendDispute(), (await createUser()).client.post("/disputes").send({ number: NUMBER })]);
+  await Promise.all([
+    sendDispute(),
+    sendDispute(),
+    (await createUser()).client.post("/disputes").send({ number: NUMBER }),
+  ]);
 
   expect(await readQueue()).toMatchObject([{ authorCount: 2 }]);
 });
@@ -58,7 +68,9 @@ test("clears the label live when a moderator approves the dispute", async () => 
 
   await decideFirstItem("approve");
 
-  await expect.poll(() => socket.events.at(-1)).toMatchObject({ type: "reputation.updated", data: { score: 0 } });
+  await expect
+    .poll(() => socket.events.at(-1))
+    .toMatchObject({ type: "reputation.updated", data: { score: 0 } });
 });
 
 test("keeps the label when a moderator rejects the dispute", async () => {

@@ -47,14 +47,21 @@ test("replaces a user's earlier edit of the same field", async () => {
 
 test("publishes business.updated to subscribers of the business and of both numbers", async () => {
   const { proposeThreeTimes, openSocket, business } = await startModerationServer();
-  const subscriptions = [{ businessIds: [business.id] }, { numbers: [business.number] }, { numbers: ["+14155550199"] }];
+  const subscriptions = [
+    { businessIds: [business.id] },
+    { numbers: [business.number] },
+    { numbers: ["+14155550199"] },
+  ];
   const sockets = await Promise.all(subscriptions.map(() => openSocket()));
   await Promise.all(sockets.map((socket, index) => socket.subscribeTo(subscriptions[index])));
 
   await proposeThreeTimes({ number: "+14155550199" });
 
   for (const socket of sockets) {
-    expect(await socket.takeEvent("business.updated")).toMatchObject({ id: business.id, number: "+14155550199" });
+    expect(await socket.takeEvent("business.updated")).toMatchObject({
+      id: business.id,
+      number: "+14155550199",
+    });
   }
 });
 
@@ -82,22 +89,33 @@ test("clears verified and queues a review when users change the number", async (
 
   expect((await readBusiness()).verified).toBe(false);
   expect(await readQueue()).toMatchObject([
-    { kind: "review", before: { number: business.number }, after: { number: "+14155550199" }, wasVerified: true },
+    {
+      kind: "review",
+      before: { number: business.number },
+      after: { number: "+14155550199" },
+      wasVerified: true,
+    },
   ]);
 });
 
 test("adds a listing that three users pin within 50 m", async () => {
   const { proposeEdit, guest } = await startModerationServer();
 
-  for (const lat of [37.7, 37.7002, 37.6998]) await proposeEdit({ ...NEW_LISTING, lat }, { businessId: null });
+  for (const lat of [37.7, 37.7002, 37.6998])
+    await proposeEdit({ ...NEW_LISTING, lat }, { businessId: null });
 
-  expect((await guest.get("/reputation/4155550170")).body.business).toMatchObject({ name: "Slack Tide", verified: false });
+  expect((await guest.get("/reputation/4155550170")).body.business).toMatchObject({
+    name: "Slack Tide",
+    verified: false,
+  });
 });
 
 test("adds a listing once when six users propose it concurrently", async () => {
   const { proposeEdit, searchNames } = await startModerationServer();
 
-  const responses = await Promise.all(Array.from({ length: 6 }, () => proposeEdit(NEW_LISTING, { businessId: null })));
+  const responses = await Promise.all(
+    Array.from({ length: 6 }, () => proposeEdit(NEW_LISTING, { businessId: null })),
+  );
 
   expect(responses.map(({ status }) => status).sort()).toEqual([201, 201, 201, 409, 409, 409]);
   expect(await searchNames({ q: "slack" })).toEqual(["Slack Tide"]);
@@ -128,7 +146,12 @@ test("lists only the user's own edits, with their progress", async () => {
   const { body } = await author.client.get("/directory-edits");
 
   expect(body.items).toMatchObject([
-    { business: { name: "Harbor Dental" }, previous: { address: "1 Main Street" }, status: "pending", authorCount: 2 },
+    {
+      business: { name: "Harbor Dental" },
+      previous: { address: "1 Main Street" },
+      status: "pending",
+      authorCount: 2,
+    },
   ]);
 });
 

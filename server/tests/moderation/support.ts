@@ -36,4 +36,10 @@ export async function startModerationServer() {
   };
 }
 
-export const NEW_LISTING = { name: "Slack Tide", number: "415 555 0170", category: "cafe", lat: 37.7, lon: -122.4 };
+export const NEW_LISTING = {
+  name: "Slack Tide",
+  number: "415 555 0170",
+  category: "cafe",
+  lat: 37.7,
+  lon: -122.4,
+};

@@ -1,4 +1,4 @@
-import { getCountryCallingCode, type CountryCode } from "libphonenumber-js/max";
+import type { CountryCode } from "libphonenumber-js/max";
 import type { PoolClient } from "pg";
 import { z } from "zod";
 
@@ -6,6 +6,7 @@ import { describeCsvLayout, detectCsvLayout } from "../../imports/csv-layout";
 import { InvalidRowError, readCsvBatches, type CsvValues } from "../../imports/csv-rows";
 import { requireNumberCell } from "../../imports/number-cell";
 import type { ImportReporter } from "../../imports/reporter";
+import { isNationalNumber } from "../national-number";
 import { decimalTextSchema, latSchema, listingInputSchema, lonSchema } from "../schemas";
 import { buildSearchName } from "../search/words";
 import { parseField, stageBusinesses, type ImportedBusiness } from "./staging";
@@ -37,7 +38,7 @@ function parseRow(values: CsvValues<Field>, homeRegion: CountryCode): ImportedBu
   const { shape } = listingInputSchema;
   const name = parseField("name", shape.name, values.name);
   const number = requireNumberCell(values.number, homeRegion);
-  if (!number.startsWith(`+${getCountryCallingCode(homeRegion)}`)) {
+  if (!isNationalNumber(number, homeRegion)) {
     throw new InvalidRowError(`number ${number} is not a national number (HOME_REGION is ${homeRegion})`);
   }
   const lat = parseField("lat", latCellSchema, values.lat);
@@ -88,7 +89,12 @@ async function adoptChangedListings(client: PoolClient): Promise<void> {
 }
 
 /** Stages the file's rows, and returns the counts of staged and skipped rows. */
-export async function stageCsvFile(client: PoolClient, path: string, homeRegion: CountryCode, reporter: ImportReporter) {
+export async function stageCsvFile(
+  client: PoolClient,
+  path: string,
+  homeRegion: CountryCode,
+  reporter: ImportReporter,
+) {
   const layout = await detectCsvLayout(path, {
     headerNames: HEADER_NAMES,
     requiredFields: ["name", "number", "lat", "lon"],
@@ -103,7 +109,9 @@ export async function stageCsvFile(client: PoolClient, path: string, homeRegion:
       group by source_key having count(*) > 1)
     returning name`);
   for (const { name } of duplicates) {
-    reporter.reportMessage(`Skipped ${JSON.stringify(name)}: an earlier row has its name, number and position`);
+    reporter.reportMessage(
+      `Skipped ${JSON.stringify(name)}: an earlier row has its name, number and position`,
+    );
   }
   await adoptChangedListings(client);
   return { rowCount, skippedCount: reporter.skippedRowCount + duplicates.length };

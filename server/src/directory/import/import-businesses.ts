@@ -15,7 +15,10 @@ interface ImportOptions {
   reporter: ImportReporter;
 }
 
-export async function importBusinesses(database: Database, { path, homeRegion, now, reporter }: ImportOptions) {
+export async function importBusinesses(
+  database: Database,
+  { path, homeRegion, now, reporter }: ImportOptions,
+) {
   const stageFile = path.toLowerCase().endsWith(".pbf") ? stageOsmFile : stageCsvFile;
   const client = await database.$client.connect();
   try {

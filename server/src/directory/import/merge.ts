@@ -49,14 +49,22 @@ const INSERT_STATEMENT = `
   returning search_name || ' ' || category as text`;
 
 /** Merges the staged rows into `businesses` in short transactions, so that edits can go on meanwhile. */
-export async function mergeStagedBusinesses(client: PoolClient, rowCount: number, now: Date, reporter: ImportReporter) {
+export async function mergeStagedBusinesses(
+  client: PoolClient,
+  rowCount: number,
+  now: Date,
+  reporter: ImportReporter,
+) {
   const counts = { addedCount: 0, updatedCount: 0 };
   for (let firstIndex = 0; firstIndex < rowCount; firstIndex += BATCH_SIZE) {
     const values = [firstIndex, firstIndex + BATCH_SIZE - 1, now];
     await drizzle(client).transaction(async (transaction) => {
       const updated = await client.query<{ text: string }>(UPDATE_STATEMENT, values);
       const added = await client.query<{ text: string }>(INSERT_STATEMENT, values);
-      await addVocabulary(transaction, [...updated.rows, ...added.rows].flatMap((row) => splitWords(row.text)));
+      await addVocabulary(
+        transaction,
+        [...updated.rows, ...added.rows].flatMap((row) => splitWords(row.text)),
+      );
       counts.updatedCount += updated.rows.length;
       counts.addedCount += added.rows.length;
     });

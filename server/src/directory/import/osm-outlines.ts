@@ -26,7 +26,12 @@ export async function createOutlineTables(client: PoolClient): Promise<void> {
 }
 
 /** Streams the members of `type` with the source key of the outline that each belongs to. */
-async function* readMembers(client: PoolClient, path: string, type: "node" | "way", reporter: ImportReporter) {
+async function* readMembers(
+  client: PoolClient,
+  path: string,
+  type: "node" | "way",
+  reporter: ImportReporter,
+) {
   const { rowCount } = await client.query("select from outline_members where type = $1 limit 1", [type]);
   if (!rowCount) return;
 
@@ -34,7 +39,9 @@ async function* readMembers(client: PoolClient, path: string, type: "node" | "wa
   for await (const block of readOsmBlocks(path, false)) {
     elementCount += block.length;
     reporter.reportProgress(`Elements searched for outline ${type}s`, elementCount);
-    const elements = new Map(block.filter((element) => element.type === type).map((element) => [element.id, element]));
+    const elements = new Map(
+      block.filter((element) => element.type === type).map((element) => [element.id, element]),
+    );
     if (elements.size === 0) continue;
 
     const ids = Float64Array.from(elements.keys()).sort();
@@ -50,7 +57,11 @@ async function* readMembers(client: PoolClient, path: string, type: "node" | "wa
 }
 
 /** Places each staged outline at the centre of its bounding box. */
-export async function resolveOutlines(client: PoolClient, path: string, reporter: ImportReporter): Promise<void> {
+export async function resolveOutlines(
+  client: PoolClient,
+  path: string,
+  reporter: ImportReporter,
+): Promise<void> {
   await client.query("analyze outline_members");
   for await (const ways of readMembers(client, path, "way", reporter)) {
     const nodeMembers = ways.flatMap(({ sourceKey, element }) => listMembers(sourceKey, element));

@@ -10,7 +10,12 @@ import { hasPhoneTag, parseOsmTags } from "./osm-tags";
 import { appendRows, stageBusinesses, type ImportedBusiness } from "./staging";
 
 /** Stages every node, way and relation that has a phone tag, and returns the counts of staged and skipped ones. */
-export async function stageOsmFile(client: PoolClient, path: string, homeRegion: CountryCode, reporter: ImportReporter) {
+export async function stageOsmFile(
+  client: PoolClient,
+  path: string,
+  homeRegion: CountryCode,
+  reporter: ImportReporter,
+) {
   let skippedCount = 0;
 
   function reportSkippedElement(sourceKey: string, reason: string) {
@@ -38,7 +43,11 @@ export async function stageOsmFile(client: PoolClient, path: string, homeRegion:
         const business = parseElement(element);
         return business ? [{ business, members: listMembers(business.sourceKey, element) }] : [];
       });
-      await appendRows(client, "outline_members", entries.flatMap(({ members }) => members));
+      await appendRows(
+        client,
+        "outline_members",
+        entries.flatMap(({ members }) => members),
+      );
       elementCount += block.length;
       reporter.reportProgress("Elements read", elementCount);
       yield entries.map(({ business }) => business);

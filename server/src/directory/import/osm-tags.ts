@@ -34,7 +34,9 @@ function findNumber(tags: OsmTags, homeRegion: CountryCode): string {
 }
 
 function findCategory(tags: OsmTags): string {
-  const entries = CATEGORY_KEYS.flatMap((key) => (tags[key] ? [{ key, value: tags[key].split(";")[0] ?? "" }] : []));
+  const entries = CATEGORY_KEYS.flatMap((key) =>
+    tags[key] ? [{ key, value: tags[key].split(";")[0] ?? "" }] : [],
+  );
   const candidates = [
     ...entries.map(({ value }) => findKnownCategory(value)),
     ...entries.map(({ key }) => GENERIC_CATEGORIES[key]),

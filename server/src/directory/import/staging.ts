@@ -35,7 +35,18 @@ export async function stageBusinesses(client: PoolClient, batches: AsyncIterable
   let rowCount = 0;
   for await (const batch of batches) {
     const rows = batch.map(({ sourceKey, name, number, category, address, lat, lon, verified }, index) => {
-      return [rowCount + index, sourceKey, name, buildSearchName(name), number, category, address, lat, lon, verified];
+      return [
+        rowCount + index,
+        sourceKey,
+        name,
+        buildSearchName(name),
+        number,
+        category,
+        address,
+        lat,
+        lon,
+        verified,
+      ];
     });
     await appendRows(client, "staged_businesses", rows);
     rowCount += rows.length;
@@ -45,9 +56,15 @@ export async function stageBusinesses(client: PoolClient, batches: AsyncIterable
 }
 
 /** Parses one field of a record, or throws InvalidRowError. */
-export function parseField<Schema extends z.ZodType>(field: string, schema: Schema, text: string): z.output<Schema> {
+export function parseField<Schema extends z.ZodType>(
+  field: string,
+  schema: Schema,
+  text: string,
+): z.output<Schema> {
   const result = schema.safeParse(text);
   if (result.success) return result.data;
   if (text === "") throw new InvalidRowError(`${field} is empty`);
-  throw new InvalidRowError(`${field} ${JSON.stringify(text.slice(0, 100))}: ${result.error.issues[0]?.message}`);
+  throw new InvalidRowError(
+    `${field} ${JSON.stringify(text.slice(0, 100))}: ${result.error.issues[0]?.message}`,
+  );
 }

@@ -37,7 +37,13 @@ export function createValhallaConfig(graphDirectory: string) {
         ...MATRIX_LIMITS,
       },
       skadi: { max_shape: 0, min_resample: 10 },
-      isochrone: { max_contours: 0, max_time_contour: 0, max_distance: 0, max_locations: 0, max_distance_contour: 0 },
+      isochrone: {
+        max_contours: 0,
+        max_time_contour: 0,
+        max_distance: 0,
+        max_locations: 0,
+        max_distance_contour: 0,
+      },
       trace: {
         max_distance: 0,
         max_gps_accuracy: 0,

@@ -42,7 +42,9 @@ const costSchema = z.object({ length: z.number(), time: z.number() });
 const legSchema = z.object({
   shape: z.string(),
   summary: costSchema,
-  maneuvers: z.array(costSchema.extend({ type: z.int(), instruction: z.string(), begin_shape_index: z.int() })),
+  maneuvers: z.array(
+    costSchema.extend({ type: z.int(), instruction: z.string(), begin_shape_index: z.int() }),
+  ),
 });
 const responseSchema = z.object({ trip: z.object({ legs: z.tuple([legSchema]) }) });
 

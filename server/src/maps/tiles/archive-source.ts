@@ -9,7 +9,8 @@ import type { ListableTileSource } from "./tile-source";
 /** Returns the column and row of the Web Mercator tile that holds a point. */
 function locateTile(lat: number, lon: number, zoom: number) {
   const tileCount = 2 ** zoom;
-  const convertToIndex = (fraction: number) => Math.min(tileCount - 1, Math.max(0, Math.floor(fraction * tileCount)));
+  const convertToIndex = (fraction: number) =>
+    Math.min(tileCount - 1, Math.max(0, Math.floor(fraction * tileCount)));
   return {
     x: convertToIndex((lon + 180) / 360),
     y: convertToIndex((1 - Math.asinh(Math.tan((lat * Math.PI) / 180)) / Math.PI) / 2),

@@ -17,7 +17,12 @@ function countBytes(files: TileFile[]): number {
 }
 
 /** Returns the tiles of one zoom level, or `undefined` as soon as they exceed a limit. */
-async function readLevel(source: ListableTileSource, zoom: number, maxByteCount: number, maxTileCount: number) {
+async function readLevel(
+  source: ListableTileSource,
+  zoom: number,
+  maxByteCount: number,
+  maxTileCount: number,
+) {
   const files: TileFile[] = [];
   let byteCount = 0;
   for await (const address of source.listAddresses(zoom)) {
@@ -36,7 +41,12 @@ export async function bundleTiles(source: ListableTileSource, outputDirectory: s
   const files: TileFile[] = [];
   let maxZoom = info.minZoom - 1;
   while (maxZoom < info.maxZoom) {
-    const level = await readLevel(source, maxZoom + 1, maxByteCount - countBytes(files), MAX_TILE_COUNT - files.length);
+    const level = await readLevel(
+      source,
+      maxZoom + 1,
+      maxByteCount - countBytes(files),
+      MAX_TILE_COUNT - files.length,
+    );
     if (!level) break;
     files.push(...level);
     maxZoom += 1;
