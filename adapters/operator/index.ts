@@ -1,5 +1,20 @@
+import { Platform } from "react-native";
+import { registerGlobals } from "react-native-webrtc";
+
 import type { OperatorServices } from "@/lib/services/operator-services";
 
+import { backgroundConnection } from "./background-connection";
+import { jsSipService } from "./jssip-service";
+import { createNetworkIdentity } from "./network-identity";
+import { createVoipPlatform } from "./voip-platform";
+
 export function createOperatorAdapters(): OperatorServices {
-  return {};
+  // JsSIP expects the browser's WebRTC globals.
+  registerGlobals();
+  return {
+    sip: jsSipService,
+    voipPlatform: createVoipPlatform(),
+    networkIdentity: createNetworkIdentity(),
+    backgroundConnection: Platform.OS === "android" ? backgroundConnection : null,
+  };
 }

@@ -1,6 +1,57 @@
-import type { TransportName } from "@/lib/calls/call";
+import { runInBackground } from "@/lib/runtime/background";
 import type { Core } from "@/lib/runtime/core";
+import { createSipConnection } from "@/lib/sip/connection";
+import { createSipTransport } from "@/lib/sip/transport";
+import { startBackgroundCalls } from "@/lib/voip/background-calls";
+import { withSystemAudio } from "@/lib/voip/system-audio";
+import { startSystemCalls } from "@/lib/voip/system-calls";
 
-export async function startOperator(_core: Core) {
-  return { selectTransport: async (_dialString: string): Promise<TransportName> => "cellular" };
+import { createOperatorApi } from "./operator-api";
+import { DEFAULT_OPERATOR_SETTINGS, loadOperatorSettings } from "./settings";
+import { startWifiCalling } from "./wifi-calling";
+
+export async function startOperator(core: Core) {
+  const { services, session, calls } = core;
+  const [settings, backgroundCalls] = await Promise.all([
+    loadOperatorSettings(services.storage),
+    startBackgroundCalls(core),
+  ]);
+  const operatorApi = createOperatorApi(core);
+  const connection = createSipConnection(services.sip, operatorApi.fetchSipCredentials);
+  const sip = createSipTransport({
+    connection,
+    webRtc: services.webRtc,
+    homeRegion: services.config.homeRegion,
+    generateUuid: services.device.generateUuid,
+    fetchIceConfiguration: operatorApi.fetchIceConfiguration,
+    getAllCalls: () => calls.store.getState().calls,
+  });
+
+  /** The next user of the phone must get neither this user's calls nor their home location. */
+  function forgetUser(): void {
+    sip.endAllCalls();
+    connection.disconnect();
+    runInBackground(settings.save(DEFAULT_OPERATOR_SETTINGS));
+  }
+
+  core.addCleanup(
+    sip.endAllCalls,
+    connection.onInvite(sip.handleInvite),
+    session.store.subscribe(
+      ({ user }, previous) => previous.user && user?.id !== previous.user.id && forgetUser(),
+    ),
+    await calls.registerTransport("sip", withSystemAudio(sip.transport, services.voipPlatform)),
+  );
+  startSystemCalls(core, sip.hasRemoteAudio);
+  const wifiCalling = startWifiCalling(core, { settings, connection, hasSipCalls: sip.hasCalls });
+
+  return {
+    ...operatorApi,
+    settings,
+    backgroundCalls,
+    wifiCalling: wifiCalling.store,
+    sipStatus: connection.store,
+    retryRegistration: connection.refreshRegistration,
+    selectTransport: wifiCalling.selectTransport,
+  };
 }

@@ -1,1 +1,12 @@
-export type OperatorServices = object;
+import type { BackgroundConnectionService } from "./background-connection";
+import type { NetworkIdentityService } from "./network-identity";
+import type { SipService } from "./sip";
+import type { VoipPlatform } from "./voip-platform";
+
+export interface OperatorServices {
+  sip: SipService;
+  voipPlatform: VoipPlatform;
+  networkIdentity: NetworkIdentityService;
+  /** Null on iOS, which suspends a closed app. */
+  backgroundConnection: BackgroundConnectionService | null;
+}

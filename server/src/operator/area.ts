@@ -1,7 +1,17 @@
 import type { Area } from "../area";
-import { createSipCredentialsRoute, getRatePlanRoute } from "./subscriber-routes";
+import {
+  createSipCredentialsRoute,
+  getRatePlanRoute,
+  getSipIceConfigurationRoute,
+} from "./subscriber-routes";
 import { requestVerificationCodeRoute, verifySubscriberRoute } from "./verification-routes";
 
 export const operatorArea: Area = {
-  routes: [requestVerificationCodeRoute, verifySubscriberRoute, getRatePlanRoute, createSipCredentialsRoute],
+  routes: [
+    requestVerificationCodeRoute,
+    verifySubscriberRoute,
+    getRatePlanRoute,
+    createSipCredentialsRoute,
+    getSipIceConfigurationRoute,
+  ],
 };

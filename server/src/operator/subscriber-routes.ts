@@ -3,6 +3,7 @@ import { secondsInHour } from "date-fns/constants";
 import { ProblemError } from "../http/problem";
 import { defineRoute } from "../http/route";
 import { createRateLimit } from "../rate-limits/rate-limit";
+import { createIceConfiguration, iceConfigurationSchema } from "../video/turn-credentials";
 import { ratePlanSchema } from "./rate-plan";
 import { signSipAccount, sipAccountSchema } from "./sip-credentials";
 import { requireRatePlan } from "./subscribers";
@@ -47,4 +48,18 @@ export const createSipCredentialsRoute = defineRoute(
       return signSipAccount(sipGateway, user.authSubject, getCurrentTime());
     };
   },
+);
+
+export const getSipIceConfigurationRoute = defineRoute(
+  {
+    operationId: "getSipIceConfiguration",
+    summary: "Issue TURN credentials for one Wi-Fi call",
+    method: "get",
+    path: "/operator/ice-configuration",
+    access: "subscriber",
+    response: iceConfigurationSchema,
+  },
+  ({ turnSettings, getCurrentTime }) =>
+    async ({ user }) =>
+      createIceConfiguration(turnSettings, user.id, getCurrentTime()),
 );

@@ -59,3 +59,15 @@ test("reports a server without a SIP gateway", async () => {
 
   expect((await client.post("/operator/sip-credentials")).body.code).toBe("sip_not_configured");
 });
+
+test.each([
+  { subscriberVerifiedAt: new Date(), expected: 200 },
+  { subscriberVerifiedAt: null, expected: 403 },
+])(
+  "answers $expected to a request for a Wi-Fi call's TURN credentials",
+  async ({ subscriberVerifiedAt, expected }) => {
+    const { client } = await createSubscriber(await startTestServer(), { subscriberVerifiedAt });
+
+    expect((await client.get("/operator/ice-configuration")).status).toBe(expected);
+  },
+);
