@@ -9,4 +9,6 @@ export interface DeviceService {
   subscribeToLinks(listener: (url: string) => void): Unsubscribe;
   /** Calls `listener` each time the app returns to the foreground. */
   subscribeToResume(listener: () => void): Unsubscribe;
+  /** Until it is unsubscribed, Android's Back button calls only the latest `listener`. */
+  interceptBackButton(listener: () => void): Unsubscribe;
 }

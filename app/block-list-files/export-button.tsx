@@ -1,0 +1,4 @@
+
+export function ExportButton(_props: object) {
+  return null;
+}

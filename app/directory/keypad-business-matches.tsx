@@ -1,0 +1,4 @@
+
+export function KeypadBusinessMatches(_props: { dialString: string; maxRowCount: number }) {
+  return null;
+}

@@ -1,0 +1,4 @@
+
+export function VerificationReminder(_props: object) {
+  return null;
+}

@@ -1,0 +1,4 @@
+
+export function RecordingSettingsSection(_props: object) {
+  return null;
+}

@@ -1,0 +1,69 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+  type NavigationContainerRefWithCurrent,
+} from "@react-navigation/native";
+import { StatusBar } from "expo-status-bar";
+import { useEffect, useState, type ReactNode } from "react";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useStore } from "zustand";
+
+import type { RouteParams } from "@/app/navigation/area";
+import { Navigator } from "@/app/navigation/navigator";
+import { OnboardingGate } from "@/app/onboarding/onboarding-gate";
+import { usePalette } from "@/hooks/use-palette";
+import { useRuntime } from "@/lib/runtime/context";
+
+import { RootProviders, type RootProps } from "./root-providers";
+
+interface MainRootProps extends RootProps {
+  navigationRef?: NavigationContainerRefWithCurrent<RouteParams>;
+}
+
+function MainNavigation({ navigationRef: givenRef }: Pick<MainRootProps, "navigationRef">) {
+  const ownRef = useNavigationContainerRef<RouteParams>();
+  const navigationRef = givenRef ?? ownRef;
+  const palette = usePalette();
+  const [isReady, setIsReady] = useState(false);
+  const keypadRequestCount = useStore(useRuntime().keypad.store, (state) => state.openRequestCount);
+
+  useEffect(() => {
+    if (isReady && keypadRequestCount > 0) navigationRef.navigate("Tabs", { screen: "Keypad" }, { pop: true });
+  }, [isReady, keypadRequestCount, navigationRef]);
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      onReady={() => setIsReady(true)}
+      theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: palette.background } }}
+      documentTitle={{ enabled: false }}
+    >
+      <Navigator />
+    </NavigationContainer>
+  );
+}
+
+function MainFrame({ children }: { children: ReactNode }) {
+  const { top, left, right } = useSafeAreaInsets();
+  return (
+    <View className="flex-1 bg-background" style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}>
+      <StatusBar style="auto" />
+      {children}
+    </View>
+  );
+}
+
+/** Everything but the call screens. */
+export function MainRoot({ getRuntime, navigationRef }: MainRootProps) {
+  return (
+    <RootProviders getRuntime={getRuntime}>
+      <MainFrame>
+        <OnboardingGate>
+          <MainNavigation navigationRef={navigationRef} />
+        </OnboardingGate>
+      </MainFrame>
+    </RootProviders>
+  );
+}

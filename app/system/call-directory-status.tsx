@@ -1,0 +1,4 @@
+
+export function CallDirectoryStatus(_props: object) {
+  return null;
+}

@@ -1,0 +1,4 @@
+
+export function MiniPlayer(_props: object) {
+  return null;
+}

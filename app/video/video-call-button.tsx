@@ -1,0 +1,4 @@
+
+export function VideoCallButton(_props: { dialString: string }) {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { Call } from "@/lib/calls/call";
+
+export function RingingVoiceHint(_props: { call: Call }) {
+  return null;
+}

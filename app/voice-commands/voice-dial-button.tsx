@@ -1,0 +1,4 @@
+
+export function VoiceDialButton(_props: object) {
+  return null;
+}

@@ -1,0 +1,72 @@
+import type { ReactNode } from "react";
+import { Pressable, View, type PressableProps } from "react-native";
+
+import { cn } from "@/lib/styles/cn";
+
+import { Text } from "./text";
+
+interface ListRowProps
+  extends Pick<PressableProps, "onPress" | "onLongPress" | "accessibilityActions" | "onAccessibilityAction"> {
+  leading: ReactNode;
+  title: ReactNode;
+  /** Follows the title: a badge, a count or a verified mark. */
+  titleSuffix?: ReactNode;
+  /** Precedes the subtitle: a small icon. */
+  subtitlePrefix?: ReactNode;
+  subtitle?: ReactNode;
+  /** A time or a distance. */
+  meta?: string;
+  /** A control beside the pressable part of the row, usually an `IconButton`. */
+  action?: ReactNode;
+  accessibilityLabel?: string;
+  className?: string;
+}
+
+/** A row of a full-width list. */
+export function ListRow({
+  leading,
+  title,
+  titleSuffix,
+  subtitlePrefix,
+  subtitle,
+  meta,
+  action,
+  accessibilityLabel,
+  className,
+  ...handlers
+}: ListRowProps) {
+  return (
+    <View className={cn("flex-row items-center bg-background", action ? "pr-2" : "pr-5", className)}>
+      <Pressable
+        role="button"
+        aria-label={accessibilityLabel}
+        className="min-h-[68px] flex-1 flex-row items-center gap-3 py-2 pl-5 active:opacity-60"
+        {...handlers}
+      >
+        {leading}
+        <View className="flex-1 gap-0.5">
+          <View className="flex-row items-center gap-1.5">
+            <Text variant="label" numberOfLines={1} className="shrink">
+              {title}
+            </Text>
+            {titleSuffix}
+          </View>
+          {subtitle ? (
+            <View className="flex-row items-center gap-1">
+              {subtitlePrefix}
+              <Text variant="detail" color="muted" numberOfLines={1} className="shrink">
+                {subtitle}
+              </Text>
+            </View>
+          ) : null}
+        </View>
+        {meta ? (
+          <Text variant="caption" color="muted" maxFontSizeMultiplier={1.4}>
+            {meta}
+          </Text>
+        ) : null}
+      </Pressable>
+      {action}
+    </View>
+  );
+}

@@ -1,0 +1,33 @@
+import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
+
+import { cn } from "@/lib/styles/cn";
+
+const VARIANT_CLASSES = {
+  display: "text-display font-light",
+  headline: "text-headline font-bold",
+  title: "text-title font-bold",
+  label: "text-label font-medium",
+  body: "text-body",
+  detail: "text-detail",
+  caption: "text-caption",
+};
+
+const COLOR_CLASSES = {
+  foreground: "text-foreground",
+  muted: "text-muted",
+  primary: "text-primary",
+  success: "text-success",
+  warning: "text-warning",
+  danger: "text-danger",
+  white: "text-white",
+  "on-fill": "text-on-fill",
+};
+
+export interface TextProps extends NativeTextProps {
+  variant?: keyof typeof VARIANT_CLASSES;
+  color?: keyof typeof COLOR_CLASSES;
+}
+
+export function Text({ variant = "body", color = "foreground", className, ...props }: TextProps) {
+  return <NativeText className={cn(VARIANT_CLASSES[variant], COLOR_CLASSES[color], className)} {...props} />;
+}

@@ -1,0 +1,26 @@
+import { createStore } from "zustand";
+
+import {
+  PERMISSION_NAMES,
+  type PermissionName,
+  type PermissionService,
+  type PermissionStatus,
+  type PermissionStatuses,
+} from "@/lib/services/permissions";
+
+export function createUniformStatuses(status: PermissionStatus): PermissionStatuses {
+  return Object.fromEntries(PERMISSION_NAMES.map((name) => [name, status])) as PermissionStatuses;
+}
+
+/** A prompt gets the answer in `promptAnswers`, or `granted`. The app sees a change of `store` when it resumes. */
+export function createFakePermissions() {
+  const store = createStore(() => createUniformStatuses("granted"));
+  const promptAnswers: Partial<Record<PermissionName, PermissionStatus>> = {};
+  const counts = { systemSettingsOpened: 0 };
+  const service: PermissionService = {
+    getStatuses: async () => store.getState(),
+    requestPermission: async (name) => store.setState({ [name]: promptAnswers[name] ?? "granted" }),
+    openSystemSettings: async () => void (counts.systemSettingsOpened += 1),
+  };
+  return { ...service, store, promptAnswers, counts };
+}

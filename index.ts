@@ -1,0 +1,36 @@
+import "./global.css";
+
+import { registerRootComponent } from "expo";
+import { createElement } from "react";
+import { AppRegistry } from "react-native";
+
+import { createCommonAdapters } from "@/adapters/common";
+import { createContactsAdapters } from "@/adapters/contacts";
+import { createDirectoryAdapters } from "@/adapters/directory";
+import { createOperatorAdapters } from "@/adapters/operator";
+import { createRecordingsAdapters } from "@/adapters/recordings";
+import { createSystemAdapters } from "@/adapters/system";
+import { createTodayAdapters } from "@/adapters/today";
+import { createVideoAdapters } from "@/adapters/video";
+import { CallRoot } from "@/app/roots/call-root";
+import { MainRoot } from "@/app/roots/main-root";
+import { runInBackground } from "@/lib/runtime/background";
+import { createRuntimeLoader } from "@/lib/runtime/runtime-loader";
+
+const getRuntime = createRuntimeLoader({
+...createCommonAdapters(),
+...createSystemAdapters(),
+...createContactsAdapters(),
+...createDirectoryAdapters(),
+...createRecordingsAdapters(),
+...createVideoAdapters(),
+...createOperatorAdapters(),
+...createTodayAdapters(),
+});
+
+// A headless task starts JavaScript without mounting a root, so the runtime starts here.
+runInBackground(getRuntime());
+
+// Metro inlines imports, so each root's code is loaded only when that root first renders.
+registerRootComponent(() => createElement(MainRoot, { getRuntime }));
+AppRegistry.registerComponent("RingwellCall", () => () => createElement(CallRoot, { getRuntime }));

@@ -1,0 +1,3 @@
+export function useUnheardCount(): number {
+  return 0;
+}
