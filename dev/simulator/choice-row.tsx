@@ -7,7 +7,7 @@ interface ChoiceRowProps<Value extends string> {
   title?: string;
   values: readonly Value[];
   selectedValue?: string;
-  onSelect(value: Value): void;
+  onSelect(value: NoInfer<Value>): void;
 }
 
 export function ChoiceRow<Value extends string>({ title, values, selectedValue, onSelect }: ChoiceRowProps<Value>) {

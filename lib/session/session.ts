@@ -49,7 +49,7 @@ export async function loadSession(secureStorage: KeyValueStorage) {
     /** Stores a newer copy of the signed-in user. A late answer for another user is ignored. */
     async updateUser(user: User): Promise<void> {
       const current = store.getState();
-      if (current.user?.id === user.id) await saveCredentials({ token: current.token, user });
+      if (current.token && current.user.id === user.id) await saveCredentials({ token: current.token, user });
     },
     async signOut(): Promise<void> {
       store.setState(GUEST_STATE, true);

@@ -12,8 +12,8 @@ const BUILD_DIRECTORY = path.resolve(".cache/web");
 
 async function buildDevEntry() {
   const env = { ...process.env, EXPO_NO_TELEMETRY: "1", EXPO_OFFLINE: "1", EXPO_UNSTABLE_HEADLESS: "1" };
-  const args = ["expo", "export", "dev", "--platform", "web", "--no-minify", "--output-dir", BUILD_DIRECTORY];
-  await promisify(execFile)("npx", args, { env });
+  const args = ["expo", "export", "--platform", "web", "--no-minify", "--output-dir", BUILD_DIRECTORY];
+  await promisify(execFile)("npx", args, { cwd: "dev", env });
 }
 
 /** Builds and serves the dev entry, and starts the real server. `REUSE_WEB_BUILD=1` keeps the last build. */
