@@ -34,11 +34,15 @@ const config: ExpoConfig = {
   experiments: { reactCompiler: true },
   plugins: [
     ["expo-build-properties", { android: { minSdkVersion: 29 } }],
-    ["expo-image-picker", { photosPermission: "Ringwell uses the photos that you choose for contacts and call themes." }],
+    [
+      "expo-image-picker",
+      { photosPermission: "Ringwell uses the photos that you choose for contacts and call themes." },
+    ],
     [
       "expo-location",
       {
-        locationWhenInUsePermission: "Ringwell uses your location for nearby businesses, directions, the weather and home Wi-Fi calling.",
+        locationWhenInUsePermission:
+          "Ringwell uses your location for nearby businesses, directions, the weather and home Wi-Fi calling.",
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
       },
@@ -55,7 +59,15 @@ const config: ExpoConfig = {
   ],
 };
 
-const areaPlugins = [withSystem, withContacts, withDirectory, withRecordings, withVideo, withOperator, withToday];
+const areaPlugins = [
+  withSystem,
+  withContacts,
+  withDirectory,
+  withRecordings,
+  withVideo,
+  withOperator,
+  withToday,
+];
 
 export default function createConfig({ projectRoot }: ConfigContext): ExpoConfig {
   // A plugin that is named by its package resolves from `_internal.projectRoot`.

@@ -3,7 +3,15 @@ const { defineConfig, globalIgnores } = require("eslint/config");
 const globals = require("globals");
 
 module.exports = defineConfig([
-  globalIgnores(["**/dist", "**/.cache", "**/.expo", "android", "ios", "lib/database/migrations", "**/*.generated.ts"]),
+  globalIgnores([
+    "**/dist",
+    "**/.cache",
+    "**/.expo",
+    "android",
+    "ios",
+    "lib/database/migrations",
+    "**/*.generated.ts",
+  ]),
   expoConfig,
   {
     files: ["**/*.{ts,tsx}"],
@@ -22,5 +30,8 @@ module.exports = defineConfig([
   },
   { files: ["**/*.js"], languageOptions: { globals: globals.node } },
   // These rules describe how Metro inlines variables, which does not apply outside the app.
-  { files: ["server/**", "tests/**", "scripts/**", "benchmarks/**"], rules: { "expo/no-dynamic-env-var": "off", "expo/no-env-var-destructuring": "off" } },
+  {
+    files: ["server/**", "tests/**", "scripts/**", "benchmarks/**"],
+    rules: { "expo/no-dynamic-env-var": "off", "expo/no-env-var-destructuring": "off" },
+  },
 ]);

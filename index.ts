@@ -18,14 +18,14 @@ import { runInBackground } from "@/lib/runtime/background";
 import { createRuntimeLoader } from "@/lib/runtime/runtime-loader";
 
 const getRuntime = createRuntimeLoader({
-...createCommonAdapters(),
-...createSystemAdapters(),
-...createContactsAdapters(),
-...createDirectoryAdapters(),
-...createRecordingsAdapters(),
-...createVideoAdapters(),
-...createOperatorAdapters(),
-...createTodayAdapters(),
+  ...createCommonAdapters(),
+  ...createSystemAdapters(),
+  ...createContactsAdapters(),
+  ...createDirectoryAdapters(),
+  ...createRecordingsAdapters(),
+  ...createVideoAdapters(),
+  ...createOperatorAdapters(),
+  ...createTodayAdapters(),
 });
 
 // A headless task starts JavaScript without mounting a root, so the runtime starts here.

@@ -3,7 +3,15 @@ import { execFileSync } from "node:child_process";
 import { defineConfig } from "@playwright/test";
 
 function findChromium(): string {
-  return process.env.CHROMIUM_PATH ?? execFileSync("sh", ["-c", "command -v chromium || command -v chromium-browser || command -v google-chrome"]).toString().trim();
+  return (
+    process.env.CHROMIUM_PATH ??
+    execFileSync("sh", [
+      "-c",
+      "command -v chromium || command -v chromium-browser || command -v google-chrome",
+    ])
+      .toString()
+      .trim()
+  );
 }
 
 export default defineConfig({

@@ -6,11 +6,15 @@ function createVariables(palette) {
   return Object.fromEntries(Object.entries(palette).map(([name, value]) => [`--color-${name}`, value]));
 }
 
-const schemeColors = Object.fromEntries(Object.keys(PALETTES.light).map((name) => [name, `var(--color-${name})`]));
+const schemeColors = Object.fromEntries(
+  Object.keys(PALETTES.light).map((name) => [name, `var(--color-${name})`]),
+);
 
 /** @type {import("tailwindcss").Config} */
 module.exports = {
-  content: ["app", "components", "dev/simulator", "dev/stand-ins"].map((directory) => path.join(__dirname, directory, "**/*.{ts,tsx}")),
+  content: ["app", "components", "dev/simulator", "dev/stand-ins"].map((directory) =>
+    path.join(__dirname, directory, "**/*.{ts,tsx}"),
+  ),
   presets: [require("nativewind/preset")],
   theme: { extend: { colors: { ...schemeColors, ...FIXED_COLORS }, fontSize: FONT_SIZES } },
   plugins: [

@@ -29,5 +29,12 @@ export function PermissionRow({ permission, message }: PermissionNoticeProps) {
 export function PermissionState({ permission, message }: PermissionNoticeProps) {
   const { status, requestPermission } = usePermission(permission);
   const label = status === "blocked" ? "Open system settings" : "Allow";
-  return <EmptyState icon="lock" title="Permission needed" message={message} action={{ label, onPress: requestPermission }} />;
+  return (
+    <EmptyState
+      icon="lock"
+      title="Permission needed"
+      message={message}
+      action={{ label, onPress: requestPermission }}
+    />
+  );
 }

@@ -22,7 +22,13 @@ export function TabScreen({ title, actions, header, children }: TabScreenProps) 
     <View className="flex-1 bg-background">
       {header ?? (
         <View className="min-h-[60px] flex-row items-center pl-5 pr-3">
-          <Text role="heading" variant="title" className="flex-1" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+          <Text
+            role="heading"
+            variant="title"
+            className="flex-1"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.4}
+          >
             {title}
           </Text>
           {actions}

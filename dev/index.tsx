@@ -18,7 +18,9 @@ const pendingRuntime = launchDevRuntime(fakes);
 const getRuntime = () => pendingRuntime;
 
 // Browser tests, and the browser's console, drive the simulated phone through this object.
-void pendingRuntime.then((runtime) => Object.assign(globalThis, { ringwell: { fakes, runtime, navigationRef } }));
+void pendingRuntime.then((runtime) =>
+  Object.assign(globalThis, { ringwell: { fakes, runtime, navigationRef } }),
+);
 
 function DevApp() {
   const phone = <PhoneRoots fakes={fakes} getRuntime={getRuntime} navigationRef={navigationRef} />;

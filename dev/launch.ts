@@ -18,7 +18,10 @@ export async function launchDevRuntime(fakes: Fakes): Promise<Runtime> {
   const { skipsOnboarding, permissions, hasSampleData } = devOptions;
   const isFirstLaunch = (await AsyncStorage.getItem(LAUNCHED_KEY)) === null;
 
-  fakes.permissions.store.setState({ ...createUniformStatuses(skipsOnboarding ? "granted" : "undetermined"), ...permissions });
+  fakes.permissions.store.setState({
+    ...createUniformStatuses(skipsOnboarding ? "granted" : "undetermined"),
+    ...permissions,
+  });
   if (isFirstLaunch && hasSampleData) await seedContacts(fakes);
   await persistFake("permissions", fakes.permissions.store);
   await persistFake("network", fakes.network.store);

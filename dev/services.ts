@@ -11,13 +11,16 @@ import { createTodayStandIns } from "./stand-ins/today";
 import { createVideoStandIns } from "./stand-ins/video";
 
 /** The fakes, except where a real adapter or a browser stand-in does the job here. */
-export function createDevServices(fakes: Fakes): Services { return { ...fakes,
-...createCommonStandIns(fakes),
-...createSystemStandIns(fakes),
-...createContactsStandIns(fakes),
-...createDirectoryStandIns(fakes),
-...createRecordingsStandIns(fakes),
-...createVideoStandIns(fakes),
-...createOperatorStandIns(fakes),
-...createTodayStandIns(fakes),
-}; }
+export function createDevServices(fakes: Fakes): Services {
+  return {
+    ...fakes,
+    ...createCommonStandIns(fakes),
+    ...createSystemStandIns(fakes),
+    ...createContactsStandIns(fakes),
+    ...createDirectoryStandIns(fakes),
+    ...createRecordingsStandIns(fakes),
+    ...createVideoStandIns(fakes),
+    ...createOperatorStandIns(fakes),
+    ...createTodayStandIns(fakes),
+  };
+}

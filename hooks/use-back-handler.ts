@@ -6,5 +6,8 @@ import { useRuntime } from "@/lib/runtime/context";
 export function useBackHandler(isEnabled: boolean, onBack: () => void): void {
   const { device } = useRuntime().services;
   const handleBack = useEffectEvent(onBack);
-  useEffect(() => (isEnabled ? device.interceptBackButton(() => handleBack()) : undefined), [device, isEnabled]);
+  useEffect(
+    () => (isEnabled ? device.interceptBackButton(() => handleBack()) : undefined),
+    [device, isEnabled],
+  );
 }

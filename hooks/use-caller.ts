@@ -16,7 +16,11 @@ export function useIdentifyCaller() {
   const findContact = useStore(addressBook.store, (state) => state.findContact);
   const offlineReputations = useStore(offlineList.store, (state) => state.reputationsByNumber);
 
-  return function identifyParty(party: CallParty, reputation?: KnownReputation | null, contactName?: string | null): Caller {
+  return function identifyParty(
+    party: CallParty,
+    reputation?: KnownReputation | null,
+    contactName?: string | null,
+  ): Caller {
     return identifyCaller(party, {
       homeRegion,
       rules,
@@ -28,7 +32,10 @@ export function useIdentifyCaller() {
 }
 
 /** Identifies `party`, and keeps the answer live. A contact's number is never looked up. */
-export function useCaller(party: CallParty & { screening?: CallScreening | null }, storedReputation?: KnownReputation | null) {
+export function useCaller(
+  party: CallParty & { screening?: CallScreening | null },
+  storedReputation?: KnownReputation | null,
+) {
   const { services, addressBook, reputations } = useRuntime();
   const identifyParty = useIdentifyCaller();
   const { status, findContact } = useStore(addressBook.store);
@@ -38,7 +45,11 @@ export function useCaller(party: CallParty & { screening?: CallScreening | null 
   const canLookUp = status !== "loading" && !isContact && !isHiddenParty(party);
   const lookupNumber = canLookUp ? toE164(party.dialString, services.config.homeRegion) : null;
   const liveOptions = useLiveUpdates({ numbers: lookupNumber ? [lookupNumber] : [] });
-  const lookup = useQuery({ ...reputations.getQueryOptions(lookupNumber ?? ""), ...liveOptions, enabled: lookupNumber !== null });
+  const lookup = useQuery({
+    ...reputations.getQueryOptions(lookupNumber ?? ""),
+    ...liveOptions,
+    enabled: lookupNumber !== null,
+  });
 
   const reputation = lookup.data ?? party.screening?.reputation ?? storedReputation;
   return { caller: identifyParty(party, reputation, contactName), lookup };

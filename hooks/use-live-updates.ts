@@ -14,8 +14,12 @@ export function useLiveUpdates({ numbers = [], businessIds = [] }: Subscription)
   const { events } = useRuntime();
   const isConnected = useStore(events.store, (state) => state.isConnected);
   // Comparing the serialized lists keeps a new array of the same values from resubscribing.
-  const serialized = numbers.length + businessIds.length > 0 ? JSON.stringify({ numbers, businessIds }) : null;
-  useEffect(() => (serialized ? events.addSubscription(JSON.parse(serialized)) : undefined), [events, serialized]);
+  const serialized =
+    numbers.length + businessIds.length > 0 ? JSON.stringify({ numbers, businessIds }) : null;
+  useEffect(
+    () => (serialized ? events.addSubscription(JSON.parse(serialized)) : undefined),
+    [events, serialized],
+  );
 
   return { refetchInterval: isConnected ? (false as const) : POLL_INTERVAL_MS, meta: { isLive: true } };
 }

@@ -6,5 +6,9 @@ import type { PermissionName } from "@/lib/services/permissions";
 export function usePermission(name: PermissionName) {
   const { permissions } = useRuntime();
   const status = useStore(permissions.store, (statuses) => statuses[name]);
-  return { status, isGranted: status === "granted", requestPermission: () => permissions.requestPermission(name) };
+  return {
+    status,
+    isGranted: status === "granted",
+    requestPermission: () => permissions.requestPermission(name),
+  };
 }

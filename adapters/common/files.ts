@@ -13,7 +13,11 @@ export const files: FileService = {
     return { name: asset.name, size: file.size, readBytes: () => file.bytes() };
   },
   async pickImage({ cropToSquare = false } = {}) {
-    const result = await launchImageLibraryAsync({ mediaTypes: "images", allowsEditing: cropToSquare, aspect: [1, 1] });
+    const result = await launchImageLibraryAsync({
+      mediaTypes: "images",
+      allowsEditing: cropToSquare,
+      aspect: [1, 1],
+    });
     return result.assets?.[0] ?? null;
   },
   shareFile: (uri, mimeType) => shareAsync(uri, { mimeType }),

@@ -1,4 +1,10 @@
-import { Accuracy, getCurrentPositionAsync, getLastKnownPositionAsync, watchPositionAsync, type LocationObject } from "expo-location";
+import {
+  Accuracy,
+  getCurrentPositionAsync,
+  getLastKnownPositionAsync,
+  watchPositionAsync,
+  type LocationObject,
+} from "expo-location";
 
 import type { LocationService, Position } from "@/lib/services/location";
 
@@ -12,7 +18,9 @@ function convertToPosition({ coords }: LocationObject): Position {
 export const location: LocationService = {
   async getPosition() {
     const recentLocation = await getLastKnownPositionAsync({ maxAge: MAX_POSITION_AGE_MS });
-    return convertToPosition(recentLocation ?? (await getCurrentPositionAsync({ accuracy: Accuracy.Balanced })));
+    return convertToPosition(
+      recentLocation ?? (await getCurrentPositionAsync({ accuracy: Accuracy.Balanced })),
+    );
   },
   async watchPosition(listener) {
     const options = { accuracy: Accuracy.BestForNavigation, distanceInterval: WATCH_DISTANCE_M };

@@ -1,4 +1,9 @@
-import { addNetworkStateListener, getNetworkStateAsync, NetworkStateType, type NetworkState } from "expo-network";
+import {
+  addNetworkStateListener,
+  getNetworkStateAsync,
+  NetworkStateType,
+  type NetworkState,
+} from "expo-network";
 
 import type { NetworkService, NetworkType } from "@/lib/services/network";
 

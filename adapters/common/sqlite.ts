@@ -8,7 +8,9 @@ export async function openSqliteDatabase(): Promise<SqlConnection> {
     async execute(sql, params) {
       const statement = await database.prepareAsync(sql);
       try {
-        const result = await statement.executeForRawResultAsync<Record<string, unknown>>(params as SQLiteBindValue[]);
+        const result = await statement.executeForRawResultAsync<Record<string, unknown>>(
+          params as SQLiteBindValue[],
+        );
         return await result.getAllAsync();
       } finally {
         await statement.finalizeAsync();

@@ -1,4 +1,3 @@
-
 export function ExportButton(_props: object) {
   return null;
 }

@@ -1,4 +1,3 @@
-
 export function KeypadBusinessMatches(_props: { dialString: string; maxRowCount: number }) {
   return null;
 }

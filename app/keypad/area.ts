@@ -2,4 +2,6 @@ import type { AppArea } from "@/app/navigation/area";
 
 import { KeypadScreen } from "./keypad-screen";
 
-export const keypadArea: AppArea = { tab: { name: "Keypad", icon: "dialpad", getComponent: () => KeypadScreen } };
+export const keypadArea: AppArea = {
+  tab: { name: "Keypad", icon: "dialpad", getComponent: () => KeypadScreen },
+};

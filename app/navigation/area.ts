@@ -4,7 +4,9 @@ import type { ComponentType } from "react";
 import type { IconName } from "@/constants/icons";
 
 /** Each area's `area.ts` adds its routes to the global `RootParamList`. */
-export type RouteParams = { [Name in keyof ReactNavigation.RootParamList]: ReactNavigation.RootParamList[Name] };
+export type RouteParams = {
+  [Name in keyof ReactNavigation.RootParamList]: ReactNavigation.RootParamList[Name];
+};
 
 export type RouteProps<Name extends keyof RouteParams> = NativeStackScreenProps<RouteParams, Name>;
 

@@ -12,7 +12,9 @@ const Stack = createNativeStackNavigator();
 const Tab = createBottomTabNavigator();
 
 const tabs = areas.flatMap((area) => area.tab ?? []);
-const screens = areas.flatMap((area) => Object.entries(area.screens ?? {}) as [string, () => ComponentType][]);
+const screens = areas.flatMap(
+  (area) => Object.entries(area.screens ?? {}) as [string, () => ComponentType][],
+);
 
 /** An error in one screen leaves the others usable. */
 function renderScreenLayout({ children }: { children: ReactNode }) {
@@ -21,7 +23,11 @@ function renderScreenLayout({ children }: { children: ReactNode }) {
 
 function Tabs() {
   return (
-    <Tab.Navigator screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout} tabBar={(props) => <TabBar {...props} tabs={tabs} />}>
+    <Tab.Navigator
+      screenOptions={{ headerShown: false }}
+      screenLayout={renderScreenLayout}
+      tabBar={(props) => <TabBar {...props} tabs={tabs} />}
+    >
       {tabs.map(({ name, getComponent }) => (
         <Tab.Screen key={name} name={name} getComponent={getComponent} />
       ))}

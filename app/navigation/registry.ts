@@ -13,4 +13,16 @@ import { videoArea } from "@/app/video/area";
 import type { AppArea } from "./area";
 
 /** In the order of their tabs. */
-export const areas: AppArea[] = [keypadArea, recentsArea, contactsArea, directoryArea, todayArea, recordingsArea, videoArea, operatorArea, protectionArea, settingsArea, systemArea, ];
+export const areas: AppArea[] = [
+  keypadArea,
+  recentsArea,
+  contactsArea,
+  directoryArea,
+  todayArea,
+  recordingsArea,
+  videoArea,
+  operatorArea,
+  protectionArea,
+  settingsArea,
+  systemArea,
+];

@@ -22,7 +22,11 @@ export function TabBar({ tabs, state, navigation, insets }: TabBarProps) {
   return (
     <View className="bg-background">
       <MiniPlayer />
-      <View role="tablist" className="flex-row border-t border-border bg-surface" style={{ paddingBottom: insets.bottom }}>
+      <View
+        role="tablist"
+        className="flex-row border-t border-border bg-surface"
+        style={{ paddingBottom: insets.bottom }}
+      >
         {tabs.map(({ name, icon }, index) => {
           const isSelected = index === state.index;
           const color = isSelected ? "primary" : "muted";
@@ -35,10 +39,21 @@ export function TabBar({ tabs, state, navigation, insets }: TabBarProps) {
               onPress={() => selectTab(name, index)}
               className="flex-1 items-center gap-0.5 py-2 active:opacity-60"
             >
-              <View className={cn("h-8 w-14 items-center justify-center rounded-2xl", isSelected ? "bg-primary-tint" : "bg-surface")}>
+              <View
+                className={cn(
+                  "h-8 w-14 items-center justify-center rounded-2xl",
+                  isSelected ? "bg-primary-tint" : "bg-surface",
+                )}
+              >
                 <Icon name={icon} color={color} />
               </View>
-              <Text variant="caption" color={color} className="font-semibold" numberOfLines={1} maxFontSizeMultiplier={1.15}>
+              <Text
+                variant="caption"
+                color={color}
+                className="font-semibold"
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.15}
+              >
                 {name}
               </Text>
             </Pressable>

@@ -3,7 +3,7 @@ import type { AppArea } from "@/app/navigation/area";
 declare global {
   namespace ReactNavigation {
     interface RootParamList {
-OperatorServices: undefined;
+      OperatorServices: undefined;
     }
   }
 }

@@ -1,4 +1,3 @@
-
 export function VerificationReminder(_props: object) {
   return null;
 }

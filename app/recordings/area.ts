@@ -3,7 +3,10 @@ import type { AppArea } from "@/app/navigation/area";
 declare global {
   namespace ReactNavigation {
     interface RootParamList {
-Recordings: undefined; Recording: { recordingId: string }; VoiceMessages: undefined; VoiceMessageCompose: { number: string };
+      Recordings: undefined;
+      Recording: { recordingId: string };
+      VoiceMessages: undefined;
+      VoiceMessageCompose: { number: string };
     }
   }
 }

@@ -1,4 +1,3 @@
-
 export function RecordingSettingsSection(_props: object) {
   return null;
 }

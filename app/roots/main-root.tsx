@@ -30,7 +30,8 @@ function MainNavigation({ navigationRef: givenRef }: Pick<MainRootProps, "naviga
   const keypadRequestCount = useStore(useRuntime().keypad.store, (state) => state.openRequestCount);
 
   useEffect(() => {
-    if (isReady && keypadRequestCount > 0) navigationRef.navigate("Tabs", { screen: "Keypad" }, { pop: true });
+    if (isReady && keypadRequestCount > 0)
+      navigationRef.navigate("Tabs", { screen: "Keypad" }, { pop: true });
   }, [isReady, keypadRequestCount, navigationRef]);
 
   return (
@@ -48,7 +49,10 @@ function MainNavigation({ navigationRef: givenRef }: Pick<MainRootProps, "naviga
 function MainFrame({ children }: { children: ReactNode }) {
   const { top, left, right } = useSafeAreaInsets();
   return (
-    <View className="flex-1 bg-background" style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}>
+    <View
+      className="flex-1 bg-background"
+      style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}
+    >
       <StatusBar style="auto" />
       {children}
     </View>

@@ -3,7 +3,8 @@ import type { AppArea } from "@/app/navigation/area";
 declare global {
   namespace ReactNavigation {
     interface RootParamList {
-Settings: undefined; SignIn: undefined;
+      Settings: undefined;
+      SignIn: undefined;
     }
   }
 }

@@ -1,4 +1,3 @@
-
 export function CallDirectoryStatus(_props: object) {
   return null;
 }

@@ -3,7 +3,9 @@ import type { AppArea } from "@/app/navigation/area";
 declare global {
   namespace ReactNavigation {
     interface RootParamList {
-Account: undefined; Themes: { contactId?: string } | undefined; About: undefined;
+      Account: undefined;
+      Themes: { contactId?: string } | undefined;
+      About: undefined;
     }
   }
 }

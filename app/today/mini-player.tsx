@@ -1,4 +1,3 @@
-
 export function MiniPlayer(_props: object) {
   return null;
 }

@@ -1,4 +1,3 @@
-
 export function VideoCallButton(_props: { dialString: string }) {
   return null;
 }

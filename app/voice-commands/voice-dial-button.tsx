@@ -1,4 +1,3 @@
-
 export function VoiceDialButton(_props: object) {
   return null;
 }

@@ -26,11 +26,23 @@ interface CallButtonProps {
 }
 
 /** A control of the call screens, in the call theme's colour and shape. */
-export function CallButton({ icon, label, onPress, fill, isOn, isDisabled, isDimmed, hidesLabel, size }: CallButtonProps) {
+export function CallButton({
+  icon,
+  label,
+  onPress,
+  fill,
+  isOn,
+  isDisabled,
+  isDimmed,
+  hidesLabel,
+  size,
+}: CallButtonProps) {
   const { textColor, inverseColor, glass, radiusRatio } = useCallStyle();
   const defaultSize = useIsShortScreen() ? 56 : 72;
   const diameter = size ?? defaultSize;
-  const toggleColors = isOn ? { background: textColor, icon: inverseColor } : { background: glass.backgroundColor, icon: textColor };
+  const toggleColors = isOn
+    ? { background: textColor, icon: inverseColor }
+    : { background: glass.backgroundColor, icon: textColor };
   const colors = fill ? { background: FIXED_COLORS[fill], icon: FIXED_COLORS.white } : toggleColors;
 
   function handlePress() {

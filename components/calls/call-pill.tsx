@@ -35,7 +35,13 @@ export function CallPill({ icon, label, onPress }: CallPillProps) {
     );
   }
   return (
-    <Pressable role="button" aria-label={label} onPress={onPress} className={cn(PILL_CLASSES, "min-h-12 px-4 active:opacity-60")} style={glass}>
+    <Pressable
+      role="button"
+      aria-label={label}
+      onPress={onPress}
+      className={cn(PILL_CLASSES, "min-h-12 px-4 active:opacity-60")}
+      style={glass}
+    >
       {content}
     </Pressable>
   );

@@ -23,7 +23,13 @@ export function ActionTile({ icon, label, onPress, tone = "primary" }: ActionTil
       className="min-h-[68px] flex-1 items-center justify-center gap-1 rounded-2xl border border-border bg-surface px-1 active:opacity-60"
     >
       <Icon name={icon} color={tone} />
-      <Text variant="detail" color={tone} className="font-medium" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+      <Text
+        variant="detail"
+        color={tone}
+        className="font-medium"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.3}
+      >
         {label}
       </Text>
     </Pressable>

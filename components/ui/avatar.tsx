@@ -29,7 +29,14 @@ function getNameTone(name: string): Tone {
   return (name && NAME_TONES[characterSum % NAME_TONES.length]) || "muted";
 }
 
-export function Avatar({ name = "", photoUri, icon, tone = getNameTone(name), shape = "circle", size = 44 }: AvatarProps) {
+export function Avatar({
+  name = "",
+  photoUri,
+  icon,
+  tone = getNameTone(name),
+  shape = "circle",
+  size = 44,
+}: AvatarProps) {
   const initials = icon ? "" : getInitials(name);
   const fontSize = Math.round(size * 0.37);
   return (
@@ -41,7 +48,12 @@ export function Avatar({ name = "", photoUri, icon, tone = getNameTone(name), sh
       {photoUri ? (
         <Image source={photoUri} recyclingKey={photoUri} style={{ width: size, height: size }} />
       ) : initials ? (
-        <Text color={tone} allowFontScaling={false} className="font-bold" style={{ fontSize, lineHeight: fontSize * 1.25 }}>
+        <Text
+          color={tone}
+          allowFontScaling={false}
+          className="font-bold"
+          style={{ fontSize, lineHeight: fontSize * 1.25 }}
+        >
           {initials}
         </Text>
       ) : (

@@ -17,9 +17,17 @@ interface BadgeProps {
 
 export function Badge({ label, tone = "primary", icon, className }: BadgeProps) {
   return (
-    <View className={cn("flex-row items-center gap-1 rounded-full px-2 py-0.5", TINT_CLASSES[tone], className)}>
+    <View
+      className={cn("flex-row items-center gap-1 rounded-full px-2 py-0.5", TINT_CLASSES[tone], className)}
+    >
       {icon && <Icon name={icon} size={14} color={tone} />}
-      <Text variant="caption" color={tone} className="font-bold" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+      <Text
+        variant="caption"
+        color={tone}
+        className="font-bold"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.4}
+      >
         {label}
       </Text>
     </View>

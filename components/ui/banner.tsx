@@ -19,7 +19,13 @@ interface BannerProps {
 
 export function Banner({ icon, message, tone = "warning", action, className }: BannerProps) {
   return (
-    <View className={cn("mx-4 min-h-10 flex-row items-center gap-2 rounded-xl pl-3 pr-1", TINT_CLASSES[tone], className)}>
+    <View
+      className={cn(
+        "mx-4 min-h-10 flex-row items-center gap-2 rounded-xl pl-3 pr-1",
+        TINT_CLASSES[tone],
+        className,
+      )}
+    >
       <Icon name={icon} size={18} color={tone} />
       <Text variant="detail" color={tone} className="flex-1 py-2.5 pr-2" aria-live="polite">
         {message}

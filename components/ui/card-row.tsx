@@ -97,9 +97,17 @@ interface RadioRowProps extends RowContentProps {
 
 export function RadioRow({ isSelected, onPress, ...content }: RadioRowProps) {
   return (
-    <Pressable role="radio" aria-checked={isSelected} onPress={onPress} className={cn(ROW_CLASSES, "active:bg-muted-tint")}>
+    <Pressable
+      role="radio"
+      aria-checked={isSelected}
+      onPress={onPress}
+      className={cn(ROW_CLASSES, "active:bg-muted-tint")}
+    >
       <RowContent {...content} />
-      <Icon name={isSelected ? "radio-button-checked" : "radio-button-unchecked"} color={isSelected ? "primary" : "muted"} />
+      <Icon
+        name={isSelected ? "radio-button-checked" : "radio-button-unchecked"}
+        color={isSelected ? "primary" : "muted"}
+      />
     </Pressable>
   );
 }

@@ -12,13 +12,20 @@ interface CardProps {
 
 export function Card({ children, className }: CardProps) {
   return (
-    <View className={cn("mx-4 overflow-hidden rounded-2xl border border-border bg-surface", className)}>{children}</View>
+    <View className={cn("mx-4 overflow-hidden rounded-2xl border border-border bg-surface", className)}>
+      {children}
+    </View>
   );
 }
 
 export function SectionTitle({ title }: { title: string }) {
   return (
-    <Text role="heading" variant="caption" color="muted" className="px-5 pb-2 pt-5 font-bold uppercase tracking-wide">
+    <Text
+      role="heading"
+      variant="caption"
+      color="muted"
+      className="px-5 pb-2 pt-5 font-bold uppercase tracking-wide"
+    >
       {title}
     </Text>
   );

@@ -18,9 +18,22 @@ interface DialogProps extends DialogOptions {
 }
 
 /** Open while it is mounted. Inside a `Sheet`, render this instead of calling `useConfirm`: iOS only stacks nested modals. */
-export function Dialog({ title, message, confirmLabel, cancelLabel = "Cancel", isDestructive, onAnswer }: DialogProps) {
+export function Dialog({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = "Cancel",
+  isDestructive,
+  onAnswer,
+}: DialogProps) {
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={() => onAnswer(false)}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={() => onAnswer(false)}
+    >
       <View className="flex-1 items-center justify-center bg-black/50 px-6 py-12">
         <View className="w-full max-w-[340px] shrink gap-2 rounded-3xl bg-surface p-5">
           <ScrollView className="grow-0" contentContainerClassName="gap-2 pb-3">
@@ -29,7 +42,11 @@ export function Dialog({ title, message, confirmLabel, cancelLabel = "Cancel", i
             </Text>
             <Text color="muted">{message}</Text>
           </ScrollView>
-          <Button label={confirmLabel} tone={isDestructive ? "danger" : "primary"} onPress={() => onAnswer(true)} />
+          <Button
+            label={confirmLabel}
+            tone={isDestructive ? "danger" : "primary"}
+            onPress={() => onAnswer(true)}
+          />
           {cancelLabel && <Button label={cancelLabel} variant="plain" onPress={() => onAnswer(false)} />}
         </View>
       </View>

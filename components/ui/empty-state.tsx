@@ -20,7 +20,10 @@ interface EmptyStateProps {
 /** Fills the rest of a screen that has nothing to show. */
 export function EmptyState({ icon, title, message, tone = "primary", action }: EmptyStateProps) {
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="grow items-center justify-center px-8 py-6">
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerClassName="grow items-center justify-center px-8 py-6"
+    >
       <Illustration icon={icon} tone={tone} />
       <View className="max-w-[320px] gap-1.5 pt-4">
         <Text role="heading" variant="title" className="text-center">

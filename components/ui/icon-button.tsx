@@ -17,13 +17,25 @@ interface IconButtonProps {
   className?: string;
 }
 
-export function IconButton({ icon, label, color, size, isDisabled, className, ...handlers }: IconButtonProps) {
+export function IconButton({
+  icon,
+  label,
+  color,
+  size,
+  isDisabled,
+  className,
+  ...handlers
+}: IconButtonProps) {
   return (
     <Pressable
       role="button"
       aria-label={label}
       disabled={isDisabled}
-      className={cn("h-12 w-12 items-center justify-center rounded-full active:opacity-50", isDisabled && "opacity-40", className)}
+      className={cn(
+        "h-12 w-12 items-center justify-center rounded-full active:opacity-50",
+        isDisabled && "opacity-40",
+        className,
+      )}
       {...handlers}
     >
       <Icon name={icon} color={color} size={size} />

@@ -5,8 +5,10 @@ import { cn } from "@/lib/styles/cn";
 
 import { Text } from "./text";
 
-interface ListRowProps
-  extends Pick<PressableProps, "onPress" | "onLongPress" | "accessibilityActions" | "onAccessibilityAction"> {
+interface ListRowProps extends Pick<
+  PressableProps,
+  "onPress" | "onLongPress" | "accessibilityActions" | "onAccessibilityAction"
+> {
   leading: ReactNode;
   title: ReactNode;
   /** Follows the title: a badge, a count or a verified mark. */

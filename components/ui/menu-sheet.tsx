@@ -29,7 +29,8 @@ export function MenuSheet({ items, onClose, ...header }: MenuSheetProps) {
       onClose();
       onPress();
     }
-    if (isSelected === undefined) return <CardRow key={index} {...content} trailing={null} onPress={handlePress} />;
+    if (isSelected === undefined)
+      return <CardRow key={index} {...content} trailing={null} onPress={handlePress} />;
     return <RadioRow key={index} {...content} isSelected={isSelected} onPress={handlePress} />;
   }
 

@@ -26,7 +26,13 @@ export function Screen({ title, actions, footer, children }: ScreenProps) {
           <IconButton icon="arrow-back" label="Back" onPress={() => navigation.goBack()} />
           <View className="flex-1">
             {title ? (
-              <Text role="heading" variant="label" className="font-semibold" numberOfLines={1} maxFontSizeMultiplier={1.5}>
+              <Text
+                role="heading"
+                variant="label"
+                className="font-semibold"
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.5}
+              >
                 {title}
               </Text>
             ) : null}

@@ -23,7 +23,12 @@ interface SearchFieldProps {
 export function SearchField({ label, value, onChange, autoFocus, trailing, className }: SearchFieldProps) {
   const palette = usePalette();
   return (
-    <View className={cn("mx-4 min-h-12 flex-row items-center rounded-full border border-border bg-surface pl-4", className)}>
+    <View
+      className={cn(
+        "mx-4 min-h-12 flex-row items-center rounded-full border border-border bg-surface pl-4",
+        className,
+      )}
+    >
       <Icon name="search" color="muted" />
       <TextInput
         role="searchbox"
@@ -39,7 +44,10 @@ export function SearchField({ label, value, onChange, autoFocus, trailing, class
         maxLength={MAX_QUERY_LENGTH}
         className="min-h-12 min-w-0 flex-1 px-3 text-[15px] text-foreground"
       />
-      {trailing ?? (value !== "" && <IconButton icon="close" label="Clear search" color="muted" onPress={() => onChange("")} />)}
+      {trailing ??
+        (value !== "" && (
+          <IconButton icon="close" label="Clear search" color="muted" onPress={() => onChange("")} />
+        ))}
     </View>
   );
 }

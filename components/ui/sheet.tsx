@@ -20,12 +20,21 @@ interface SheetProps {
 export function Sheet({ title, subtitle, onClose, children, footer }: SheetProps) {
   const insets = useSafeAreaInsets();
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         <View className="flex-1 justify-end bg-black/50" style={{ paddingTop: insets.top + 16 }}>
           <Pressable accessible={false} tabIndex={-1} onPress={onClose} className="absolute inset-0" />
           <Animated.View entering={FadeInDown.duration(180)} style={{ flexShrink: 1 }}>
-            <View className="w-full max-w-[430px] shrink self-center rounded-t-3xl bg-surface" style={{ paddingBottom: insets.bottom + 12 }}>
+            <View
+              className="w-full max-w-[430px] shrink self-center rounded-t-3xl bg-surface"
+              style={{ paddingBottom: insets.bottom + 12 }}
+            >
               <View className="flex-row items-start pb-1 pl-5 pr-2 pt-3">
                 <View className="flex-1 py-2.5">
                   <Text role="heading" variant="title" numberOfLines={2}>
@@ -35,7 +44,11 @@ export function Sheet({ title, subtitle, onClose, children, footer }: SheetProps
                 </View>
                 <IconButton icon="close" label="Close" color="muted" onPress={onClose} />
               </View>
-              <ScrollView keyboardShouldPersistTaps="handled" className="grow-0" contentContainerClassName="px-1">
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                className="grow-0"
+                contentContainerClassName="px-1"
+              >
                 {children}
               </ScrollView>
               {footer && <View className="gap-2 px-5 pt-3">{footer}</View>}

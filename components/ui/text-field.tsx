@@ -57,10 +57,23 @@ interface FormFieldProps<Values extends FieldValues, Output> extends Omit<TextFi
 }
 
 /** A `TextField` bound to a react-hook-form field. */
-export function FormField<Values extends FieldValues, Output>({ control, name, ...props }: FormFieldProps<Values, Output>) {
+export function FormField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...props
+}: FormFieldProps<Values, Output>) {
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,
   } = useController({ control, name });
-  return <TextField ref={ref} value={value} onChangeText={onChange} onBlur={onBlur} error={fieldState.error?.message} {...props} />;
+  return (
+    <TextField
+      ref={ref}
+      value={value}
+      onChangeText={onChange}
+      onBlur={onBlur}
+      error={fieldState.error?.message}
+      {...props}
+    />
+  );
 }

@@ -32,11 +32,18 @@ function Toast({ options, onDismiss }: { options: ToastOptions; onDismiss(): voi
   }
 
   return (
-    <Animated.View entering={FadeInDown.duration(180)} style={{ position: "absolute", left: 16, right: 16, bottom: insets.bottom + BOTTOM_OFFSET }}>
+    <Animated.View
+      entering={FadeInDown.duration(180)}
+      style={{ position: "absolute", left: 16, right: 16, bottom: insets.bottom + BOTTOM_OFFSET }}
+    >
       <View role="status" className="min-h-[52px] flex-row items-center rounded-2xl bg-foreground pl-4 pr-1">
         <Text className="flex-1 py-3 pr-3 text-background">{message}</Text>
         {action && (
-          <Pressable role="button" onPress={handleAction} className="min-h-12 justify-center px-4 active:opacity-60">
+          <Pressable
+            role="button"
+            onPress={handleAction}
+            className="min-h-12 justify-center px-4 active:opacity-60"
+          >
             <Text className="font-bold text-primary-tint">{action.label}</Text>
           </Pressable>
         )}

@@ -9,14 +9,17 @@ import { createVideoFakes } from "./video";
 import type { Connection } from "./common/network";
 
 /** An in-memory fake of each device interface. `connection` is the real server or the fake API. */
-export function createFakes(connection: Connection) { return { ...createCommonFakes(connection),
-...createSystemFakes(),
-...createContactsFakes(),
-...createDirectoryFakes(),
-...createRecordingsFakes(),
-...createVideoFakes(),
-...createOperatorFakes(),
-...createTodayFakes(),
-}; }
+export function createFakes(connection: Connection) {
+  return {
+    ...createCommonFakes(connection),
+    ...createSystemFakes(),
+    ...createContactsFakes(),
+    ...createDirectoryFakes(),
+    ...createRecordingsFakes(),
+    ...createVideoFakes(),
+    ...createOperatorFakes(),
+    ...createTodayFakes(),
+  };
+}
 
 export type Fakes = ReturnType<typeof createFakes>;

@@ -8,9 +8,30 @@ const BLOCKED_NUMBER = "+13125550118";
 const MAYA = { number: "+14155550142" };
 const JONAH = { number: "+14155550143" };
 const PRIYA = { number: "+14155550144" };
-const SCAM = { number: "+12025550173", spamScore: 86, spamCategory: "scam", reportCount: 13, screeningAction: "warn", screeningReason: "spamScore" } as const;
-const LOAN = { ...SCAM, number: "+12125550147", spamScore: 76, spamCategory: "loan", reportCount: 6 } as const;
-const BLOCKED_ADS = { number: BLOCKED_NUMBER, spamScore: 70, spamCategory: "ads", reportCount: 3, direction: "rejected", screeningAction: "block", screeningReason: "blockList" } as const;
+const SCAM = {
+  number: "+12025550173",
+  spamScore: 86,
+  spamCategory: "scam",
+  reportCount: 13,
+  screeningAction: "warn",
+  screeningReason: "spamScore",
+} as const;
+const LOAN = {
+  ...SCAM,
+  number: "+12125550147",
+  spamScore: 76,
+  spamCategory: "loan",
+  reportCount: 6,
+} as const;
+const BLOCKED_ADS = {
+  number: BLOCKED_NUMBER,
+  spamScore: 70,
+  spamCategory: "ads",
+  reportCount: 3,
+  direction: "rejected",
+  screeningAction: "block",
+  screeningReason: "blockList",
+} as const;
 const DENTIST = { number: "+14155550126" };
 
 type SampleCall = Partial<NewCallLogEntry> & Pick<NewCallLogEntry, "direction"> & { minutesAgo: number };
@@ -34,7 +55,13 @@ const SAMPLE_CALLS: SampleCall[] = [
   })),
 ];
 
-export async function seedCallLog({ database, callLog, lists, reputations, services }: Runtime): Promise<void> {
+export async function seedCallLog({
+  database,
+  callLog,
+  lists,
+  reputations,
+  services,
+}: Runtime): Promise<void> {
   const entries = SAMPLE_CALLS.map(({ minutesAgo, ...columns }): NewCallLogEntry => ({
     id: services.device.generateUuid(),
     transport: "cellular",

@@ -38,7 +38,10 @@ export function CallsSection({ fakes: { telephony }, onRing }: { fakes: Fakes; o
 
   function connectBluetooth() {
     for (const { id } of calls) {
-      telephony.simulateCallUpdate(id, { audioRoute: "bluetooth", availableAudioRoutes: ["earpiece", "speaker", "bluetooth"] });
+      telephony.simulateCallUpdate(id, {
+        audioRoute: "bluetooth",
+        availableAudioRoutes: ["earpiece", "speaker", "bluetooth"],
+      });
     }
   }
 
@@ -54,12 +57,39 @@ export function CallsSection({ fakes: { telephony }, onRing }: { fakes: Fakes; o
         onSelect={(name) => setNumber(SAMPLE_CALLERS[name])}
       />
       <View className="flex-row flex-wrap gap-2 p-3">
-        <Button label="Remote answer" variant="tinted" isCompact isDisabled={!calls.some((call) => call.state === "dialing")} onPress={telephony.simulateRemoteAnswer} />
-        <Button label="Remote hang-up" variant="tinted" isCompact isDisabled={calls.length === 0} onPress={() => telephony.simulateRemoteHangUp()} />
-        <Button label="Connect Bluetooth" variant="tinted" isCompact isDisabled={calls.length === 0} onPress={connectBluetooth} />
+        <Button
+          label="Remote answer"
+          variant="tinted"
+          isCompact
+          isDisabled={!calls.some((call) => call.state === "dialing")}
+          onPress={telephony.simulateRemoteAnswer}
+        />
+        <Button
+          label="Remote hang-up"
+          variant="tinted"
+          isCompact
+          isDisabled={calls.length === 0}
+          onPress={() => telephony.simulateRemoteHangUp()}
+        />
+        <Button
+          label="Connect Bluetooth"
+          variant="tinted"
+          isCompact
+          isDisabled={calls.length === 0}
+          onPress={connectBluetooth}
+        />
       </View>
-      <ChoiceRow title="Carrier verification" values={["none", "passed", "failed"]} selectedValue={carrierVerification} onSelect={setCarrierVerification} />
-      <SwitchRow title="Two SIMs" isOn={sims.length > 1} onChange={(isOn) => telephony.store.setState({ sims: SIMS.slice(0, isOn ? 2 : 1) })} />
+      <ChoiceRow
+        title="Carrier verification"
+        values={["none", "passed", "failed"]}
+        selectedValue={carrierVerification}
+        onSelect={setCarrierVerification}
+      />
+      <SwitchRow
+        title="Two SIMs"
+        isOn={sims.length > 1}
+        onChange={(isOn) => telephony.store.setState({ sims: SIMS.slice(0, isOn ? 2 : 1) })}
+      />
     </CardSection>
   );
 }

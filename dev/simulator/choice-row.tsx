@@ -10,13 +10,27 @@ interface ChoiceRowProps<Value extends string> {
   onSelect(value: NoInfer<Value>): void;
 }
 
-export function ChoiceRow<Value extends string>({ title, values, selectedValue, onSelect }: ChoiceRowProps<Value>) {
+export function ChoiceRow<Value extends string>({
+  title,
+  values,
+  selectedValue,
+  onSelect,
+}: ChoiceRowProps<Value>) {
   return (
     <View className="gap-2 p-3">
-      {title && <Text variant="detail" color="muted">{title}</Text>}
+      {title && (
+        <Text variant="detail" color="muted">
+          {title}
+        </Text>
+      )}
       <View className="flex-row flex-wrap gap-2">
         {values.map((value) => (
-          <Chip key={value} label={value} isSelected={value === selectedValue} onPress={() => onSelect(value)} />
+          <Chip
+            key={value}
+            label={value}
+            isSelected={value === selectedValue}
+            onPress={() => onSelect(value)}
+          />
         ))}
       </View>
     </View>

@@ -12,8 +12,15 @@ export function DeviceSection({ fakes: { network } }: { fakes: Fakes }) {
   const { networkType } = useStore(network.store);
   return (
     <CardSection title="Network and sign-in">
-      <ChoiceRow values={["wifi", "cellular", "none"]} selectedValue={networkType} onSelect={network.setNetworkType} />
-      <CardRow title={`Any valid number, code ${DEV_CODE}`} subtitle={`${DEV_MODERATOR_NUMBER} is a moderator`} />
+      <ChoiceRow
+        values={["wifi", "cellular", "none"]}
+        selectedValue={networkType}
+        onSelect={network.setNetworkType}
+      />
+      <CardRow
+        title={`Any valid number, code ${DEV_CODE}`}
+        subtitle={`${DEV_MODERATOR_NUMBER} is a moderator`}
+      />
     </CardSection>
   );
 }
@@ -27,9 +34,18 @@ export function PermissionsSection({ fakes: { permissions, device } }: { fakes: 
   }
 
   return (
-    <CardSection title="Permissions" footer="A prompt is always answered with Allow. Choose “blocked” to refuse for good.">
+    <CardSection
+      title="Permissions"
+      footer="A prompt is always answered with Allow. Choose “blocked” to refuse for good."
+    >
       {PERMISSION_NAMES.map((name) => (
-        <ChoiceRow key={name} title={name} values={["granted", "denied", "blocked"]} selectedValue={statuses[name]} onSelect={(status) => changeStatus(name, status)} />
+        <ChoiceRow
+          key={name}
+          title={name}
+          values={["granted", "denied", "blocked"]}
+          selectedValue={statuses[name]}
+          onSelect={(status) => changeStatus(name, status)}
+        />
       ))}
     </CardSection>
   );

@@ -11,7 +11,11 @@ export function PhoneRoots({ fakes, ...props }: ComponentProps<typeof MainRoot> 
   const isCallScreenVisible = useStore(fakes.callPresenter.store, (state) => state.isCallScreenVisible);
   return (
     <View className="flex-1">
-      <View className="flex-1" aria-hidden={isCallScreenVisible} style={{ display: isCallScreenVisible ? "none" : "flex" }}>
+      <View
+        className="flex-1"
+        aria-hidden={isCallScreenVisible}
+        style={{ display: isCallScreenVisible ? "none" : "flex" }}
+      >
         <MainRoot {...props} />
       </View>
       {isCallScreenVisible && <CallRoot getRuntime={props.getRuntime} />}

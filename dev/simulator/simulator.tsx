@@ -24,19 +24,21 @@ function SimulatorPanel({ fakes, onClose }: { fakes: Fakes; onClose?(): void }) 
   return (
     <View className="flex-1 bg-background">
       <View className="min-h-[60px] flex-row items-center justify-between pl-5 pr-2">
-        <Text role="heading" variant="title">Simulator</Text>
+        <Text role="heading" variant="title">
+          Simulator
+        </Text>
         {onClose && <IconButton icon="close" label="Close simulator" onPress={onClose} />}
       </View>
       <ScrollView contentContainerClassName="pb-8" keyboardShouldPersistTaps="handled">
         <CallsSection fakes={fakes} onRing={() => onClose?.()} />
         <DeviceSection fakes={fakes} />
-<SystemSection fakes={fakes} />
-<ContactsSection fakes={fakes} />
-<DirectorySection fakes={fakes} />
-<RecordingsSection fakes={fakes} />
-<VideoSection fakes={fakes} />
-<OperatorSection fakes={fakes} />
-<TodaySection fakes={fakes} />
+        <SystemSection fakes={fakes} />
+        <ContactsSection fakes={fakes} />
+        <DirectorySection fakes={fakes} />
+        <RecordingsSection fakes={fakes} />
+        <VideoSection fakes={fakes} />
+        <OperatorSection fakes={fakes} />
+        <TodaySection fakes={fakes} />
         <PermissionsSection fakes={fakes} />
       </ScrollView>
     </View>
@@ -57,7 +59,13 @@ export function Simulator({ fakes, children }: { fakes: Fakes; children: ReactNo
           </View>
         )}
         {!isWide && !isOpen && (
-          <Pressable role="button" aria-label="Open simulator" hitSlop={12} onPress={() => setIsOpen(true)} className="absolute left-0 top-1/2 h-12 w-6 items-center justify-center rounded-r-xl bg-muted">
+          <Pressable
+            role="button"
+            aria-label="Open simulator"
+            hitSlop={12}
+            onPress={() => setIsOpen(true)}
+            className="absolute left-0 top-1/2 h-12 w-6 items-center justify-center rounded-r-xl bg-muted"
+          >
             <Icon name="build" size={14} color="on-fill" />
           </Pressable>
         )}

@@ -11,7 +11,9 @@ export async function renderApp({ tab = null, route = null, params = undefined, 
   const navigationRef = createNavigationContainerRef();
   const navigateTo = (name, routeParams?) => act(async () => navigationRef.navigate(name, routeParams));
 
-  render(<PhoneRoots fakes={phone.fakes} getRuntime={async () => phone.runtime} navigationRef={navigationRef} />);
+  render(
+    <PhoneRoots fakes={phone.fakes} getRuntime={async () => phone.runtime} navigationRef={navigationRef} />,
+  );
   await act(async () => {});
   if (tab) await navigateTo("Tabs", { screen: tab });
   if (route) await navigateTo(route, params);
@@ -20,6 +22,7 @@ export async function renderApp({ tab = null, route = null, params = undefined, 
     ...phone,
     navigateTo,
     /** Rings the phone, and returns the call's ID. */
-    ringFrom: (dialString, fields?) => act(async () => phone.telephony.simulateIncomingCall(dialString, fields)),
+    ringFrom: (dialString, fields?) =>
+      act(async () => phone.telephony.simulateIncomingCall(dialString, fields)),
   };
 }

@@ -18,7 +18,13 @@ afterEach(() => {
  * Starts the runtime on fakes, a fake API and an empty database. The result has each fake by name.
  * `user` is `true` or a user's fields; `prepare` receives `{ api, ...fakes }` before the runtime starts.
  */
-export async function startTestPhone({ contacts = [], permissions = {}, user = null, skipsOnboarding = true, prepare = (_phone) => {} } = {}) {
+export async function startTestPhone({
+  contacts = [],
+  permissions = {},
+  user = null,
+  skipsOnboarding = true,
+  prepare = (_phone) => {},
+} = {}) {
   const api = createFakeApi();
   const fakes = createFakes(api.connection);
   const connection = await openSqlJsConnection();
@@ -29,7 +35,11 @@ export async function startTestPhone({ contacts = [], permissions = {}, user = n
   };
   fakes.contacts.setContacts(contacts);
   fakes.permissions.store.setState(permissions);
-  if (user) await fakes.secureStorage.setItem("session", JSON.stringify(api.createCredentials(user === true ? {} : user)));
+  if (user)
+    await fakes.secureStorage.setItem(
+      "session",
+      JSON.stringify(api.createCredentials(user === true ? {} : user)),
+    );
   await prepare({ api, ...fakes });
 
   async function launchRuntime() {

@@ -45,7 +45,14 @@ export function createFakeApi() {
   server.setHandler("GET /reputation/top", () => {
     const numbers = new Set([...reportsByKey.values()].map((report) => report.number));
     const items = [...numbers].map(getReputation);
-    return { items: items.map(({ number, score, reportCount, topCategory }) => ({ number, score, reportCount, topCategory })) };
+    return {
+      items: items.map(({ number, score, reportCount, topCategory }) => ({
+        number,
+        score,
+        reportCount,
+        topCategory,
+      })),
+    };
   });
   server.setHandler(
     "POST /reports",
@@ -54,12 +61,18 @@ export function createFakeApi() {
       return { reputation: getReputation(body.number) };
     }),
   );
-  server.setHandler("GET /reports", auth.requireUser(() => ({ items: [], nextCursor: null })));
+  server.setHandler(
+    "GET /reports",
+    auth.requireUser(() => ({ items: [], nextCursor: null })),
+  );
   server.setHandler(
     "DELETE /reports/{number}",
     auth.requireUser((user, { params }) => void reportsByKey.delete(`${user.id} ${params.number}`)),
   );
-  server.setHandler("POST /disputes", auth.requireUser(() => undefined));
+  server.setHandler(
+    "POST /disputes",
+    auth.requireUser(() => undefined),
+  );
 
   return {
     ...server,
@@ -68,7 +81,8 @@ export function createFakeApi() {
     getReputation,
     /** Adds one report from each of `reporterCount` other users. */
     addReports(number: string, category: SpamCategory, reporterCount: number): void {
-      for (let index = 0; index < reporterCount; index += 1) saveReport({ reporterId: generateFakeUuid(), number, category });
+      for (let index = 0; index < reporterCount; index += 1)
+        saveReport({ reporterId: generateFakeUuid(), number, category });
     },
   };
 }

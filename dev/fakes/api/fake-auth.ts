@@ -50,7 +50,10 @@ export function addAuthRoutes(server: FakeServer) {
     return createCredentials({ authSubject: toE164(body.number, "US") ?? body.number });
   });
   server.setHandler("POST /auth/refresh", requireUser(issueCredentials));
-  server.setHandler("GET /me", requireUser((user) => user));
+  server.setHandler(
+    "GET /me",
+    requireUser((user) => user),
+  );
 
   return { createCredentials, requireUser, revokeTokens: () => usersByToken.clear() };
 }

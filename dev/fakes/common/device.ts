@@ -2,7 +2,9 @@ import type { DeviceService } from "@/lib/services/device";
 import { createEmitter } from "@/lib/services/subscription";
 
 export function generateFakeUuid(): string {
-  return "xxxxxxxx-xxxx-4xxx-8xxx-xxxxxxxxxxxx".replace(/x/g, () => Math.floor(Math.random() * 16).toString(16));
+  return "xxxxxxxx-xxxx-4xxx-8xxx-xxxxxxxxxxxx".replace(/x/g, () =>
+    Math.floor(Math.random() * 16).toString(16),
+  );
 }
 
 export function createFakeDevice() {

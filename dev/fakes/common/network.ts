@@ -17,7 +17,8 @@ export function createFakeNetwork(connection: Connection) {
   const service: NetworkService = {
     getNetworkType: async () => store.getState().networkType,
     subscribe: (listener) => store.subscribe(({ networkType }) => listener(networkType)),
-    fetch: (request, init) => (isOffline() ? Promise.reject(new TypeError("Network request failed")) : connection.fetch(request, init)),
+    fetch: (request, init) =>
+      isOffline() ? Promise.reject(new TypeError("Network request failed")) : connection.fetch(request, init),
     createSocket: (url) => (isOffline() ? createOfflineSocket() : connection.createSocket(url)),
   };
   return { ...service, store, setNetworkType: (networkType: NetworkType) => store.setState({ networkType }) };

@@ -8,14 +8,22 @@ export function createFakeSms() {
   const store = createStore(() => ({ messages: [] as (SmsMessage & { number: string })[] }));
   const composerDrafts: { number: string; text: string }[] = [];
 
-  function addMessage(number: string, direction: SmsMessage["direction"], text: string, sentAt = Date.now()): void {
+  function addMessage(
+    number: string,
+    direction: SmsMessage["direction"],
+    text: string,
+    sentAt = Date.now(),
+  ): void {
     const message = { id: generateFakeUuid(), number: getNumberKey(number, "US"), direction, text, sentAt };
     store.setState(({ messages }) => ({ messages: [...messages, message] }));
   }
 
   const service: SmsService = {
     async getMessages(number, limit) {
-      return store.getState().messages.filter((message) => message.number === getNumberKey(number, "US")).slice(-limit);
+      return store
+        .getState()
+        .messages.filter((message) => message.number === getNumberKey(number, "US"))
+        .slice(-limit);
     },
     sendMessage: async (number, text) => addMessage(number, "out", text),
     openComposer: async (number, text) => void composerDrafts.push({ number, text }),

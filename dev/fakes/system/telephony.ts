@@ -12,9 +12,16 @@ const VOICEMAIL_NUMBER = "*86";
 
 /** Behaves as Android's Telecom does. The `simulate` functions play the remote party and the system. */
 export function createFakeTelephony(sms: FakeSms) {
-  const store = createStore(() => ({ calls: [] as Call[], sims: [{ id: "sim-1", label: "SIM 1" }] as Sim[] }));
+  const store = createStore(() => ({
+    calls: [] as Call[],
+    sims: [{ id: "sim-1", label: "SIM 1" }] as Sim[],
+  }));
   const reports = createEmitter<Call>();
-  const history = { placedNumbers: [] as string[], sentTones: [] as string[], silencedCallIds: [] as string[] };
+  const history = {
+    placedNumbers: [] as string[],
+    sentTones: [] as string[],
+    silencedCallIds: [] as string[],
+  };
 
   const listCalls = (predicate: (call: Call) => boolean) => store.getState().calls.filter(predicate);
 
@@ -27,7 +34,12 @@ export function createFakeTelephony(sms: FakeSms) {
   function reportCall(call: Call): void {
     const isConnected = call.state === "active" || call.state === "held";
     const canDeclineWithText = call.state === "ringing" && call.presentation === "allowed";
-    const capabilities = { canHold: isConnected, canMerge: isConnected, canSendDtmf: isConnected, canDeclineWithText };
+    const capabilities = {
+      canHold: isConnected,
+      canMerge: isConnected,
+      canSendDtmf: isConnected,
+      canDeclineWithText,
+    };
     const report = { ...call, capabilities };
     const otherCalls = listCalls(({ id }) => id !== call.id);
     store.setState({ calls: call.state === "ended" ? otherCalls : [...otherCalls, report] });
@@ -46,7 +58,9 @@ export function createFakeTelephony(sms: FakeSms) {
   }
 
   function holdActiveCalls(): void {
-    listCalls((call) => call.state === "active" && !call.parentId).forEach(({ id }) => updateCall(id, { state: "held" }));
+    listCalls((call) => call.state === "active" && !call.parentId).forEach(({ id }) =>
+      updateCall(id, { state: "held" }),
+    );
   }
 
   function connectCall(callId: string): void {
@@ -89,14 +103,17 @@ export function createFakeTelephony(sms: FakeSms) {
       endCall(callId, "declined");
     },
     silenceCall: async (callId) => void history.silencedCallIds.push(callId),
-    hangUpCall: async (callId) => endCall(callId, getCall(callId).connectedAt === null ? "cancelled" : "completed"),
+    hangUpCall: async (callId) =>
+      endCall(callId, getCall(callId).connectedAt === null ? "cancelled" : "completed"),
     holdCall: async (callId) => updateCall(callId, { state: "held" }),
     resumeCall: async (callId) => connectCall(callId),
     async mergeCall(callId) {
       const participants = listCalls((call) => call.connectedAt !== null && !call.isConference);
       const [conference] = listCalls((call) => call.isConference);
       const { connectedAt } = getCall(callId);
-      const parentId = conference?.id ?? startCall({ direction: "out", dialString: "", isConference: true, state: "active", connectedAt });
+      const parentId =
+        conference?.id ??
+        startCall({ direction: "out", dialString: "", isConference: true, state: "active", connectedAt });
       updateCall(parentId, { state: "active" });
       participants.forEach(({ id }) => updateCall(id, { parentId, state: "active" }));
     },
@@ -115,9 +132,15 @@ export function createFakeTelephony(sms: FakeSms) {
     history,
     /** Returns the call's ID. An empty `dialString` is a hidden number. */
     simulateIncomingCall(dialString: string, fields: Partial<Call> = {}): string {
-      return startCall({ direction: "in", dialString, presentation: dialString ? "allowed" : "restricted", ...fields });
+      return startCall({
+        direction: "in",
+        dialString,
+        presentation: dialString ? "allowed" : "restricted",
+        ...fields,
+      });
     },
-    simulateRemoteAnswer: () => listCalls((call) => call.state === "dialing").forEach(({ id }) => connectCall(id)),
+    simulateRemoteAnswer: () =>
+      listCalls((call) => call.state === "dialing").forEach(({ id }) => connectCall(id)),
     /** Ends `callId`, or else the call that changed last. */
     simulateRemoteHangUp(callId = store.getState().calls.at(-1)?.id): void {
       if (!callId) return;

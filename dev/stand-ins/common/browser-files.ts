@@ -13,8 +13,13 @@ export const browserFiles: FileService = {
   async pickFile() {
     const file = (await getDocumentAsync()).assets?.[0]?.file;
     if (!file) return null;
-    return { name: file.name, size: file.size, readBytes: async () => new Uint8Array(await file.arrayBuffer()) };
+    return {
+      name: file.name,
+      size: file.size,
+      readBytes: async () => new Uint8Array(await file.arrayBuffer()),
+    };
   },
   shareFile: async (uri) => downloadFile(uri, ""),
-  shareText: async ({ name, mimeType, text }) => downloadFile(URL.createObjectURL(new Blob([text], { type: mimeType })), name),
+  shareText: async ({ name, mimeType, text }) =>
+    downloadFile(URL.createObjectURL(new Blob([text], { type: mimeType })), name),
 };

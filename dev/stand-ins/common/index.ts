@@ -19,6 +19,12 @@ export function createCommonStandIns(fakes: Fakes) {
     secureStorage: AsyncStorage,
     openDatabase: openSqliteDatabase,
     files: isBrowser ? browserFiles : files,
-    device: { ...fakes.device, readClipboard, writeClipboard, openUrl, ...(!isBrowser && { interceptBackButton }) },
+    device: {
+      ...fakes.device,
+      readClipboard,
+      writeClipboard,
+      openUrl,
+      ...(!isBrowser && { interceptBackButton }),
+    },
   };
 }

@@ -15,7 +15,11 @@ export function createTestNumber() {
 export async function createCredentials(number = createTestNumber(), apiUrl = process.env.TEST_API_URL) {
   const headers = { "Content-Type": "application/json" };
   await fetch(`${apiUrl}/auth/code`, { method: "POST", headers, body: JSON.stringify({ number }) });
-  const response = await fetch(`${apiUrl}/auth/verify`, { method: "POST", headers, body: JSON.stringify({ number, code: DEV_CODE }) });
+  const response = await fetch(`${apiUrl}/auth/verify`, {
+    method: "POST",
+    headers,
+    body: JSON.stringify({ number, code: DEV_CODE }),
+  });
   expect(response.status).toBe(200);
   return response.json();
 }
@@ -29,7 +33,10 @@ function createPhone(page, credentials) {
 
   async function navigateTo(name, params?) {
     await page.waitForFunction(() => globalThis.ringwell?.navigationRef.isReady());
-    await evaluateOnPhone(({ navigationRef }, route) => navigationRef.navigate(route.name, route.params), { name, params });
+    await evaluateOnPhone(({ navigationRef }, route) => navigationRef.navigate(route.name, route.params), {
+      name,
+      params,
+    });
   }
 
   return {
@@ -42,8 +49,12 @@ function createPhone(page, credentials) {
     /** Screens below the current one stay in the page, so this matches only visible text. */
     getByText: (text, options?) => page.getByText(text, options).filter({ visible: true }),
     ringFrom: (dialString, fields = {}) =>
-      evaluateOnPhone(({ fakes }, call) => fakes.telephony.simulateIncomingCall(call.dialString, call.fields), { dialString, fields }),
-    setNetworkType: (networkType) => evaluateOnPhone(({ fakes }, type) => fakes.network.setNetworkType(type), networkType),
+      evaluateOnPhone(
+        ({ fakes }, call) => fakes.telephony.simulateIncomingCall(call.dialString, call.fields),
+        { dialString, fields },
+      ),
+    setNetworkType: (networkType) =>
+      evaluateOnPhone(({ fakes }, type) => fakes.network.setNetworkType(type), networkType),
   };
 }
 
@@ -57,8 +68,18 @@ export const test = baseTest.extend({
     const contexts = [];
     const problems = [];
 
-    async function openPhone({ signedInAs = null, contextOptions = {}, preparePage = async (_page) => {}, ...overrides } = {}) {
-      const options = { apiUrl: process.env.TEST_API_URL, skipsOnboarding: true, showsSimulator: false, ...overrides };
+    async function openPhone({
+      signedInAs = null,
+      contextOptions = {},
+      preparePage = async (_page) => {},
+      ...overrides
+    } = {}) {
+      const options = {
+        apiUrl: process.env.TEST_API_URL,
+        skipsOnboarding: true,
+        showsSimulator: false,
+        ...overrides,
+      };
       const context = await browser.newContext({
         viewport: { width: 390, height: 844 },
         locale: "en-US",
@@ -74,9 +95,13 @@ export const test = baseTest.extend({
       await page.addInitScript((devOptions) => (globalThis.ringwellOptions = devOptions), options);
       await preparePage(page);
       await page.goto(process.env.TEST_APP_URL);
-      const credentials = signedInAs && (await createCredentials(signedInAs === true ? undefined : signedInAs, options.apiUrl));
+      const credentials =
+        signedInAs && (await createCredentials(signedInAs === true ? undefined : signedInAs, options.apiUrl));
       const phone = createPhone(page, credentials);
-      await phone.evaluateOnPhone(({ runtime }, session) => session && runtime.session.saveCredentials(session), credentials);
+      await phone.evaluateOnPhone(
+        ({ runtime }, session) => session && runtime.session.saveCredentials(session),
+        credentials,
+      );
       return phone;
     }
 

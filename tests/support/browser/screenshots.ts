@@ -7,7 +7,14 @@ const VIEWPORTS = [
 ];
 const COLOR_SCHEMES = ["dark", "light"];
 const LAYOUT_DELAY_MS = 250;
-const ACCESSIBILITY_RULES = ["aria-command-name", "aria-input-field-name", "aria-toggle-field-name", "button-name", "color-contrast", "label"];
+const ACCESSIBILITY_RULES = [
+  "aria-command-name",
+  "aria-input-field-name",
+  "aria-toggle-field-name",
+  "button-name",
+  "color-contrast",
+  "label",
+];
 
 async function listAccessibilityFaults(page) {
   const { violations } = await new AxeBuilder({ page }).withRules(ACCESSIBILITY_RULES).analyze();
@@ -25,7 +32,8 @@ export async function captureScreen({ page }, name) {
       await page.emulateMedia({ colorScheme });
       await page.waitForTimeout(LAYOUT_DELAY_MS);
       await page.screenshot({ path: `screenshots/${name}.${colorScheme}.${viewport.width}.png` });
-      if (viewport.width === 390) expect.soft(await listAccessibilityFaults(page), `${name}, ${colorScheme}`).toEqual([]);
+      if (viewport.width === 390)
+        expect.soft(await listAccessibilityFaults(page), `${name}, ${colorScheme}`).toEqual([]);
     }
   }
 }
