@@ -1,0 +1,54 @@
+import { Directory, File, FileMode, Paths, type FileHandle } from "expo-file-system";
+
+import type { AudioDirectory, AudioFileStore } from "@/lib/services/audio-files";
+
+const DIRECTORIES: Record<AudioDirectory, Directory> = {
+  recordings: new Directory(Paths.document, "recordings"),
+  temporary: new Directory(Paths.cache, "temporary-audio"),
+};
+
+function getUri(directory: AudioDirectory, fileName: string): string {
+  DIRECTORIES[directory].create({ idempotent: true });
+  return new File(DIRECTORIES[directory], fileName).uri;
+}
+
+function accessFileAt<Result>(file: File, mode: FileMode, offset: number, access: (handle: FileHandle) => Result): Result {
+  const handle = file.open(mode);
+  try {
+    handle.offset = offset;
+    return access(handle);
+  } finally {
+    handle.close();
+  }
+}
+
+export const audioFiles: AudioFileStore = {
+  getUri,
+  async getSizeBytes(uri) {
+    const file = new File(uri);
+    return file.exists ? file.size : 0;
+  },
+  async readBytes(uri, offset, length) {
+    const file = new File(uri);
+    const availableLength = Math.min(length, file.size - offset);
+    if (availableLength <= 0) return new Uint8Array();
+    return accessFileAt(file, FileMode.ReadOnly, offset, (handle) => handle.readBytes(availableLength));
+  },
+  async writeBytes(uri, offset, bytes) {
+    const file = new File(uri);
+    if (!file.exists) file.create();
+    accessFileAt(file, FileMode.ReadWrite, offset, (handle) => handle.writeBytes(bytes));
+  },
+  async deleteFile(uri) {
+    const file = new File(uri);
+    if (file.exists) file.delete();
+  },
+  async deleteTemporaryFiles() {
+    if (DIRECTORIES.temporary.exists) DIRECTORIES.temporary.delete();
+  },
+  async copyForSharing(uri, fileName) {
+    const copy = new File(getUri("temporary", fileName));
+    await new File(uri).copy(copy, { overwrite: true });
+    return copy.uri;
+  },
+};

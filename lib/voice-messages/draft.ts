@@ -1,0 +1,80 @@
+import { createStore } from "zustand";
+
+import { runInBackground } from "@/lib/runtime/background";
+import type { Services } from "@/lib/services/services";
+import type { RunningVoiceRecording, VoiceRecorderProgress } from "@/lib/services/voice-recorder";
+
+export const MAX_VOICE_MESSAGE_SEC = 60;
+
+/** Speech is louder than this, so the meter starts here. */
+const MIN_LEVEL_DB = -55;
+
+export interface DraftState {
+  phase: "empty" | "starting" | "recording" | "stopping" | "recorded" | "failed";
+  durationSec: number;
+  /** The loudness of each tenth of a second, from 0 to 1. */
+  levels: number[];
+  /** Set in the `recorded` phase. */
+  fileUri: string | null;
+}
+
+const EMPTY_DRAFT: DraftState = { phase: "empty", durationSec: 0, levels: [], fileUri: null };
+
+/** One voice message, from the start of its recording until it is sent or discarded. */
+export function createDraft({ voiceRecorder, audioFiles }: Services) {
+  const store = createStore(() => EMPTY_DRAFT);
+  let runningRecording: Promise<RunningVoiceRecording> | null = null;
+
+  /** Also stops a recording that is still starting. */
+  function takeFile(): Promise<string> | undefined {
+    const recording = runningRecording;
+    runningRecording = null;
+    return recording?.then(({ stop }) => stop());
+  }
+
+  async function stopRecording(): Promise<void> {
+    if (store.getState().phase !== "recording") return;
+    store.setState({ phase: "stopping" });
+    const fileUri = await takeFile()?.catch(() => undefined);
+    if (store.getState().phase === "stopping") store.setState({ phase: fileUri ? "recorded" : "failed", fileUri });
+    else if (fileUri) await audioFiles.deleteFile(fileUri);
+  }
+
+  function handleProgress({ durationSec, levelDb }: VoiceRecorderProgress): void {
+    if (store.getState().phase !== "recording") return;
+    store.setState(({ levels }) => ({
+      durationSec: Math.min(durationSec, MAX_VOICE_MESSAGE_SEC),
+      levels: [...levels, Math.max(0, 1 - levelDb / MIN_LEVEL_DB)],
+    }));
+    if (durationSec >= MAX_VOICE_MESSAGE_SEC) runInBackground(stopRecording());
+  }
+
+  async function discardDraft(): Promise<void> {
+    const savedUri = store.getState().fileUri;
+    store.setState(EMPTY_DRAFT);
+    const fileUri = savedUri ?? (await takeFile()?.catch(() => undefined));
+    if (fileUri) await audioFiles.deleteFile(fileUri);
+  }
+
+  return {
+    store,
+    stopRecording,
+    discardDraft,
+
+    /** Replaces any earlier recording. */
+    async startRecording(): Promise<void> {
+      runInBackground(discardDraft());
+      store.setState({ phase: "starting" });
+      const recording = voiceRecorder.startRecording({
+        maxDurationSec: MAX_VOICE_MESSAGE_SEC,
+        onProgress: handleProgress,
+        onEnded: () => runInBackground(stopRecording()),
+      });
+      runningRecording = recording;
+      const phase = await recording.then(() => "recording" as const, () => "failed" as const);
+      if (runningRecording === recording) store.setState({ phase });
+    },
+  };
+}
+
+export type Draft = ReturnType<typeof createDraft>;
