@@ -1,3 +1,7 @@
-import type { ConfigPlugin } from "expo/config-plugins";
+import { withPlugins, type ConfigPlugin } from "expo/config-plugins";
 
-export const withRecordings: ConfigPlugin = (config) => config;
+const MICROPHONE_PERMISSION =
+  "Ringwell uses the microphone for calls, call recordings, voice messages and voice commands.";
+
+export const withRecordings: ConfigPlugin = (config) =>
+  withPlugins(config, [["expo-audio", { microphonePermission: MICROPHONE_PERMISSION }]]);

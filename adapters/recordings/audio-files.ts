@@ -2,14 +2,14 @@ import { Directory, File, FileMode, Paths, type FileHandle } from "expo-file-sys
 
 import type { AudioDirectory, AudioFileStore } from "@/lib/services/audio-files";
 
-const DIRECTORIES: Record<AudioDirectory, Directory> = {
-  recordings: new Directory(Paths.document, "recordings"),
-  temporary: new Directory(Paths.cache, "temporary-audio"),
-};
+function getDirectory(name: AudioDirectory): Directory {
+  return name === "recordings" ? new Directory(Paths.document, "recordings") : new Directory(Paths.cache, "temporary-audio");
+}
 
-function getUri(directory: AudioDirectory, fileName: string): string {
-  DIRECTORIES[directory].create({ idempotent: true });
-  return new File(DIRECTORIES[directory], fileName).uri;
+function getUri(directoryName: AudioDirectory, fileName: string): string {
+  const directory = getDirectory(directoryName);
+  directory.create({ idempotent: true });
+  return new File(directory, fileName).uri;
 }
 
 function accessFileAt<Result>(file: File, mode: FileMode, offset: number, access: (handle: FileHandle) => Result): Result {
@@ -44,7 +44,8 @@ export const audioFiles: AudioFileStore = {
     if (file.exists) file.delete();
   },
   async deleteTemporaryFiles() {
-    if (DIRECTORIES.temporary.exists) DIRECTORIES.temporary.delete();
+    const directory = getDirectory("temporary");
+    if (directory.exists) directory.delete();
   },
   async copyForSharing(uri, fileName) {
     const copy = new File(getUri("temporary", fileName));

@@ -1,5 +1,18 @@
 import type { RecordingsServices } from "@/lib/services/recordings-services";
 
+import { createFakeAudioFiles } from "./audio-files";
+import { createFakeAudioPlayer } from "./audio-player";
+import { createFakeCellularCapture } from "./cellular-capture";
+import { createFakeFileUploader } from "./file-uploader";
+import { createFakeVoiceRecorder } from "./voice-recorder";
+
 export function createRecordingsFakes() {
-  return {} satisfies RecordingsServices;
+  const audioFiles = createFakeAudioFiles();
+  return {
+    audioFiles,
+    audioPlayer: createFakeAudioPlayer(),
+    cellularCapture: createFakeCellularCapture(audioFiles),
+    fileUploader: createFakeFileUploader(),
+    voiceRecorder: createFakeVoiceRecorder(audioFiles),
+  } satisfies RecordingsServices;
 }
