@@ -3,7 +3,9 @@ import { Directory, File, FileMode, Paths, type FileHandle } from "expo-file-sys
 import type { AudioDirectory, AudioFileStore } from "@/lib/services/audio-files";
 
 function getDirectory(name: AudioDirectory): Directory {
-  return name === "recordings" ? new Directory(Paths.document, "recordings") : new Directory(Paths.cache, "temporary-audio");
+  return name === "recordings"
+    ? new Directory(Paths.document, "recordings")
+    : new Directory(Paths.cache, "temporary-audio");
 }
 
 function getUri(directoryName: AudioDirectory, fileName: string): string {
@@ -12,7 +14,12 @@ function getUri(directoryName: AudioDirectory, fileName: string): string {
   return new File(directory, fileName).uri;
 }
 
-function accessFileAt<Result>(file: File, mode: FileMode, offset: number, access: (handle: FileHandle) => Result): Result {
+function accessFileAt<Result>(
+  file: File,
+  mode: FileMode,
+  offset: number,
+  access: (handle: FileHandle) => Result,
+): Result {
   const handle = file.open(mode);
   try {
     handle.offset = offset;

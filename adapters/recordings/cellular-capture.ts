@@ -6,7 +6,9 @@ export function createCellularCapture(): CallAudioCapture | null {
   if (!recorder) return null;
 
   const listenersByCallId = new Map<string, (interruption: CaptureInterruption) => void>();
-  recorder.addListener("onInterrupted", ({ callId, interruption }) => listenersByCallId.get(callId)?.(interruption));
+  recorder.addListener("onInterrupted", ({ callId, interruption }) =>
+    listenersByCallId.get(callId)?.(interruption),
+  );
 
   return {
     startCapture(callId, fileUri, onInterrupted) {

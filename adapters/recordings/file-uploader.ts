@@ -16,7 +16,9 @@ export const fileUploader: FileUploader = {
         { Authorization: request.headers.get("Authorization") ?? "", "Content-Type": "multipart/form-data" },
         [{ name: "file", filename: "upload", data: BlobUtil.wrap(filePath) }],
       )
-      .uploadProgress({ interval: PROGRESS_INTERVAL_MS }, (sentBytes, totalBytes) => onProgress?.(sentBytes / totalBytes));
+      .uploadProgress({ interval: PROGRESS_INTERVAL_MS }, (sentBytes, totalBytes) =>
+        onProgress?.(sentBytes / totalBytes),
+      );
     signal?.addEventListener("abort", () => task.cancel());
 
     const response = await task;

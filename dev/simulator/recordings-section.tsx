@@ -17,7 +17,10 @@ export function RecordingsSection({ fakes: { cellularCapture } }: { fakes: Fakes
         selectedValue={handsetType}
         onSelect={(type) => cellularCapture.store.setState({ handsetType: type })}
       />
-      <CardRow title="Fill the storage during a recording" onPress={() => cellularCapture.simulateInterruption("storageFull")} />
+      <CardRow
+        title="Fill the storage during a recording"
+        onPress={() => cellularCapture.simulateInterruption("storageFull")}
+      />
     </CardSection>
   );
 }

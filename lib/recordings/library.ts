@@ -43,7 +43,11 @@ export function createLibrary({ database, queryClient, callLog, services }: Core
 
   /** Resolves to false if the recording has been deleted. */
   async function updateRecording(id: string, changes: Partial<Recording>): Promise<boolean> {
-    const updatedRows = await database.update(recordings).set(changes).where(eq(recordings.id, id)).returning({ id: recordings.id });
+    const updatedRows = await database
+      .update(recordings)
+      .set(changes)
+      .where(eq(recordings.id, id))
+      .returning({ id: recordings.id });
     invalidateQueries();
     return updatedRows.length > 0;
   }
@@ -63,7 +67,10 @@ export function createLibrary({ database, queryClient, callLog, services }: Core
     deletedRows.forEach(deletedRecordings.emit);
   }
 
-  async function finishRecording(recording: Recording, interruption: CaptureInterruption | null): Promise<CaptureOutcome> {
+  async function finishRecording(
+    recording: Recording,
+    interruption: CaptureInterruption | null,
+  ): Promise<CaptureOutcome> {
     const fileUri = getFileUri(recording);
     const audio = await completeWavFile(audioFiles, fileUri);
     if (!audio || !(await containsSound(audioFiles, fileUri))) {
@@ -95,7 +102,17 @@ export function createLibrary({ database, queryClient, callLog, services }: Core
       const number = isHiddenParty(call) ? null : toE164(dialString, config.homeRegion);
       return database
         .insert(recordings)
-        .values({ id, callLogId: call.id, dialString, number, presentation, direction, filePath: `${id}.wav`, auto, createdAt: Date.now() })
+        .values({
+          id,
+          callLogId: call.id,
+          dialString,
+          number,
+          presentation,
+          direction,
+          filePath: `${id}.wav`,
+          auto,
+          createdAt: Date.now(),
+        })
         .returning()
         .get();
     },

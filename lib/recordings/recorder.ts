@@ -8,7 +8,12 @@ import type { Core } from "@/lib/runtime/core";
 import type { CallAudioCapture, CaptureInterruption } from "@/lib/services/call-audio-capture";
 
 import type { Library } from "./library";
-import { hasEmergencyCall, listMissingPermissions, listRecordableCalls, selectCallToCapture } from "./recording-rules";
+import {
+  hasEmergencyCall,
+  listMissingPermissions,
+  listRecordableCalls,
+  selectCallToCapture,
+} from "./recording-rules";
 import type { RecordingSettings } from "./settings";
 import type { Recording } from "./tables";
 
@@ -53,7 +58,10 @@ export function startRecorder(core: Core, library: Library, settings: RecordingS
     return call.connectedAt === null || call.state === "ended" ? "notConnected" : null;
   }
 
-  async function finishCapture({ call, recording, capture }: RunningCapture, interruption: CaptureInterruption | null) {
+  async function finishCapture(
+    { call, recording, capture }: RunningCapture,
+    interruption: CaptureInterruption | null,
+  ) {
     store.setState({ running: null });
     if (interruption && getState(call.id)) setCallState(call.id, interruption);
     await capture.stopCapture(call.id);
@@ -67,7 +75,11 @@ export function startRecorder(core: Core, library: Library, settings: RecordingS
     const recording = await library.beginRecording(call, getState(call.id) === "auto");
     const running = { call, recording, capture };
     const handleInterruption = (interruption: CaptureInterruption) =>
-      runInBackground(enqueue(() => (store.getState().running === running ? finishCapture(running, interruption) : undefined)));
+      runInBackground(
+        enqueue(() =>
+          store.getState().running === running ? finishCapture(running, interruption) : undefined,
+        ),
+      );
     try {
       await capture.startCapture(call.id, library.getFileUri(recording), handleInterruption);
     } catch (error) {
@@ -79,7 +91,11 @@ export function startRecorder(core: Core, library: Library, settings: RecordingS
 
   async function updateCapture(): Promise<void> {
     const { running } = store.getState();
-    const call = selectCallToCapture(calls.store.getState().calls, ({ id }) => isRecordingOn(getState(id)), running?.call.id ?? null);
+    const call = selectCallToCapture(
+      calls.store.getState().calls,
+      ({ id }) => isRecordingOn(getState(id)),
+      running?.call.id ?? null,
+    );
     if (call?.id === running?.call.id) return;
     if (running) {
       scheduleUpdate();
@@ -111,7 +127,8 @@ export function startRecorder(core: Core, library: Library, settings: RecordingS
   return {
     store,
     getRestriction,
-    registerCapture: (transport: TransportName, capture: CallAudioCapture) => void captures.set(transport, capture),
+    registerCapture: (transport: TransportName, capture: CallAudioCapture) =>
+      void captures.set(transport, capture),
 
     /** Does nothing when `call` has a restriction and `isOn` is true. */
     setRecording(call: Call, isOn: boolean): void {

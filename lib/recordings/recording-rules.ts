@@ -25,7 +25,11 @@ export function listRecordableCalls(call: Call, calls: Call[]): Call[] {
  * Selects the one call to capture among the `calls` whose recording is on. The current capture continues through a
  * hold, unless the user turns to another call.
  */
-export function selectCallToCapture(calls: Call[], isRequested: (call: Call) => boolean, currentCallId: string | null): Call | null {
+export function selectCallToCapture(
+  calls: Call[],
+  isRequested: (call: Call) => boolean,
+  currentCallId: string | null,
+): Call | null {
   if (hasEmergencyCall(calls)) return null;
   const isAudible = (call: Call) => {
     const { state } = calls.find(({ id }) => id === call.parentId) ?? call;

@@ -62,9 +62,13 @@ export async function readWaveform(files: AudioFileStore, uri: string, barCount:
     return total;
   }
 
-  const probes = await Promise.all(Array.from({ length: barCount * PROBES_PER_BAR }, (_, index) => measureProbe(index)));
+  const probes = await Promise.all(
+    Array.from({ length: barCount * PROBES_PER_BAR }, (_, index) => measureProbe(index)),
+  );
   const levels = Array.from({ length: barCount }, (_, barIndex) =>
-    probes.slice(barIndex * PROBES_PER_BAR, (barIndex + 1) * PROBES_PER_BAR).reduce((sum, probe) => sum + probe),
+    probes
+      .slice(barIndex * PROBES_PER_BAR, (barIndex + 1) * PROBES_PER_BAR)
+      .reduce((sum, probe) => sum + probe),
   );
   const maxLevel = Math.max(1, ...levels);
   return levels.map((level) => level / maxLevel);

@@ -17,14 +17,24 @@ export const POLL_INTERVAL_MS = 2_000;
 /** One delay for each of the three retries. */
 export const RETRY_DELAYS_MS = [5_000, 20_000, 60_000];
 
-const NO_REQUEST = { transcriptStatus: "none", transcriptRequesterId: null, transcriptRetryCount: 0, transcriptFailure: null } as const;
+const NO_REQUEST = {
+  transcriptStatus: "none",
+  transcriptRequesterId: null,
+  transcriptRetryCount: 0,
+  transcriptFailure: null,
+} as const;
 
 interface QueueState {
   upload: { recordingId: string; fraction: number } | null;
 }
 
 /** Works through the open transcript requests. They are stored with the recordings, so they survive a restart. */
-export function startTranscriptQueue(core: Core, library: Library, media: MediaClient, settings: RecordingSettings) {
+export function startTranscriptQueue(
+  core: Core,
+  library: Library,
+  media: MediaClient,
+  settings: RecordingSettings,
+) {
   const { session, network } = core;
   const steps = createTranscriptionSteps(core, library, media);
   const store = createStore<QueueState>(() => ({ upload: null }));
@@ -40,7 +50,11 @@ export function startTranscriptQueue(core: Core, library: Library, media: MediaC
   async function recordFailure({ id, transcriptRetryCount }: Recording, failure: TranscriptFailure) {
     const retryDelayMs = failure === "error" ? RETRY_DELAYS_MS[transcriptRetryCount] : undefined;
     if (retryDelayMs === undefined) {
-      await library.updateRecording(id, { ...NO_REQUEST, transcriptStatus: "failed", transcriptFailure: failure });
+      await library.updateRecording(id, {
+        ...NO_REQUEST,
+        transcriptStatus: "failed",
+        transcriptFailure: failure,
+      });
     } else {
       retryTimesById.set(id, Date.now() + retryDelayMs);
       await library.updateRecording(id, { transcriptRetryCount: transcriptRetryCount + 1 });
@@ -57,7 +71,8 @@ export function startTranscriptQueue(core: Core, library: Library, media: MediaC
     } catch (error) {
       // A cancelled step or a lost network does not use up a retry.
       if (controller.signal.aborted || !isOnline()) return "pending";
-      if (!(error instanceof ApiError || error instanceof ConnectionError)) console.warn("Transcription step failed", error);
+      if (!(error instanceof ApiError || error instanceof ConnectionError))
+        console.warn("Transcription step failed", error);
       return "error";
     } finally {
       runningStep = null;
@@ -75,7 +90,8 @@ export function startTranscriptQueue(core: Core, library: Library, media: MediaC
       return;
     }
     if (!isOnline() || Date.now() < (retryTimesById.get(recordingId) ?? 0)) return;
-    if (recording.transcriptStatus === "none") await library.updateRecording(recordingId, { transcriptStatus: "queued" });
+    if (recording.transcriptStatus === "none")
+      await library.updateRecording(recordingId, { transcriptStatus: "queued" });
     const result = await runStep(recording);
     if (result !== "pending" && result !== "done") await recordFailure(recording, result);
   }
@@ -84,7 +100,8 @@ export function startTranscriptQueue(core: Core, library: Library, media: MediaC
     clearTimeout(pollTimer);
     const requests = await library.readRecordings(isNotNull(recordings.transcriptRequesterId));
     for (const { id } of requests) await advanceRequest(id);
-    if (requests.length > 0 && isOnline() && !isStopped) pollTimer = setTimeout(scheduleRun, POLL_INTERVAL_MS);
+    if (requests.length > 0 && isOnline() && !isStopped)
+      pollTimer = setTimeout(scheduleRun, POLL_INTERVAL_MS);
   }
 
   function scheduleRun(): void {
@@ -94,7 +111,11 @@ export function startTranscriptQueue(core: Core, library: Library, media: MediaC
   /** Starts with three new retries. Offline, the status stays `none` until there is a network. */
   async function requestTranscript(recordingId: string): Promise<void> {
     const transcriptStatus = isOnline() ? "queued" : "none";
-    await library.updateRecording(recordingId, { ...NO_REQUEST, transcriptStatus, transcriptRequesterId: getUserId() });
+    await library.updateRecording(recordingId, {
+      ...NO_REQUEST,
+      transcriptStatus,
+      transcriptRequesterId: getUserId(),
+    });
     scheduleRun();
   }
 
@@ -111,7 +132,8 @@ export function startTranscriptQueue(core: Core, library: Library, media: MediaC
     }),
     library.onRecordingSaved(({ id }) => {
       const { autoTranscribeUserId } = settings.getState();
-      if (autoTranscribeUserId && autoTranscribeUserId === getUserId()) runInBackground(requestTranscript(id));
+      if (autoTranscribeUserId && autoTranscribeUserId === getUserId())
+        runInBackground(requestTranscript(id));
     }),
     library.onRecordingDeleted(({ id, transcriptionId }) => {
       if (runningStep?.recordingId === id) runningStep.controller.abort();

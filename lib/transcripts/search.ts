@@ -37,7 +37,10 @@ function findRanges(text: string, foldedQuery: string): TextRange[] {
   const ranges: TextRange[] = [];
   while (offset !== -1) {
     const endOffset = offset + foldedQuery.length;
-    const range = { start: sourceRanges[offset]?.start ?? 0, end: sourceRanges[endOffset - 1]?.end ?? text.length };
+    const range = {
+      start: sourceRanges[offset]?.start ?? 0,
+      end: sourceRanges[endOffset - 1]?.end ?? text.length,
+    };
     if (range.start >= (ranges.at(-1)?.end ?? 0)) ranges.push(range);
     offset = foldedText.indexOf(foldedQuery, endOffset);
   }
@@ -48,5 +51,7 @@ function findRanges(text: string, foldedQuery: string): TextRange[] {
 export function findMatches(segments: TranscriptSegment[], query: string): TranscriptMatch[] {
   const foldedQuery = foldQuery(query);
   if (foldedQuery === "") return [];
-  return segments.flatMap(({ text }, segmentIndex) => findRanges(text, foldedQuery).map((range) => ({ ...range, segmentIndex })));
+  return segments.flatMap(({ text }, segmentIndex) =>
+    findRanges(text, foldedQuery).map((range) => ({ ...range, segmentIndex })),
+  );
 }

@@ -7,7 +7,11 @@ import { foldQuery, foldText } from "./search";
 import { transcripts, transcriptSearchTexts, type TranscriptSegment } from "./tables";
 
 /** Stores the transcript and closes the recording's request, atomically. */
-export async function saveTranscript(database: Database, recordingId: string, segments: TranscriptSegment[]): Promise<void> {
+export async function saveTranscript(
+  database: Database,
+  recordingId: string,
+  segments: TranscriptSegment[],
+): Promise<void> {
   const text = segments.map((segment) => foldText(segment.text)).join("\n");
   await database.batch([
     database.insert(transcripts).values({ recordingId, segments }),
@@ -20,7 +24,10 @@ export async function saveTranscript(database: Database, recordingId: string, se
 }
 
 export async function readSegments(database: Database, recordingId: string): Promise<TranscriptSegment[]> {
-  const [transcript] = await database.select().from(transcripts).where(eq(transcripts.recordingId, recordingId));
+  const [transcript] = await database
+    .select()
+    .from(transcripts)
+    .where(eq(transcripts.recordingId, recordingId));
   return transcript?.segments ?? [];
 }
 

@@ -36,7 +36,9 @@ export function createTranscriptionSteps({ api, database }: Core, library: Libra
   }
 
   async function collectResult(recording: Recording, id: string): Promise<StepResult> {
-    const transcription = await readData(api.GET("/recordings/transcribe/{id}", { params: { path: { id } } })).catch((error: unknown) => {
+    const transcription = await readData(
+      api.GET("/recordings/transcribe/{id}", { params: { path: { id } } }),
+    ).catch((error: unknown) => {
       if (error instanceof ApiError && error.code === "transcription_not_found") return null;
       throw error;
     });
@@ -56,7 +58,9 @@ export function createTranscriptionSteps({ api, database }: Core, library: Libra
     deleteFromServer,
     runNextStep(recording: Recording, options: UploadOptions): Promise<StepResult> {
       const { transcriptionId } = recording;
-      return transcriptionId ? collectResult(recording, transcriptionId) : submitRecording(recording, options);
+      return transcriptionId
+        ? collectResult(recording, transcriptionId)
+        : submitRecording(recording, options);
     },
   };
 }

@@ -36,7 +36,8 @@ export function createDraft({ voiceRecorder, audioFiles }: Services) {
     if (store.getState().phase !== "recording") return;
     store.setState({ phase: "stopping" });
     const fileUri = await takeFile()?.catch(() => undefined);
-    if (store.getState().phase === "stopping") store.setState({ phase: fileUri ? "recorded" : "failed", fileUri });
+    if (store.getState().phase === "stopping")
+      store.setState({ phase: fileUri ? "recorded" : "failed", fileUri });
     else if (fileUri) await audioFiles.deleteFile(fileUri);
   }
 
@@ -71,7 +72,10 @@ export function createDraft({ voiceRecorder, audioFiles }: Services) {
         onEnded: () => runInBackground(stopRecording()),
       });
       runningRecording = recording;
-      const phase = await recording.then(() => "recording" as const, () => "failed" as const);
+      const phase = await recording.then(
+        () => "recording" as const,
+        () => "failed" as const,
+      );
       if (runningRecording === recording) store.setState({ phase });
     },
   };

@@ -69,7 +69,8 @@ export function startVoiceMessages(core: Core, media: MediaClient) {
 
     inboxQuery: infiniteQueryOptions({
       queryKey: [...QUERY_KEY, "inbox"],
-      queryFn: ({ pageParam: cursor }) => readData(api.GET("/voice-messages", { params: { query: { cursor } } })),
+      queryFn: ({ pageParam: cursor }) =>
+        readData(api.GET("/voice-messages", { params: { query: { cursor } } })),
       initialPageParam: undefined as string | undefined,
       getNextPageParam: (page) => page.nextCursor,
       meta: { isLive: true },
@@ -91,7 +92,9 @@ export function startVoiceMessages(core: Core, media: MediaClient) {
         clipUrisById.set(id, uri);
       }
       if (!heardAt) {
-        runInBackground(api.PUT("/voice-messages/{id}/heard", { params: { path: { id } } }).then(invalidateQueries));
+        runInBackground(
+          api.PUT("/voice-messages/{id}/heard", { params: { path: { id } } }).then(invalidateQueries),
+        );
       }
       return uri;
     },

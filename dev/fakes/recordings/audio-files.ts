@@ -17,7 +17,8 @@ export function createFakeAudioFiles() {
     },
     deleteFile: async (uri) => void bytesByUri.delete(uri),
     async deleteTemporaryFiles() {
-      for (const uri of bytesByUri.keys()) if (uri.startsWith(getUri("temporary", ""))) bytesByUri.delete(uri);
+      for (const uri of bytesByUri.keys())
+        if (uri.startsWith(getUri("temporary", ""))) bytesByUri.delete(uri);
     },
     async copyForSharing(uri, fileName) {
       bytesByUri.set(getUri("temporary", fileName), getBytes(uri));

@@ -2,7 +2,13 @@ import type { AudioPlayer, AudioPlayerStatus } from "@/lib/services/audio-player
 
 /** `output` is what the user would hear. */
 export function createFakeAudioPlayer() {
-  const output = { fileUri: null as string | null, isPlaying: false, positionSec: 0, speed: 1, usesEarpiece: false };
+  const output = {
+    fileUri: null as string | null,
+    isPlaying: false,
+    positionSec: 0,
+    speed: 1,
+    usesEarpiece: false,
+  };
   let reportStatus: (status: AudioPlayerStatus) => void = () => {};
 
   function updateOutput(changes: Partial<typeof output>): void {

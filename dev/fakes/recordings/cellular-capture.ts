@@ -58,7 +58,8 @@ export function createFakeCellularCapture(initialFiles: AudioFileStore) {
 
     const timer = setInterval(() => {
       writeElapsedFrames();
-      if (handsetType === "silent" && frameCount >= SILENCE_TIMEOUT_SEC * SAMPLE_RATE) void simulateInterruption("silenced");
+      if (handsetType === "silent" && frameCount >= SILENCE_TIMEOUT_SEC * SAMPLE_RATE)
+        void simulateInterruption("silenced");
     }, WRITE_INTERVAL_MS);
 
     function stop(): Promise<void> {

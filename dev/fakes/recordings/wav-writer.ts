@@ -5,7 +5,9 @@ import type { AudioFileStore } from "@/lib/services/audio-files";
 
 /** Writes a file as the native recorder does, with 0 for the header's sizes. */
 export function createWavWriter(files: AudioFileStore, uri: string, channelCount: number) {
-  const header = Uint8Array.from("RIFF\0\0\0\0WAVEfmt ".padEnd(36, "\0") + "data\0\0\0\0", (character) => character.charCodeAt(0));
+  const header = Uint8Array.from("RIFF\0\0\0\0WAVEfmt ".padEnd(36, "\0") + "data\0\0\0\0", (character) =>
+    character.charCodeAt(0),
+  );
   const fields = new DataView(header.buffer);
   fields.setUint32(16, 16, true);
   fields.setUint16(20, 1, true);

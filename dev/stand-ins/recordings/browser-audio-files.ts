@@ -34,7 +34,9 @@ export const browserAudioFiles: AudioFileStore = {
   getUri: (directory, fileName) => `${URI_SCHEME}${directory}/${fileName}`,
   getSizeBytes: async (uri) => (await readBlob(uri)).size,
   readBytes: (uri, offset, length) =>
-    enqueue(async () => new Uint8Array(await (await openFile(uri)).slice(offset, offset + length).arrayBuffer())),
+    enqueue(
+      async () => new Uint8Array(await (await openFile(uri)).slice(offset, offset + length).arrayBuffer()),
+    ),
   writeBytes: (uri, offset, bytes) =>
     enqueue(async () => {
       const { directory, fileName } = await locateFile(uri);

@@ -18,7 +18,8 @@ function createBrowserAudioPlayer(): AudioPlayer {
   const player = createPhoneAudioPlayer();
   return {
     ...player,
-    loadAudio: async (fileUri, onStatus) => player.loadAudio(URL.createObjectURL(await readBlob(fileUri)), onStatus),
+    loadAudio: async (fileUri, onStatus) =>
+      player.loadAudio(URL.createObjectURL(await readBlob(fileUri)), onStatus),
   };
 }
 

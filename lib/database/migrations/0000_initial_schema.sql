@@ -30,6 +30,28 @@ CREATE TABLE `outbox_rows` (
 	`created_at` integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `recordings` (
+	`id` text PRIMARY KEY NOT NULL,
+	`call_log_id` text NOT NULL,
+	`dial_string` text NOT NULL,
+	`number` text,
+	`presentation` text NOT NULL,
+	`direction` text NOT NULL,
+	`file_path` text NOT NULL,
+	`is_capturing` integer DEFAULT true NOT NULL,
+	`duration_sec` integer DEFAULT 0 NOT NULL,
+	`size_bytes` integer DEFAULT 0 NOT NULL,
+	`interruption` text,
+	`auto` integer NOT NULL,
+	`transcript_status` text DEFAULT 'none' NOT NULL,
+	`transcript_requester_id` text,
+	`transcription_id` text,
+	`transcript_retry_count` integer DEFAULT 0 NOT NULL,
+	`transcript_failure` text,
+	`created_at` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `recordings_created_at` ON `recordings` (`created_at`);--> statement-breakpoint
 CREATE TABLE `own_reports` (
 	`number` text PRIMARY KEY NOT NULL,
 	`category` text NOT NULL,
@@ -42,4 +64,16 @@ CREATE TABLE `list_entries` (
 	`number` text NOT NULL,
 	`added_at` integer NOT NULL,
 	PRIMARY KEY(`list`, `number`)
+);
+--> statement-breakpoint
+CREATE TABLE `transcript_search_texts` (
+	`recording_id` text PRIMARY KEY NOT NULL,
+	`text` text NOT NULL,
+	FOREIGN KEY (`recording_id`) REFERENCES `recordings`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `transcripts` (
+	`recording_id` text PRIMARY KEY NOT NULL,
+	`segments` text NOT NULL,
+	FOREIGN KEY (`recording_id`) REFERENCES `recordings`(`id`) ON UPDATE no action ON DELETE cascade
 );
