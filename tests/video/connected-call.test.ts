@@ -1,0 +1,136 @@
+import { RECOVERY_INTERVAL_MS } from "@/lib/video/media-link";
+import { chooseLevelIndex, QUALITY_CHECK_INTERVAL_MS } from "@/lib/video/send-quality";
+import { CONNECT_TIMEOUT_MS } from "@/lib/video/session";
+
+import { advanceTime, createAnsweredPhone, createConnectedPhone } from "./transport-harness";
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+function listEnabledKinds({ connection }) {
+  return connection.getSenders().flatMap(({ track }) => (track.enabled ? [track.kind] : []));
+}
+
+describe("controls", () => {
+  test("muting stops the microphone and tells the other side", async () => {
+    const phone = await createConnectedPhone();
+
+    await phone.transport.setMuted(phone.callId, true);
+
+    expect(listEnabledKinds(phone)).toEqual(["video"]);
+    expect(phone.listSignals("media").at(-1)).toMatchObject({ isMuted: true });
+  });
+
+  test("turning the camera off keeps the sound", async () => {
+    const phone = await createConnectedPhone();
+
+    phone.setCameraOn(false);
+
+    expect(listEnabledKinds(phone)).toEqual(["audio"]);
+  });
+
+  test("holding stops the camera, the microphone and the other side's sound", async () => {
+    const phone = await createConnectedPhone();
+
+    await phone.transport.holdCall(phone.callId);
+
+    expect(listEnabledKinds(phone)).toEqual([]);
+    expect(phone.connection.getReceivers()[0].track).toEqual({ kind: "audio", enabled: false });
+  });
+
+  test("resuming leaves a muted microphone muted", async () => {
+    const phone = await createConnectedPhone();
+    await phone.transport.setMuted(phone.callId, true);
+    await phone.transport.holdCall(phone.callId);
+
+    await phone.transport.resumeCall(phone.callId);
+
+    expect(listEnabledKinds(phone)).toEqual(["video"]);
+  });
+
+  test("hanging up releases the camera, the microphone and the connection", async () => {
+    const phone = await createConnectedPhone();
+
+    await phone.transport.hangUpCall(phone.callId);
+    await advanceTime();
+
+    expect(phone.cameraState.stream).toBeNull();
+    expect(phone.webRtc.openStreams.size).toBe(0);
+    expect(phone.connection.connectionState).toBe("closed");
+  });
+});
+
+describe("recovery", () => {
+  test("repeats an offer that got no answer", async () => {
+    const phone = await createAnsweredPhone();
+
+    await advanceTime(RECOVERY_INTERVAL_MS);
+
+    expect(phone.listSignals("offer").map(({ sequence }) => sequence)).toEqual([1, 1]);
+  });
+
+  test("restarts ICE with new credentials when the route is lost", async () => {
+    const phone = await createConnectedPhone();
+    const iceServers = [{ urls: ["turn:127.0.0.1"], username: "renewed", credential: "renewed" }];
+    phone.signalling.loadConfiguration.mockResolvedValue({ iceServers });
+
+    phone.connection.simulateConnectionState("disconnected");
+    await advanceTime(RECOVERY_INTERVAL_MS);
+
+    expect(phone.listSignals("offer").at(-1)).toMatchObject({ sequence: 2, sdp: "restart offer" });
+    expect(phone.connection.configuration.iceServers).toEqual(iceServers);
+  });
+
+  test("ignores the answer to an earlier offer", async () => {
+    const phone = await createConnectedPhone();
+    phone.connection.simulateConnectionState("disconnected");
+    await advanceTime(RECOVERY_INTERVAL_MS);
+
+    await phone.receiveSignal({ kind: "answer", sequence: 1, sdp: "stale answer" });
+
+    expect(phone.connection.signalingState).toBe("have-local-offer");
+  });
+
+  test("keeps the call's duration across a reconnection", async () => {
+    const phone = await createConnectedPhone();
+    const { connectedAt } = phone.getCall();
+    phone.connection.simulateConnectionState("disconnected");
+    await advanceTime(1_000);
+
+    phone.connection.simulateConnectionState("connected");
+    await advanceTime(CONNECT_TIMEOUT_MS);
+
+    expect(phone.getCall()).toMatchObject({ state: "active", connectedAt });
+  });
+
+  test("fails when the route stays lost", async () => {
+    const phone = await createConnectedPhone();
+
+    phone.connection.simulateConnectionState("failed");
+    await advanceTime(CONNECT_TIMEOUT_MS);
+
+    expect(phone.getCall()).toMatchObject({ state: "ended", endReason: "failed" });
+  });
+});
+
+describe("send quality", () => {
+  test.each([
+    { currentIndex: 0, bitrate: 800_000, expected: 0 },
+    { currentIndex: 0, bitrate: 600_000, expected: 1 },
+    { currentIndex: 0, bitrate: 50_000, expected: 3 },
+    { currentIndex: 1, bitrate: 900_000, expected: 1 },
+    { currentIndex: 3, bitrate: 1_000_000, expected: 0 },
+  ])("goes from level $currentIndex to $expected at $bitrate bit/s", ({ currentIndex, bitrate, expected }) => {
+    expect(chooseLevelIndex(currentIndex, bitrate)).toBe(expected);
+  });
+
+  test("falls back to 240p on a poor link", async () => {
+    const phone = await createConnectedPhone();
+
+    phone.connection.availableOutgoingBitrate = 150_000;
+    await advanceTime(QUALITY_CHECK_INTERVAL_MS);
+
+    expect(phone.connection.sendParameters.encodings).toEqual([{ scaleResolutionDownBy: 3 }]);
+    expect(phone.store.getState().sendQuality).toBe("weak");
+  });
+});
