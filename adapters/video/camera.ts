@@ -24,6 +24,7 @@ export function createCameraAdapter(): CameraService {
       });
       const stream = await mediaDevices.getUserMedia({ video: { ...CAPTURE_FORMAT, facingMode: "user" } });
       const [track] = stream.getVideoTracks();
+      if (!track) throw new Error("getUserMedia returned a stream without a video track");
       // Despite its underscore, this is react-native-webrtc's API for frame processors.
       track._setVideoEffects([PROCESSOR_NAME]);
       return {

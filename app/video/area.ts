@@ -1,5 +1,7 @@
 import type { AppArea } from "@/app/navigation/area";
 
+import { VideoPreviewScreen } from "./video-preview-screen";
+
 declare global {
   namespace ReactNavigation {
     interface RootParamList {
@@ -8,4 +10,4 @@ declare global {
   }
 }
 
-export const videoArea: AppArea = {};
+export const videoArea: AppArea = { screens: { VideoPreview: () => VideoPreviewScreen } };

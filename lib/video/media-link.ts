@@ -6,7 +6,7 @@ import type { WebRtcService } from "@/lib/services/web-rtc";
 
 import type { LocalMedia } from "./local-media";
 import { createNegotiator, type NegotiationSignal, type Signal } from "./negotiator";
-import { adaptSendQuality, applyQualityLevel, type SendQuality } from "./send-quality";
+import { adaptSendQuality, applyQualityLevel, HD_LEVEL, type SendQuality } from "./send-quality";
 
 export const RECOVERY_INTERVAL_MS = 4_000;
 
@@ -39,8 +39,9 @@ export function createMediaLink(options: MediaLinkOptions) {
   let isClosed = false;
 
   function addMedia(kind: "audio" | "video", stream: MediaStream | null): RTCRtpSender | undefined {
+    const track = stream?.getTracks()[0];
     // One stream ID for both tracks lets the other side keep them in sync.
-    if (stream) return connection.addTrack(stream.getTracks()[0], localMedia.cameraStream ?? stream);
+    if (stream && track) return connection.addTrack(track, localMedia.cameraStream ?? stream);
     if (isOfferer) connection.addTransceiver(kind, { direction: "recvonly" });
     return undefined;
   }
@@ -52,11 +53,12 @@ export function createMediaLink(options: MediaLinkOptions) {
   addMedia("audio", localMedia.microphoneStream);
   const videoSender = addMedia("video", localMedia.cameraStream);
   if (videoSender) {
-    enqueueStep(() => applyQualityLevel(videoSender, 0));
+    enqueueStep(() => applyQualityLevel(videoSender, HD_LEVEL));
     cleanups.push(adaptSendQuality(connection, videoSender, options.onQualityChange));
   }
 
   connection.addEventListener("track", ({ track, streams: [stream] }) => {
+    if (!stream) return;
     if (track.kind === "audio") cleanups.push(webRtc.playRemoteAudio(stream));
     else options.onRemoteStream(stream);
   });

@@ -3,29 +3,33 @@ import type { Unsubscribe } from "@/lib/services/subscription";
 
 export const QUALITY_CHECK_INTERVAL_MS = 3_000;
 
-/** From 720p down to 240p. `minBitrate` is in bits per second. */
-const QUALITY_LEVELS = [
-  { scaleDownFactor: 1, minBitrate: 800_000 },
-  { scaleDownFactor: 1.5, minBitrate: 450_000 },
-  { scaleDownFactor: 2, minBitrate: 220_000 },
-  { scaleDownFactor: 3, minBitrate: 0 },
+export type SendQuality = "hd" | "reduced" | "weak";
+
+interface QualityLevel {
+  quality: SendQuality;
+  /** Divides the 720p frame's width and height. */
+  scaleDownFactor: number;
+  /** In bits per second. */
+  minBitrate: number;
+}
+
+export const HD_LEVEL: QualityLevel = { quality: "hd", scaleDownFactor: 1, minBitrate: 800_000 };
+const LOWEST_LEVEL: QualityLevel = { quality: "weak", scaleDownFactor: 3, minBitrate: 0 };
+const QUALITY_LEVELS: QualityLevel[] = [
+  HD_LEVEL,
+  { quality: "reduced", scaleDownFactor: 1.5, minBitrate: 450_000 },
+  { quality: "reduced", scaleDownFactor: 2, minBitrate: 220_000 },
+  LOWEST_LEVEL,
 ];
 
 /** Raising the level needs this much spare bandwidth, so that it does not oscillate. */
 const UPGRADE_MARGIN = 1.25;
 
-export type SendQuality = "hd" | "reduced" | "weak";
-
-/** Returns the index of the best level that `availableBitrate` supports. */
-export function chooseLevelIndex(currentIndex: number, availableBitrate: number): number {
-  return QUALITY_LEVELS.findIndex(
-    ({ minBitrate }, index) => availableBitrate >= minBitrate * (index < currentIndex ? UPGRADE_MARGIN : 1),
-  );
-}
-
-function describeLevel(index: number): SendQuality {
-  if (index === 0) return "hd";
-  return index === QUALITY_LEVELS.length - 1 ? "weak" : "reduced";
+/** Returns the best level that `availableBitrate` supports. */
+function chooseLevel(current: QualityLevel, availableBitrate: number): QualityLevel {
+  const isSupported = ({ minBitrate }: QualityLevel) =>
+    availableBitrate >= minBitrate * (minBitrate > current.minBitrate ? UPGRADE_MARGIN : 1);
+  return QUALITY_LEVELS.find(isSupported) ?? LOWEST_LEVEL;
 }
 
 async function readAvailableBitrate(connection: RTCPeerConnection): Promise<number | undefined> {
@@ -35,11 +39,11 @@ async function readAvailableBitrate(connection: RTCPeerConnection): Promise<numb
 }
 
 /** WebRTC's own scaling starts every call far below 720p and climbs slowly, so this replaces it. */
-export async function applyQualityLevel(sender: RTCRtpSender, index: number): Promise<void> {
+export async function applyQualityLevel(sender: RTCRtpSender, level: QualityLevel): Promise<void> {
   const parameters = sender.getParameters();
   parameters.degradationPreference = "maintain-resolution";
   for (const encoding of parameters.encodings) {
-    encoding.scaleResolutionDownBy = QUALITY_LEVELS[index].scaleDownFactor;
+    encoding.scaleResolutionDownBy = level.scaleDownFactor;
   }
   await sender.setParameters(parameters);
 }
@@ -50,17 +54,17 @@ export function adaptSendQuality(
   sender: RTCRtpSender,
   onChange: (quality: SendQuality) => void,
 ): Unsubscribe {
-  let levelIndex = 0;
+  let level = HD_LEVEL;
 
   async function checkBandwidth(): Promise<void> {
     // Without video, the estimate does not reflect the link.
     if (connection.connectionState !== "connected" || !sender.track?.enabled) return;
     const bitrate = await readAvailableBitrate(connection);
-    const nextIndex = bitrate === undefined ? levelIndex : chooseLevelIndex(levelIndex, bitrate);
-    if (nextIndex === levelIndex) return;
-    await applyQualityLevel(sender, nextIndex);
-    levelIndex = nextIndex;
-    onChange(describeLevel(nextIndex));
+    const nextLevel = bitrate === undefined ? level : chooseLevel(level, bitrate);
+    if (nextLevel === level) return;
+    await applyQualityLevel(sender, nextLevel);
+    level = nextLevel;
+    onChange(level.quality);
   }
 
   const timer = setInterval(() => runInBackground(checkBandwidth()), QUALITY_CHECK_INTERVAL_MS);

@@ -128,12 +128,6 @@ export class VideoSession {
     if (this.call.state !== "dialing") this.reportProgress();
   }
 
-  updateCall(changes: Partial<Call>): void {
-    if (this.isEnded) return;
-    this.call = { ...this.call, ...changes };
-    this.dependencies.reportCall(this.call);
-  }
-
   /** Ends the call on this phone and on the server. */
   endCall(reason: VideoEndReason): void {
     if (this.isEnded) return;
@@ -150,6 +144,12 @@ export class VideoSession {
     this.dependencies.store.setState({ remoteStream: null });
     this.link?.close();
     this.localMedia?.release();
+  }
+
+  private updateCall(changes: Partial<Call>): void {
+    if (this.isEnded) return;
+    this.call = { ...this.call, ...changes };
+    this.dependencies.reportCall(this.call);
   }
 
   private startTimeout(timeoutMs: number, reason: VideoEndReason): void {

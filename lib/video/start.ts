@@ -1,5 +1,6 @@
 import { runInBackground } from "@/lib/runtime/background";
 import type { Core } from "@/lib/runtime/core";
+import { withSystemAudio } from "@/lib/voip/system-audio";
 
 import { loadEffects } from "./effects/effects";
 import { openLocalMedia } from "./local-media";
@@ -22,7 +23,7 @@ export async function startVideo(core: Core) {
 
   addCleanup(
     endCurrentCall,
-    await calls.registerTransport("video", transport),
+    await calls.registerTransport("video", withSystemAudio(transport, services.voipPlatform)),
     push.onMessage((message) => message.type === "video.invite" && handleEvent(message)),
     events.onAnyEvent((event) => event.type !== "video.invite" && handleEvent(event)),
     events.onEvent("authenticated", () => runInBackground(synchronize())),

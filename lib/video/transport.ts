@@ -91,7 +91,7 @@ export function createVideoTransport({ generateUuid, isBusy, ...dependencies }: 
       .forEach(handleInvite);
   }
 
-  const transport: CallTransport = {
+  const transport: Omit<CallTransport, "silenceCall" | "setAudioRoute"> = {
     getCalls: async () => (lastSession && !lastSession.isEnded ? [lastSession.call] : []),
     subscribe: reports.subscribe,
     /** `number` is in E.164 form. */
@@ -111,9 +111,6 @@ export function createVideoTransport({ generateUuid, isBusy, ...dependencies }: 
     holdCall: async (callId) => findByCallId(callId)?.setHeld(true),
     resumeCall: async (callId) => findByCallId(callId)?.setHeld(false),
     setMuted: async (callId, isMuted) => findByCallId(callId)?.setMuted(isMuted),
-    setAudioRoute: async (callId, audioRoute) => findByCallId(callId)?.updateCall({ audioRoute }),
-    // The ringtone belongs to the platform integration, which reads the call's screening decision.
-    silenceCall: async () => undefined,
     mergeCall: () => Promise.reject(new Error("Video calls cannot be merged")),
     sendDtmf: () => Promise.reject(new Error("Video calls cannot send DTMF tones")),
   };

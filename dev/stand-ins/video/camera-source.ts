@@ -50,7 +50,7 @@ export function openDrawnSource(portrait: Portrait, getCenterX: () => number): F
 
 async function openWebcamSource(facingMode: CameraFacing): Promise<FrameSource> {
   const stream = await navigator.mediaDevices.getUserMedia({ video: { ...CAPTURE_FORMAT, facingMode } });
-  const [track] = stream.getVideoTracks();
+  const track = stream.getVideoTracks()[0]!;
   const { readable, writable } = new TransformStream<VideoFrame, VideoFrame>();
   new MediaStreamTrackProcessor({ track }).readable.pipeTo(writable).catch(() => track.stop());
   return readable;

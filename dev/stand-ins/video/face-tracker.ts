@@ -16,7 +16,7 @@ export async function loadFaceTracker() {
   detector.setOptions({ model: "short", minDetectionConfidence: 0.5 });
   detector.onResults(({ detections: [face] }) => {
     const [left, right] = face?.landmarks ?? [];
-    eyes = face ? [left.x, left.y, right.x, right.y] : NO_EYES;
+    eyes = left && right ? [left.x, left.y, right.x, right.y] : NO_EYES;
   });
   await detector.initialize();
 

@@ -1,0 +1,45 @@
+import { View } from "react-native";
+import { useStore } from "zustand";
+
+import { CallPill } from "@/components/calls/call-pill";
+import type { IconName } from "@/constants/icons";
+import { useAction } from "@/hooks/use-action";
+import type { Call } from "@/lib/calls/call";
+import { useRuntime } from "@/lib/runtime/context";
+
+interface Notice {
+  icon: IconName;
+  label: string;
+  isShown: boolean;
+  onPress?(): void;
+}
+
+/** Explains whatever is wrong with the sound or the picture. */
+export function VideoNotices({ call }: { call: Call }) {
+  const { calls, video } = useRuntime();
+  const { remoteStatus, sendQuality, hasCamera, hasMicrophone } = useStore(video.store);
+  const runAction = useAction();
+  const isActive = call.state === "active";
+  const resumeCall = () => runAction(calls.getTransport("video").resumeCall(call.id));
+
+  const notices: Notice[] = [
+    { icon: "play-arrow", label: "Resume call", isShown: call.state === "held", onPress: resumeCall },
+    { icon: "sync", label: "Connection lost. Trying again", isShown: call.state === "reconnecting" && call.connectedAt !== null },
+    { icon: "network-check", label: "Weak connection", isShown: isActive && sendQuality === "weak" },
+    { icon: "mic-off", label: "They’re muted", isShown: isActive && remoteStatus.isMuted },
+    { icon: "videocam-off", label: "Ringwell can’t use your camera", isShown: !hasCamera },
+    { icon: "mic-off", label: "Ringwell can’t use your microphone", isShown: !hasMicrophone },
+  ];
+
+  return (
+    <View aria-live="polite" pointerEvents="box-none" className="items-center gap-2">
+      {notices
+        .filter(({ isShown }) => isShown)
+        .map(({ icon, label, onPress }) => (
+          <View key={label} className="rounded-full bg-ink/85">
+            <CallPill icon={icon} label={label} onPress={onPress} />
+          </View>
+        ))}
+    </View>
+  );
+}
