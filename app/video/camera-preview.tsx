@@ -51,7 +51,11 @@ export function CameraPreview({ number, spam }: { number: string; spam: SpamLabe
       {spam && <SpamBanner spam={spam} />}
       <View className="mx-4 flex-1 overflow-hidden rounded-3xl bg-ink">
         <View className="flex-1 justify-center">
-          {stream ? <LocalVideo /> : <ActivityIndicator color={FIXED_COLORS.white} aria-label="Starting the camera" />}
+          {stream ? (
+            <LocalVideo />
+          ) : (
+            <ActivityIndicator color={FIXED_COLORS.white} aria-label="Starting the camera" />
+          )}
           <IconButton
             icon="flip-camera-android"
             label="Flip camera"

@@ -31,7 +31,13 @@ function ItemOption({ label, isSelected, onSelect, children }: ItemOptionProps) 
   }
 
   return (
-    <Pressable role="radio" aria-label={label} aria-checked={isSelected} onPress={handlePress} className="items-center gap-1 active:opacity-70">
+    <Pressable
+      role="radio"
+      aria-label={label}
+      aria-checked={isSelected}
+      onPress={handlePress}
+      className="items-center gap-1 active:opacity-70"
+    >
       <View
         className={cn(
           "h-14 w-14 items-center justify-center rounded-2xl border-2",
@@ -57,7 +63,13 @@ function BeautySlider() {
       <Icon name="face-retouching-natural" size={20} color="white" />
       <CallText className="font-semibold">Beauty</CallText>
       <View className="flex-1 pl-1">
-        <Slider label="Beauty level" value={level} min={0} max={MAX_BEAUTY_LEVEL} onChange={effects.setBeautyLevel} />
+        <Slider
+          label="Beauty level"
+          value={level}
+          min={0}
+          max={MAX_BEAUTY_LEVEL}
+          onChange={effects.setBeautyLevel}
+        />
       </View>
       <CallText aria-hidden className="min-w-8 text-right font-semibold tabular-nums">
         {level}
@@ -70,12 +82,23 @@ function ItemPicker() {
   const { effects } = useRuntime().video;
   const selectedItem = useStore(effects.itemStore, (state) => state.item);
   return (
-    <ScrollView horizontal role="radiogroup" aria-label="AR items" showsHorizontalScrollIndicator={false} contentContainerClassName="gap-2 px-4">
+    <ScrollView
+      horizontal
+      role="radiogroup"
+      aria-label="AR items"
+      showsHorizontalScrollIndicator={false}
+      contentContainerClassName="gap-2 px-4"
+    >
       <ItemOption label="None" isSelected={selectedItem === null} onSelect={() => effects.selectItem(null)}>
         <Icon name="block" color="white" />
       </ItemOption>
       {AR_ITEMS.map((item) => (
-        <ItemOption key={item.id} label={item.label} isSelected={item === selectedItem} onSelect={() => effects.selectItem(item)}>
+        <ItemOption
+          key={item.id}
+          label={item.label}
+          isSelected={item === selectedItem}
+          onSelect={() => effects.selectItem(item)}
+        >
           <Image source={item.thumbnail} contentFit="contain" style={THUMBNAIL_SIZE} />
         </ItemOption>
       ))}

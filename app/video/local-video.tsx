@@ -7,5 +7,12 @@ export function LocalVideo({ isOverlay }: { isOverlay?: boolean }) {
   const { services, video } = useRuntime();
   const { stream, facing } = useStore(video.camera.store);
   if (!stream) return null;
-  return <services.VideoView stream={stream} accessibilityLabel="Your video" isMirrored={facing === "user"} isOverlay={isOverlay} />;
+  return (
+    <services.VideoView
+      stream={stream}
+      accessibilityLabel="Your video"
+      isMirrored={facing === "user"}
+      isOverlay={isOverlay}
+    />
+  );
 }

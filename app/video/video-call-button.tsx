@@ -17,6 +17,12 @@ export function VideoCallButton({ dialString }: { dialString: string }) {
   }
 
   return (
-    <IconButton icon="videocam" label="Video call" color="primary" onPress={openPreview} className="h-[52px] w-[52px] bg-primary-tint" />
+    <IconButton
+      icon="videocam"
+      label="Video call"
+      color="primary"
+      onPress={openPreview}
+      className="h-[52px] w-[52px] bg-primary-tint"
+    />
   );
 }

@@ -18,7 +18,8 @@ export function VideoCallEnded({ call, caller }: { call: Call; caller: Caller })
   const placeVoiceCall = useDialer();
   const runAction = useAction();
   const isShortScreen = useIsShortScreen();
-  const isUnanswered = call.direction === "out" && ["declined", "busy", "noAnswer"].includes(call.endReason ?? "");
+  const isUnanswered =
+    call.direction === "out" && ["declined", "busy", "noAnswer"].includes(call.endReason ?? "");
   const offersRetry = isUnanswered || call.endReason === "failed";
 
   return (
@@ -37,7 +38,12 @@ export function VideoCallEnded({ call, caller }: { call: Call; caller: Caller })
         {offersRetry && (
           <>
             <CallButton icon="call" label="Normal call" onPress={() => placeVoiceCall(call.dialString)} />
-            <CallButton icon="videocam" label="Try again" fill="answer" onPress={() => runAction(calls.getTransport("video").placeCall(call.dialString))} />
+            <CallButton
+              icon="videocam"
+              label="Try again"
+              fill="answer"
+              onPress={() => runAction(calls.getTransport("video").placeCall(call.dialString))}
+            />
           </>
         )}
       </View>

@@ -24,7 +24,13 @@ export function VideoCallHeader({ call, caller }: { call: Call; caller: Caller }
 
   return (
     <View className="flex-row items-center gap-1">
-      <IconButton icon="keyboard-arrow-down" label="Back to Ringwell" color="white" size={28} onPress={() => runAction(showMainScreen())} />
+      <IconButton
+        icon="keyboard-arrow-down"
+        label="Back to Ringwell"
+        color="white"
+        size={28}
+        onPress={() => runAction(showMainScreen())}
+      />
       <View className="flex-1 pr-2">
         <CallText role="heading" variant="label" className="font-semibold" numberOfLines={1}>
           {caller.title}

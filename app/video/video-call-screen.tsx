@@ -39,7 +39,15 @@ function AudioRail({ call }: { call: Call }) {
   const isOn = call.audioRoute === "speaker";
   return (
     <View className="gap-1 rounded-full bg-ink/70 p-1">
-      <CallButton {...RAIL_BUTTON_LAYOUT} icon="volume-up" label="Speaker" isOn={isOn} onPress={() => runAction(calls.getTransport("video").setAudioRoute(call.id, isOn ? "earpiece" : "speaker"))} />
+      <CallButton
+        {...RAIL_BUTTON_LAYOUT}
+        icon="volume-up"
+        label="Speaker"
+        isOn={isOn}
+        onPress={() =>
+          runAction(calls.getTransport("video").setAudioRoute(call.id, isOn ? "earpiece" : "speaker"))
+        }
+      />
       <RecordButton {...RAIL_BUTTON_LAYOUT} call={call} />
     </View>
   );
@@ -68,20 +76,36 @@ function CallInProgress({ call, caller }: VideoCallScreenProps) {
   return (
     <View className="flex-1">
       <MainPicture call={call} caller={caller} side={isLocalMain ? "local" : "remote"} />
-      <LinearGradient colors={SCRIM_COLORS} style={{ position: "absolute", left: 0, right: 0, height: insets.top + SCRIM_HEIGHT }} />
-      <View className="flex-1 gap-2 px-3" style={{ paddingTop: insets.top + 8, paddingBottom: insets.bottom + 12 }}>
+      <LinearGradient
+        colors={SCRIM_COLORS}
+        style={{ position: "absolute", left: 0, right: 0, height: insets.top + SCRIM_HEIGHT }}
+      />
+      <View
+        className="flex-1 gap-2 px-3"
+        style={{ paddingTop: insets.top + 8, paddingBottom: insets.bottom + 12 }}
+      >
         <VideoCallHeader call={call} caller={caller} />
         <View className="flex-1 flex-row items-start justify-between">
           <AudioRail call={call} />
           {isSendingVideo && isConnected && (
-            <CornerPicture call={call} caller={caller} side={isLocalMain ? "remote" : "local"} onPress={() => setIsSwapped(!isSwapped)} />
+            <CornerPicture
+              call={call}
+              caller={caller}
+              side={isLocalMain ? "remote" : "local"}
+              onPress={() => setIsSwapped(!isSwapped)}
+            />
           )}
         </View>
         <View className="items-center">
           <RecordingIndicator call={call} />
         </View>
         <VideoNotices call={call} />
-        <VideoControls call={call} isSendingVideo={isSendingVideo} showsEffects={showsEffects} onToggleEffects={toggleEffects} />
+        <VideoControls
+          call={call}
+          isSendingVideo={isSendingVideo}
+          showsEffects={showsEffects}
+          onToggleEffects={toggleEffects}
+        />
       </View>
     </View>
   );

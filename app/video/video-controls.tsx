@@ -30,11 +30,44 @@ export function VideoControls({ call, isSendingVideo, showsEffects, onToggleEffe
     <View className="gap-3 rounded-[32px] bg-ink/85 py-3">
       {showsEffects && <EffectsPanel />}
       <View className="flex-row justify-between px-3">
-        <CallButton {...layout} icon="auto-awesome" label="Effects" isOn={showsEffects} isDisabled={!isSendingVideo} onPress={onToggleEffects} />
-        <CallButton {...layout} icon="flip-camera-android" label="Flip camera" isDisabled={!isSendingVideo} onPress={() => runAction(video.camera.flipCamera())} />
-        <CallButton {...layout} icon={isCameraOff ? "videocam-off" : "videocam"} label="Camera off" isOn={isCameraOff} isDisabled={!hasCamera} onPress={() => video.setCameraOn(!isCameraOn)} />
-        <CallButton {...layout} icon={isMuted ? "mic-off" : "mic"} label="Mute" isOn={isMuted} isDisabled={!hasMicrophone} onPress={() => runAction(transport.setMuted(call.id, !call.isMuted))} />
-        <CallButton {...layout} icon="call-end" label="End call" fill="end" onPress={() => runAction(transport.hangUpCall(call.id))} />
+        <CallButton
+          {...layout}
+          icon="auto-awesome"
+          label="Effects"
+          isOn={showsEffects}
+          isDisabled={!isSendingVideo}
+          onPress={onToggleEffects}
+        />
+        <CallButton
+          {...layout}
+          icon="flip-camera-android"
+          label="Flip camera"
+          isDisabled={!isSendingVideo}
+          onPress={() => runAction(video.camera.flipCamera())}
+        />
+        <CallButton
+          {...layout}
+          icon={isCameraOff ? "videocam-off" : "videocam"}
+          label="Camera off"
+          isOn={isCameraOff}
+          isDisabled={!hasCamera}
+          onPress={() => video.setCameraOn(!isCameraOn)}
+        />
+        <CallButton
+          {...layout}
+          icon={isMuted ? "mic-off" : "mic"}
+          label="Mute"
+          isOn={isMuted}
+          isDisabled={!hasMicrophone}
+          onPress={() => runAction(transport.setMuted(call.id, !call.isMuted))}
+        />
+        <CallButton
+          {...layout}
+          icon="call-end"
+          label="End call"
+          fill="end"
+          onPress={() => runAction(transport.hangUpCall(call.id))}
+        />
       </View>
     </View>
   );

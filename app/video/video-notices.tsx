@@ -24,7 +24,11 @@ export function VideoNotices({ call }: { call: Call }) {
 
   const notices: Notice[] = [
     { icon: "play-arrow", label: "Resume call", isShown: call.state === "held", onPress: resumeCall },
-    { icon: "sync", label: "Connection lost. Trying again", isShown: call.state === "reconnecting" && call.connectedAt !== null },
+    {
+      icon: "sync",
+      label: "Connection lost. Trying again",
+      isShown: call.state === "reconnecting" && call.connectedAt !== null,
+    },
     { icon: "network-check", label: "Weak connection", isShown: isActive && sendQuality === "weak" },
     { icon: "mic-off", label: "They’re muted", isShown: isActive && remoteStatus.isMuted },
     { icon: "videocam-off", label: "Ringwell can’t use your camera", isShown: !hasCamera },

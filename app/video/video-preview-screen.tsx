@@ -40,7 +40,14 @@ function PreviewContent({ caller }: { caller: Caller }) {
 
   if (isInCall) {
     const action = { label: "Return to call", onPress: () => services.callPresenter.showCallScreen() };
-    return <EmptyState icon="phone-in-talk" title="You’re on a call" message="End it to start a video call." action={action} />;
+    return (
+      <EmptyState
+        icon="phone-in-talk"
+        title="You’re on a call"
+        message="End it to start a video call."
+        action={action}
+      />
+    );
   }
   if (registration.isPending) return <PreviewSkeleton />;
   if (!registration.data) return <ErrorState error={registration.error} onRetry={registration.refetch} />;
@@ -54,8 +61,12 @@ function PreviewContent({ caller }: { caller: Caller }) {
       />
     );
   }
-  if (!camera.isGranted) return <PermissionState permission="camera" message="Allow the camera so that they can see you." />;
-  if (!microphone.isGranted) return <PermissionState permission="microphone" message="Allow the microphone so that they can hear you." />;
+  if (!camera.isGranted)
+    return <PermissionState permission="camera" message="Allow the camera so that they can see you." />;
+  if (!microphone.isGranted)
+    return (
+      <PermissionState permission="microphone" message="Allow the microphone so that they can hear you." />
+    );
   return <CameraPreview number={caller.number} spam={caller.spam} />;
 }
 
@@ -64,9 +75,16 @@ export function VideoPreviewScreen({ route }: RouteProps<"VideoPreview">) {
   const { caller } = useCaller({ dialString: route.params.number, presentation: "allowed" });
 
   function renderContent() {
-    if (!user) return <SignedOutState icon="videocam" message="Video calls need both of you to be signed in." />;
+    if (!user)
+      return <SignedOutState icon="videocam" message="Video calls need both of you to be signed in." />;
     if (caller.number === user.authSubject) {
-      return <EmptyState icon="person" title="That’s your number" message="Choose someone else to start a video call." />;
+      return (
+        <EmptyState
+          icon="person"
+          title="That’s your number"
+          message="Choose someone else to start a video call."
+        />
+      );
     }
     return <PreviewContent caller={caller} />;
   }

@@ -31,20 +31,32 @@ function RemotePicture({ call, caller, isOverlay }: Omit<PictureProps, "side"> &
 
   const reason = describeMissingPicture();
   if (remoteStream && call.connectedAt !== null && !reason) {
-    return <services.VideoView stream={remoteStream} accessibilityLabel={`Video of ${caller.title}`} isOverlay={isOverlay} />;
+    return (
+      <services.VideoView
+        stream={remoteStream}
+        accessibilityLabel={`Video of ${caller.title}`}
+        isOverlay={isOverlay}
+      />
+    );
   }
   const largeAvatarSize = isShortScreen ? 88 : 120;
   return (
     <View className="flex-1 items-center justify-center gap-4 px-6">
       <CallerAvatar caller={caller} size={isOverlay ? 52 : largeAvatarSize} />
-      {!isOverlay && reason && <CallText variant="label" className="text-center">{reason}</CallText>}
+      {!isOverlay && reason && (
+        <CallText variant="label" className="text-center">
+          {reason}
+        </CallText>
+      )}
     </View>
   );
 }
 
 export function MainPicture({ side, ...props }: PictureProps) {
   return (
-    <View className="absolute inset-0">{side === "local" ? <LocalVideo /> : <RemotePicture {...props} isOverlay={false} />}</View>
+    <View className="absolute inset-0">
+      {side === "local" ? <LocalVideo /> : <RemotePicture {...props} isOverlay={false} />}
+    </View>
   );
 }
 

@@ -1,5 +1,6 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { useState } from "react";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 import { createStore, useStore } from "zustand";
 
 import { Button } from "@/components/ui/button";
@@ -9,7 +10,13 @@ import { Text } from "@/components/ui/text";
 import type { Fakes } from "@/dev/fakes/fakes";
 import { devOptions } from "@/dev/options";
 import { cameraSourceStore, FACE_POSITIONS } from "@/dev/stand-ins/video/camera-source";
-import { PEER_RESPONSES, peerResponseStore, SAMPLE_PEER_NUMBER, startSamplePeer, type SamplePeer } from "@/dev/stand-ins/video/sample-peer";
+import {
+  PEER_RESPONSES,
+  peerResponseStore,
+  SAMPLE_PEER_NUMBER,
+  startSamplePeer,
+  type SamplePeer,
+} from "@/dev/stand-ins/video/sample-peer";
 import { getErrorMessage, UserFacingError } from "@/lib/api/error-message";
 import { loadSession } from "@/lib/session/session";
 
@@ -20,7 +27,7 @@ const POSITION_NAMES = Object.keys(FACE_POSITIONS) as (keyof typeof FACE_POSITIO
 /** Outlives the panel, which unmounts when it closes. */
 const peerStore = createStore<{ peer: SamplePeer | null }>(() => ({ peer: null }));
 
-export function VideoSection({ fakes }: { fakes: Fakes }) {
+export function VideoSection(_props: { fakes: Fakes }) {
   const { usesWebcam, facePosition } = useStore(cameraSourceStore);
   const { response } = useStore(peerResponseStore);
   const { peer } = useStore(peerStore);
@@ -36,11 +43,12 @@ export function VideoSection({ fakes }: { fakes: Fakes }) {
   }
 
   async function callPhone() {
-    const { user } = (await loadSession(fakes.secureStorage)).store.getState();
+    const { user } = (await loadSession(AsyncStorage)).store.getState();
     if (!user) throw new UserFacingError("Sign in on the phone first.");
     await peer?.transport.placeCall(user.authSubject);
   }
 
+  if (Platform.OS !== "web") return null;
   return (
     <CardSection title="Video calls">
       <View className="gap-2 p-3">
@@ -57,10 +65,24 @@ export function VideoSection({ fakes }: { fakes: Fakes }) {
         )}
       </View>
       {peer && (
-        <ChoiceRow title="When called, Maya" values={PEER_RESPONSES} selectedValue={response} onSelect={(value) => peerResponseStore.setState({ response: value })} />
+        <ChoiceRow
+          title="When called, Maya"
+          values={PEER_RESPONSES}
+          selectedValue={response}
+          onSelect={(value) => peerResponseStore.setState({ response: value })}
+        />
       )}
-      <ChoiceRow title="Drawn face" values={POSITION_NAMES} selectedValue={facePosition} onSelect={(value) => cameraSourceStore.setState({ facePosition: value })} />
-      <SwitchRow title="Use the webcam next time" isOn={usesWebcam} onChange={(isOn) => cameraSourceStore.setState({ usesWebcam: isOn })} />
+      <ChoiceRow
+        title="Drawn face"
+        values={POSITION_NAMES}
+        selectedValue={facePosition}
+        onSelect={(value) => cameraSourceStore.setState({ facePosition: value })}
+      />
+      <SwitchRow
+        title="Use the webcam next time"
+        isOn={usesWebcam}
+        onChange={(isOn) => cameraSourceStore.setState({ usesWebcam: isOn })}
+      />
     </CardSection>
   );
 }

@@ -19,7 +19,10 @@ const START_ERROR_TEXTS = { not_registered: "This number isn’t signed in to Ri
 export function describeEnd(call: Call, { startError }: VideoState): string {
   if (startError) return getErrorMessage(startError, START_ERROR_TEXTS);
   if (call.connectedAt === null) return END_TEXTS[call.endReason ?? "completed"];
-  return joinDetails(call.endReason === "failed" ? "Connection lost" : "Call ended", formatTimer(getDurationSec(call)));
+  return joinDetails(
+    call.endReason === "failed" ? "Connection lost" : "Call ended",
+    formatTimer(getDurationSec(call)),
+  );
 }
 
 export function describeProgress(call: Call, state: VideoState, now: number): string {

@@ -89,7 +89,10 @@ describe("an outgoing call", () => {
     await advanceTime();
 
     expect(phone.reports.map(({ state }) => state)).toEqual(["dialing", "reconnecting"]);
-    expect(phone.signalling.sendSignal).toHaveBeenCalledWith(call.id, expect.objectContaining({ kind: "offer" }));
+    expect(phone.signalling.sendSignal).toHaveBeenCalledWith(
+      call.id,
+      expect.objectContaining({ kind: "offer" }),
+    );
   });
 });
 
@@ -143,7 +146,9 @@ describe("after the socket reconnects", () => {
     await phone.synchronize();
     await phone.synchronize();
 
-    expect(phone.reports).toMatchObject([{ endReason: "missed", startedAt: Date.parse(missedCall.createdAt) }]);
+    expect(phone.reports).toMatchObject([
+      { endReason: "missed", startedAt: Date.parse(missedCall.createdAt) },
+    ]);
   });
 
   test("an invite that is still open rings", async () => {

@@ -1,3 +1,5 @@
+import { Platform } from "react-native";
+
 import type { Fakes } from "@/dev/fakes/fakes";
 import type { VideoServices } from "@/lib/services/video-services";
 
@@ -7,6 +9,7 @@ import { BrowserVideoView } from "./video-view";
 import { browserWebRtc } from "./web-rtc";
 
 export function createVideoStandIns(_fakes: Fakes): Partial<VideoServices> {
+  if (Platform.OS !== "web") return {};
   return {
     webRtc: browserWebRtc,
     camera: createBrowserCamera(openSelectedSource),

@@ -30,9 +30,16 @@ export const peerResponseStore = createStore<{ response: (typeof PEER_RESPONSES)
 
 async function signIn(apiUrl: string) {
   let token: string | null = null;
-  const api = createApiClient({ baseUrl: apiUrl, network, getToken: () => token, onTokenRefused: () => undefined });
+  const api = createApiClient({
+    baseUrl: apiUrl,
+    network,
+    getToken: () => token,
+    onTokenRefused: () => undefined,
+  });
   await api.POST("/auth/code", { body: { number: SAMPLE_PEER_NUMBER } });
-  ({ token } = await readData(api.POST("/auth/verify", { body: { number: SAMPLE_PEER_NUMBER, code: DEV_CODE } })));
+  ({ token } = await readData(
+    api.POST("/auth/verify", { body: { number: SAMPLE_PEER_NUMBER, code: DEV_CODE } }),
+  ));
   const events = createEventSocket(network, apiUrl);
   events.setToken(token);
   return { api, events };
@@ -41,8 +48,14 @@ async function signIn(apiUrl: string) {
 /** Runs a second user's video calls in this page, through the real server, so that one person can try a call. */
 export async function startSamplePeer(apiUrl: string) {
   const { api, events } = await signIn(apiUrl);
-  const webRtc = { ...browserWebRtc, openMicrophone: async () => createSilentStream(), playRemoteAudio: () => () => undefined };
-  const cameraService = createBrowserCamera(async () => openDrawnSource(PORTRAITS.peer, () => FACE_POSITIONS.centre));
+  const webRtc = {
+    ...browserWebRtc,
+    openMicrophone: async () => createSilentStream(),
+    playRemoteAudio: () => () => undefined,
+  };
+  const cameraService = createBrowserCamera(async () =>
+    openDrawnSource(PORTRAITS.peer, () => FACE_POSITIONS.centre),
+  );
   const camera = createSharedCamera(cameraService, await loadEffects(createFakeStorage(), cameraService));
   const permissions = await loadPermissions(createFakePermissions());
   const peer = createVideoTransport({
