@@ -4,6 +4,8 @@ import type { Contact } from "@/lib/contacts/contact";
 
 const LOOKAHEAD_DAYS = 7;
 
+const weekdayFormat = new Intl.DateTimeFormat(undefined, { weekday: "long" });
+
 export interface UpcomingBirthday {
   contact: Contact;
   date: Date;
@@ -28,4 +30,8 @@ export function listUpcomingBirthdays(contacts: Contact[], now: number): Upcomin
     })
     .filter(({ daysLeft }) => daysLeft >= 0 && daysLeft < LOOKAHEAD_DAYS)
     .sort((first, second) => first.daysLeft - second.daysLeft);
+}
+
+export function formatBirthday({ date, daysLeft }: UpcomingBirthday): string {
+  return `Birthday ${["today", "tomorrow"][daysLeft] ?? `on ${weekdayFormat.format(date)}`}`;
 }

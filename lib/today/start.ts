@@ -1,5 +1,15 @@
 import type { Core } from "@/lib/runtime/core";
+import { loadOwnThemes } from "@/lib/themes/own-themes";
+import { loadThemeSelection } from "@/lib/themes/selection";
 
-export async function startToday(_core: Core) {
-  return {};
+import { loadTodayCards } from "./cards";
+import { createMusic } from "./music";
+
+export async function startToday(core: Core) {
+  const [cards, ownThemes, themeSelection] = await Promise.all([
+    loadTodayCards(core),
+    loadOwnThemes(core),
+    loadThemeSelection(core.services.storage),
+  ]);
+  return { cards, ownThemes, themeSelection, music: createMusic(core) };
 }

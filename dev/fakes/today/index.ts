@@ -3,9 +3,12 @@ import type { TodayServices } from "@/lib/services/today-services";
 import { FakeClipView } from "./clip-view";
 import { createFakeImageEditor } from "./image-editor";
 import { createFakeMusicPlayer } from "./music-player";
+import { createFakeThemeFiles } from "./theme-files";
 
 export function createTodayFakes() {
   return {
+    fileDownloader: { downloadFile: async (_url, _headers, fileName) => `file:///cache/${fileName}` },
+    themeFiles: createFakeThemeFiles(),
     imageEditor: createFakeImageEditor(),
     musicPlayer: createFakeMusicPlayer(),
     ClipView: FakeClipView,

@@ -1,0 +1,22 @@
+import { Image } from "expo-image";
+import { StatusBar } from "expo-status-bar";
+import { StyleSheet, View } from "react-native";
+
+import { useIsShortScreen } from "@/hooks/use-is-short-screen";
+import type { CallTheme } from "@/lib/themes/call-theme";
+import { getScrimColor, isLightColor } from "@/lib/themes/scrim";
+
+import { Scrim } from "./scrim";
+
+/** Fills the screen with the theme's picture. */
+export function ThemeBackdrop({ theme, isRinging }: { theme: CallTheme; isRinging: boolean }) {
+  // On a short screen, the text of a ringing call reaches the middle too.
+  const isMiddleFree = !useIsShortScreen() && isRinging;
+  return (
+    <View aria-hidden className="absolute inset-0" style={{ backgroundColor: getScrimColor(theme.textColor) }}>
+      <StatusBar style={isLightColor(theme.textColor) ? "light" : "dark"} />
+      <Image testID="theme-image" source={theme.image} cachePolicy="memory" priority="high" style={StyleSheet.absoluteFill} />
+      <Scrim textColor={theme.textColor} opacity={isMiddleFree ? theme.ringingScrimOpacity : theme.scrimOpacity} />
+    </View>
+  );
+}
