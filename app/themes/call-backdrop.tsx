@@ -1,5 +1,8 @@
-import { View } from "react-native";
+import { useCallTheme } from "@/lib/themes/use-call-theme";
 
-export function CallBackdrop(_props: { contactId: string | null; isRinging: boolean }) {
-  return <View className="absolute inset-0 bg-[#0B1030]" />;
+import { ThemeBackdrop } from "./theme-backdrop";
+
+/** The background of the incoming and in-call screens. */
+export function CallBackdrop({ contactId, isRinging }: { contactId: string | null; isRinging: boolean }) {
+  return <ThemeBackdrop theme={useCallTheme(contactId)} isRinging={isRinging} />;
 }

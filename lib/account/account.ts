@@ -1,0 +1,33 @@
+import { z } from "zod";
+
+import { readData } from "@/lib/api/client";
+import { UserFacingError } from "@/lib/api/error-message";
+import type { Core } from "@/lib/runtime/core";
+
+const MAX_DISPLAY_NAME_LENGTH = 50;
+
+export const profileSchema = z.object({
+  displayName: z.string().trim().max(MAX_DISPLAY_NAME_LENGTH, `Use at most ${MAX_DISPLAY_NAME_LENGTH} characters.`),
+});
+
+export async function saveProfile({ api, session }: Core, body: z.infer<typeof profileSchema>): Promise<void> {
+  await session.updateUser(await readData(api.PATCH("/me", { body })));
+}
+
+/** Downloads the user's data as a ZIP file, and offers it in the share sheet. */
+export async function exportAccountData({ services, api, session }: Core): Promise<void> {
+  // The native download reports no problem code, so this call detects a lost connection or an ended session.
+  await api.GET("/me");
+  const headers = { Authorization: `Bearer ${session.store.getState().token}` };
+  const uri = await services.fileDownloader
+    .downloadFile(`${services.config.apiUrl}/me/export`, headers, "ringwell-data.zip")
+    .catch((error: unknown) => {
+      throw new UserFacingError("Your data couldn’t be downloaded. Try again later.", { cause: error });
+    });
+  await services.files.shareFile(uri, "application/zip");
+}
+
+export async function deleteAccount({ api, session }: Core): Promise<void> {
+  await api.DELETE("/me");
+  await session.signOut();
+}

@@ -1,0 +1,41 @@
+// Lists the licence of each direct dependency, and of each package whose code is in a phone bundle.
+import { execFileSync } from "node:child_process";
+import { mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from "node:fs";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+
+const OUTPUT_PATH = "lib/account/licenses.generated.json";
+
+function readJson(path: string) {
+  return JSON.parse(readFileSync(path, "utf8"));
+}
+
+function listBundledPackageDirectories(): string[] {
+  const outputDirectory = mkdtempSync(join(tmpdir(), "ringwell-licenses-"));
+  try {
+    const flags = "--platform android --platform ios --no-bytecode --no-minify --source-maps".split(" ");
+    execFileSync("npx", ["expo", "export", ...flags, "--output-dir", outputDirectory], { stdio: "inherit" });
+    return readdirSync(outputDirectory, { recursive: true, encoding: "utf8" })
+      .filter((path) => path.endsWith(".map"))
+      .flatMap((path): string[] => readJson(join(outputDirectory, path)).sources)
+      .flatMap((source) => source.match(/(node_modules\/(@[^/]+\/)?[^/.][^/]*\/)+/)?.[0] ?? []);
+  } finally {
+    rmSync(outputDirectory, { recursive: true });
+  }
+}
+
+function describePackage(directory: string) {
+  const { name, license = "Custom license" } = readJson(join(directory, "package.json"));
+  const texts = readdirSync(directory)
+    .filter((fileName) => /^(licen[cs]e|copying|notice)/i.test(fileName))
+    .map((fileName) => readFileSync(join(directory, fileName), "utf8").trim());
+  // The files are wrapped for a terminal, which reads badly on a phone.
+  const text = texts.join("\n\n").replaceAll("\r", "").replaceAll(/(?<=\S) *\n *(?=\S)/g, " ");
+  return { name: String(name), license, text: text || `${name} is distributed under the ${license} license.` };
+}
+
+const directDirectories = Object.keys(readJson("package.json").dependencies).map((name) => `node_modules/${name}/`);
+const packages = [...new Set([...listBundledPackageDirectories(), ...directDirectories])].map(describePackage);
+const uniquePackages = [...new Map(packages.map((entry) => [entry.name, entry])).values()];
+uniquePackages.sort((first, second) => first.name.localeCompare(second.name, "en"));
+writeFileSync(OUTPUT_PATH, `${JSON.stringify(uniquePackages, null, 2)}\n`);
