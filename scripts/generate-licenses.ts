@@ -30,12 +30,23 @@ function describePackage(directory: string) {
     .filter((fileName) => /^(licen[cs]e|copying|notice)/i.test(fileName))
     .map((fileName) => readFileSync(join(directory, fileName), "utf8").trim());
   // The files are wrapped for a terminal, which reads badly on a phone.
-  const text = texts.join("\n\n").replaceAll("\r", "").replaceAll(/(?<=\S) *\n *(?=\S)/g, " ");
-  return { name: String(name), license, text: text || `${name} is distributed under the ${license} license.` };
+  const text = texts
+    .join("\n\n")
+    .replaceAll("\r", "")
+    .replaceAll(/(?<=\S) *\n *(?=\S)/g, " ");
+  return {
+    name: String(name),
+    license,
+    text: text || `${name} is distributed under the ${license} license.`,
+  };
 }
 
-const directDirectories = Object.keys(readJson("package.json").dependencies).map((name) => `node_modules/${name}/`);
-const packages = [...new Set([...listBundledPackageDirectories(), ...directDirectories])].map(describePackage);
+const directDirectories = Object.keys(readJson("package.json").dependencies).map(
+  (name) => `node_modules/${name}/`,
+);
+const packages = [...new Set([...listBundledPackageDirectories(), ...directDirectories])].map(
+  describePackage,
+);
 const uniquePackages = [...new Map(packages.map((entry) => [entry.name, entry])).values()];
 uniquePackages.sort((first, second) => first.name.localeCompare(second.name, "en"));
 writeFileSync(OUTPUT_PATH, `${JSON.stringify(uniquePackages, null, 2)}\n`);

@@ -4,7 +4,10 @@ import type { FileDownloader } from "@/lib/services/file-downloader";
 
 export const fileDownloader: FileDownloader = {
   async downloadFile(url, headers, fileName) {
-    const file = await File.downloadFileAsync(url, new File(Paths.cache, fileName), { headers, idempotent: true });
+    const file = await File.downloadFileAsync(url, new File(Paths.cache, fileName), {
+      headers,
+      idempotent: true,
+    });
     return file.uri;
   },
 };

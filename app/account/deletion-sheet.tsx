@@ -19,15 +19,42 @@ export function DeletionSheet({ onClose, onDeleted }: { onClose(): void; onDelet
       onClose={onClose}
       footer={
         <>
-          {deletion.isError && <Banner icon="error-outline" tone="danger" className="mx-0" message={getErrorMessage(deletion.error)} />}
-          <Button label="Delete my account" tone="danger" isLoading={deletion.isPending} onPress={deletion.mutate} />
+          {deletion.isError && (
+            <Banner
+              icon="error-outline"
+              tone="danger"
+              className="mx-0"
+              message={getErrorMessage(deletion.error)}
+            />
+          )}
+          <Button
+            label="Delete my account"
+            tone="danger"
+            isLoading={deletion.isPending}
+            onPress={deletion.mutate}
+          />
           <Button label="Keep my account" variant="plain" onPress={onClose} />
         </>
       }
     >
-      <CardRow icon="delete-forever" tone="danger" title="Deleted for good" subtitle="Your name and number, themes, directory edits, and voice messages you sent or received." />
-      <CardRow icon="visibility-off" tone="warning" title="Made anonymous" subtitle="Your spam reports keep protecting others, without your notes." />
-      <CardRow icon="smartphone" tone="success" title="Stays on this phone" subtitle="Contacts, call history, recordings and blocked numbers." />
+      <CardRow
+        icon="delete-forever"
+        tone="danger"
+        title="Deleted for good"
+        subtitle="Your name and number, themes, directory edits, and voice messages you sent or received."
+      />
+      <CardRow
+        icon="visibility-off"
+        tone="warning"
+        title="Made anonymous"
+        subtitle="Your spam reports keep protecting others, without your notes."
+      />
+      <CardRow
+        icon="smartphone"
+        tone="success"
+        title="Stays on this phone"
+        subtitle="Contacts, call history, recordings and blocked numbers."
+      />
     </Sheet>
   );
 }

@@ -14,7 +14,9 @@ export function LicensesScreen() {
       <FlashList
         data={packages}
         keyExtractor={({ name }) => name}
-        renderItem={({ item }) => <CardRow title={item.name} subtitle={item.license} onPress={() => setSelected(item)} />}
+        renderItem={({ item }) => (
+          <CardRow title={item.name} subtitle={item.license} onPress={() => setSelected(item)} />
+        )}
       />
       {selected && (
         <Sheet title={selected.name} subtitle={selected.license} onClose={() => setSelected(null)}>

@@ -17,9 +17,15 @@ import { useRuntime } from "@/lib/runtime/context";
 export function NameSheet({ displayName, onClose }: { displayName: string; onClose(): void }) {
   const runtime = useRuntime();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
-  const { control, handleSubmit, formState } = useForm({ resolver: zodResolver(profileSchema), defaultValues: { displayName } });
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(profileSchema),
+    defaultValues: { displayName },
+  });
   const { isDirty } = formState;
-  const saving = useMutation({ mutationFn: (profile: { displayName: string }) => saveProfile(runtime, profile), onSuccess: onClose });
+  const saving = useMutation({
+    mutationFn: (profile: { displayName: string }) => saveProfile(runtime, profile),
+    onSuccess: onClose,
+  });
   const submit = handleSubmit((profile) => saving.mutate(profile));
 
   return (
@@ -29,10 +35,31 @@ export function NameSheet({ displayName, onClose }: { displayName: string; onClo
       footer={<Button label="Save" isLoading={saving.isPending} onPress={submit} />}
     >
       <View className="gap-3 px-4">
-        <FormField control={control} name="displayName" label="Display name" autoFocus autoComplete="name" autoCapitalize="words" enterKeyHint="done" onSubmitEditing={submit} />
-        {saving.isError && <Banner icon="error-outline" tone="danger" className="mx-0" message={getErrorMessage(saving.error)} />}
+        <FormField
+          control={control}
+          name="displayName"
+          label="Display name"
+          autoFocus
+          autoComplete="name"
+          autoCapitalize="words"
+          enterKeyHint="done"
+          onSubmitEditing={submit}
+        />
+        {saving.isError && (
+          <Banner
+            icon="error-outline"
+            tone="danger"
+            className="mx-0"
+            message={getErrorMessage(saving.error)}
+          />
+        )}
       </View>
-      {isConfirmingDiscard && <Dialog {...DISCARD_DIALOG} onAnswer={(isConfirmed) => (isConfirmed ? onClose() : setIsConfirmingDiscard(false))} />}
+      {isConfirmingDiscard && (
+        <Dialog
+          {...DISCARD_DIALOG}
+          onAnswer={(isConfirmed) => (isConfirmed ? onClose() : setIsConfirmingDiscard(false))}
+        />
+      )}
     </Sheet>
   );
 }

@@ -36,7 +36,8 @@ export function ProfileScreen({ navigation }: RouteProps<"Profile">) {
   });
 
   async function confirmSignOut() {
-    const message = "Calls and spam warnings keep working. Your themes and voice messages return when you sign in again.";
+    const message =
+      "Calls and spam warnings keep working. Your themes and voice messages return when you sign in again.";
     if (!(await confirm({ title: "Sign out?", message, confirmLabel: "Sign out" }))) return;
     navigation.goBack();
     runAction(runtime.session.signOut(), { message: "You’re signed out" });
@@ -67,7 +68,12 @@ export function ProfileScreen({ navigation }: RouteProps<"Profile">) {
           {user.displayName !== "" && <Text color="muted">{formattedNumber}</Text>}
         </View>
         <CardSection>
-          <CardRow icon="badge" title="Display name" subtitle={user.displayName || "Add your name"} onPress={() => setOpenSheet("name")} />
+          <CardRow
+            icon="badge"
+            title="Display name"
+            subtitle={user.displayName || "Add your name"}
+            onPress={() => setOpenSheet("name")}
+          />
           <CardRow icon="logout" tone="muted" title="Sign out" trailing={null} onPress={confirmSignOut} />
         </CardSection>
         <CardSection title="Your data">
@@ -75,15 +81,28 @@ export function ProfileScreen({ navigation }: RouteProps<"Profile">) {
             icon="download"
             tone="success"
             title="Export my data"
-            subtitle={dataExport.isPending ? "Preparing your file…" : "A ZIP file of everything in your account"}
-            trailing={dataExport.isPending ? <ActivityIndicator color={palette.primary} aria-hidden /> : undefined}
+            subtitle={
+              dataExport.isPending ? "Preparing your file…" : "A ZIP file of everything in your account"
+            }
+            trailing={
+              dataExport.isPending ? <ActivityIndicator color={palette.primary} aria-hidden /> : undefined
+            }
             onPress={() => dataExport.isPending || dataExport.mutate()}
           />
-          <CardRow icon="delete-outline" tone="danger" title="Delete account" onPress={() => setOpenSheet("deletion")} />
+          <CardRow
+            icon="delete-outline"
+            tone="danger"
+            title="Delete account"
+            onPress={() => setOpenSheet("deletion")}
+          />
         </CardSection>
       </ScreenScrollView>
-      {openSheet === "name" && <NameSheet displayName={user.displayName} onClose={() => setOpenSheet(null)} />}
-      {openSheet === "deletion" && <DeletionSheet onClose={() => setOpenSheet(null)} onDeleted={handleDeleted} />}
+      {openSheet === "name" && (
+        <NameSheet displayName={user.displayName} onClose={() => setOpenSheet(null)} />
+      )}
+      {openSheet === "deletion" && (
+        <DeletionSheet onClose={() => setOpenSheet(null)} onDeleted={handleDeleted} />
+      )}
     </Screen>
   );
 }

@@ -9,7 +9,13 @@ import { Icon } from "@/components/ui/icon";
 import { Slider } from "@/components/ui/slider";
 import type { PickedImage } from "@/lib/services/files";
 import type { Size } from "@/lib/services/image-editor";
-import { adjustFraming, CENTERED_FRAMING, getVisibleFractions, MAX_ZOOM, type Framing } from "@/lib/themes/crop";
+import {
+  adjustFraming,
+  CENTERED_FRAMING,
+  getVisibleFractions,
+  MAX_ZOOM,
+  type Framing,
+} from "@/lib/themes/crop";
 
 /** The photo is laid out at this zoom, so that it is decoded with enough pixels to stay sharp when enlarged. */
 const LAYOUT_ZOOM = 2;
@@ -47,7 +53,9 @@ export function CropFrame({ photo, frame, onChange, children }: CropFrameProps) 
     .minDistance(1)
     .averageTouches(true)
     .onChange(({ changeX, changeY }) => {
-      framing.set(adjustFraming(photoSize, framing.get(), { x: changeX / frame.width, y: changeY / frame.height }));
+      framing.set(
+        adjustFraming(photoSize, framing.get(), { x: changeX / frame.width, y: changeY / frame.height }),
+      );
     })
     .onEnd(() => scheduleOnRN(commitFraming, framing.get()));
   const pinch = Gesture.Pinch()
@@ -59,16 +67,36 @@ export function CropFrame({ photo, frame, onChange, children }: CropFrameProps) 
   const photoStyle = useAnimatedStyle(() => {
     const { zoom, centerX, centerY } = framing.get();
     return {
-      transform: [{ scale: zoom / LAYOUT_ZOOM }, { translateX: (0.5 - centerX) * width }, { translateY: (0.5 - centerY) * height }],
+      transform: [
+        { scale: zoom / LAYOUT_ZOOM },
+        { translateX: (0.5 - centerX) * width },
+        { translateY: (0.5 - centerY) * height },
+      ],
     };
   });
 
   return (
     <View className="items-center">
       <GestureDetector gesture={Gesture.Simultaneous(drag, pinch)}>
-        <View accessible role="img" aria-label="Live preview" collapsable={false} style={{ ...frame, borderRadius: 24, overflow: "hidden" }}>
+        <View
+          accessible
+          role="img"
+          aria-label="Live preview"
+          collapsable={false}
+          style={{ ...frame, borderRadius: 24, overflow: "hidden" }}
+        >
           <Animated.View
-            style={[{ position: "absolute", pointerEvents: "none", width, height, left: (frame.width - width) / 2, top: (frame.height - height) / 2 }, photoStyle]}
+            style={[
+              {
+                position: "absolute",
+                pointerEvents: "none",
+                width,
+                height,
+                left: (frame.width - width) / 2,
+                top: (frame.height - height) / 2,
+              },
+              photoStyle,
+            ]}
           >
             <Image source={photo.uri} cachePolicy="none" style={{ width, height }} />
           </Animated.View>
@@ -78,7 +106,15 @@ export function CropFrame({ photo, frame, onChange, children }: CropFrameProps) 
       <View className="w-64 flex-row items-center gap-2">
         <Icon name="zoom-out" size={20} color="muted" />
         <View className="flex-1">
-          <Slider label="Zoom" value={sliderZoom} min={1} max={MAX_ZOOM} step={0.1} onChange={applyZoom} onCommit={(zoom) => commitFraming(applyZoom(zoom))} />
+          <Slider
+            label="Zoom"
+            value={sliderZoom}
+            min={1}
+            max={MAX_ZOOM}
+            step={0.1}
+            onChange={applyZoom}
+            onCommit={(zoom) => commitFraming(applyZoom(zoom))}
+          />
         </View>
         <Icon name="zoom-in" size={20} color="muted" />
       </View>

@@ -37,9 +37,17 @@ export function LivePreview({ photo, framing, callStyle, onFramingChange }: Live
   });
 
   return (
-    <CropFrame key={photo.uri} photo={photo} frame={{ width: SAMPLE_SIZE.width * scale, height: SAMPLE_SIZE.height * scale }} onChange={onFramingChange}>
+    <CropFrame
+      key={photo.uri}
+      photo={photo}
+      frame={{ width: SAMPLE_SIZE.width * scale, height: SAMPLE_SIZE.height * scale }}
+      onChange={onFramingChange}
+    >
       <Scrim textColor={callStyle.textColor} opacity={calculateScrimOpacity(pixels, callStyle.textColor)} />
-      <View className="pointer-events-none absolute pb-8 pt-12" style={{ ...SAMPLE_SIZE, transform: [{ scale }], transformOrigin: "top left" }}>
+      <View
+        className="pointer-events-none absolute pb-8 pt-12"
+        style={{ ...SAMPLE_SIZE, transform: [{ scale }], transformOrigin: "top left" }}
+      >
         <SampleCall callStyle={callStyle} />
       </View>
     </CropFrame>

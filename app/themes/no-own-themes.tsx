@@ -9,7 +9,13 @@ import { useUser } from "@/hooks/use-user";
 /** Stands for the user's own collection while it has no theme. */
 export function NoOwnThemes({ sync, onCreate }: { sync: UseQueryResult; onCreate(): void }) {
   const user = useUser();
-  if (!user) return <SignedOutState icon="palette" message="Make themes from your own photos, and keep them on every phone." />;
+  if (!user)
+    return (
+      <SignedOutState
+        icon="palette"
+        message="Make themes from your own photos, and keep them on every phone."
+      />
+    );
   if (sync.isError) return <ErrorState error={sync.error} onRetry={sync.refetch} />;
   if (sync.isPending) {
     return (

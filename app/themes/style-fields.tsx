@@ -9,7 +9,15 @@ import { cn } from "@/lib/styles/cn";
 import { isLightColor } from "@/lib/themes/scrim";
 import { TEXT_COLORS, type ThemeFields } from "@/lib/themes/theme-form";
 
-function ChoiceGroup({ label, className, children }: { label: string; className?: string; children: ReactNode }) {
+function ChoiceGroup({
+  label,
+  className,
+  children,
+}: {
+  label: string;
+  className?: string;
+  children: ReactNode;
+}) {
   return (
     <View className="gap-1.5">
       <Text variant="detail" color="muted" className="font-medium">
@@ -36,9 +44,15 @@ export function TextColorField({ control }: { control: Control<ThemeFields> }) {
             aria-checked={isSelected}
             hitSlop={2}
             onPress={() => field.onChange(value)}
-            className={cn("h-11 w-11 rounded-full border-2 p-0.5 active:opacity-70", isSelected ? "border-primary" : "border-background")}
+            className={cn(
+              "h-11 w-11 rounded-full border-2 p-0.5 active:opacity-70",
+              isSelected ? "border-primary" : "border-background",
+            )}
           >
-            <View className="flex-1 items-center justify-center rounded-full border border-[#8080804D]" style={{ backgroundColor: value }}>
+            <View
+              className="flex-1 items-center justify-center rounded-full border border-[#8080804D]"
+              style={{ backgroundColor: value }}
+            >
               {isSelected && <Icon name="check" size={18} color={isLightColor(value) ? "ink" : "white"} />}
             </View>
           </Pressable>
@@ -52,8 +66,18 @@ export function ButtonStyleField({ control }: { control: Control<ThemeFields> })
   const { field } = useController({ control, name: "buttonStyle" });
   return (
     <ChoiceGroup label="Buttons" className="gap-2">
-      <Chip label="Round" icon="radio-button-unchecked" isSelected={field.value === "round"} onPress={() => field.onChange("round")} />
-      <Chip label="Square" icon="crop-square" isSelected={field.value === "square"} onPress={() => field.onChange("square")} />
+      <Chip
+        label="Round"
+        icon="radio-button-unchecked"
+        isSelected={field.value === "round"}
+        onPress={() => field.onChange("round")}
+      />
+      <Chip
+        label="Square"
+        icon="crop-square"
+        isSelected={field.value === "square"}
+        onPress={() => field.onChange("square")}
+      />
     </ChoiceGroup>
   );
 }

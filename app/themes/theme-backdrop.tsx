@@ -13,10 +13,23 @@ export function ThemeBackdrop({ theme, isRinging }: { theme: CallTheme; isRingin
   // On a short screen, the text of a ringing call reaches the middle too.
   const isMiddleFree = !useIsShortScreen() && isRinging;
   return (
-    <View aria-hidden className="absolute inset-0" style={{ backgroundColor: getScrimColor(theme.textColor) }}>
+    <View
+      aria-hidden
+      className="absolute inset-0"
+      style={{ backgroundColor: getScrimColor(theme.textColor) }}
+    >
       <StatusBar style={isLightColor(theme.textColor) ? "light" : "dark"} />
-      <Image testID="theme-image" source={theme.image} cachePolicy="memory" priority="high" style={StyleSheet.absoluteFill} />
-      <Scrim textColor={theme.textColor} opacity={isMiddleFree ? theme.ringingScrimOpacity : theme.scrimOpacity} />
+      <Image
+        testID="theme-image"
+        source={theme.image}
+        cachePolicy="memory"
+        priority="high"
+        style={StyleSheet.absoluteFill}
+      />
+      <Scrim
+        textColor={theme.textColor}
+        opacity={isMiddleFree ? theme.ringingScrimOpacity : theme.scrimOpacity}
+      />
     </View>
   );
 }

@@ -89,7 +89,8 @@ export function ThemeEditorScreen({ navigation, route }: RouteProps<"ThemeEditor
 
   async function confirmDeletion() {
     const message = "It will be removed from all your phones. This can’t be undone.";
-    if (await confirm({ title: "Delete this theme?", message, confirmLabel: "Delete", isDestructive: true })) deletion.mutate();
+    if (await confirm({ title: "Delete this theme?", message, confirmLabel: "Delete", isDestructive: true }))
+      deletion.mutate();
   }
 
   const title = savedTheme ? "Edit theme" : "New theme";
@@ -104,7 +105,10 @@ export function ThemeEditorScreen({ navigation, route }: RouteProps<"ThemeEditor
             action={{ label: "Choose a photo", onPress: () => runAction(choosePhoto()) }}
           />
         ) : (
-          <SignedOutState icon="palette" message="Your themes are saved to your account, so they follow you to a new phone." />
+          <SignedOutState
+            icon="palette"
+            message="Your themes are saved to your account, so they follow you to a new phone."
+          />
         )}
       </Screen>
     );
@@ -116,13 +120,31 @@ export function ThemeEditorScreen({ navigation, route }: RouteProps<"ThemeEditor
       actions={
         <>
           <IconButton icon="photo-library" label="Change photo" onPress={() => runAction(choosePhoto())} />
-          {savedTheme && <IconButton icon="delete-outline" label="Delete theme" isDisabled={deletion.isPending} onPress={confirmDeletion} />}
+          {savedTheme && (
+            <IconButton
+              icon="delete-outline"
+              label="Delete theme"
+              isDisabled={deletion.isPending}
+              onPress={confirmDeletion}
+            />
+          )}
         </>
       }
       footer={
         <>
-          {saving.isError && <Banner icon="error-outline" tone="danger" className="mx-0" message={getErrorMessage(saving.error, ERROR_MESSAGES)} />}
-          <Button label="Save and apply" isLoading={saving.isPending} onPress={handleSubmit((fields) => saving.mutate({ ...fields, source: photo }))} />
+          {saving.isError && (
+            <Banner
+              icon="error-outline"
+              tone="danger"
+              className="mx-0"
+              message={getErrorMessage(saving.error, ERROR_MESSAGES)}
+            />
+          )}
+          <Button
+            label="Save and apply"
+            isLoading={saving.isPending}
+            onPress={handleSubmit((fields) => saving.mutate({ ...fields, source: photo }))}
+          />
         </>
       }
     >
@@ -130,11 +152,23 @@ export function ThemeEditorScreen({ navigation, route }: RouteProps<"ThemeEditor
         <Text variant="detail" color="muted" className="px-4 pb-2 text-center">
           Drag to move. Pinch to zoom.
         </Text>
-        <LivePreview photo={photo} framing={framing} callStyle={{ textColor, buttonStyle }} onFramingChange={setFraming} />
+        <LivePreview
+          photo={photo}
+          framing={framing}
+          callStyle={{ textColor, buttonStyle }}
+          onFramingChange={setFraming}
+        />
         <View className="gap-3 px-4">
           <TextColorField control={control} />
           <ButtonStyleField control={control} />
-          <FormField control={control} name="name" label="Name" placeholder="Summer at the lake" autoCapitalize="sentences" enterKeyHint="done" />
+          <FormField
+            control={control}
+            name="name"
+            label="Name"
+            placeholder="Summer at the lake"
+            autoCapitalize="sentences"
+            enterKeyHint="done"
+          />
         </View>
       </ScreenScrollView>
     </Screen>

@@ -14,7 +14,13 @@ import { ThemeBackdrop } from "./theme-backdrop";
 function GlassButton({ icon, label, onPress }: { icon: IconName; label: string; onPress(): void }) {
   const { textColor, glass } = useCallStyle();
   return (
-    <Pressable role="button" aria-label={label} onPress={onPress} className="h-12 w-12 items-center justify-center rounded-full border active:opacity-60" style={glass}>
+    <Pressable
+      role="button"
+      aria-label={label}
+      onPress={onPress}
+      className="h-12 w-12 items-center justify-center rounded-full border active:opacity-60"
+      style={glass}
+    >
       <Icon name={icon} customColor={textColor} />
     </Pressable>
   );
@@ -23,7 +29,12 @@ function GlassButton({ icon, label, onPress }: { icon: IconName; label: string; 
 function ApplyButton({ onPress }: { onPress(): void }) {
   const { textColor, inverseColor } = useCallStyle();
   return (
-    <Pressable role="button" onPress={onPress} className="min-h-[52px] flex-1 items-center justify-center rounded-full active:opacity-70" style={{ backgroundColor: textColor }}>
+    <Pressable
+      role="button"
+      onPress={onPress}
+      className="min-h-[52px] flex-1 items-center justify-center rounded-full active:opacity-70"
+      style={{ backgroundColor: textColor }}
+    >
       <CallText variant="label" className="font-semibold" style={{ color: inverseColor }}>
         Apply
       </CallText>
@@ -44,13 +55,29 @@ interface ThemePreviewProps {
 export function ThemePreview({ theme, contact, onStep, onApply, onClose }: ThemePreviewProps) {
   const insets = useSafeAreaInsets();
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent animationType="fade" aria-label="Theme preview" onRequestClose={onClose}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label="Theme preview"
+      onRequestClose={onClose}
+    >
       <CallStyleContext value={theme}>
         <ThemeBackdrop theme={theme} isRinging />
-        <View className="flex-1 gap-4" style={{ paddingTop: insets.top + 8, paddingBottom: insets.bottom + 16 }}>
+        <View
+          className="flex-1 gap-4"
+          style={{ paddingTop: insets.top + 8, paddingBottom: insets.bottom + 16 }}
+        >
           <View className="flex-row items-center gap-2 pl-4 pr-[72px]">
             <GlassButton icon="close" label="Close preview" onPress={onClose} />
-            <CallText role="heading" aria-live="polite" variant="label" className="flex-1 text-center font-semibold" numberOfLines={1}>
+            <CallText
+              role="heading"
+              aria-live="polite"
+              variant="label"
+              className="flex-1 text-center font-semibold"
+              numberOfLines={1}
+            >
               {theme.name}
             </CallText>
           </View>

@@ -26,12 +26,20 @@ export function ThemeTile({ theme, isSelected, isInUse, onPress }: ThemeTileProp
       onPress={onPress}
       className="px-0.5 pb-3 active:opacity-80"
     >
-      <View className={cn("rounded-[20px] border-[2.5px] p-0.5", isSelected ? "border-primary" : "border-background")}>
+      <View
+        className={cn(
+          "rounded-[20px] border-[2.5px] p-0.5",
+          isSelected ? "border-primary" : "border-background",
+        )}
+      >
         <View className="aspect-[9/16] items-center overflow-hidden rounded-2xl bg-muted-tint">
           <Image source={theme.thumbnail} recyclingKey={theme.id} style={StyleSheet.absoluteFill} />
           <Scrim textColor={textColor} opacity={theme.ringingScrimOpacity} />
           <View className="mt-[20%] h-7 w-7 rounded-full opacity-30" style={{ backgroundColor: textColor }} />
-          <View className="mt-2 h-[5px] w-[46%] rounded-full opacity-90" style={{ backgroundColor: textColor }} />
+          <View
+            className="mt-2 h-[5px] w-[46%] rounded-full opacity-90"
+            style={{ backgroundColor: textColor }}
+          />
           <View className="mb-[14%] mt-auto w-full flex-row justify-evenly gap-2">
             <View className={cn(buttonClasses, "bg-end")} />
             <View className={cn(buttonClasses, "bg-answer")} />
@@ -43,7 +51,12 @@ export function ThemeTile({ theme, isSelected, isInUse, onPress }: ThemeTileProp
           )}
         </View>
       </View>
-      <Text variant="detail" className="px-1 pt-0.5 text-center font-semibold" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+      <Text
+        variant="detail"
+        className="px-1 pt-0.5 text-center font-semibold"
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.4}
+      >
         {name}
         {isInUse && (
           <Text variant="detail" color="success" className="font-normal">

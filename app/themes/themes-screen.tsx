@@ -22,7 +22,11 @@ import { ThemePreview } from "./theme-preview";
 import { ThemeTile } from "./theme-tile";
 
 const ALL_COLLECTIONS = "All";
-const COLLECTIONS = [ALL_COLLECTIONS, OWN_COLLECTION, ...new Set(BUILT_IN_THEMES.map((theme) => theme.collection))];
+const COLLECTIONS = [
+  ALL_COLLECTIONS,
+  OWN_COLLECTION,
+  ...new Set(BUILT_IN_THEMES.map((theme) => theme.collection)),
+];
 
 export function ThemesScreen({ navigation, route }: RouteProps<"Themes">) {
   const contactId = route.params?.contactId;
@@ -40,7 +44,9 @@ export function ThemesScreen({ navigation, route }: RouteProps<"Themes">) {
   });
 
   const allThemes = useThemes();
-  const themes = allThemes.filter((theme) => collection === ALL_COLLECTIONS || theme.collection === collection);
+  const themes = allThemes.filter(
+    (theme) => collection === ALL_COLLECTIONS || theme.collection === collection,
+  );
   const selected = allThemes.find(({ id }) => id === selectedId) ?? themeInUse;
   const isApplied = selected.id === (contactId ? contactTheme?.id : themeInUse.id);
 
@@ -51,7 +57,9 @@ export function ThemesScreen({ navigation, route }: RouteProps<"Themes">) {
 
   function applySelected() {
     setIsPreviewOpen(false);
-    const message = contact ? `${selected.name} will show when ${contact.name} calls` : `${selected.name} is now your call theme`;
+    const message = contact
+      ? `${selected.name} will show when ${contact.name} calls`
+      : `${selected.name} is now your call theme`;
     runAction(today.themeSelection.applyTheme(selected.id, contactId), { message });
   }
 
@@ -63,10 +71,27 @@ export function ThemesScreen({ navigation, route }: RouteProps<"Themes">) {
   const footer = themes.length > 0 && (
     <View className="flex-row items-center gap-2">
       {selected.collection === OWN_COLLECTION && (
-        <IconButton icon="edit" label={`Edit ${selected.name}`} color="primary" className="h-[52px] w-[52px] rounded-2xl bg-primary-tint" onPress={() => openEditor(selected.id)} />
+        <IconButton
+          icon="edit"
+          label={`Edit ${selected.name}`}
+          color="primary"
+          className="h-[52px] w-[52px] rounded-2xl bg-primary-tint"
+          onPress={() => openEditor(selected.id)}
+        />
       )}
-      <Button label="Preview" variant="tinted" className="flex-1 px-2" onPress={() => setIsPreviewOpen(true)} />
-      <Button label={isApplied ? "In use" : "Apply"} accessibilityLabel={isApplied ? undefined : `Apply ${selected.name}`} isDisabled={isApplied} className="flex-1 px-2" onPress={applySelected} />
+      <Button
+        label="Preview"
+        variant="tinted"
+        className="flex-1 px-2"
+        onPress={() => setIsPreviewOpen(true)}
+      />
+      <Button
+        label={isApplied ? "In use" : "Apply"}
+        accessibilityLabel={isApplied ? undefined : `Apply ${selected.name}`}
+        isDisabled={isApplied}
+        className="flex-1 px-2"
+        onPress={applySelected}
+      />
     </View>
   );
 
@@ -78,7 +103,12 @@ export function ThemesScreen({ navigation, route }: RouteProps<"Themes">) {
     >
       <ChipRow>
         {COLLECTIONS.map((name) => (
-          <Chip key={name} label={name} isSelected={name === collection} onPress={() => setCollection(name)} />
+          <Chip
+            key={name}
+            label={name}
+            isSelected={name === collection}
+            onPress={() => setCollection(name)}
+          />
         ))}
       </ChipRow>
       {contactId && contactTheme && (
@@ -87,7 +117,10 @@ export function ThemesScreen({ navigation, route }: RouteProps<"Themes">) {
           tone="primary"
           className="my-1.5"
           message={`This contact’s calls show ${contactTheme.name}.`}
-          action={{ label: "Reset", onPress: () => runAction(today.themeSelection.clearContactTheme(contactId)) }}
+          action={{
+            label: "Reset",
+            onPress: () => runAction(today.themeSelection.clearContactTheme(contactId)),
+          }}
         />
       )}
       {themes.length === 0 ? (
@@ -110,7 +143,15 @@ export function ThemesScreen({ navigation, route }: RouteProps<"Themes">) {
           )}
         />
       )}
-      {isPreviewOpen && <ThemePreview theme={selected} contact={contact} onStep={stepSelection} onApply={applySelected} onClose={() => setIsPreviewOpen(false)} />}
+      {isPreviewOpen && (
+        <ThemePreview
+          theme={selected}
+          contact={contact}
+          onStep={stepSelection}
+          onApply={applySelected}
+          onClose={() => setIsPreviewOpen(false)}
+        />
+      )}
     </Screen>
   );
 }

@@ -14,7 +14,10 @@ interface ArtworkProps {
 
 export function Artwork({ url, icon, className }: ArtworkProps) {
   return (
-    <View aria-hidden className={cn("items-center justify-center overflow-hidden rounded-xl bg-primary-tint", className)}>
+    <View
+      aria-hidden
+      className={cn("items-center justify-center overflow-hidden rounded-xl bg-primary-tint", className)}
+    >
       <Icon name={icon} size={28} color="primary" />
       {url && <Image source={url} transition={150} style={StyleSheet.absoluteFill} />}
     </View>

@@ -35,7 +35,11 @@ export function ClipScreen({ route }: RouteProps<"Clip">) {
               {title}
             </Text>
             <Text color="muted">
-              {joinDetails(source, durationSec !== null && formatDuration(durationSec), publishedAt && formatDay(Date.parse(publishedAt)))}
+              {joinDetails(
+                source,
+                durationSec !== null && formatDuration(durationSec),
+                publishedAt && formatDay(Date.parse(publishedAt)),
+              )}
             </Text>
           </View>
         </ScreenScrollView>

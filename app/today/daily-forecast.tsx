@@ -23,10 +23,21 @@ export function DailyForecast({ days, region }: DailyForecastProps) {
   return days.map(({ date, label, condition, lowC, highC, precipitationPercent }) => {
     const low = formatTemperature(lowC, region);
     const high = formatTemperature(highC, region);
-    const chance = (precipitationPercent ?? 0) >= MIN_SHOWN_PRECIPITATION_PERCENT && `${precipitationPercent}%`;
-    const description = joinDetails(label, getConditionLabel(condition, true), chance && `${chance} chance of precipitation`, `${low} to ${high}`);
+    const chance =
+      (precipitationPercent ?? 0) >= MIN_SHOWN_PRECIPITATION_PERCENT && `${precipitationPercent}%`;
+    const description = joinDetails(
+      label,
+      getConditionLabel(condition, true),
+      chance && `${chance} chance of precipitation`,
+      `${low} to ${high}`,
+    );
     return (
-      <View key={date} accessible aria-label={description} className="min-h-10 flex-row items-center gap-2 px-4">
+      <View
+        key={date}
+        accessible
+        aria-label={description}
+        className="min-h-10 flex-row items-center gap-2 px-4"
+      >
         <Text color="white" className="w-14 font-medium" maxFontSizeMultiplier={1.2}>
           {label}
         </Text>
@@ -39,7 +50,12 @@ export function DailyForecast({ days, region }: DailyForecastProps) {
         </Text>
         <View className="h-1.5 flex-1 flex-row rounded-full bg-black/20">
           <View style={{ flex: lowC - minC }} />
-          <LinearGradient colors={["#8FE3F5", "#FFD60A"]} end={{ x: 1, y: 0 }} start={{ x: 0, y: 0 }} style={{ flex: highC - lowC, minWidth: 6, borderRadius: 3 }} />
+          <LinearGradient
+            colors={["#8FE3F5", "#FFD60A"]}
+            end={{ x: 1, y: 0 }}
+            start={{ x: 0, y: 0 }}
+            style={{ flex: highC - lowC, minWidth: 6, borderRadius: 3 }}
+          />
           <View style={{ flex: maxC - highC }} />
         </View>
         <Text color="white" className="w-9 text-right font-semibold" maxFontSizeMultiplier={1.2}>

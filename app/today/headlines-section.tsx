@@ -23,7 +23,12 @@ export function HeadlinesSection({ headlines, now }: { headlines: Schemas["Headl
   return (
     <CardSection title="Headlines">
       {shownHeadlines.map(({ url, title, source, imageUrl, publishedAt }) => (
-        <Pressable key={url} role="link" onPress={() => runAction(device.openUrl(url))} className="flex-row items-center gap-3 px-4 py-3 active:bg-muted-tint">
+        <Pressable
+          key={url}
+          role="link"
+          onPress={() => runAction(device.openUrl(url))}
+          className="flex-row items-center gap-3 px-4 py-3 active:bg-muted-tint"
+        >
           <View className="flex-1 gap-1">
             <Text className="font-semibold" numberOfLines={4}>
               {title}
@@ -35,7 +40,15 @@ export function HeadlinesSection({ headlines, now }: { headlines: Schemas["Headl
           {imageUrl && <Artwork url={imageUrl} icon="article" className="h-16 w-16" />}
         </Pressable>
       ))}
-      {shownHeadlines.length < headlines.length && <Button label="More headlines" variant="plain" isCompact className="min-h-12" onPress={() => setIsExpanded(true)} />}
+      {shownHeadlines.length < headlines.length && (
+        <Button
+          label="More headlines"
+          variant="plain"
+          isCompact
+          className="min-h-12"
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
     </CardSection>
   );
 }

@@ -20,9 +20,17 @@ export function MiniPlayer() {
 
   return (
     <View className="border-t border-border bg-surface">
-      <View className="h-0.5 bg-primary" style={{ width: `${durationSec ? (100 * positionSec) / durationSec : 0}%` }} />
+      <View
+        className="h-0.5 bg-primary"
+        style={{ width: `${durationSec ? (100 * positionSec) / durationSec : 0}%` }}
+      />
       <View className="flex-row items-center pr-2">
-        <Pressable role="button" aria-label={`Open player: ${track.title}`} onPress={() => setIsSheetOpen(true)} className="flex-1 flex-row items-center gap-3 py-2 pl-4 active:opacity-60">
+        <Pressable
+          role="button"
+          aria-label={`Open player: ${track.title}`}
+          onPress={() => setIsSheetOpen(true)}
+          className="flex-1 flex-row items-center gap-3 py-2 pl-4 active:opacity-60"
+        >
           <Artwork url={track.imageUrl} icon="music-note" className="h-11 w-11" />
           <View className="flex-1">
             <Text className="font-semibold" numberOfLines={1} maxFontSizeMultiplier={1.3}>

@@ -21,7 +21,8 @@ export function MusicSection({ tracks }: { tracks: Track[] }) {
   const isActive = useStore(music.store, ({ state }) => isPlaybackActive(state));
 
   function selectTrack(track: Track, index: number) {
-    if (calls.store.getState().calls.length > 0) return showToast({ message: "You can listen after your call." });
+    if (calls.store.getState().calls.length > 0)
+      return showToast({ message: "You can listen after your call." });
     if (track.mediaKind === "video") {
       music.pausePlayback();
       navigation.navigate("Clip", { track });
@@ -41,18 +42,36 @@ export function MusicSection({ tracks }: { tracks: Track[] }) {
           const isPlaying = isActive && track.url === currentUrl;
           const playLabel = isVideo ? "Watch" : "Play";
           return (
-            <Pressable key={track.url} role="button" aria-label={`${isPlaying ? "Pause" : playLabel} ${track.title}`} onPress={() => selectTrack(track, index)} className="w-[136px] active:opacity-70">
+            <Pressable
+              key={track.url}
+              role="button"
+              aria-label={`${isPlaying ? "Pause" : playLabel} ${track.title}`}
+              onPress={() => selectTrack(track, index)}
+              className="w-[136px] active:opacity-70"
+            >
               <View>
-                <Artwork url={track.imageUrl} icon={isVideo ? "movie" : "music-note"} className="h-[116px] rounded-2xl" />
+                <Artwork
+                  url={track.imageUrl}
+                  icon={isVideo ? "movie" : "music-note"}
+                  className="h-[116px] rounded-2xl"
+                />
                 <View className="absolute bottom-2 right-2 h-9 w-9 items-center justify-center rounded-full bg-white">
                   <Icon name={isPlaying ? "pause" : "play-arrow"} size={22} color="ink" />
                 </View>
               </View>
-              <Text variant="detail" color={isPlaying ? "primary" : "foreground"} className="pt-1.5 font-semibold" numberOfLines={2}>
+              <Text
+                variant="detail"
+                color={isPlaying ? "primary" : "foreground"}
+                className="pt-1.5 font-semibold"
+                numberOfLines={2}
+              >
                 {track.title}
               </Text>
               <Text variant="caption" color="muted" numberOfLines={1}>
-                {joinDetails(isVideo && "Video", track.durationSec ? formatDuration(track.durationSec) : track.source)}
+                {joinDetails(
+                  isVideo && "Video",
+                  track.durationSec ? formatDuration(track.durationSec) : track.source,
+                )}
               </Text>
             </Pressable>
           );

@@ -39,7 +39,12 @@ export function TrackStatus() {
   }
 
   return (
-    <Text variant="detail" color={state === "failed" ? "danger" : "muted"} numberOfLines={1} maxFontSizeMultiplier={1.3}>
+    <Text
+      variant="detail"
+      color={state === "failed" ? "danger" : "muted"}
+      numberOfLines={1}
+      maxFontSizeMultiplier={1.3}
+    >
       {getStatusText()}
     </Text>
   );

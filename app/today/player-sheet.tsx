@@ -29,12 +29,23 @@ export function PlayerSheet({ track, onClose }: { track: Track; onClose(): void 
   return (
     <Sheet title="Now playing" onClose={onClose}>
       <View className="px-4 pb-2">
-        <Artwork url={track.imageUrl} icon="music-note" className={isShortScreen ? "h-40 rounded-2xl" : "h-72 rounded-2xl"} />
+        <Artwork
+          url={track.imageUrl}
+          icon="music-note"
+          className={isShortScreen ? "h-40 rounded-2xl" : "h-72 rounded-2xl"}
+        />
         <Text variant="label" className="pt-4 font-semibold" numberOfLines={3}>
           {track.title}
         </Text>
         <TrackStatus />
-        <Slider label="Position" value={shownSec} min={0} max={Math.max(1, durationSec)} onChange={setDraggedSec} onCommit={commitPosition} />
+        <Slider
+          label="Position"
+          value={shownSec}
+          min={0}
+          max={Math.max(1, durationSec)}
+          onChange={setDraggedSec}
+          onCommit={commitPosition}
+        />
         <View className="-mt-2 flex-row justify-between">
           {[shownSec, durationSec].map((timeSec, index) => (
             <Text key={index} variant="caption" color="muted" className="tabular-nums">
@@ -45,7 +56,13 @@ export function PlayerSheet({ track, onClose }: { track: Track; onClose(): void 
         <View className="flex-row items-center justify-center gap-7">
           <IconButton icon="skip-previous" label="Restart track" size={32} onPress={() => music.seekTo(0)} />
           <PlayToggle isLarge />
-          <IconButton icon="skip-next" label="Next track" size={32} isDisabled={nextTracks.length === 0} onPress={music.playNextTrack} />
+          <IconButton
+            icon="skip-next"
+            label="Next track"
+            size={32}
+            isDisabled={nextTracks.length === 0}
+            onPress={music.playNextTrack}
+          />
         </View>
       </View>
     </Sheet>

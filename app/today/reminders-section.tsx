@@ -54,7 +54,9 @@ export function RemindersSection({ now }: { now: number }) {
   if (callsToReturn.length + birthdays.length + unheardCount === 0) return null;
 
   function renderCallButton(name: string, dialString: string) {
-    return <IconButton icon="call" label={`Call ${name}`} color="primary" onPress={() => placeCall(dialString)} />;
+    return (
+      <IconButton icon="call" label={`Call ${name}`} color="primary" onPress={() => placeCall(dialString)} />
+    );
   }
 
   return (
@@ -66,13 +68,21 @@ export function RemindersSection({ now }: { now: number }) {
           leading={<CallerAvatar caller={caller} size={36} />}
           title={caller.title}
           subtitlePrefix={<Icon name="call-missed" size={15} color="danger" />}
-          subtitle={joinDetails(missedCount > 1 ? `Missed ${missedCount} times` : "Missed", formatDayAndTime(entry.startedAt))}
+          subtitle={joinDetails(
+            missedCount > 1 ? `Missed ${missedCount} times` : "Missed",
+            formatDayAndTime(entry.startedAt),
+          )}
           action={renderCallButton(caller.title, entry.dialString)}
           onPress={() => navigation.navigate("NumberDetail", { dialString: entry.dialString })}
         />
       ))}
       {callsToReturn.length > MAX_ROW_COUNT && (
-        <CardRow icon="history" tone="muted" title={`${callsToReturn.length - MAX_ROW_COUNT} more to call back`} onPress={() => navigation.navigate("Tabs", { screen: "Recents" })} />
+        <CardRow
+          icon="history"
+          tone="muted"
+          title={`${callsToReturn.length - MAX_ROW_COUNT} more to call back`}
+          onPress={() => navigation.navigate("Tabs", { screen: "Recents" })}
+        />
       )}
       {birthdays.map((birthday) => {
         const { id, name, photoUri, phones } = birthday.contact;
@@ -89,7 +99,13 @@ export function RemindersSection({ now }: { now: number }) {
           />
         );
       })}
-      {unheardCount > 0 && <CardRow icon="voicemail" title={formatCount(unheardCount, "new voice message")} onPress={() => navigation.navigate("VoiceMessages")} />}
+      {unheardCount > 0 && (
+        <CardRow
+          icon="voicemail"
+          title={formatCount(unheardCount, "new voice message")}
+          onPress={() => navigation.navigate("VoiceMessages")}
+        />
+      )}
     </CardSection>
   );
 }

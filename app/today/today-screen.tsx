@@ -61,7 +61,10 @@ export function TodayScreen() {
       return (
         <>
           <RemindersSection now={now} />
-          <ErrorState error={refresh.error ?? new ConnectionError("The phone has no network")} onRetry={retry} />
+          <ErrorState
+            error={refresh.error ?? new ConnectionError("The phone has no network")}
+            onRetry={retry}
+          />
         </>
       );
     }
@@ -72,7 +75,12 @@ export function TodayScreen() {
         {tracks && <MusicSection tracks={tracks} />}
         {headlines && <HeadlinesSection headlines={headlines} now={now} />}
         {cards.length === 0 && !hasWeatherSource && (
-          <EmptyState icon="wb-sunny" title="Nothing new today" message="Weather, music and headlines appear here when your carrier offers them." action={{ label: "Check again", onPress: retry }} />
+          <EmptyState
+            icon="wb-sunny"
+            title="Nothing new today"
+            message="Weather, music and headlines appear here when your carrier offers them."
+            action={{ label: "Check again", onPress: retry }}
+          />
         )}
       </>
     );
@@ -88,7 +96,9 @@ export function TodayScreen() {
           action={isOffline ? undefined : { label: "Try again", onPress: retry }}
         />
       )}
-      <ScreenScrollView refreshControl={<RefreshControl refreshing={isPulling} onRefresh={handlePull} />}>{renderContent()}</ScreenScrollView>
+      <ScreenScrollView refreshControl={<RefreshControl refreshing={isPulling} onRefresh={handlePull} />}>
+        {renderContent()}
+      </ScreenScrollView>
     </TabScreen>
   );
 }

@@ -25,7 +25,10 @@ export function useTodayRefresh() {
   useFocusEffect(
     useCallback(() => {
       function refreshIfStale() {
-        void queryClient.refetchQueries({ queryKey: [TODAY_QUERY_KEY], stale: true }, { cancelRefetch: false });
+        void queryClient.refetchQueries(
+          { queryKey: [TODAY_QUERY_KEY], stale: true },
+          { cancelRefetch: false },
+        );
       }
       refreshIfStale();
       return services.device.subscribeToResume(refreshIfStale);

@@ -6,7 +6,14 @@ import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { useRuntime } from "@/lib/runtime/context";
 import { formatDayAndTime, joinDetails } from "@/lib/text/format";
-import { formatTemperature, formatWindSpeed, getConditionLabel, listUpcomingDays, listUpcomingHours, type Forecast } from "@/lib/today/weather";
+import {
+  formatTemperature,
+  formatWindSpeed,
+  getConditionLabel,
+  listUpcomingDays,
+  listUpcomingHours,
+  type Forecast,
+} from "@/lib/today/weather";
 
 import { DailyForecast } from "./daily-forecast";
 import { WeatherIcon } from "./weather-icon";
@@ -36,7 +43,9 @@ export function WeatherCard({ forecast, fetchedAt, now }: WeatherCardProps) {
   const [isExpanded, setIsExpanded] = useState(false);
   const { current } = forecast;
   const isOutdated = now - fetchedAt > MAX_CURRENT_AGE_MS;
-  const hours = listUpcomingHours(forecast, now).map((hour, index) => (index === 0 && !isOutdated ? { ...hour, ...current } : hour));
+  const hours = listUpcomingHours(forecast, now).map((hour, index) =>
+    index === 0 && !isOutdated ? { ...hour, ...current } : hour,
+  );
   const days = listUpcomingDays(forecast, now);
   const today = days.find((day) => day.isToday);
   const formatDegrees = (temperatureC: number) => formatTemperature(temperatureC, region);
@@ -49,7 +58,12 @@ export function WeatherCard({ forecast, fetchedAt, now }: WeatherCardProps) {
 
   return (
     <View className="mx-4 overflow-hidden rounded-2xl">
-      <LinearGradient colors={getSkyColors(current)} start={{ x: 0, y: 0 }} end={{ x: 1, y: 1 }} style={StyleSheet.absoluteFill} />
+      <LinearGradient
+        colors={getSkyColors(current)}
+        start={{ x: 0, y: 0 }}
+        end={{ x: 1, y: 1 }}
+        style={StyleSheet.absoluteFill}
+      />
       <View accessible className="px-4 pt-3">
         <View className="flex-row items-center justify-between">
           <Text color="white" className="text-[60px] font-light leading-[68px]" maxFontSizeMultiplier={1.2}>
@@ -71,7 +85,12 @@ export function WeatherCard({ forecast, fetchedAt, now }: WeatherCardProps) {
 
       <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerClassName="px-1 py-3">
         {hours.map(({ startsAt, label, condition, isDay, temperatureC }) => (
-          <View key={startsAt} accessible aria-label={joinDetails(label, getConditionLabel(condition, isDay), formatDegrees(temperatureC))} className="min-w-[54px] items-center gap-1 px-1">
+          <View
+            key={startsAt}
+            accessible
+            aria-label={joinDetails(label, getConditionLabel(condition, isDay), formatDegrees(temperatureC))}
+            className="min-w-[54px] items-center gap-1 px-1"
+          >
             <Text variant="caption" color="white">
               {label}
             </Text>
@@ -85,7 +104,12 @@ export function WeatherCard({ forecast, fetchedAt, now }: WeatherCardProps) {
 
       {days.length > 0 && (
         <View className="bg-black/15">
-          <Pressable role="button" aria-expanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)} className="min-h-12 flex-row items-center justify-between px-4 active:opacity-70">
+          <Pressable
+            role="button"
+            aria-expanded={isExpanded}
+            onPress={() => setIsExpanded(!isExpanded)}
+            className="min-h-12 flex-row items-center justify-between px-4 active:opacity-70"
+          >
             <Text variant="detail" color="white" className="font-semibold">
               {days.length}-day forecast
             </Text>

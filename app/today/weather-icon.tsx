@@ -45,7 +45,13 @@ export function WeatherIcon({ condition, isDay, size }: WeatherIconProps) {
     <Svg aria-hidden width={size} height={size} viewBox="0 0 48 48">
       {condition === "clear" && renderSky(isDay)}
       {condition === "partlyCloudy" && <G transform="translate(16 2) scale(0.66)">{renderSky(isDay)}</G>}
-      {condition !== "clear" && <Path d={CLOUD_PATH} fill="#FFFFFF" transform={precipitation ? "translate(0 -5)" : "translate(-2 3)"} />}
+      {condition !== "clear" && (
+        <Path
+          d={CLOUD_PATH}
+          fill="#FFFFFF"
+          transform={precipitation ? "translate(0 -5)" : "translate(-2 3)"}
+        />
+      )}
       {precipitation}
     </Svg>
   );

@@ -34,7 +34,12 @@ function LocationRequestCard() {
           </Text>
         </View>
       </View>
-      <Button label={status === "blocked" ? "Open system settings" : "Allow location"} icon="near-me" variant="tinted" onPress={requestPermission} />
+      <Button
+        label={status === "blocked" ? "Open system settings" : "Allow location"}
+        icon="near-me"
+        variant="tinted"
+        onPress={requestPermission}
+      />
     </Card>
   );
 }

@@ -7,10 +7,16 @@ import type { Core } from "@/lib/runtime/core";
 const MAX_DISPLAY_NAME_LENGTH = 50;
 
 export const profileSchema = z.object({
-  displayName: z.string().trim().max(MAX_DISPLAY_NAME_LENGTH, `Use at most ${MAX_DISPLAY_NAME_LENGTH} characters.`),
+  displayName: z
+    .string()
+    .trim()
+    .max(MAX_DISPLAY_NAME_LENGTH, `Use at most ${MAX_DISPLAY_NAME_LENGTH} characters.`),
 });
 
-export async function saveProfile({ api, session }: Core, body: z.infer<typeof profileSchema>): Promise<void> {
+export async function saveProfile(
+  { api, session }: Core,
+  body: z.infer<typeof profileSchema>,
+): Promise<void> {
   await session.updateUser(await readData(api.PATCH("/me", { body })));
 }
 

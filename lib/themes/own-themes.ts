@@ -60,13 +60,20 @@ export async function loadOwnThemes({ services, api, session, addCleanup }: Core
   async function saveTheme({ id, photoUri, crop, ...fields }: ThemeDraft): Promise<void> {
     const { themes } = store.getState();
     const previous = themes.find((theme) => theme.id === id);
-    const background = crop ? await uploadBackground(photoUri, crop) : previous && { mediaId: previous.mediaId, uri: photoUri };
+    const background = crop
+      ? await uploadBackground(photoUri, crop)
+      : previous && { mediaId: previous.mediaId, uri: photoUri };
     if (!background) throw new RangeError(`crop is required for the new theme ${id}`);
 
-    const scrimOpacity = calculateScrimOpacity(await measurePixels(services.imageEditor, background.uri), fields.textColor);
+    const scrimOpacity = calculateScrimOpacity(
+      await measurePixels(services.imageEditor, background.uri),
+      fields.textColor,
+    );
     const body = { ...fields, mediaId: background.mediaId, scrimOpacity };
     const saved = await readData(api.PUT("/themes/{id}", { params: { path: { id } }, body }));
-    await replaceThemes(previous ? themes.map((theme) => (theme === previous ? saved : theme)) : [saved, ...themes]);
+    await replaceThemes(
+      previous ? themes.map((theme) => (theme === previous ? saved : theme)) : [saved, ...themes],
+    );
   }
 
   async function deleteTheme(id: string): Promise<void> {

@@ -17,7 +17,9 @@ export async function loadThemeSelection(storage: KeyValueStorage) {
     /** Applies the theme to one contact's calls, or without `contactId` to all other calls. */
     applyTheme(themeId: string, contactId?: string): Promise<void> {
       if (!contactId) return store.save({ appliedThemeId: themeId });
-      return store.save({ themeIdsByContact: { ...store.getState().themeIdsByContact, [contactId]: themeId } });
+      return store.save({
+        themeIdsByContact: { ...store.getState().themeIdsByContact, [contactId]: themeId },
+      });
     },
     clearContactTheme(contactId: string): Promise<void> {
       const { [contactId]: _themeId, ...themeIdsByContact } = store.getState().themeIdsByContact;

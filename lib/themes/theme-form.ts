@@ -14,7 +14,11 @@ export const TEXT_COLORS = [
 ] as const;
 
 export const themeFormSchema = z.object({
-  name: z.string().trim().min(1, "Give your theme a name.").max(MAX_NAME_LENGTH, `Use at most ${MAX_NAME_LENGTH} characters.`),
+  name: z
+    .string()
+    .trim()
+    .min(1, "Give your theme a name.")
+    .max(MAX_NAME_LENGTH, `Use at most ${MAX_NAME_LENGTH} characters.`),
   textColor: z.string(),
   buttonStyle: z.enum(["round", "square"]),
 });

@@ -17,7 +17,8 @@ export async function loadThemePictures({ themeFiles, imageEditor }: Services) {
   return {
     store,
 
-    hasPictures: (mediaId: string) => Object.values(getPictureNames(mediaId)).every((name) => name in store.getState()),
+    hasPictures: (mediaId: string) =>
+      Object.values(getPictureNames(mediaId)).every((name) => name in store.getState()),
 
     async savePictures(mediaId: string, imageBytes: Uint8Array): Promise<void> {
       const { imageName, thumbnailName } = getPictureNames(mediaId);

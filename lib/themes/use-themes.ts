@@ -20,7 +20,13 @@ export function useThemes(): CallTheme[] {
     const image = pictureUris[imageName];
     const thumbnail = pictureUris[thumbnailName];
     if (theme.ownerId !== userId || !image || !thumbnail) return [];
-    return { ...theme, collection: OWN_COLLECTION, ringingScrimOpacity: theme.scrimOpacity, image, thumbnail };
+    return {
+      ...theme,
+      collection: OWN_COLLECTION,
+      ringingScrimOpacity: theme.scrimOpacity,
+      image,
+      thumbnail,
+    };
   });
   return [...ownThemes, ...BUILT_IN_THEMES];
 }

@@ -6,7 +6,10 @@ test("the export is a ZIP file with the account's records", async ({ openPhone }
   const phone = await openPhone({ signedInAs: true });
   await phone.navigateTo("Profile");
 
-  const [download] = await Promise.all([phone.page.waitForEvent("download"), phone.getByText("Export my data").click()]);
+  const [download] = await Promise.all([
+    phone.page.waitForEvent("download"),
+    phone.getByText("Export my data").click(),
+  ]);
 
   // The archive's entries are stored without compression.
   const archive = await readFile(await download.path(), "latin1");

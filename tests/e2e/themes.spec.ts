@@ -20,10 +20,13 @@ async function downloadBackground({ credentials }) {
 
 /** Returns the picture that the call screen shows. */
 async function readCallBackdrop({ page }) {
-  const base64 = await page.getByTestId("theme-image").locator("img").evaluate(async (image) => {
-    const bytes = new Uint8Array(await (await fetch(image.src)).arrayBuffer());
-    return btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(""));
-  });
+  const base64 = await page
+    .getByTestId("theme-image")
+    .locator("img")
+    .evaluate(async (image) => {
+      const bytes = new Uint8Array(await (await fetch(image.src)).arrayBuffer());
+      return btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(""));
+    });
   return Buffer.from(base64, "base64");
 }
 
@@ -35,7 +38,9 @@ async function compareWithPhoto(background, region) {
   return actual.reduce((sum, value, index) => sum + Math.abs(value - expected[index]), 0) / actual.length;
 }
 
-test("acceptance check 9: a 5 MB photo becomes a theme of at most 2 MB on the call screen", async ({ openPhone }) => {
+test("acceptance check 9: a 5 MB photo becomes a theme of at most 2 MB on the call screen", async ({
+  openPhone,
+}) => {
   const phone = await openPhone({ signedInAs: true });
 
   await createTheme(phone, photo, "Lake", () => phone.page.getByRole("radio", { name: "Gold" }).click());
@@ -55,7 +60,9 @@ test("the saved image is upright and has no EXIF data", async ({ openPhone }) =>
 
   const background = await downloadBackground(phone);
   expect((await sharp(background).metadata()).exif).toBeUndefined();
-  expect(await compareWithPhoto(background, { left: 378, top: 0, width: 2268, height: 4032 })).toBeLessThan(3);
+  expect(await compareWithPhoto(background, { left: 378, top: 0, width: 2268, height: 4032 })).toBeLessThan(
+    3,
+  );
 });
 
 test("a pinch and a drag choose the saved region", async ({ openPhone }) => {
@@ -68,16 +75,28 @@ test("a pinch and a drag choose the saved region", async ({ openPhone }) => {
     await preview.scrollIntoViewIfNeeded();
     const { x, y, width, height } = await preview.boundingBox();
     for (let step = 0; step <= 10; step += 1) {
-      const touchPoints = getOffsets(step / 10).map(([dx, dy], id) => ({ id, x: x + width / 2 + dx, y: y + height / 2 + dy }));
-      await session.send("Input.dispatchTouchEvent", { type: step === 0 ? "touchStart" : "touchMove", touchPoints });
+      const touchPoints = getOffsets(step / 10).map(([dx, dy], id) => ({
+        id,
+        x: x + width / 2 + dx,
+        y: y + height / 2 + dy,
+      }));
+      await session.send("Input.dispatchTouchEvent", {
+        type: step === 0 ? "touchStart" : "touchMove",
+        touchPoints,
+      });
     }
     await session.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
   }
 
   // Both gestures go past their limits, to the largest zoom and then to the top left corner.
   await createTheme(phone, photo, "Corner", async () => {
-    for (let count = 0; count < 2; count += 1) await performGesture((progress) => [[0, -20 - 120 * progress], [0, 20 + 120 * progress]]);
-    for (let count = 0; count < 5; count += 1) await performGesture((progress) => [[-80 + 160 * progress, -150 + 300 * progress]]);
+    for (let count = 0; count < 2; count += 1)
+      await performGesture((progress) => [
+        [0, -20 - 120 * progress],
+        [0, 20 + 120 * progress],
+      ]);
+    for (let count = 0; count < 5; count += 1)
+      await performGesture((progress) => [[-80 + 160 * progress, -150 + 300 * progress]]);
   });
 
   const region = { left: 0, top: 0, width: 567, height: 1008 };
@@ -100,7 +119,10 @@ test("a user's themes return on another phone", async ({ openPhone }) => {
   await createTheme(firstPhone, photo, "Lake");
 
   const secondPhone = await openPhone();
-  await secondPhone.evaluateOnPhone(({ runtime }, credentials) => runtime.session.saveCredentials(credentials), firstPhone.credentials);
+  await secondPhone.evaluateOnPhone(
+    ({ runtime }, credentials) => runtime.session.saveCredentials(credentials),
+    firstPhone.credentials,
+  );
   await secondPhone.navigateTo("Themes");
 
   await expect(secondPhone.page.getByRole("radio", { name: "Lake" })).toBeVisible();

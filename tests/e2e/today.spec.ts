@@ -14,7 +14,9 @@ async function startMusic(openPhone) {
   return phone;
 }
 
-test("acceptance check 11: in airplane mode, Today shows the cached cards and their time", async ({ openPhone }) => {
+test("acceptance check 11: in airplane mode, Today shows the cached cards and their time", async ({
+  openPhone,
+}) => {
   const phone = await openPhone();
   await phone.openTab("Today");
   await expect(phone.getByText(HEADLINE)).toBeVisible();
@@ -51,5 +53,7 @@ test("a video item plays", async ({ openPhone }) => {
 
   await phone.pressButton("Watch Northern Lights");
 
-  await expect.poll(() => phone.page.locator("video").evaluate((video) => video.currentTime)).toBeGreaterThan(0);
+  await expect
+    .poll(() => phone.page.locator("video").evaluate((video) => video.currentTime))
+    .toBeGreaterThan(0);
 });

@@ -19,7 +19,10 @@ function changeToday(changeBody) {
 }
 
 test("today", async ({ openPhone }) => {
-  const phone = await openToday(openPhone, changeToday(({ cards }) => (cards[0].payload.current.isDay = true)));
+  const phone = await openToday(
+    openPhone,
+    changeToday(({ cards }) => (cards[0].payload.current.isDay = true)),
+  );
   await expect(phone.getByText("Slow Morning")).toBeVisible();
   await captureScreen(phone, "today");
   await phone.pressButton("7-day forecast");
@@ -30,7 +33,10 @@ test("today", async ({ openPhone }) => {
 });
 
 test("today with rain and reminders", async ({ openPhone }) => {
-  const phone = await openToday(openPhone, changeToday(({ cards }) => Object.assign(cards[0].payload.current, { isDay: true, condition: "rain" })));
+  const phone = await openToday(
+    openPhone,
+    changeToday(({ cards }) => Object.assign(cards[0].payload.current, { isDay: true, condition: "rain" })),
+  );
   await phone.evaluateOnPhone(({ fakes }) => {
     const [contact, ...others] = fakes.contacts.store.getState().contacts;
     const birthday = { month: new Date().getMonth() + 1, day: new Date().getDate() };
@@ -41,7 +47,10 @@ test("today with rain and reminders", async ({ openPhone }) => {
 });
 
 test("music and video", async ({ openPhone }) => {
-  const phone = await openToday(openPhone, changeToday(({ cards }) => (cards[0].payload.current.isDay = false)));
+  const phone = await openToday(
+    openPhone,
+    changeToday(({ cards }) => (cards[0].payload.current.isDay = false)),
+  );
   await phone.pressButton("Play Slow Morning");
   await captureScreen(phone, "today-night-playing");
   await phone.pressButton("More headlines");
@@ -54,7 +63,9 @@ test("music and video", async ({ openPhone }) => {
 });
 
 test("media that does not load", async ({ openPhone }) => {
-  const phone = await openToday(openPhone, { preparePage: (page) => page.route("**/media/*.{webp,mp4}", (route) => route.abort()) });
+  const phone = await openToday(openPhone, {
+    preparePage: (page) => page.route("**/media/*.{webp,mp4}", (route) => route.abort()),
+  });
   await phone.pressButton("Watch Northern Lights");
   await expect(phone.getByText("This video won’t play")).toBeVisible();
   await captureScreen(phone, "today-video-failed");
@@ -63,11 +74,34 @@ test("media that does not load", async ({ openPhone }) => {
 });
 
 const STATES = [
-  { name: "today-no-location", text: "See your local weather", options: { permissions: { location: "denied" } } },
-  { name: "today-no-weather", text: "No weather right now", options: changeToday(({ cards }) => cards.shift()) },
-  { name: "today-empty", text: "Nothing new today", options: { hasSampleData: false, ...changeToday((body) => Object.assign(body, { cards: [], hasWeatherSource: false })) } },
-  { name: "today-error", text: "Can’t reach Ringwell", options: { preparePage: (page) => page.route("**/today*", (route) => route.abort()) } },
-  { name: "today-loading", text: "Today", options: { preparePage: (page) => page.route("**/today*", () => {}) } },
+  {
+    name: "today-no-location",
+    text: "See your local weather",
+    options: { permissions: { location: "denied" } },
+  },
+  {
+    name: "today-no-weather",
+    text: "No weather right now",
+    options: changeToday(({ cards }) => cards.shift()),
+  },
+  {
+    name: "today-empty",
+    text: "Nothing new today",
+    options: {
+      hasSampleData: false,
+      ...changeToday((body) => Object.assign(body, { cards: [], hasWeatherSource: false })),
+    },
+  },
+  {
+    name: "today-error",
+    text: "Can’t reach Ringwell",
+    options: { preparePage: (page) => page.route("**/today*", (route) => route.abort()) },
+  },
+  {
+    name: "today-loading",
+    text: "Today",
+    options: { preparePage: (page) => page.route("**/today*", () => {}) },
+  },
 ];
 
 for (const { name, text, options } of STATES) {

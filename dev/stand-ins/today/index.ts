@@ -14,5 +14,11 @@ async function downloadFile(url: string, headers: Record<string, string>): Promi
 
 /** expo-image-manipulator, expo-audio and expo-video run in a browser; expo-file-system does not. */
 export function createTodayStandIns(_fakes: Fakes): Partial<TodayServices> {
-  return { imageEditor, musicPlayer, ClipView, themeFiles: browserThemeFiles, fileDownloader: { downloadFile } };
+  return {
+    imageEditor,
+    musicPlayer,
+    ClipView,
+    themeFiles: browserThemeFiles,
+    fileDownloader: { downloadFile },
+  };
 }

@@ -6,7 +6,9 @@ const UPRIGHT_SIZE = { width: 3024, height: 4032 };
 /** A 12-megapixel JPEG of 5 MB or more, stored as a camera stores it: on its side, with grain and a position. */
 export async function createCameraPhoto() {
   const noise = { type: "gaussian", mean: 128, sigma: 14 };
-  const grain = await sharp({ create: { ...UPRIGHT_SIZE, channels: 3, background: "gray", noise } }).raw().toBuffer();
+  const grain = await sharp({ create: { ...UPRIGHT_SIZE, channels: 3, background: "gray", noise } })
+    .raw()
+    .toBuffer();
   const raw = { ...UPRIGHT_SIZE, channels: 3 };
   const upright = await sharp("assets/themes/summit.webp")
     .resize({ ...UPRIGHT_SIZE, position: "center" })
