@@ -5,8 +5,8 @@ import { RECENT_WINDOW_DAYS, REPORT_WINDOW_DAYS } from "./score";
 import type { NumberReputation } from "./tables";
 
 const NUMBER_LOCK_NAMESPACE = 1;
-/** PostgreSQL's lock table is small, so numbers share this many locks. */
-const NUMBER_LOCK_COUNT = 64;
+/** PostgreSQL's lock table is small, so numbers share this many locks. A prime spreads round numbers. */
+const NUMBER_LOCK_COUNT = 127;
 
 // Hours, because the length of an interval in days depends on the session's time zone.
 const REPORT_WINDOW = sql.raw(`interval '${REPORT_WINDOW_DAYS * 24} hours'`);
@@ -16,18 +16,19 @@ export function isExpired({ expiresAt }: NumberReputation, now: Date): boolean {
   return expiresAt !== null && expiresAt <= now;
 }
 
+export function getLockId(number: string): number {
+  return Number(number) % NUMBER_LOCK_COUNT;
+}
+
 /**
  * Serializes changes to the reports, complaints and counts of `numbers` until `transaction` ends. Call it
  * before writing any of those rows. Locks are taken in ascending order, so callers cannot deadlock.
  */
 export async function lockNumbers(transaction: QueryExecutor, numbers: string[]): Promise<void> {
+  const lockIds = [...new Set(numbers.map(getLockId))].sort((first, second) => first - second);
   await transaction.execute(sql`
     select pg_advisory_xact_lock(${NUMBER_LOCK_NAMESPACE}, lock_id)
-    from (
-      select distinct hashtext(number) & ${NUMBER_LOCK_COUNT - 1} as lock_id
-      from unnest(${sql.param(numbers)}::text[]) as number
-      order by lock_id
-    ) as locks`);
+    from unnest(${sql.param(lockIds)}::integer[]) as lock_id`);
 }
 
 /** Counts the reports and complaints of the distinct, locked `numbers` as of `now`, and stores what changed. */
