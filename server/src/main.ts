@@ -23,9 +23,16 @@ await runCommand(async () => {
   const stopSignal = Promise.race([once(process, "SIGTERM"), once(process, "SIGINT")]);
   logger.info({ url: server.url, metricsUrl: server.metricsUrl }, "Listening");
 
-  await stopSignal;
-  logger.info("Draining");
-  await Promise.all([server.stop(), worker.stop()]);
+  // If the worker gives up, the process ends with status 1, so that its supervisor restarts it.
+  const exitCode = await Promise.race([
+    stopSignal.then(() => 0),
+    worker.promise.then(
+      () => 1,
+      () => 1,
+    ),
+  ]);
+  logger.info({ exitCode }, "Draining");
+  await Promise.allSettled([server.stop(), worker.stop()]);
   await database.$client.end();
-  process.exit(0);
+  process.exit(exitCode);
 });

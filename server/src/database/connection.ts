@@ -49,3 +49,10 @@ export async function connectDatabase(databaseUrl: string, poolSize = DEFAULT_PO
   }
   return Object.assign(drizzle(pool), { transaction: createTransactionRunner(pool) });
 }
+
+export function isDatabaseAvailable(database: Database): Promise<boolean> {
+  return database.$client.query("select 1").then(
+    () => true,
+    () => false,
+  );
+}

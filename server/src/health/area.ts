@@ -1,9 +1,9 @@
 import { setTimeout } from "node:timers/promises";
 
-import { sql } from "drizzle-orm";
 import { z } from "zod";
 
 import type { Area } from "../area";
+import { isDatabaseAvailable } from "../database/connection";
 import { ProblemError } from "../http/problem";
 import { defineRoute } from "../http/route";
 
@@ -23,7 +23,7 @@ const getHealthRoute = defineRoute(
   ({ database }) =>
     async () => {
       const isReady = await Promise.race([
-        database.execute(sql`select 1`).then(Boolean, () => false),
+        isDatabaseAvailable(database),
         setTimeout(READINESS_TIMEOUT_MS, false, { ref: false }),
       ]);
       if (!isReady) throw new ProblemError(503, "database_unavailable", "The database does not answer");
