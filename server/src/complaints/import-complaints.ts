@@ -68,7 +68,11 @@ async function stageFile(clients: PoolClient[], options: ImportOptions) {
   const rowCounts = { importedRowCount: 0, expiredRowCount: 0 };
 
   async function* readCurrentRows() {
-    for await (const rows of readCsvBatches(layout, createRowParser({ homeRegion, dateOrder, now }), reporter)) {
+    for await (const rows of readCsvBatches(
+      layout,
+      createRowParser({ homeRegion, dateOrder, now }),
+      reporter,
+    )) {
       const currentRows = rows.filter(({ day }) => day === null || day > windowStart);
       rowCounts.importedRowCount += currentRows.length;
       rowCounts.expiredRowCount += rows.length - currentRows.length;
