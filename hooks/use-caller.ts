@@ -51,6 +51,7 @@ export function useCaller(
     enabled: lookupNumber !== null,
   });
 
-  const reputation = lookup.data ?? party.screening?.reputation ?? storedReputation;
-  return { caller: identifyParty(party, reputation, contactName), lookup };
+  const cachedReputation = lookupNumber ? reputations.getCached(lookupNumber) : null;
+  const reputation = lookup.data ?? party.screening?.reputation ?? cachedReputation ?? storedReputation ?? null;
+  return { caller: identifyParty(party, reputation, contactName), lookup, reputation };
 }

@@ -1,11 +1,5 @@
 import type { AppArea } from "@/app/navigation/area";
 
-declare global {
-  namespace ReactNavigation {
-    interface RootParamList {
-      NumberDetail: { dialString: string };
-    }
-  }
-}
+import { RecentsScreen } from "./recents-screen";
 
-export const recentsArea: AppArea = {};
+export const recentsArea: AppArea = { tab: { name: "Recents", icon: "history", getComponent: () => RecentsScreen } };

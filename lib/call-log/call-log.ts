@@ -66,6 +66,11 @@ export function createCallLog(database: Database, queryClient: QueryClient, home
       invalidateQueries();
     },
 
+    async readLastDialedString(): Promise<string | undefined> {
+      const [entry] = await readEntries(and(eq(entries.direction, "out"), ne(entries.dialString, "")), 1);
+      return entry?.dialString;
+    },
+
     /** What screening needs to know about earlier calls with the E.164 `number`. */
     async readHistory(number: string) {
       const hasNumber = eq(entries.number, number);

@@ -12,7 +12,7 @@ export function convertToT9(word: string): string {
     .replace(/[a-z]/g, (letter) => LETTER_DIGITS.charAt(letter.charCodeAt(0) - "a".charCodeAt(0)));
 }
 
-interface T9Entry {
+export interface T9Entry {
   contact: Contact;
   firstPhone: ContactPhone;
   /** The name's keys from each word to the end, each run preceded by a space. */

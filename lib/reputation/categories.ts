@@ -49,7 +49,7 @@ export const SPAM_CATEGORY_DETAILS: Record<SpamCategory, CategoryDetails> = {
     tone: "warning",
   },
   other: {
-    label: "Spam",
+    label: "Other",
     warning: "Likely spam",
     topic: "unwanted calls",
     description: "Robocalls, silent calls and anything else",

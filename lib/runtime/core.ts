@@ -74,7 +74,7 @@ export async function loadCore(services: Services) {
     permissions,
     network: createStore(() => ({ networkType })),
     addressBook,
-    keypad: createKeypad(),
+    keypad: createKeypad(addressBook),
     calls: createCallManager(services.callPresenter, screener.screenIncomingCall),
     callLog,
     offlineList,

@@ -1,0 +1,74 @@
+import { useEffect, type ReactNode } from "react";
+import { View } from "react-native";
+
+import { CallPill } from "@/components/calls/call-pill";
+import { useCallStyle } from "@/components/calls/call-style";
+import { CallText } from "@/components/calls/call-text";
+import { useAction } from "@/hooks/use-action";
+import { useIsShortScreen } from "@/hooks/use-is-short-screen";
+import type { Caller } from "@/lib/callers/caller";
+import type { Call } from "@/lib/calls/call";
+import { getFollowUp, type FollowUp } from "@/lib/calls/follow-up";
+import { useRuntime } from "@/lib/runtime/context";
+
+import { CallFrame } from "./call-frame";
+import { CallHeading } from "./call-heading";
+
+const DISMISS_DELAYS_MS: Record<FollowUp, number> = { none: 0, showStatus: 2_000, askIfSpam: 10_000, retryOnCellular: 30_000 };
+
+interface FollowUpCardProps {
+  title: string;
+  message: string;
+  children: ReactNode;
+}
+
+function FollowUpCard({ title, message, children }: FollowUpCardProps) {
+  const { glass } = useCallStyle();
+  return (
+    <View className="items-center gap-1 self-stretch rounded-3xl border p-5" style={glass}>
+      <CallText role="heading" variant="title" className="text-center">
+        {title}
+      </CallText>
+      <CallText className="text-center">{message}</CallText>
+      <View className="flex-row flex-wrap justify-center gap-2 pt-3">{children}</View>
+    </View>
+  );
+}
+
+export function EndedScreen({ call, caller }: { call: Call; caller: Caller }) {
+  const { calls, reports, services } = useRuntime();
+  const runAction = useAction();
+  const isShort = useIsShortScreen();
+  const followUp = getFollowUp(call, caller);
+  const { number } = caller;
+
+  useEffect(() => {
+    const timer = setTimeout(calls.dismissEndedCall, DISMISS_DELAYS_MS[followUp]);
+    return () => clearTimeout(timer);
+  }, [calls, followUp]);
+
+  function reportCaller(reportedNumber: string) {
+    const report = { number: reportedNumber, category: caller.spam?.category ?? "other", note: "" } as const;
+    runAction(reports.reportNumber(report), { message: "Reported. Thank you." });
+  }
+
+  return (
+    <CallFrame caller={caller}>
+      <View className={isShort ? "flex-1 self-stretch pt-8" : "flex-1 self-stretch pt-14"}>
+        <CallHeading call={call} caller={caller} showsEmblem />
+      </View>
+      {followUp === "askIfSpam" && number && (
+        <FollowUpCard title="Was this spam?" message="Your report warns the next person this number calls.">
+          <CallPill icon="flag" label="Yes, report" onPress={() => reportCaller(number)} />
+          <CallPill icon="close" label="No" onPress={calls.dismissEndedCall} />
+        </FollowUpCard>
+      )}
+      {followUp === "retryOnCellular" && (
+        <FollowUpCard title="The Wi-Fi call didn’t work" message="Your usual call and roaming rates apply on the mobile network.">
+          <CallPill icon="signal-cellular-alt" label="Call on mobile network" onPress={() => runAction(services.telephony.placeCall(call.dialString))} />
+          <CallPill icon="close" label="Close" onPress={calls.dismissEndedCall} />
+        </FollowUpCard>
+      )}
+    </CallFrame>
+  );
+}

@@ -1,0 +1,116 @@
+import type { UseQueryResult } from "@tanstack/react-query";
+import { View } from "react-native";
+import { useStore } from "zustand";
+
+import { ScoreRing } from "@/components/score-ring";
+import { Button } from "@/components/ui/button";
+import { Card, CardSection } from "@/components/ui/card";
+import { CardRow } from "@/components/ui/card-row";
+import { Skeleton, SkeletonBlock } from "@/components/ui/skeleton";
+import { Text } from "@/components/ui/text";
+import { FILL_CLASSES } from "@/components/ui/tone-classes";
+import type { Tone } from "@/constants/tokens";
+import { useAction } from "@/hooks/use-action";
+import type { Reputation } from "@/lib/api/types";
+import type { Caller } from "@/lib/callers/caller";
+import type { KnownReputation } from "@/lib/calls/call";
+import { SPAM_CATEGORIES, SPAM_CATEGORY_DETAILS } from "@/lib/reputation/categories";
+import { useRuntime } from "@/lib/runtime/context";
+import { cn } from "@/lib/styles/cn";
+import { formatCount } from "@/lib/text/format";
+
+function CategoryBars({ reputation: { categoryCounts, reportCount }, tone }: { reputation: Reputation; tone: Tone }) {
+  const categories = SPAM_CATEGORIES.filter((category) => categoryCounts[category] > 0).sort((first, second) => categoryCounts[second] - categoryCounts[first]);
+  return categories.map((category) => (
+    <View key={category} className="flex-row items-center gap-3">
+      <Text variant="detail" className="w-14" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+        {SPAM_CATEGORY_DETAILS[category].label}
+      </Text>
+      <View className="h-1.5 flex-1 rounded-full bg-muted-tint">
+        <View className={cn("h-1.5 rounded-full", FILL_CLASSES[tone])} style={{ width: `${(100 * categoryCounts[category]) / reportCount}%` }} />
+      </View>
+      <Text variant="detail" color="muted" className="min-w-6 text-right">
+        {categoryCounts[category]}
+      </Text>
+    </View>
+  ));
+}
+
+function CardSkeleton() {
+  return (
+    <Card className="mt-3">
+      <Skeleton>
+        <View className="flex-row items-center gap-4 p-4">
+          <SkeletonBlock className="h-16 w-16" />
+          <View className="flex-1 gap-2">
+            <SkeletonBlock className="h-4 w-1/2" />
+            <SkeletonBlock className="h-3 w-2/3" />
+          </View>
+        </View>
+      </Skeleton>
+    </Card>
+  );
+}
+
+interface ReputationCardProps {
+  caller: Caller;
+  number: string;
+  lookup: UseQueryResult<Reputation>;
+  /** The lookup's answer, or else the last one that this phone stored. */
+  reputation: KnownReputation | null;
+}
+
+export function ReputationCard({ caller: { spam }, number, lookup, reputation }: ReputationCardProps) {
+  const { reports, lists } = useRuntime();
+  const isAllowed = useStore(lists.store, (state) => state.allowedNumbers.has(number));
+  const runAction = useAction();
+  const retryButton = <Button label="Try again" variant="plain" isCompact isLoading={lookup.isFetching} onPress={() => lookup.refetch()} />;
+
+  if (!reputation && !spam) {
+    if (!lookup.isError) return <CardSkeleton />;
+    return (
+      <CardSection>
+        <CardRow icon="cloud-off" tone="muted" title="Can’t check reports" subtitle="Ringwell is out of reach" trailing={retryButton} />
+      </CardSection>
+    );
+  }
+
+  const { score = 0, reportCount = 0 } = reputation ?? {};
+  const unflaggedTitle = isAllowed ? "You trust this number" : "Below your warning level";
+  const unflagged = reportCount === 0 ? ({ warning: "No spam reports", tone: "success" } as const) : ({ warning: unflaggedTitle, tone: "muted" } as const);
+  const { warning, tone } = spam ? SPAM_CATEGORY_DETAILS[spam.category] : unflagged;
+
+  return (
+    <Card className="mt-3 gap-2 p-4">
+      <View className="flex-row flex-wrap items-center gap-x-4 pb-1">
+        <ScoreRing score={score} tone={tone} />
+        <View className="min-w-32 flex-1">
+          <Text variant="label" color={tone === "muted" ? "foreground" : tone} className="font-bold">
+            {warning}
+          </Text>
+          <Text variant="detail" color="muted">
+            {formatCount(reportCount, "report")} in 90 days
+          </Text>
+        </View>
+        {spam && (
+          <Button
+            label="Not spam?"
+            variant="plain"
+            isCompact
+            className="-mr-3 ml-auto px-2"
+            onPress={() => runAction(reports.markNotSpam(number), { message: "No more warnings for this number. Our moderators will review it." })}
+          />
+        )}
+      </View>
+      {lookup.data && <CategoryBars reputation={lookup.data} tone={tone} />}
+      {lookup.isError && (
+        <View className="flex-row items-center">
+          <Text variant="detail" color="muted" className="flex-1">
+            Last saved on this phone
+          </Text>
+          {retryButton}
+        </View>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,114 @@
+import { useIsFocused } from "@react-navigation/native";
+import { useEffect, useState } from "react";
+
+import { VerificationReminder } from "@/app/operator/verification-reminder";
+import { TabScreen } from "@/components/tab-screen";
+import { Chip, ChipRow } from "@/components/ui/chip";
+import { ErrorState } from "@/components/ui/empty-state";
+import { IconButton } from "@/components/ui/icon-button";
+import { ListSkeleton } from "@/components/ui/skeleton";
+import { useNow } from "@/hooks/use-now";
+import { groupEntries, type CallGroup } from "@/lib/call-log/grouping";
+import { useRecents, type RecentsFilter } from "@/lib/call-log/queries";
+import { runInBackground } from "@/lib/runtime/background";
+import { useRuntime } from "@/lib/runtime/context";
+
+import { RecentsEmptyState } from "./recents-empty-state";
+import { SearchHeader, SelectionHeader, VoiceMessagesButton } from "./recents-headers";
+import { RecentsList } from "./recents-list";
+import { StoppedCallsCard } from "./stopped-calls-card";
+import { useRowActions } from "./use-row-actions";
+
+const DAY_CHECK_INTERVAL_MS = 60_000;
+const NO_SELECTION: ReadonlySet<string> = new Set();
+
+const FILTERS: { filter: RecentsFilter; label: string }[] = [
+  { filter: "all", label: "All" },
+  { filter: "missed", label: "Missed" },
+  { filter: "recorded", label: "Recorded" },
+];
+
+export function RecentsScreen() {
+  const { system } = useRuntime();
+  const [filter, setFilter] = useState<RecentsFilter>("all");
+  const [searchInput, setSearchInput] = useState<string | null>(null);
+  const [selectedKeys, setSelectedKeys] = useState(NO_SELECTION);
+  const { openDetail, callBack, deleteGroups } = useRowActions();
+  const now = useNow(DAY_CHECK_INTERVAL_MS);
+  const isFocused = useIsFocused();
+
+  const searchText = searchInput?.trim() ?? "";
+  const recents = useRecents(filter, searchText);
+  const items = groupEntries(recents.data?.pages.flat() ?? []);
+  const selectedGroups = items.filter((item): item is CallGroup => selectedKeys.has(item.key));
+
+  useEffect(() => {
+    if (isFocused) runInBackground(system.clearMissedCalls());
+  }, [isFocused, system]);
+
+  function toggleSelection({ key }: CallGroup) {
+    setSelectedKeys((keys) => new Set(keys.has(key) ? [...keys].filter((other) => other !== key) : [...keys, key]));
+  }
+
+  function deleteAndDeselect(groups: CallGroup[]) {
+    deleteGroups(groups);
+    setSelectedKeys(NO_SELECTION);
+  }
+
+  function showCalls(nextFilter: RecentsFilter, nextSearchInput: string | null) {
+    setFilter(nextFilter);
+    setSearchInput(nextSearchInput);
+    setSelectedKeys(NO_SELECTION);
+  }
+
+  function renderHeader() {
+    if (selectedKeys.size > 0) {
+      return <SelectionHeader selectedCount={selectedGroups.length} onDelete={() => deleteAndDeselect(selectedGroups)} onClose={() => setSelectedKeys(NO_SELECTION)} />;
+    }
+    if (searchInput !== null) return <SearchHeader text={searchInput} onChange={setSearchInput} onClose={() => setSearchInput(null)} />;
+    return undefined;
+  }
+
+  function renderContent() {
+    if (recents.isPending) return <ListSkeleton />;
+    if (recents.isLoadingError) return <ErrorState error={recents.error} onRetry={recents.refetch} />;
+    if (items.length === 0) return <RecentsEmptyState filter={filter} searchText={searchText} onShowAll={() => showCalls("all", null)} />;
+    const summary = (
+      <>
+        <VerificationReminder />
+        <StoppedCallsCard />
+      </>
+    );
+    return (
+      <RecentsList
+        key={filter}
+        items={items}
+        selectedKeys={selectedKeys}
+        now={now}
+        header={filter === "all" && searchInput === null ? summary : null}
+        onEndReached={() => recents.fetchNextPage({ cancelRefetch: false })}
+        onOpen={openDetail}
+        onCall={callBack}
+        onSelect={toggleSelection}
+        onDelete={(group) => deleteAndDeselect([group])}
+      />
+    );
+  }
+
+  const actions = (
+    <>
+      <VoiceMessagesButton />
+      <IconButton icon="search" label="Search calls" onPress={() => setSearchInput("")} />
+    </>
+  );
+  return (
+    <TabScreen title="Recents" actions={actions} header={renderHeader()}>
+      <ChipRow>
+        {FILTERS.map((option) => (
+          <Chip key={option.filter} label={option.label} isSelected={filter === option.filter} onPress={() => showCalls(option.filter, searchInput)} />
+        ))}
+      </ChipRow>
+      {renderContent()}
+    </TabScreen>
+  );
+}
