@@ -10,6 +10,7 @@ import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStore } from "zustand";
 
+import { ReturnToCallBar } from "@/app/calls/return-to-call-bar";
 import type { RouteParams } from "@/app/navigation/area";
 import { Navigator } from "@/app/navigation/navigator";
 import { OnboardingGate } from "@/app/onboarding/onboarding-gate";
@@ -27,12 +28,14 @@ function MainNavigation({ navigationRef: givenRef }: Pick<MainRootProps, "naviga
   const navigationRef = givenRef ?? ownRef;
   const palette = usePalette();
   const [isReady, setIsReady] = useState(false);
-  const keypadRequestCount = useStore(useRuntime().keypad.store, (state) => state.openRequestCount);
+  const { tabRequests } = useRuntime();
+  const { request } = useStore(tabRequests.store);
 
   useEffect(() => {
-    if (isReady && keypadRequestCount > 0)
-      navigationRef.navigate("Tabs", { screen: "Keypad" }, { pop: true });
-  }, [isReady, keypadRequestCount, navigationRef]);
+    if (!isReady || !request) return;
+    navigationRef.navigate("Tabs", { screen: request }, { pop: true });
+    tabRequests.clearRequest();
+  }, [isReady, request, navigationRef, tabRequests]);
 
   return (
     <NavigationContainer
@@ -54,6 +57,7 @@ function MainFrame({ children }: { children: ReactNode }) {
       style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}
     >
       <StatusBar style="auto" />
+      <ReturnToCallBar />
       {children}
     </View>
   );

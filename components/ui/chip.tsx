@@ -12,14 +12,15 @@ interface ChipProps {
   isSelected: boolean;
   onPress(): void;
   icon?: IconName;
+  accessibilityLabel?: string;
 }
 
-export function Chip({ label, isSelected, onPress, icon }: ChipProps) {
+export function Chip({ label, isSelected, onPress, icon, accessibilityLabel }: ChipProps) {
   const color = isSelected ? "on-fill" : "foreground";
   return (
     <Pressable
       role="radio"
-      aria-label={label}
+      aria-label={accessibilityLabel ?? label}
       aria-checked={isSelected}
       onPress={onPress}
       hitSlop={6}

@@ -22,6 +22,7 @@ import { createEmitter } from "@/lib/services/subscription";
 import { loadSession } from "@/lib/session/session";
 
 import { runInBackground } from "./background";
+import { createTabRequests } from "./tab-requests";
 
 /** Loads the stores that every area builds on. It reads only the device, so it never waits for the server. */
 export async function loadCore(services: Services) {
@@ -61,6 +62,7 @@ export async function loadCore(services: Services) {
     reputations,
     callLog,
   });
+  const tabRequests = createTabRequests();
   const stopSignal = createEmitter();
 
   return {
@@ -74,7 +76,8 @@ export async function loadCore(services: Services) {
     permissions,
     network: createStore(() => ({ networkType })),
     addressBook,
-    keypad: createKeypad(addressBook),
+    tabRequests,
+    keypad: createKeypad(addressBook, tabRequests),
     calls: createCallManager(services.callPresenter, screener.screenIncomingCall),
     callLog,
     offlineList,

@@ -3,8 +3,11 @@ import { parseTelLink } from "@/lib/keypad/dial-text";
 import { runInBackground } from "./background";
 import type { Core } from "./core";
 
-/** Follows what changes outside the app: permissions, contacts and `tel:` links. */
-export function startDeviceSync({ services, permissions, addressBook, keypad, addCleanup }: Core): void {
+/** Missed-call notifications open this link. */
+const RECENTS_LINK = "ringwell://recents";
+
+/** Follows what changes outside the app: permissions, contacts and links. */
+export function startDeviceSync({ services, permissions, addressBook, keypad, tabRequests, addCleanup }: Core): void {
   const reloadContacts = () => runInBackground(addressBook.reloadContacts());
   addCleanup(
     services.device.subscribeToResume(() => runInBackground(permissions.refreshStatuses())),
@@ -15,6 +18,7 @@ export function startDeviceSync({ services, permissions, addressBook, keypad, ad
     services.device.subscribeToLinks((url) => {
       const dialString = parseTelLink(url);
       if (dialString !== null) keypad.openKeypad(dialString);
+      if (url === RECENTS_LINK) tabRequests.requestTab("Recents");
     }),
   );
 }

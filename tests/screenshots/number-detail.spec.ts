@@ -1,0 +1,32 @@
+import { expect, test } from "../support/browser/fixtures";
+import { captureScreen } from "../support/browser/screenshots";
+
+test("a reported number", async ({ openPhone }) => {
+  const phone = await openPhone({ permissions: { sms: "denied" } });
+  await phone.navigateTo("NumberDetail", { dialString: "+12025550173" });
+  await expect(phone.getByText("Loan", { exact: true })).toBeVisible();
+  await captureScreen(phone, "number-scam");
+
+  await phone.pressButton("Report");
+  await phone.page.getByRole("radio", { name: /^Scam/ }).click();
+  await captureScreen(phone, "number-report");
+
+  await phone.pressButton("Send report");
+  await phone.pressButton("Block");
+  await captureScreen(phone, "number-reported-and-blocked");
+});
+
+test("other numbers", async ({ openPhone }) => {
+  const phone = await openPhone();
+  await phone.navigateTo("NumberDetail", { dialString: "+14155550126" });
+  await expect(phone.getByText("No spam reports")).toBeVisible();
+  await captureScreen(phone, "number-business");
+
+  await phone.navigateTo("NumberDetail", { dialString: "+14155550142" });
+  await captureScreen(phone, "number-contact");
+
+  await phone.setNetworkType("none");
+  await phone.navigateTo("NumberDetail", { dialString: "+12025550191" });
+  await expect(phone.getByText("Can’t check reports")).toBeVisible();
+  await captureScreen(phone, "number-offline");
+});
