@@ -29,7 +29,9 @@ export function CallerRow({ caller, onCall, ...rowProps }: CallerRowProps) {
       leading={<CallerAvatar caller={caller} />}
       title={caller.title}
       titleSuffix={<CallerMark caller={caller} />}
-      action={onCall && <IconButton icon="call" label={`Call ${caller.title}`} color="primary" onPress={onCall} />}
+      action={
+        onCall && <IconButton icon="call" label={`Call ${caller.title}`} color="primary" onPress={onCall} />
+      }
       {...rowProps}
     />
   );

@@ -6,7 +6,17 @@ import { Text } from "@/components/ui/text";
 import { playKeyHaptic } from "@/lib/device/haptics";
 
 const KEY_ROWS = ["123", "456", "789", "*0#"];
-const KEY_CAPTIONS: Record<string, string> = { 2: "ABC", 3: "DEF", 4: "GHI", 5: "JKL", 6: "MNO", 7: "PQRS", 8: "TUV", 9: "WXYZ", 0: "+" };
+const KEY_CAPTIONS: Record<string, string> = {
+  2: "ABC",
+  3: "DEF",
+  4: "GHI",
+  5: "JKL",
+  6: "MNO",
+  7: "PQRS",
+  8: "TUV",
+  9: "WXYZ",
+  0: "+",
+};
 const KEY_LABELS: Record<string, string> = { "*": "Star", "#": "Pound" };
 
 interface DialPadProps {
@@ -32,7 +42,15 @@ export function DialPadRow({ keySize, children }: { keySize: number; children: R
   );
 }
 
-export function DialPad({ keySize, keyStyle, digitColor, captionColor, showsVoicemail, onPress, onLongPress }: DialPadProps) {
+export function DialPad({
+  keySize,
+  keyStyle,
+  digitColor,
+  captionColor,
+  showsVoicemail,
+  onPress,
+  onLongPress,
+}: DialPadProps) {
   const fontSize = Math.round(keySize * 0.42);
 
   function renderKey(digit: string) {
@@ -47,14 +65,27 @@ export function DialPad({ keySize, keyStyle, digitColor, captionColor, showsVoic
         hitSlop={{ left: 12, right: 12 }}
         className="active:opacity-50"
       >
-        <View className="items-center justify-center" style={[{ width: keySize, height: keySize, borderRadius: keySize / 2 }, keyStyle]}>
-          <Text allowFontScaling={false} className="font-light" style={{ color: digitColor, fontSize, lineHeight: fontSize * 1.15 }}>
+        <View
+          className="items-center justify-center"
+          style={[{ width: keySize, height: keySize, borderRadius: keySize / 2 }, keyStyle]}
+        >
+          <Text
+            allowFontScaling={false}
+            className="font-light"
+            style={{ color: digitColor, fontSize, lineHeight: fontSize * 1.15 }}
+          >
             {digit}
           </Text>
           <View className="h-3 justify-center">
-            {digit === "1" && showsVoicemail && <Icon name="voicemail" size={13} customColor={captionColor} />}
+            {digit === "1" && showsVoicemail && (
+              <Icon name="voicemail" size={13} customColor={captionColor} />
+            )}
             {KEY_CAPTIONS[digit] && (
-              <Text allowFontScaling={false} className="text-[10px] font-semibold leading-3 tracking-widest" style={{ color: captionColor }}>
+              <Text
+                allowFontScaling={false}
+                className="text-[10px] font-semibold leading-3 tracking-widest"
+                style={{ color: captionColor }}
+              >
                 {KEY_CAPTIONS[digit]}
               </Text>
             )}

@@ -15,11 +15,23 @@ export function ScoreRing({ score, tone }: { score: number; tone: Tone }) {
   const palette = usePalette();
   const circle = { cx: SIZE / 2, cy: SIZE / 2, r: RADIUS, strokeWidth: STROKE_WIDTH, fill: "none" };
   return (
-    <View accessible role="img" aria-label={`Spam score ${score} of 100`} className="h-16 w-16 items-center justify-center">
+    <View
+      accessible
+      role="img"
+      aria-label={`Spam score ${score} of 100`}
+      className="h-16 w-16 items-center justify-center"
+    >
       <View className="absolute -rotate-90">
         <Svg width={SIZE} height={SIZE}>
           <Circle {...circle} stroke={palette[`${tone}-tint`]} />
-          {score > 0 && <Circle {...circle} stroke={palette[tone]} strokeLinecap="round" strokeDasharray={`${(CIRCUMFERENCE * score) / 100} ${CIRCUMFERENCE}`} />}
+          {score > 0 && (
+            <Circle
+              {...circle}
+              stroke={palette[tone]}
+              strokeLinecap="round"
+              strokeDasharray={`${(CIRCUMFERENCE * score) / 100} ${CIRCUMFERENCE}`}
+            />
+          )}
         </Svg>
       </View>
       <Text variant="title" color={tone} allowFontScaling={false}>

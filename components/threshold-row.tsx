@@ -34,7 +34,15 @@ export function ThresholdRow() {
           {threshold}
         </Text>
       </View>
-      <Slider label="Warning threshold" value={savedThreshold} min={MIN_SPAM_THRESHOLD} max={MAX_SPAM_THRESHOLD} step={5} onChange={setDraggedThreshold} onCommit={saveThreshold} />
+      <Slider
+        label="Warning threshold"
+        value={savedThreshold}
+        min={MIN_SPAM_THRESHOLD}
+        max={MAX_SPAM_THRESHOLD}
+        step={5}
+        onChange={setDraggedThreshold}
+        onCommit={saveThreshold}
+      />
       <View className="flex-row justify-between">
         <Text variant="caption" color="muted">
           More warnings

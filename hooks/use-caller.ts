@@ -52,6 +52,7 @@ export function useCaller(
   });
 
   const cachedReputation = lookupNumber ? reputations.getCached(lookupNumber) : null;
-  const reputation = lookup.data ?? party.screening?.reputation ?? cachedReputation ?? storedReputation ?? null;
+  const reputation =
+    lookup.data ?? party.screening?.reputation ?? cachedReputation ?? storedReputation ?? null;
   return { caller: identifyParty(party, reputation, contactName), lookup, reputation };
 }

@@ -28,24 +28,65 @@ export function AccountScreen({ navigation }: RouteProps<"Account">) {
             {user ? user.displayName || "Signed in" : "Guest"}
           </Text>
           <Text color="muted" className="text-center">
-            {user ? formatNumber(user.authSubject, homeRegion) : "Sign in to share reports and make video calls."}
+            {user
+              ? formatNumber(user.authSubject, homeRegion)
+              : "Sign in to share reports and make video calls."}
           </Text>
-          {!user && <Button label="Sign in" className="mt-3 px-10" onPress={() => navigation.navigate("SignIn")} />}
+          {!user && (
+            <Button label="Sign in" className="mt-3 px-10" onPress={() => navigation.navigate("SignIn")} />
+          )}
         </View>
         <VerificationReminder />
         <CardSection>
           <CardRow icon="graphic-eq" title="Recordings" onPress={() => navigation.navigate("Recordings")} />
-          <CardRow icon="voicemail" title="Voice messages" trailing={unheardCount > 0 ? <Badge label={`${unheardCount} new`} /> : undefined} onPress={() => navigation.navigate("VoiceMessages")} />
-          <CardRow icon="palette" tone="warning" title="Call themes" onPress={() => navigation.navigate("Themes")} />
+          <CardRow
+            icon="voicemail"
+            title="Voice messages"
+            trailing={unheardCount > 0 ? <Badge label={`${unheardCount} new`} /> : undefined}
+            onPress={() => navigation.navigate("VoiceMessages")}
+          />
+          <CardRow
+            icon="palette"
+            tone="warning"
+            title="Call themes"
+            onPress={() => navigation.navigate("Themes")}
+          />
         </CardSection>
         <CardSection>
-          <CardRow icon="shield" tone="success" title="Spam protection" onPress={() => navigation.navigate("SpamProtection")} />
-          <CardRow icon="cell-tower" title="Operator services" onPress={() => navigation.navigate("OperatorServices")} />
-          {user && <CardRow icon="edit-location-alt" title="My directory edits" onPress={() => navigation.navigate("MyEdits")} />}
-          {user?.role === "moderator" && <CardRow icon="gavel" tone="warning" title="Moderation" onPress={() => navigation.navigate("Moderation")} />}
+          <CardRow
+            icon="shield"
+            tone="success"
+            title="Spam protection"
+            onPress={() => navigation.navigate("SpamProtection")}
+          />
+          <CardRow
+            icon="cell-tower"
+            title="Operator services"
+            onPress={() => navigation.navigate("OperatorServices")}
+          />
+          {user && (
+            <CardRow
+              icon="edit-location-alt"
+              title="My directory edits"
+              onPress={() => navigation.navigate("MyEdits")}
+            />
+          )}
+          {user?.role === "moderator" && (
+            <CardRow
+              icon="gavel"
+              tone="warning"
+              title="Moderation"
+              onPress={() => navigation.navigate("Moderation")}
+            />
+          )}
         </CardSection>
         <CardSection>
-          <CardRow icon="settings" tone="muted" title="Settings" onPress={() => navigation.navigate("Settings")} />
+          <CardRow
+            icon="settings"
+            tone="muted"
+            title="Settings"
+            onPress={() => navigation.navigate("Settings")}
+          />
           <CardRow icon="info" tone="muted" title="About" onPress={() => navigation.navigate("About")} />
         </CardSection>
       </ScreenScrollView>

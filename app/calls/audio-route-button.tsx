@@ -25,7 +25,13 @@ export function AudioRouteButton({ call }: { call: Call }) {
   if (availableAudioRoutes.length <= 2) {
     const isSpeaker = audioRoute === "speaker";
     const otherRoute = availableAudioRoutes.find((route) => route !== "speaker") ?? "speaker";
-    return <CallButton {...ROUTE_DETAILS.speaker} isOn={isSpeaker} onPress={() => selectRoute(isSpeaker ? otherRoute : "speaker")} />;
+    return (
+      <CallButton
+        {...ROUTE_DETAILS.speaker}
+        isOn={isSpeaker}
+        onPress={() => selectRoute(isSpeaker ? otherRoute : "speaker")}
+      />
+    );
   }
   return (
     <>

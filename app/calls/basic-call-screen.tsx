@@ -18,13 +18,28 @@ export function BasicCallScreen({ call }: { call: Call }) {
       <View className="flex-row gap-20">
         {call.state === "ringing" && (
           <>
-            <CallButton icon="call-end" label="Decline" fill="end" onPress={() => runInBackground(transport.declineCall(call.id))} />
-            <CallButton icon="call" label="Answer" fill="answer" onPress={() => runInBackground(transport.answerCall(call.id))} />
+            <CallButton
+              icon="call-end"
+              label="Decline"
+              fill="end"
+              onPress={() => runInBackground(transport.declineCall(call.id))}
+            />
+            <CallButton
+              icon="call"
+              label="Answer"
+              fill="answer"
+              onPress={() => runInBackground(transport.answerCall(call.id))}
+            />
           </>
         )}
         {call.state === "ended" && <CallButton icon="close" label="Close" onPress={calls.dismissEndedCall} />}
         {call.state !== "ringing" && call.state !== "ended" && (
-          <CallButton icon="call-end" label="End call" fill="end" onPress={() => runInBackground(transport.hangUpCall(call.id))} />
+          <CallButton
+            icon="call-end"
+            label="End call"
+            fill="end"
+            onPress={() => runInBackground(transport.hangUpCall(call.id))}
+          />
         )}
       </View>
     </View>

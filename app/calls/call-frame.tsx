@@ -30,12 +30,19 @@ export function CallFrame({ caller, isRinging = false, children }: CallFrameProp
         {caller.spam ? (
           <>
             <StatusBar style="light" />
-            <LinearGradient colors={getWarningColors(caller.spam).backdrop} locations={[0, 0.5, 1]} style={StyleSheet.absoluteFill} />
+            <LinearGradient
+              colors={getWarningColors(caller.spam).backdrop}
+              locations={[0, 0.5, 1]}
+              style={StyleSheet.absoluteFill}
+            />
           </>
         ) : (
           <CallBackdrop contactId={contactId} isRinging={isRinging} />
         )}
-        <View className="flex-1 items-center px-4" style={{ paddingTop: insets.top + padding, paddingBottom: insets.bottom + padding }}>
+        <View
+          className="flex-1 items-center px-4"
+          style={{ paddingTop: insets.top + padding, paddingBottom: insets.bottom + padding }}
+        >
           {children}
         </View>
       </View>

@@ -31,9 +31,20 @@ export function CallHeading({ call, caller, showsEmblem }: CallHeadingProps) {
   const spamDetails = caller.spam && SPAM_CATEGORY_DETAILS[caller.spam.category];
   return (
     <View className={cn("items-center self-stretch", isShort ? "gap-2" : "gap-4")}>
-      {showsEmblem && <CallerEmblem caller={call.isConference ? { ...caller, isHidden: false } : caller} icon={call.isConference ? "groups" : undefined} size={isShort ? 64 : 112} />}
+      {showsEmblem && (
+        <CallerEmblem
+          caller={call.isConference ? { ...caller, isHidden: false } : caller}
+          icon={call.isConference ? "groups" : undefined}
+          size={isShort ? 64 : 112}
+        />
+      )}
       <View className="items-center gap-1">
-        <CallText role="heading" variant={isShort ? "title" : "headline"} className="text-center" numberOfLines={showsEmblem ? 2 : 1}>
+        <CallText
+          role="heading"
+          variant={isShort ? "title" : "headline"}
+          className="text-center"
+          numberOfLines={showsEmblem ? 2 : 1}
+        >
           {getCallTitle(call, caller)}
         </CallText>
         <CallText variant="label" className="font-normal" style={{ fontVariant: ["tabular-nums"] }}>

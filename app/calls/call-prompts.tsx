@@ -16,7 +16,12 @@ export function CallPrompts({ call }: { call: Call }) {
     return (
       <Sheet title="Call with" onClose={() => runAction(telephony.hangUpCall(call.id))}>
         {sims.map((sim) => (
-          <CardRow key={sim.id} icon="sim-card" title={sim.label} onPress={() => runAction(telephony.selectSim(call.id, sim.id))} />
+          <CardRow
+            key={sim.id}
+            icon="sim-card"
+            title={sim.label}
+            onPress={() => runAction(telephony.selectSim(call.id, sim.id))}
+          />
         ))}
       </Sheet>
     );

@@ -19,7 +19,15 @@ function CallScreen({ call, otherCall }: { call: Call; otherCall: Call | undefin
   const { caller, lookup, reputation } = useCaller(call);
   if (call.state === "ended") return <EndedScreen call={call} caller={caller} />;
   if (call.state === "ringing") {
-    return <IncomingScreen call={call} caller={caller} reputation={reputation} isLookupPending={lookup.isLoading} isCallWaiting={otherCall !== undefined} />;
+    return (
+      <IncomingScreen
+        call={call}
+        caller={caller}
+        reputation={reputation}
+        isLookupPending={lookup.isLoading}
+        isCallWaiting={otherCall !== undefined}
+      />
+    );
   }
   if (call.transport === "video") return <VideoCallScreen call={call} caller={caller} />;
   return <InCallScreen call={call} caller={caller} heldCall={otherCall} />;

@@ -19,7 +19,14 @@ function PulsingRing({ size, color }: { size: number; color: string }) {
   const scale = useSharedValue(0.94);
   useEffect(() => scale.set(withRepeat(withTiming(1, { duration: PULSE_DURATION_MS }), -1, true)), [scale]);
   const pulse = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
-  return <Animated.View style={[{ position: "absolute", width: size, height: size, borderRadius: size / 2, backgroundColor: color }, pulse]} />;
+  return (
+    <Animated.View
+      style={[
+        { position: "absolute", width: size, height: size, borderRadius: size / 2, backgroundColor: color },
+        pulse,
+      ]}
+    />
+  );
 }
 
 interface CallerEmblemProps {
@@ -45,9 +52,22 @@ function EmblemFace({ caller, size, icon: givenIcon }: CallerEmblemProps) {
   const initials = icon ? "" : getInitials(caller.name ?? "");
   const borderRadius = size * (caller.business && !caller.spam ? 0.28 : 0.5);
   return (
-    <View className="items-center justify-center border" style={{ width: size, height: size, borderRadius, backgroundColor: fill, borderColor: glass.borderColor }}>
+    <View
+      className="items-center justify-center border"
+      style={{
+        width: size,
+        height: size,
+        borderRadius,
+        backgroundColor: fill,
+        borderColor: glass.borderColor,
+      }}
+    >
       {initials ? (
-        <CallText allowFontScaling={false} className="font-bold" style={{ fontSize: size * 0.36, lineHeight: size * 0.46 }}>
+        <CallText
+          allowFontScaling={false}
+          className="font-bold"
+          style={{ fontSize: size * 0.36, lineHeight: size * 0.46 }}
+        >
           {initials}
         </CallText>
       ) : (

@@ -14,7 +14,12 @@ import { useRuntime } from "@/lib/runtime/context";
 import { CallFrame } from "./call-frame";
 import { CallHeading } from "./call-heading";
 
-const DISMISS_DELAYS_MS: Record<FollowUp, number> = { none: 0, showStatus: 2_000, askIfSpam: 10_000, retryOnCellular: 30_000 };
+const DISMISS_DELAYS_MS: Record<FollowUp, number> = {
+  none: 0,
+  showStatus: 2_000,
+  askIfSpam: 10_000,
+  retryOnCellular: 30_000,
+};
 
 interface FollowUpCardProps {
   title: string;
@@ -64,8 +69,15 @@ export function EndedScreen({ call, caller }: { call: Call; caller: Caller }) {
         </FollowUpCard>
       )}
       {followUp === "retryOnCellular" && (
-        <FollowUpCard title="The Wi-Fi call didn’t work" message="Your usual call and roaming rates apply on the mobile network.">
-          <CallPill icon="signal-cellular-alt" label="Call on mobile network" onPress={() => runAction(services.telephony.placeCall(call.dialString))} />
+        <FollowUpCard
+          title="The Wi-Fi call didn’t work"
+          message="Your usual call and roaming rates apply on the mobile network."
+        >
+          <CallPill
+            icon="signal-cellular-alt"
+            label="Call on mobile network"
+            onPress={() => runAction(services.telephony.placeCall(call.dialString))}
+          />
           <CallPill icon="close" label="Close" onPress={calls.dismissEndedCall} />
         </FollowUpCard>
       )}

@@ -28,7 +28,10 @@ export function HeldCallCard({ call, foregroundCall }: { call: Call; foregroundC
   const runAction = useAction();
   const canMerge = foregroundCall.capabilities.canMerge && foregroundCall.transport === call.transport;
   return (
-    <View className="mx-1 flex-row items-center gap-3 self-stretch rounded-2xl border py-1 pl-4 pr-1.5" style={glass}>
+    <View
+      className="mx-1 flex-row items-center gap-3 self-stretch rounded-2xl border py-1 pl-4 pr-1.5"
+      style={glass}
+    >
       <Icon name="phone-paused" customColor={textColor} />
       <View className="flex-1">
         <CallText className="font-medium" numberOfLines={1}>
@@ -39,8 +42,12 @@ export function HeldCallCard({ call, foregroundCall }: { call: Call; foregroundC
         </CallText>
       </View>
       <View className="flex-row">
-        {foregroundCall.connectedAt !== null && <CardAction label="Swap" onPress={() => runAction(transport.resumeCall(call.id))} />}
-        {canMerge && <CardAction label="Merge" onPress={() => runAction(transport.mergeCall(foregroundCall.id))} />}
+        {foregroundCall.connectedAt !== null && (
+          <CardAction label="Swap" onPress={() => runAction(transport.resumeCall(call.id))} />
+        )}
+        {canMerge && (
+          <CardAction label="Merge" onPress={() => runAction(transport.mergeCall(foregroundCall.id))} />
+        )}
       </View>
     </View>
   );

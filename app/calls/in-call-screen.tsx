@@ -48,7 +48,13 @@ export function InCallScreen({ call, caller, heldCall }: InCallScreenProps) {
       <View className={cn("flex-1 items-center self-stretch overflow-hidden", isShort ? "gap-2" : "gap-5")}>
         <CallHeading call={call} caller={caller} showsEmblem={showsEmblem} />
         {heldCall && !showsTonePad && <HeldCallCard call={heldCall} foregroundCall={call} />}
-        {isHeld && !heldCall && <CallPill icon="play-arrow" label="Resume call" onPress={() => runAction(transport.resumeCall(call.id))} />}
+        {isHeld && !heldCall && (
+          <CallPill
+            icon="play-arrow"
+            label="Resume call"
+            onPress={() => runAction(transport.resumeCall(call.id))}
+          />
+        )}
       </View>
 
       <View className={cn("items-center self-stretch", isShort ? "gap-3" : "gap-6")}>
@@ -57,22 +63,49 @@ export function InCallScreen({ call, caller, heldCall }: InCallScreenProps) {
         ) : (
           <>
             <View className={CONTROL_ROW_CLASSES}>
-              <CallButton icon="mic-off" label="Mute" isOn={call.isMuted} onPress={() => runAction(transport.setMuted(call.id, !call.isMuted))} />
-              <CallButton icon="dialpad" label="Keypad" isDisabled={!call.capabilities.canSendDtmf} onPress={() => setPanel("tones")} />
+              <CallButton
+                icon="mic-off"
+                label="Mute"
+                isOn={call.isMuted}
+                onPress={() => runAction(transport.setMuted(call.id, !call.isMuted))}
+              />
+              <CallButton
+                icon="dialpad"
+                label="Keypad"
+                isDisabled={!call.capabilities.canSendDtmf}
+                onPress={() => setPanel("tones")}
+              />
               <AudioRouteButton call={call} />
             </View>
             <View className={CONTROL_ROW_CLASSES}>
               <RecordButton call={call} />
-              <CallButton icon="chat" label="Messages" isDisabled={caller.isHidden} onPress={() => setPanel("messages")} />
+              <CallButton
+                icon="chat"
+                label="Messages"
+                isDisabled={caller.isHidden}
+                onPress={() => setPanel("messages")}
+              />
               <MoreButton call={call} />
             </View>
           </>
         )}
         <View className={cn(CONTROL_ROW_CLASSES, "items-center justify-center", !isShort && "py-2")}>
-          <CallButton icon="call-end" label="End call" fill="end" hidesLabel onPress={() => runAction(transport.hangUpCall(call.id))} />
+          <CallButton
+            icon="call-end"
+            label="End call"
+            fill="end"
+            hidesLabel
+            onPress={() => runAction(transport.hangUpCall(call.id))}
+          />
           {showsTonePad && (
             <View className="absolute right-6">
-              <CallButton icon="keyboard-hide" label="Hide keypad" hidesLabel size={52} onPress={() => setPanel(null)} />
+              <CallButton
+                icon="keyboard-hide"
+                label="Hide keypad"
+                hidesLabel
+                size={52}
+                onPress={() => setPanel(null)}
+              />
             </View>
           )}
         </View>

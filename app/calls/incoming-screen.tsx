@@ -21,7 +21,11 @@ import { CallFrame } from "./call-frame";
 import { CallerEmblem } from "./caller-emblem";
 import { CallerFacts } from "./caller-facts";
 
-const HEADINGS: Record<TransportName, string> = { cellular: "Incoming call", video: "Incoming video call", sip: "Incoming Wi-Fi call" };
+const HEADINGS: Record<TransportName, string> = {
+  cellular: "Incoming call",
+  video: "Incoming video call",
+  sip: "Incoming Wi-Fi call",
+};
 
 interface IncomingScreenProps {
   call: Call;
@@ -36,13 +40,22 @@ interface IncomingScreenProps {
 function useHasLookupTimedOut({ startedAt }: Call): boolean {
   const [hasTimedOut, setHasTimedOut] = useState(false);
   useEffect(() => {
-    const timer = setTimeout(() => setHasTimedOut(true), Math.min(LOOKUP_TIMEOUT_MS, startedAt + LOOKUP_TIMEOUT_MS - Date.now()));
+    const timer = setTimeout(
+      () => setHasTimedOut(true),
+      Math.min(LOOKUP_TIMEOUT_MS, startedAt + LOOKUP_TIMEOUT_MS - Date.now()),
+    );
     return () => clearTimeout(timer);
   }, [startedAt]);
   return hasTimedOut;
 }
 
-export function IncomingScreen({ call, caller, reputation, isLookupPending, isCallWaiting }: IncomingScreenProps) {
+export function IncomingScreen({
+  call,
+  caller,
+  reputation,
+  isLookupPending,
+  isCallWaiting,
+}: IncomingScreenProps) {
   const { calls, lists } = useRuntime();
   const transport = calls.getTransport(call.transport);
   const runAction = useAction();
@@ -53,7 +66,9 @@ export function IncomingScreen({ call, caller, reputation, isLookupPending, isCa
   const [isSilenced, setIsSilenced] = useState(call.screening?.decision.action === "silence");
 
   const fallbackTitle = isLookupPending && !hasLookupTimedOut ? "Identifying…" : "Unknown";
-  const title = caller.spam ? SPAM_CATEGORY_DETAILS[caller.spam.category].warning : (caller.name ?? fallbackTitle);
+  const title = caller.spam
+    ? SPAM_CATEGORY_DETAILS[caller.spam.category].warning
+    : (caller.name ?? fallbackTitle);
   const announcement = joinDetails(HEADINGS[call.transport], title, caller.formattedNumber);
   useEffect(() => AccessibilityInfo.announceForAccessibility(announcement), [announcement]);
 
@@ -72,10 +87,20 @@ export function IncomingScreen({ call, caller, reputation, isLookupPending, isCa
       <CallText variant="detail" className={cn(!isShort && "pt-6")}>
         {joinDetails(HEADINGS[call.transport], simLabel)}
       </CallText>
-      <View className={cn("flex-1 items-center self-stretch overflow-hidden", isShort ? "gap-2 pt-4" : "gap-6 pt-9")}>
+      <View
+        className={cn(
+          "flex-1 items-center self-stretch overflow-hidden",
+          isShort ? "gap-2 pt-4" : "gap-6 pt-9",
+        )}
+      >
         <CallerEmblem caller={caller} size={isShort ? 64 : 112} isRinging />
         <View className={cn("items-center gap-1", isShort ? "pt-1" : "pt-4")}>
-          <CallText role="heading" variant={isShort ? "title" : "headline"} className="text-center" numberOfLines={2}>
+          <CallText
+            role="heading"
+            variant={isShort ? "title" : "headline"}
+            className="text-center"
+            numberOfLines={2}
+          >
             {title}
           </CallText>
           {!caller.isHidden && (
@@ -89,16 +114,34 @@ export function IncomingScreen({ call, caller, reputation, isLookupPending, isCa
 
       <View className={cn("items-center self-stretch", isShort ? "gap-3" : "gap-7")}>
         <View className="flex-row gap-2">
-          {call.capabilities.canDeclineWithText && <CallPill icon="chat" label="Message" onPress={() => setIsReplying(true)} />}
+          {call.capabilities.canDeclineWithText && (
+            <CallPill icon="chat" label="Message" onPress={() => setIsReplying(true)} />
+          )}
           {spamNumber && <CallPill icon="block" label="Block" onPress={() => blockCaller(spamNumber)} />}
-          {!spamNumber && <CallPill icon="volume-off" label={isSilenced ? "Silenced" : "Silence"} onPress={silenceRinger} />}
+          {!spamNumber && (
+            <CallPill icon="volume-off" label={isSilenced ? "Silenced" : "Silence"} onPress={silenceRinger} />
+          )}
         </View>
         <View className="w-full max-w-[320px] flex-row justify-between px-5">
-          <CallButton icon="call-end" label="Decline" fill="end" onPress={() => runAction(transport.declineCall(call.id))} />
-          <CallButton icon={call.transport === "video" ? "videocam" : "call"} label="Answer" fill="answer" onPress={() => runAction(transport.answerCall(call.id))} />
+          <CallButton
+            icon="call-end"
+            label="Decline"
+            fill="end"
+            onPress={() => runAction(transport.declineCall(call.id))}
+          />
+          <CallButton
+            icon={call.transport === "video" ? "videocam" : "call"}
+            label="Answer"
+            fill="answer"
+            onPress={() => runAction(transport.answerCall(call.id))}
+          />
         </View>
         <View className="min-h-5 items-center">
-          {isCallWaiting ? <CallText variant="detail">Answering puts your current call on hold</CallText> : <RingingVoiceHint call={call} />}
+          {isCallWaiting ? (
+            <CallText variant="detail">Answering puts your current call on hold</CallText>
+          ) : (
+            <RingingVoiceHint call={call} />
+          )}
         </View>
       </View>
       {isReplying && <QuickReplySheet call={call} onClose={() => setIsReplying(false)} />}

@@ -28,7 +28,12 @@ export function MoreButton({ call }: { call: Call }) {
 
   function createParticipantItem(participant: Call): MenuItem {
     const title = `End call with ${identifyParty(participant).title}`;
-    return { icon: "call-end", tone: "danger", title, onPress: () => runAction(transport.hangUpCall(participant.id)) };
+    return {
+      icon: "call-end",
+      tone: "danger",
+      title,
+      onPress: () => runAction(transport.hangUpCall(participant.id)),
+    };
   }
 
   return (
@@ -39,9 +44,22 @@ export function MoreButton({ call }: { call: Call }) {
           title="This call"
           onClose={() => setIsOpen(false)}
           items={[
-            canHold && { icon: "pause", title: "Hold", onPress: () => runAction(transport.holdCall(call.id)) },
-            canAddCall && { icon: "add-call", title: "Add call", onPress: () => runAction(openMainScreen({ showsKeypad: true })) },
-            { icon: "open-in-new", title: "Open Ringwell", subtitle: "The call continues", onPress: () => runAction(openMainScreen({ showsKeypad: false })) },
+            canHold && {
+              icon: "pause",
+              title: "Hold",
+              onPress: () => runAction(transport.holdCall(call.id)),
+            },
+            canAddCall && {
+              icon: "add-call",
+              title: "Add call",
+              onPress: () => runAction(openMainScreen({ showsKeypad: true })),
+            },
+            {
+              icon: "open-in-new",
+              title: "Open Ringwell",
+              subtitle: "The call continues",
+              onPress: () => runAction(openMainScreen({ showsKeypad: false })),
+            },
             ...allCalls.filter(({ parentId }) => parentId === call.id).map(createParticipantItem),
           ]}
         />

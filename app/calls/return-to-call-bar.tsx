@@ -17,9 +17,17 @@ export function ReturnToCallBar() {
   const identifyParty = useIdentifyCaller();
   if (!call) return null;
 
-  const title = getCallTitle(call, identifyParty(call, call.screening?.reputation, call.screening?.contactName));
+  const title = getCallTitle(
+    call,
+    identifyParty(call, call.screening?.reputation, call.screening?.contactName),
+  );
   return (
-    <Pressable role="button" aria-label="Return to call" onPress={() => services.callPresenter.showCallScreen()} className="min-h-12 flex-row items-center gap-2 bg-success px-5 active:opacity-80">
+    <Pressable
+      role="button"
+      aria-label="Return to call"
+      onPress={() => services.callPresenter.showCallScreen()}
+      className="min-h-12 flex-row items-center gap-2 bg-success px-5 active:opacity-80"
+    >
       <Icon name="phone-in-talk" size={20} color="on-fill" />
       <Text color="on-fill" className="flex-1 font-semibold" numberOfLines={1} maxFontSizeMultiplier={1.3}>
         {title}

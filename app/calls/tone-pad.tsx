@@ -24,10 +24,22 @@ export function TonePad({ call }: { call: Call }) {
 
   return (
     <View className="gap-2 self-stretch">
-      <CallText variant="headline" className="h-9 text-center font-light" numberOfLines={1} ellipsizeMode="head" allowFontScaling={false}>
+      <CallText
+        variant="headline"
+        className="h-9 text-center font-light"
+        numberOfLines={1}
+        ellipsizeMode="head"
+        allowFontScaling={false}
+      >
         {sentDigits}
       </CallText>
-      <DialPad keySize={keySize} keyStyle={glass} digitColor={textColor} captionColor={textColor} onPress={sendDigit} />
+      <DialPad
+        keySize={keySize}
+        keyStyle={glass}
+        digitColor={textColor}
+        captionColor={textColor}
+        onPress={sendDigit}
+      />
     </View>
   );
 }

@@ -46,7 +46,13 @@ function RecentlyCalled({ rowCount }: { rowCount: number }) {
   }
   return entries?.slice(0, rowCount).map((entry) => {
     const caller = identifyParty(entry, getStoredReputation(entry));
-    return <CallerRow key={entry.id} {...getRowProps(caller)} subtitle={joinDetails(getCallerKind(caller), formatDay(entry.startedAt))} />;
+    return (
+      <CallerRow
+        key={entry.id}
+        {...getRowProps(caller)}
+        subtitle={joinDetails(getCallerKind(caller), formatDay(entry.startedAt))}
+      />
+    );
   });
 }
 
@@ -58,14 +64,24 @@ function TypedMatches({ input, rowCount }: { input: string; rowCount: number }) 
 
   const query = parseKeypadQuery(input, services.config.homeRegion);
   // One row is left for the directory, if there is room for more than one.
-  const matches = query ? searchT9Index(index, query.digits, query.nationalDigits, Math.max(1, rowCount - 1)) : [];
+  const matches = query
+    ? searchT9Index(index, query.digits, query.nationalDigits, Math.max(1, rowCount - 1))
+    : [];
   const typedCaller = identifyParty({ dialString: input, presentation: "allowed" });
   const showsTypedNumber = matches.length === 0 && typedCaller.number !== null;
 
   function renderMatch({ contact, phone, matchedField }: T9Match) {
-    const caller = { ...identifyParty({ dialString: phone.number, presentation: "allowed" }), contactMatch: { contact, phone }, name: contact.name, title: contact.name };
+    const caller = {
+      ...identifyParty({ dialString: phone.number, presentation: "allowed" }),
+      contactMatch: { contact, phone },
+      name: contact.name,
+      title: contact.name,
+    };
     const nameRange = query && matchedField === "name" ? findNameRange(contact.name, query.digits) : null;
-    const numberRange = query && matchedField === "number" ? findNumberRange(caller.formattedNumber, query.nationalDigits) : null;
+    const numberRange =
+      query && matchedField === "number"
+        ? findNumberRange(caller.formattedNumber, query.nationalDigits)
+        : null;
     return (
       <CallerRow
         key={contact.id}
@@ -84,7 +100,10 @@ function TypedMatches({ input, rowCount }: { input: string; rowCount: number }) 
     <>
       {matches.map(renderMatch)}
       {showsTypedNumber && <CallerRow {...getRowProps(typedCaller)} subtitle="See reports, save or block" />}
-      <KeypadBusinessMatches dialString={input} maxRowCount={rowCount - matches.length - Number(showsTypedNumber)} />
+      <KeypadBusinessMatches
+        dialString={input}
+        maxRowCount={rowCount - matches.length - Number(showsTypedNumber)}
+      />
     </>
   );
 }
@@ -93,7 +112,12 @@ function TypedMatches({ input, rowCount }: { input: string; rowCount: number }) 
 export function KeypadMatches({ input }: { input: string }) {
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
   return (
-    <View className="flex-1 overflow-hidden" onLayout={({ nativeEvent }) => setRowCount(Math.max(1, Math.floor(nativeEvent.layout.height / ROW_HEIGHT)))}>
+    <View
+      className="flex-1 overflow-hidden"
+      onLayout={({ nativeEvent }) =>
+        setRowCount(Math.max(1, Math.floor(nativeEvent.layout.height / ROW_HEIGHT)))
+      }
+    >
       {input ? <TypedMatches input={input} rowCount={rowCount} /> : <RecentlyCalled rowCount={rowCount} />}
     </View>
   );

@@ -36,11 +36,20 @@ export function KeypadScreen() {
   const dialSpeedDial = useSpeedDial();
   const runAction = useAction();
   const { height } = useWindowDimensions();
-  const keySize = Math.max(MIN_KEY_SIZE, Math.min(MAX_KEY_SIZE, Math.floor((height - RESERVED_HEIGHT) / PAD_HEIGHT_IN_KEYS)));
+  const keySize = Math.max(
+    MIN_KEY_SIZE,
+    Math.min(MAX_KEY_SIZE, Math.floor((height - RESERVED_HEIGHT) / PAD_HEIGHT_IN_KEYS)),
+  );
   const { controlsCellularCalls } = services.capabilities;
 
   // The number stays until its call has started, so that a cancelled or failed attempt loses nothing.
-  useEffect(() => calls.onCallChange(({ call, previous }) => !previous && call.direction === "out" && keypad.setInput("")), [calls, keypad]);
+  useEffect(
+    () =>
+      calls.onCallChange(
+        ({ call, previous }) => !previous && call.direction === "out" && keypad.setInput(""),
+      ),
+    [calls, keypad],
+  );
 
   function appendCharacter(character: string) {
     keypad.setInput(keypad.store.getState().input + character);
@@ -76,8 +85,22 @@ export function KeypadScreen() {
       <View style={{ paddingVertical: Math.round(keySize / 5) }}>
         <DialPadRow keySize={keySize}>
           <VideoCallButton dialString={input} />
-          <CallButton icon="call" label="Call" fill="answer" hidesLabel size={Math.min(72, keySize)} onPress={() => (input ? dialNumber(input) : runAction(restoreLastNumber()))} />
-          <IconButton icon="backspace" label="Delete digit" color="muted" isDisabled={input === ""} onPress={() => keypad.setInput(input.slice(0, -1))} onLongPress={() => keypad.setInput("")} />
+          <CallButton
+            icon="call"
+            label="Call"
+            fill="answer"
+            hidesLabel
+            size={Math.min(72, keySize)}
+            onPress={() => (input ? dialNumber(input) : runAction(restoreLastNumber()))}
+          />
+          <IconButton
+            icon="backspace"
+            label="Delete digit"
+            color="muted"
+            isDisabled={input === ""}
+            onPress={() => keypad.setInput(input.slice(0, -1))}
+            onLongPress={() => keypad.setInput("")}
+          />
         </DialPadRow>
       </View>
     </TabScreen>

@@ -28,7 +28,10 @@ export function NumberDisplay({ input }: { input: string }) {
   const [width, setWidth] = useState(0);
 
   const text = formatAsYouType(input, services.config.homeRegion);
-  const fontSize = Math.max(MIN_FONT_SIZE, Math.min(MAX_FONT_SIZE, width / (Math.max(1, text.length) * DIGIT_WIDTH_RATIO)));
+  const fontSize = Math.max(
+    MIN_FONT_SIZE,
+    Math.min(MAX_FONT_SIZE, width / (Math.max(1, text.length) * DIGIT_WIDTH_RATIO)),
+  );
   const hasInput = input !== "";
 
   async function pasteNumber(): Promise<void> {
@@ -40,12 +43,37 @@ export function NumberDisplay({ input }: { input: string }) {
   return (
     <View className={cn("flex-row items-center px-2", useIsShortScreen() ? "h-12" : "h-[72px]")}>
       {hasInput ? (
-        <IconButton icon="more-vert" label="Number options" color="muted" onPress={() => setIsMenuOpen(true)} />
+        <IconButton
+          icon="more-vert"
+          label="Number options"
+          color="muted"
+          onPress={() => setIsMenuOpen(true)}
+        />
       ) : (
-        <IconButton icon="content-paste" label="Paste" color="muted" size={22} onPress={() => runAction(pasteNumber())} />
+        <IconButton
+          icon="content-paste"
+          label="Paste"
+          color="muted"
+          size={22}
+          onPress={() => runAction(pasteNumber())}
+        />
       )}
-      <Pressable accessible={false} tabIndex={-1} onLongPress={() => setIsMenuOpen(true)} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)} className="h-full flex-1 justify-center">
-        <Text variant="display" aria-live="polite" allowFontScaling={false} numberOfLines={2} ellipsizeMode="head" className="text-center" style={{ fontSize, lineHeight: fontSize * 1.2 }}>
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onLongPress={() => setIsMenuOpen(true)}
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        className="h-full flex-1 justify-center"
+      >
+        <Text
+          variant="display"
+          aria-live="polite"
+          allowFontScaling={false}
+          numberOfLines={2}
+          ellipsizeMode="head"
+          className="text-center"
+          style={{ fontSize, lineHeight: fontSize * 1.2 }}
+        >
           {text}
         </Text>
       </Pressable>
@@ -58,10 +86,27 @@ export function NumberDisplay({ input }: { input: string }) {
           onClose={() => setIsMenuOpen(false)}
           items={[
             { icon: "content-paste", title: "Paste", onPress: () => runAction(pasteNumber()) },
-            hasInput && { icon: "content-copy", title: "Copy", onPress: () => runAction(services.device.writeClipboard(text), { message: "Number copied" }) },
-            hasInput && { icon: "pause", title: "Add a 2-second pause", onPress: () => keypad.setInput(`${input},`) },
-            hasInput && { icon: "hourglass-empty", title: "Add a wait", subtitle: "Asks before it sends the digits that follow", onPress: () => keypad.setInput(`${input};`) },
-            hasInput && { icon: "person-add", title: "Create a contact", onPress: () => navigation.navigate("ContactEdit", { number: text }) },
+            hasInput && {
+              icon: "content-copy",
+              title: "Copy",
+              onPress: () => runAction(services.device.writeClipboard(text), { message: "Number copied" }),
+            },
+            hasInput && {
+              icon: "pause",
+              title: "Add a 2-second pause",
+              onPress: () => keypad.setInput(`${input},`),
+            },
+            hasInput && {
+              icon: "hourglass-empty",
+              title: "Add a wait",
+              subtitle: "Asks before it sends the digits that follow",
+              onPress: () => keypad.setInput(`${input};`),
+            },
+            hasInput && {
+              icon: "person-add",
+              title: "Create a contact",
+              onPress: () => navigation.navigate("ContactEdit", { number: text }),
+            },
           ]}
         />
       )}

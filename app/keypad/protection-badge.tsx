@@ -10,7 +10,11 @@ export function ProtectionBadge() {
   const { status, isGranted } = usePermission("dialerRole");
   if (status === "unavailable") return null;
   return (
-    <Pressable role="button" onPress={() => navigation.navigate(isGranted ? "SpamProtection" : "Permissions")} className="min-h-12 justify-center px-1 active:opacity-60">
+    <Pressable
+      role="button"
+      onPress={() => navigation.navigate(isGranted ? "SpamProtection" : "Permissions")}
+      className="min-h-12 justify-center px-1 active:opacity-60"
+    >
       {isGranted ? (
         <Badge icon="verified-user" label="Protected" tone="success" className="px-2.5 py-1" />
       ) : (

@@ -5,7 +5,7 @@ import { NumberDetailScreen } from "./number-detail-screen";
 declare global {
   namespace ReactNavigation {
     interface RootParamList {
-NumberDetail: { dialString: string };
+      NumberDetail: { dialString: string };
     }
   }
 }

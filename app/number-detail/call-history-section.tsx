@@ -32,7 +32,13 @@ export function CallHistorySection({ entries }: { entries: CallLogEntry[] }) {
           />
         );
       })}
-      {shownEntries.length < entries.length && <Button label={`Show ${entries.length - shownEntries.length} more`} variant="plain" onPress={() => setIsExpanded(true)} />}
+      {shownEntries.length < entries.length && (
+        <Button
+          label={`Show ${entries.length - shownEntries.length} more`}
+          variant="plain"
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
     </CardSection>
   );
 }

@@ -29,14 +29,38 @@ export function NumberActionTiles({ caller }: { caller: Caller }) {
     <ActionTileRow>
       <ActionTile icon="call" label="Call" onPress={() => dialNumber(dialString)} />
       {contactMatch ? (
-        <ActionTile icon="person" label="Contact" onPress={() => navigation.navigate("ContactDetail", { contactId: contactMatch.contact.id })} />
+        <ActionTile
+          icon="person"
+          label="Contact"
+          onPress={() => navigation.navigate("ContactDetail", { contactId: contactMatch.contact.id })}
+        />
       ) : (
-        <ActionTile icon="person-add" label="Save" onPress={() => navigation.navigate("ContactEdit", { number: formattedNumber, name: caller.business?.name, isBusiness: caller.business !== null })} />
+        <ActionTile
+          icon="person-add"
+          label="Save"
+          onPress={() =>
+            navigation.navigate("ContactEdit", {
+              number: formattedNumber,
+              name: caller.business?.name,
+              isBusiness: caller.business !== null,
+            })
+          }
+        />
       )}
-      {canReport && <ActionTile icon="flag" label="Report" tone="danger" onPress={() => setIsReporting(true)} />}
-      {canBlock && !isBlocked && <ActionTile icon="block" label="Block" tone="danger" onPress={blockNumber} />}
+      {canReport && (
+        <ActionTile icon="flag" label="Report" tone="danger" onPress={() => setIsReporting(true)} />
+      )}
+      {canBlock && !isBlocked && (
+        <ActionTile icon="block" label="Block" tone="danger" onPress={blockNumber} />
+      )}
       {isBlocked && <ActionTile icon="lock-open" label="Unblock" onPress={unblockNumber} />}
-      {isReporting && number && <ReportSheet number={number} formattedNumber={formattedNumber} onClose={() => setIsReporting(false)} />}
+      {isReporting && number && (
+        <ReportSheet
+          number={number}
+          formattedNumber={formattedNumber}
+          onClose={() => setIsReporting(false)}
+        />
+      )}
     </ActionTileRow>
   );
 }
@@ -57,13 +81,45 @@ export function NumberMenuButton({ caller }: { caller: Caller }) {
           title={caller.title}
           onClose={() => setIsOpen(false)}
           items={[
-            number !== null && { icon: "videocam", title: "Video call", onPress: () => navigation.navigate("VideoPreview", { number }) },
-            number !== null && { icon: "voicemail", title: "Leave a voice message", onPress: () => navigation.navigate("VoiceMessageCompose", { number }) },
-            { icon: "content-copy", title: "Copy number", onPress: () => runAction(services.device.writeClipboard(formattedNumber), { message: "Number copied" }) },
-            { icon: "dialpad", title: "Edit before calling", onPress: () => keypad.openKeypad(stripFormatting(dialString)) },
-            !contactMatch && { icon: "group-add", title: "Add to an existing contact", onPress: () => navigation.navigate("AddToContact", { number: formattedNumber }) },
-            !contactMatch && !isAllowed && { icon: "verified-user", tone: "success", title: "Always allow", onPress: allowNumber },
-            isAllowed && { icon: "remove-moderator", tone: "muted", title: "Stop always allowing", onPress: stopAllowingNumber },
+            number !== null && {
+              icon: "videocam",
+              title: "Video call",
+              onPress: () => navigation.navigate("VideoPreview", { number }),
+            },
+            number !== null && {
+              icon: "voicemail",
+              title: "Leave a voice message",
+              onPress: () => navigation.navigate("VoiceMessageCompose", { number }),
+            },
+            {
+              icon: "content-copy",
+              title: "Copy number",
+              onPress: () =>
+                runAction(services.device.writeClipboard(formattedNumber), { message: "Number copied" }),
+            },
+            {
+              icon: "dialpad",
+              title: "Edit before calling",
+              onPress: () => keypad.openKeypad(stripFormatting(dialString)),
+            },
+            !contactMatch && {
+              icon: "group-add",
+              title: "Add to an existing contact",
+              onPress: () => navigation.navigate("AddToContact", { number: formattedNumber }),
+            },
+            !contactMatch &&
+              !isAllowed && {
+                icon: "verified-user",
+                tone: "success",
+                title: "Always allow",
+                onPress: allowNumber,
+              },
+            isAllowed && {
+              icon: "remove-moderator",
+              tone: "muted",
+              title: "Stop always allowing",
+              onPress: stopAllowingNumber,
+            },
           ]}
         />
       )}

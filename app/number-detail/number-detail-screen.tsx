@@ -25,8 +25,13 @@ export function NumberDetailScreen({ route }: RouteProps<"NumberDetail">) {
   const number = toE164(dialString, useRuntime().services.config.homeRegion);
   const { data: entries = [] } = useCallerEntries({ number, dialString });
   const [lastEntry] = entries;
-  const { caller, lookup, reputation } = useCaller({ dialString, presentation: "allowed" }, lastEntry && getStoredReputation(lastEntry));
-  const refreshControl = lookup.isEnabled ? <RefreshControl refreshing={false} onRefresh={() => lookup.refetch()} /> : undefined;
+  const { caller, lookup, reputation } = useCaller(
+    { dialString, presentation: "allowed" },
+    lastEntry && getStoredReputation(lastEntry),
+  );
+  const refreshControl = lookup.isEnabled ? (
+    <RefreshControl refreshing={false} onRefresh={() => lookup.refetch()} />
+  ) : undefined;
 
   return (
     <Screen actions={<NumberMenuButton caller={caller} />}>
@@ -37,12 +42,16 @@ export function NumberDetailScreen({ route }: RouteProps<"NumberDetail">) {
             {caller.title}
           </Text>
           <Text variant="detail" color="muted" className="text-center">
-            {caller.name ? joinDetails(getCallerKind(caller), caller.formattedNumber) : "Not in your contacts"}
+            {caller.name
+              ? joinDetails(getCallerKind(caller), caller.formattedNumber)
+              : "Not in your contacts"}
           </Text>
         </View>
         <NumberActionTiles caller={caller} />
         <NumberNotices caller={caller} lastEntry={lastEntry} />
-        {number && !caller.contactMatch && <ReputationCard caller={caller} number={number} lookup={lookup} reputation={reputation} />}
+        {number && !caller.contactMatch && (
+          <ReputationCard caller={caller} number={number} lookup={lookup} reputation={reputation} />
+        )}
         <NumberBusinessCard caller={caller} />
         <CallHistorySection entries={entries} />
         <NumberRecordingsSection caller={caller} />

@@ -10,22 +10,58 @@ import type { Caller } from "@/lib/callers/caller";
 import { useRuntime } from "@/lib/runtime/context";
 
 /** Says that the number is blocked, that a rule stopped its last call, or that the user's report is unsent. */
-export function NumberNotices({ caller, lastEntry }: { caller: Caller; lastEntry: CallLogEntry | undefined }) {
+export function NumberNotices({
+  caller,
+  lastEntry,
+}: {
+  caller: Caller;
+  lastEntry: CallLogEntry | undefined;
+}) {
   const { outbox } = useRuntime();
   const navigation = useNavigation();
   const user = useUser();
   const { isBlocked, isAllowed, allowNumber } = useNumberLists(caller.dialString);
-  const hasUnsentReport = useStore(outbox.store, ({ rows }) => rows.some((row) => row.number === caller.number && row.request.kind === "report"));
+  const hasUnsentReport = useStore(outbox.store, ({ rows }) =>
+    rows.some((row) => row.number === caller.number && row.request.kind === "report"),
+  );
 
   const allowAction = { label: "Always allow", onPress: allowNumber };
   const rule = lastEntry && lastEntry.screeningReason !== "blockList" && getStoppingRule(lastEntry);
   return (
     <>
-      {isBlocked && <Banner icon="block" tone="danger" className="mt-3" message="On your block list" action={allowAction} />}
-      {rule && !isBlocked && !isAllowed && <Banner icon="shield" className="mt-3" message={`Last call ${getOutcome(lastEntry)}: ${rule}`} action={allowAction} />}
-      {hasUnsentReport && user && <Banner icon="schedule-send" tone="primary" className="mt-3" message="Your report will be sent as soon as Ringwell is in reach." />}
+      {isBlocked && (
+        <Banner
+          icon="block"
+          tone="danger"
+          className="mt-3"
+          message="On your block list"
+          action={allowAction}
+        />
+      )}
+      {rule && !isBlocked && !isAllowed && (
+        <Banner
+          icon="shield"
+          className="mt-3"
+          message={`Last call ${getOutcome(lastEntry)}: ${rule}`}
+          action={allowAction}
+        />
+      )}
+      {hasUnsentReport && user && (
+        <Banner
+          icon="schedule-send"
+          tone="primary"
+          className="mt-3"
+          message="Your report will be sent as soon as Ringwell is in reach."
+        />
+      )}
       {hasUnsentReport && !user && (
-        <Banner icon="schedule-send" tone="primary" className="mt-3" message="Your report is only on this phone." action={{ label: "Sign in to share", onPress: () => navigation.navigate("SignIn") }} />
+        <Banner
+          icon="schedule-send"
+          tone="primary"
+          className="mt-3"
+          message="Your report is only on this phone."
+          action={{ label: "Sign in to share", onPress: () => navigation.navigate("SignIn") }}
+        />
       )}
     </>
   );

@@ -31,7 +31,11 @@ export function ReportSheet({ number, formattedNumber, onClose }: ReportSheetPro
   const earlierReport = reports.store.getState().reports.find((report) => report.number === number);
   const { control, handleSubmit, setError, formState } = useForm<ReportForm>({
     resolver: zodResolver(reportFormSchema),
-    defaultValues: { category: earlierReport?.category, note: earlierReport?.note ?? "", blocksNumber: false },
+    defaultValues: {
+      category: earlierReport?.category,
+      note: earlierReport?.note ?? "",
+      blocksNumber: false,
+    },
   });
   const note = useWatch({ control, name: "note" });
   const errorMessage = formState.errors.category?.message ?? formState.errors.root?.message;
@@ -44,7 +48,9 @@ export function ReportSheet({ number, formattedNumber, onClose }: ReportSheetPro
       return setError("root", { message: getErrorMessage(error) });
     }
     onClose();
-    showToast({ message: user ? "Reported. Thank you." : "Reported on this phone. Sign in to warn others too." });
+    showToast({
+      message: user ? "Reported. Thank you." : "Reported on this phone. Sign in to warn others too.",
+    });
   }
 
   const footer = (
@@ -54,12 +60,22 @@ export function ReportSheet({ number, formattedNumber, onClose }: ReportSheetPro
           {errorMessage}
         </Text>
       )}
-      <Button label="Send report" tone="danger" isLoading={formState.isSubmitting} onPress={handleSubmit(submitReport)} />
+      <Button
+        label="Send report"
+        tone="danger"
+        isLoading={formState.isSubmitting}
+        onPress={handleSubmit(submitReport)}
+      />
     </>
   );
 
   return (
-    <Sheet title="Report spam" subtitle={formattedNumber} footer={footer} onClose={formState.dirtyFields.note ? () => setIsConfirmingClose(true) : onClose}>
+    <Sheet
+      title="Report spam"
+      subtitle={formattedNumber}
+      footer={footer}
+      onClose={formState.dirtyFields.note ? () => setIsConfirmingClose(true) : onClose}
+    >
       <Controller
         control={control}
         name="category"
@@ -67,16 +83,44 @@ export function ReportSheet({ number, formattedNumber, onClose }: ReportSheetPro
           <View role="radiogroup" aria-label="Kind of spam">
             {SPAM_CATEGORIES.map((category) => {
               const { label, description, icon, tone } = SPAM_CATEGORY_DETAILS[category];
-              return <RadioRow key={category} title={label} subtitle={description} icon={icon} tone={tone} isSelected={field.value === category} onPress={() => field.onChange(category)} />;
+              return (
+                <RadioRow
+                  key={category}
+                  title={label}
+                  subtitle={description}
+                  icon={icon}
+                  tone={tone}
+                  isSelected={field.value === category}
+                  onPress={() => field.onChange(category)}
+                />
+              );
             })}
           </View>
         )}
       />
       <View className="px-4 pt-2">
-        <FormField control={control} name="note" label="Note (optional)" placeholder="What did they want?" multiline hint={`Only moderators see it · ${note.length}/${MAX_NOTE_LENGTH}`} />
+        <FormField
+          control={control}
+          name="note"
+          label="Note (optional)"
+          placeholder="What did they want?"
+          multiline
+          hint={`Only moderators see it · ${note.length}/${MAX_NOTE_LENGTH}`}
+        />
       </View>
-      <Controller control={control} name="blocksNumber" render={({ field }) => <SwitchRow title="Also block this number" isOn={field.value} onChange={field.onChange} />} />
-      {isConfirmingClose && <Dialog {...DISCARD_DIALOG} onAnswer={(isConfirmed) => (isConfirmed ? onClose() : setIsConfirmingClose(false))} />}
+      <Controller
+        control={control}
+        name="blocksNumber"
+        render={({ field }) => (
+          <SwitchRow title="Also block this number" isOn={field.value} onChange={field.onChange} />
+        )}
+      />
+      {isConfirmingClose && (
+        <Dialog
+          {...DISCARD_DIALOG}
+          onAnswer={(isConfirmed) => (isConfirmed ? onClose() : setIsConfirmingClose(false))}
+        />
+      )}
     </Sheet>
   );
 }

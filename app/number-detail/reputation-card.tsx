@@ -19,15 +19,26 @@ import { useRuntime } from "@/lib/runtime/context";
 import { cn } from "@/lib/styles/cn";
 import { formatCount } from "@/lib/text/format";
 
-function CategoryBars({ reputation: { categoryCounts, reportCount }, tone }: { reputation: Reputation; tone: Tone }) {
-  const categories = SPAM_CATEGORIES.filter((category) => categoryCounts[category] > 0).sort((first, second) => categoryCounts[second] - categoryCounts[first]);
+function CategoryBars({
+  reputation: { categoryCounts, reportCount },
+  tone,
+}: {
+  reputation: Reputation;
+  tone: Tone;
+}) {
+  const categories = SPAM_CATEGORIES.filter((category) => categoryCounts[category] > 0).sort(
+    (first, second) => categoryCounts[second] - categoryCounts[first],
+  );
   return categories.map((category) => (
     <View key={category} className="flex-row items-center gap-3">
       <Text variant="detail" className="w-14" numberOfLines={1} maxFontSizeMultiplier={1.2}>
         {SPAM_CATEGORY_DETAILS[category].label}
       </Text>
       <View className="h-1.5 flex-1 rounded-full bg-muted-tint">
-        <View className={cn("h-1.5 rounded-full", FILL_CLASSES[tone])} style={{ width: `${(100 * categoryCounts[category]) / reportCount}%` }} />
+        <View
+          className={cn("h-1.5 rounded-full", FILL_CLASSES[tone])}
+          style={{ width: `${(100 * categoryCounts[category]) / reportCount}%` }}
+        />
       </View>
       <Text variant="detail" color="muted" className="min-w-6 text-right">
         {categoryCounts[category]}
@@ -64,20 +75,37 @@ export function ReputationCard({ caller: { spam }, number, lookup, reputation }:
   const { reports, lists } = useRuntime();
   const isAllowed = useStore(lists.store, (state) => state.allowedNumbers.has(number));
   const runAction = useAction();
-  const retryButton = <Button label="Try again" variant="plain" isCompact isLoading={lookup.isFetching} onPress={() => lookup.refetch()} />;
+  const retryButton = (
+    <Button
+      label="Try again"
+      variant="plain"
+      isCompact
+      isLoading={lookup.isFetching}
+      onPress={() => lookup.refetch()}
+    />
+  );
 
   if (!reputation && !spam) {
     if (!lookup.isError) return <CardSkeleton />;
     return (
       <CardSection>
-        <CardRow icon="cloud-off" tone="muted" title="Can’t check reports" subtitle="Ringwell is out of reach" trailing={retryButton} />
+        <CardRow
+          icon="cloud-off"
+          tone="muted"
+          title="Can’t check reports"
+          subtitle="Ringwell is out of reach"
+          trailing={retryButton}
+        />
       </CardSection>
     );
   }
 
   const { score = 0, reportCount = 0 } = reputation ?? {};
   const unflaggedTitle = isAllowed ? "You trust this number" : "Below your warning level";
-  const unflagged = reportCount === 0 ? ({ warning: "No spam reports", tone: "success" } as const) : ({ warning: unflaggedTitle, tone: "muted" } as const);
+  const unflagged =
+    reportCount === 0
+      ? ({ warning: "No spam reports", tone: "success" } as const)
+      : ({ warning: unflaggedTitle, tone: "muted" } as const);
   const { warning, tone } = spam ? SPAM_CATEGORY_DETAILS[spam.category] : unflagged;
 
   return (
@@ -98,7 +126,11 @@ export function ReputationCard({ caller: { spam }, number, lookup, reputation }:
             variant="plain"
             isCompact
             className="-mr-3 ml-auto px-2"
-            onPress={() => runAction(reports.markNotSpam(number), { message: "No more warnings for this number. Our moderators will review it." })}
+            onPress={() =>
+              runAction(reports.markNotSpam(number), {
+                message: "No more warnings for this number. Our moderators will review it.",
+              })
+            }
           />
         )}
       </View>

@@ -2,4 +2,6 @@ import type { AppArea } from "@/app/navigation/area";
 
 import { RecentsScreen } from "./recents-screen";
 
-export const recentsArea: AppArea = { tab: { name: "Recents", icon: "history", getComponent: () => RecentsScreen } };
+export const recentsArea: AppArea = {
+  tab: { name: "Recents", icon: "history", getComponent: () => RecentsScreen },
+};

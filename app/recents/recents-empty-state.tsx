@@ -15,14 +15,43 @@ export function RecentsEmptyState({ filter, searchText, onShowAll }: RecentsEmpt
   const { controlsCellularCalls } = useRuntime().services.capabilities;
   const showAllAction = { label: "Show all calls", onPress: onShowAll };
 
-  if (searchText) return <EmptyState icon="search-off" title="No matching calls" message={`No name or number has “${searchText}”.`} action={showAllAction} />;
-  if (filter === "missed") return <EmptyState icon="done-all" tone="success" title="No missed calls" message="You’re all caught up." action={showAllAction} />;
-  if (filter === "recorded") return <EmptyState icon="graphic-eq" title="No recorded calls" message="Tap Record during a call to keep it." action={showAllAction} />;
+  if (searchText)
+    return (
+      <EmptyState
+        icon="search-off"
+        title="No matching calls"
+        message={`No name or number has “${searchText}”.`}
+        action={showAllAction}
+      />
+    );
+  if (filter === "missed")
+    return (
+      <EmptyState
+        icon="done-all"
+        tone="success"
+        title="No missed calls"
+        message="You’re all caught up."
+        action={showAllAction}
+      />
+    );
+  if (filter === "recorded")
+    return (
+      <EmptyState
+        icon="graphic-eq"
+        title="No recorded calls"
+        message="Tap Record during a call to keep it."
+        action={showAllAction}
+      />
+    );
   return (
     <EmptyState
       icon="history"
       title="No calls yet"
-      message={controlsCellularCalls ? "Your calls appear here, with spam already labelled." : "Calls that you start in Ringwell appear here. iOS keeps the others in its Phone app."}
+      message={
+        controlsCellularCalls
+          ? "Your calls appear here, with spam already labelled."
+          : "Calls that you start in Ringwell appear here. iOS keeps the others in its Phone app."
+      }
       action={{ label: "Make a call", onPress: () => navigation.navigate("Tabs", { screen: "Keypad" }) }}
     />
   );

@@ -14,7 +14,11 @@ export function VoiceMessagesButton() {
   const unheardCount = useUnheardCount();
   return (
     <View>
-      <IconButton icon="voicemail" label={unheardCount > 0 ? `Voice messages, ${unheardCount} unheard` : "Voice messages"} onPress={() => navigation.navigate("VoiceMessages")} />
+      <IconButton
+        icon="voicemail"
+        label={unheardCount > 0 ? `Voice messages, ${unheardCount} unheard` : "Voice messages"}
+        onPress={() => navigation.navigate("VoiceMessages")}
+      />
       {unheardCount > 0 && <View className="absolute right-2 top-2.5 h-2.5 w-2.5 rounded-full bg-danger" />}
     </View>
   );
@@ -31,7 +35,13 @@ export function SearchHeader({ text, onChange, onClose }: SearchHeaderProps) {
   return (
     <View className={HEADER_CLASSES}>
       <IconButton icon="arrow-back" label="Close search" onPress={onClose} />
-      <SearchField label="Search calls" value={text} onChange={onChange} autoFocus className="ml-0 mr-2 flex-1" />
+      <SearchField
+        label="Search calls"
+        value={text}
+        onChange={onChange}
+        autoFocus
+        className="ml-0 mr-2 flex-1"
+      />
     </View>
   );
 }

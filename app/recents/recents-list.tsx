@@ -19,7 +19,14 @@ interface RecentsListProps extends RecentsRowHandlers {
   onEndReached(): void;
 }
 
-export function RecentsList({ items, selectedKeys, now, header, onEndReached, ...handlers }: RecentsListProps) {
+export function RecentsList({
+  items,
+  selectedKeys,
+  now,
+  header,
+  onEndReached,
+  ...handlers
+}: RecentsListProps) {
   const identifyParty = useIdentifyCaller();
   const sims = useSims();
 

@@ -21,10 +21,19 @@ function describeEntry(entry: CallLogEntry, caller: Caller, simLabel: string | u
   const { label } = OUTCOME_DETAILS[outcome];
   if (outcome === "in" || outcome === "out") {
     const kind = TRANSPORT_LABELS[entry.transport] ?? getCallerKind(caller) ?? label;
-    return joinDetails(kind, entry.durationSec > 0 && formatDuration(entry.durationSec), entry.recordingId && "Recorded", simLabel);
+    return joinDetails(
+      kind,
+      entry.durationSec > 0 && formatDuration(entry.durationSec),
+      entry.recordingId && "Recorded",
+      simLabel,
+    );
   }
   const reports = caller.spam?.reportCount ? formatCount(caller.spam.reportCount, "report") : null;
-  return joinDetails(label, getStoppingRule(entry) ?? reports ?? TRANSPORT_LABELS[entry.transport] ?? getCallerKind(caller), simLabel);
+  return joinDetails(
+    label,
+    getStoppingRule(entry) ?? reports ?? TRANSPORT_LABELS[entry.transport] ?? getCallerKind(caller),
+    simLabel,
+  );
 }
 
 export interface RecentsRowHandlers {
@@ -42,14 +51,32 @@ interface RecentsRowProps extends RecentsRowHandlers {
   isSelected: boolean;
 }
 
-export function RecentsRow({ group, caller, simLabel, isSelecting, isSelected, onOpen, onCall, onSelect, onDelete }: RecentsRowProps) {
+export function RecentsRow({
+  group,
+  caller,
+  simLabel,
+  isSelecting,
+  isSelected,
+  onOpen,
+  onCall,
+  onSelect,
+  onDelete,
+}: RecentsRowProps) {
   const { entry, entryIds } = group;
   const outcome = OUTCOME_DETAILS[getOutcome(entry)];
   const description = describeEntry(entry, caller, simLabel);
   const time = formatTime(entry.startedAt);
   const warning = caller.spam && SPAM_CATEGORY_DETAILS[caller.spam.category].warning;
   const canCall = !caller.isHidden && !isSelecting;
-  const spokenParts = [isSelected && "Selected", caller.title, warning, entryIds.length > 1 && `${entryIds.length} calls`, !description.startsWith(outcome.label) && outcome.label, description, time];
+  const spokenParts = [
+    isSelected && "Selected",
+    caller.title,
+    warning,
+    entryIds.length > 1 && `${entryIds.length} calls`,
+    !description.startsWith(outcome.label) && outcome.label,
+    description,
+    time,
+  ];
 
   return (
     <SwipeToDelete itemKey={group.key} onDelete={() => onDelete(group)}>
@@ -63,7 +90,13 @@ export function RecentsRow({ group, caller, simLabel, isSelecting, isSelected, o
             <CallerMark caller={caller} />
           </>
         }
-        subtitlePrefix={<Icon name={entry.transport === "video" ? "videocam" : outcome.icon} size={15} color={outcome.tone} />}
+        subtitlePrefix={
+          <Icon
+            name={entry.transport === "video" ? "videocam" : outcome.icon}
+            size={15}
+            color={outcome.tone}
+          />
+        }
         subtitle={description}
         meta={time}
         className={isSelected ? "bg-primary-tint" : undefined}

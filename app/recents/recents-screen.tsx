@@ -1,5 +1,4 @@
-import { useIsFocused } from "@react-navigation/native";
-import { useEffect, useState } from "react";
+import { useState } from "react";
 
 import { VerificationReminder } from "@/app/operator/verification-reminder";
 import { TabScreen } from "@/components/tab-screen";
@@ -10,8 +9,6 @@ import { ListSkeleton } from "@/components/ui/skeleton";
 import { useNow } from "@/hooks/use-now";
 import { groupEntries, type CallGroup } from "@/lib/call-log/grouping";
 import { useRecents, type RecentsFilter } from "@/lib/call-log/queries";
-import { runInBackground } from "@/lib/runtime/background";
-import { useRuntime } from "@/lib/runtime/context";
 
 import { RecentsEmptyState } from "./recents-empty-state";
 import { SearchHeader, SelectionHeader, VoiceMessagesButton } from "./recents-headers";
@@ -29,25 +26,21 @@ const FILTERS: { filter: RecentsFilter; label: string }[] = [
 ];
 
 export function RecentsScreen() {
-  const { system } = useRuntime();
   const [filter, setFilter] = useState<RecentsFilter>("all");
   const [searchInput, setSearchInput] = useState<string | null>(null);
   const [selectedKeys, setSelectedKeys] = useState(NO_SELECTION);
   const { openDetail, callBack, deleteGroups } = useRowActions();
   const now = useNow(DAY_CHECK_INTERVAL_MS);
-  const isFocused = useIsFocused();
 
   const searchText = searchInput?.trim() ?? "";
   const recents = useRecents(filter, searchText);
   const items = groupEntries(recents.data?.pages.flat() ?? []);
   const selectedGroups = items.filter((item): item is CallGroup => selectedKeys.has(item.key));
 
-  useEffect(() => {
-    if (isFocused) runInBackground(system.clearMissedCalls());
-  }, [isFocused, system]);
-
   function toggleSelection({ key }: CallGroup) {
-    setSelectedKeys((keys) => new Set(keys.has(key) ? [...keys].filter((other) => other !== key) : [...keys, key]));
+    setSelectedKeys(
+      (keys) => new Set(keys.has(key) ? [...keys].filter((other) => other !== key) : [...keys, key]),
+    );
   }
 
   function deleteAndDeselect(groups: CallGroup[]) {
@@ -63,16 +56,28 @@ export function RecentsScreen() {
 
   function renderHeader() {
     if (selectedKeys.size > 0) {
-      return <SelectionHeader selectedCount={selectedGroups.length} onDelete={() => deleteAndDeselect(selectedGroups)} onClose={() => setSelectedKeys(NO_SELECTION)} />;
+      return (
+        <SelectionHeader
+          selectedCount={selectedGroups.length}
+          onDelete={() => deleteAndDeselect(selectedGroups)}
+          onClose={() => setSelectedKeys(NO_SELECTION)}
+        />
+      );
     }
-    if (searchInput !== null) return <SearchHeader text={searchInput} onChange={setSearchInput} onClose={() => setSearchInput(null)} />;
+    if (searchInput !== null)
+      return (
+        <SearchHeader text={searchInput} onChange={setSearchInput} onClose={() => setSearchInput(null)} />
+      );
     return undefined;
   }
 
   function renderContent() {
     if (recents.isPending) return <ListSkeleton />;
     if (recents.isLoadingError) return <ErrorState error={recents.error} onRetry={recents.refetch} />;
-    if (items.length === 0) return <RecentsEmptyState filter={filter} searchText={searchText} onShowAll={() => showCalls("all", null)} />;
+    if (items.length === 0)
+      return (
+        <RecentsEmptyState filter={filter} searchText={searchText} onShowAll={() => showCalls("all", null)} />
+      );
     const summary = (
       <>
         <VerificationReminder />
@@ -105,7 +110,12 @@ export function RecentsScreen() {
     <TabScreen title="Recents" actions={actions} header={renderHeader()}>
       <ChipRow>
         {FILTERS.map((option) => (
-          <Chip key={option.filter} label={option.label} isSelected={filter === option.filter} onPress={() => showCalls(option.filter, searchInput)} />
+          <Chip
+            key={option.filter}
+            label={option.label}
+            isSelected={filter === option.filter}
+            onPress={() => showCalls(option.filter, searchInput)}
+          />
         ))}
       </ChipRow>
       {renderContent()}

@@ -11,7 +11,13 @@ export function StoppedCallsCard() {
   if (!callCount) return null;
   return (
     <Card className="mt-1.5">
-      <CardRow icon="shield" tone="success" title={`${formatCount(callCount, "spam call")} stopped`} subtitle="In the last 7 days" onPress={() => navigation.navigate("SpamProtection")} />
+      <CardRow
+        icon="shield"
+        tone="success"
+        title={`${formatCount(callCount, "spam call")} stopped`}
+        subtitle="In the last 7 days"
+        onPress={() => navigation.navigate("SpamProtection")}
+      />
     </Card>
   );
 }

@@ -5,7 +5,7 @@ import { SettingsScreen } from "./settings-screen";
 declare global {
   namespace ReactNavigation {
     interface RootParamList {
-Settings: undefined;
+      Settings: undefined;
     }
   }
 }

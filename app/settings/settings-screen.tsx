@@ -16,20 +16,48 @@ export function SettingsScreen({ navigation }: RouteProps<"Settings">) {
   const { lists, permissions, services } = useRuntime();
   const user = useUser();
   const blockedCount = useStore(lists.store, (state) => state.blockedNumbers.size);
-  const missingPermissionCount = useStore(permissions.store, (statuses) => Object.values(statuses).filter((status) => status !== "granted" && status !== "unavailable").length);
+  const missingPermissionCount = useStore(
+    permissions.store,
+    (statuses) =>
+      Object.values(statuses).filter((status) => status !== "granted" && status !== "unavailable").length,
+  );
 
   return (
     <Screen title="Settings">
       <ScreenScrollView>
         <CardSection title="Spam">
           <ThresholdRow />
-          <CardRow icon="block" tone="danger" title="Block list" subtitle={formatCount(blockedCount, "number")} onPress={() => navigation.navigate("BlockList")} />
-          <CardRow icon="shield" tone="success" title="Spam protection" subtitle="Warn, silence or block" onPress={() => navigation.navigate("SpamProtection")} />
+          <CardRow
+            icon="block"
+            tone="danger"
+            title="Block list"
+            subtitle={formatCount(blockedCount, "number")}
+            onPress={() => navigation.navigate("BlockList")}
+          />
+          <CardRow
+            icon="shield"
+            tone="success"
+            title="Spam protection"
+            subtitle="Warn, silence or block"
+            onPress={() => navigation.navigate("SpamProtection")}
+          />
         </CardSection>
         <RecordingSettingsSection />
         <CardSection title="Calls">
-          {services.capabilities.controlsCellularCalls && <CardRow icon="chat" title="Quick replies" subtitle="Texts for declining a call" onPress={() => navigation.navigate("QuickReplies")} />}
-          <CardRow icon="dialpad" title="Speed dial" subtitle="Hold a key to call" onPress={() => navigation.navigate("SpeedDial")} />
+          {services.capabilities.controlsCellularCalls && (
+            <CardRow
+              icon="chat"
+              title="Quick replies"
+              subtitle="Texts for declining a call"
+              onPress={() => navigation.navigate("QuickReplies")}
+            />
+          )}
+          <CardRow
+            icon="dialpad"
+            title="Speed dial"
+            subtitle="Hold a key to call"
+            onPress={() => navigation.navigate("SpeedDial")}
+          />
         </CardSection>
         <CardSection title="This phone">
           <CardRow
@@ -37,13 +65,27 @@ export function SettingsScreen({ navigation }: RouteProps<"Settings">) {
             tone={missingPermissionCount > 0 ? "warning" : "success"}
             title="Permissions"
             subtitle={missingPermissionCount > 0 ? "Some features are limited" : "All allowed"}
-            trailing={missingPermissionCount > 0 ? <Badge label={`${missingPermissionCount} off`} tone="warning" /> : undefined}
+            trailing={
+              missingPermissionCount > 0 ? (
+                <Badge label={`${missingPermissionCount} off`} tone="warning" />
+              ) : undefined
+            }
             onPress={() => navigation.navigate("Permissions")}
           />
           {user ? (
-            <CardRow icon="person" title="Signed in" subtitle={formatNumber(user.authSubject, services.config.homeRegion)} onPress={() => navigation.popTo("Account")} />
+            <CardRow
+              icon="person"
+              title="Signed in"
+              subtitle={formatNumber(user.authSubject, services.config.homeRegion)}
+              onPress={() => navigation.popTo("Account")}
+            />
           ) : (
-            <CardRow icon="login" title="Sign in" subtitle="Share reports and make video calls" onPress={() => navigation.navigate("SignIn")} />
+            <CardRow
+              icon="login"
+              title="Sign in"
+              subtitle="Share reports and make video calls"
+              onPress={() => navigation.navigate("SignIn")}
+            />
           )}
         </CardSection>
       </ScreenScrollView>

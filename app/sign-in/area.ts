@@ -5,7 +5,7 @@ import { SignInScreen } from "./sign-in-screen";
 declare global {
   namespace ReactNavigation {
     interface RootParamList {
-SignIn: undefined;
+      SignIn: undefined;
     }
   }
 }

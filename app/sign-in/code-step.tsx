@@ -27,7 +27,15 @@ function ResendButton({ onResend }: { onResend(): void }) {
     onResend();
   }
 
-  return <Button label={remainingSec > 0 ? `Send again in ${remainingSec} s` : "Send again"} variant="plain" isCompact isDisabled={remainingSec > 0} onPress={resendCode} />;
+  return (
+    <Button
+      label={remainingSec > 0 ? `Send again in ${remainingSec} s` : "Send again"}
+      variant="plain"
+      isCompact
+      isDisabled={remainingSec > 0}
+      onPress={resendCode}
+    />
+  );
 }
 
 interface CodeStepProps {
@@ -39,15 +47,23 @@ interface CodeStepProps {
 export function CodeStep({ number, onChangeNumber, onSignedIn }: CodeStepProps) {
   const { api, session, services } = useRuntime();
   const showToast = useToast();
-  const { control, handleSubmit, setError, formState } = useForm({ resolver: zodResolver(codeFormSchema), defaultValues: { code: "" } });
-  const showError = (error: unknown) => setError("code", { message: getErrorMessage(error, SIGN_IN_ERROR_MESSAGES) });
+  const { control, handleSubmit, setError, formState } = useForm({
+    resolver: zodResolver(codeFormSchema),
+    defaultValues: { code: "" },
+  });
+  const showError = (error: unknown) =>
+    setError("code", { message: getErrorMessage(error, SIGN_IN_ERROR_MESSAGES) });
 
   const verifyCode = handleSubmit(({ code }) =>
-    readData(api.POST("/auth/verify", { body: { number, code } })).then(session.saveCredentials).then(onSignedIn, showError),
+    readData(api.POST("/auth/verify", { body: { number, code } }))
+      .then(session.saveCredentials)
+      .then(onSignedIn, showError),
   );
 
   function resendCode() {
-    api.POST("/auth/code", { body: { number } }).then(() => showToast({ message: "We sent a new code." }), showError);
+    api
+      .POST("/auth/code", { body: { number } })
+      .then(() => showToast({ message: "We sent a new code." }), showError);
   }
 
   return (

@@ -37,7 +37,15 @@ export function NumberStep({ initialNumber, onCodeSent }: NumberStepProps) {
       message="Share your spam reports, make video calls and leave voice messages. We’ll text you a code."
       footer={<Button label="Send code" isLoading={formState.isSubmitting} onPress={sendCode} />}
     >
-      <FormField control={control} name="number" label="Mobile number" inputMode="tel" autoComplete="tel" autoFocus onSubmitEditing={sendCode} />
+      <FormField
+        control={control}
+        name="number"
+        label="Mobile number"
+        inputMode="tel"
+        autoComplete="tel"
+        autoFocus
+        onSubmitEditing={sendCode}
+      />
     </SignInLayout>
   );
 }

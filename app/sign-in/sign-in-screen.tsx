@@ -19,7 +19,18 @@ export function SignInScreen({ navigation }: RouteProps<"SignIn">) {
   }
 
   if (!isCodeSent) {
-    return <NumberStep initialNumber={formatNumber(number, homeRegion)} onCodeSent={(sentNumber) => setProgress({ number: sentNumber, isCodeSent: true })} />;
+    return (
+      <NumberStep
+        initialNumber={formatNumber(number, homeRegion)}
+        onCodeSent={(sentNumber) => setProgress({ number: sentNumber, isCodeSent: true })}
+      />
+    );
   }
-  return <CodeStep number={number} onChangeNumber={() => setProgress({ number, isCodeSent: false })} onSignedIn={finishSignIn} />;
+  return (
+    <CodeStep
+      number={number}
+      onChangeNumber={() => setProgress({ number, isCodeSent: false })}
+      onSignedIn={finishSignIn}
+    />
+  );
 }

@@ -22,8 +22,11 @@ function getGroupKind(entry: CallLogEntry): string {
 }
 
 function isRepeat(entry: CallLogEntry, previous: CallLogEntry): boolean {
-  const isSameCaller = !isHiddenParty(entry) && (entry.number ?? entry.dialString) === (previous.number ?? previous.dialString);
-  return isSameCaller && entry.transport === previous.transport && getGroupKind(entry) === getGroupKind(previous);
+  const isSameCaller =
+    !isHiddenParty(entry) && (entry.number ?? entry.dialString) === (previous.number ?? previous.dialString);
+  return (
+    isSameCaller && entry.transport === previous.transport && getGroupKind(entry) === getGroupKind(previous)
+  );
 }
 
 /** Turns entries, newest first, into day headings and groups of repeated calls. */

@@ -28,7 +28,9 @@ export function useRecents(filter: RecentsFilter, searchText: string) {
     queryKey: [CALL_LOG_QUERY_KEY, "recents", filter, searchText],
     initialPageParam: null as PageCursor,
     async queryFn({ pageParam: cursor }) {
-      const isOlder = cursor ? sql`(${entries.startedAt}, ${entries.id}) < (${cursor.startedAt}, ${cursor.id})` : undefined;
+      const isOlder = cursor
+        ? sql`(${entries.startedAt}, ${entries.id}) < (${cursor.startedAt}, ${cursor.id})`
+        : undefined;
       const isMatch = searchText ? await createSearchCondition(runtime, searchText) : undefined;
       return runtime.callLog.readEntries(and(FILTER_CONDITIONS[filter], isMatch, isOlder), PAGE_SIZE);
     },
@@ -42,7 +44,11 @@ export function useCallerEntries({ number, dialString }: Pick<Caller, "number" |
   const { callLog } = useRuntime();
   return useQuery({
     queryKey: [CALL_LOG_QUERY_KEY, "caller", number ?? dialString],
-    queryFn: () => callLog.readEntries(number ? eq(entries.number, number) : eq(entries.dialString, dialString), MAX_CALLER_ENTRY_COUNT),
+    queryFn: () =>
+      callLog.readEntries(
+        number ? eq(entries.number, number) : eq(entries.dialString, dialString),
+        MAX_CALLER_ENTRY_COUNT,
+      ),
   });
 }
 
@@ -52,8 +58,13 @@ export function useRecentlyCalled() {
   return useQuery({
     queryKey: [CALL_LOG_QUERY_KEY, "recently-called"],
     async queryFn() {
-      const latest = await callLog.readEntries(and(inArray(entries.direction, ["in", "out"]), isNotNull(entries.number)), PAGE_SIZE);
-      return latest.filter((entry, index) => latest.findIndex(({ number }) => number === entry.number) === index);
+      const latest = await callLog.readEntries(
+        and(inArray(entries.direction, ["in", "out"]), isNotNull(entries.number)),
+        PAGE_SIZE,
+      );
+      return latest.filter(
+        (entry, index) => latest.findIndex(({ number }) => number === entry.number) === index,
+      );
     },
   });
 }

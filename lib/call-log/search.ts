@@ -13,9 +13,12 @@ const NUMBER_QUERY_PATTERN = /^[\d\s()+.-]+$/;
 /** Names are not stored in the log, so this finds the logged numbers whose current name contains `text`. */
 async function findNumbersByName({ database, addressBook }: Core, text: string): Promise<string[]> {
   const query = normalizeForSearch(text);
-  const isMatch = (name: string | undefined) => name !== undefined && normalizeForSearch(name).includes(query);
+  const isMatch = (name: string | undefined) =>
+    name !== undefined && normalizeForSearch(name).includes(query);
   const { contacts, findContact } = addressBook.store.getState();
-  const suffixes = contacts.filter(({ name }) => isMatch(name)).flatMap(({ phones }) => phones.map(({ number }) => getNumberSuffix(number)));
+  const suffixes = contacts
+    .filter(({ name }) => isMatch(name))
+    .flatMap(({ phones }) => phones.map(({ number }) => getNumberSuffix(number)));
 
   const hasSuffix = isAnyOf(sql`substr(${entries.number}, ${-NUMBER_SUFFIX_LENGTH})`, suffixes);
   const candidates = await database

@@ -16,7 +16,10 @@ export function useStoppedCallCounts() {
     queryKey: [CALL_LOG_QUERY_KEY, "stopped-counts"],
     async queryFn(): Promise<number[]> {
       const now = Date.now();
-      const weekIndex = sql<number>`cast((${now} - ${entries.startedAt}) / ${millisecondsInWeek} as integer)`.as("week_index");
+      const weekIndex =
+        sql<number>`cast((${now} - ${entries.startedAt}) / ${millisecondsInWeek} as integer)`.as(
+          "week_index",
+        );
       const rows = await database
         .select({ weekIndex, callCount: count() })
         .from(entries)
@@ -30,7 +33,10 @@ export function useStoppedCallCounts() {
           ),
         )
         .groupBy(sql`week_index`);
-      return Array.from({ length: CHART_WEEK_COUNT }, (_, index) => rows.find((row) => row.weekIndex === index)?.callCount ?? 0);
+      return Array.from(
+        { length: CHART_WEEK_COUNT },
+        (_, index) => rows.find((row) => row.weekIndex === index)?.callCount ?? 0,
+      );
     },
   });
 }

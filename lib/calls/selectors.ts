@@ -1,6 +1,13 @@
 import type { Call, CallState } from "./call";
 
-const FOREGROUND_ORDER: CallState[] = ["ringing", "selectingSim", "dialing", "active", "reconnecting", "held"];
+const FOREGROUND_ORDER: CallState[] = [
+  "ringing",
+  "selectingSim",
+  "dialing",
+  "active",
+  "reconnecting",
+  "held",
+];
 
 /** The calls that the user controls, the one in front first. A conference stands for its participants. */
 export function listTopLevelCalls(calls: Call[]): Call[] {

@@ -21,7 +21,9 @@ export function createT9IndexStore(addressBook: AddressBook) {
     store.setState({ index });
   }
 
-  addressBook.store.subscribe(({ contacts }, previous) => contacts !== previous.contacts && buildIndex(contacts));
+  addressBook.store.subscribe(
+    ({ contacts }, previous) => contacts !== previous.contacts && buildIndex(contacts),
+  );
   void buildIndex(addressBook.store.getState().contacts);
   return store;
 }

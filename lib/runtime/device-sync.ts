@@ -7,7 +7,14 @@ import type { Core } from "./core";
 const RECENTS_LINK = "ringwell://recents";
 
 /** Follows what changes outside the app: permissions, contacts and links. */
-export function startDeviceSync({ services, permissions, addressBook, keypad, tabRequests, addCleanup }: Core): void {
+export function startDeviceSync({
+  services,
+  permissions,
+  addressBook,
+  keypad,
+  tabRequests,
+  addCleanup,
+}: Core): void {
   const reloadContacts = () => runInBackground(addressBook.reloadContacts());
   addCleanup(
     services.device.subscribeToResume(() => runInBackground(permissions.refreshStatuses())),

@@ -24,5 +24,8 @@ export function createNumberFormSchema(homeRegion: CountryCode) {
 }
 
 export const codeFormSchema = z.object({
-  code: z.string().trim().regex(/^\d{6}$/, "Enter the six digits from the text message."),
+  code: z
+    .string()
+    .trim()
+    .regex(/^\d{6}$/, "Enter the six digits from the text message."),
 });

@@ -3,10 +3,20 @@ import { captureScreen } from "../support/browser/screenshots";
 
 const INCOMING_CALLS = [
   { name: "scam", dialString: "+12025550173", expected: "Likely scam" },
-  { name: "loan", dialString: "+12125550147", expected: "Likely loan offer", fields: { carrierVerification: "failed" } },
+  {
+    name: "loan",
+    dialString: "+12125550147",
+    expected: "Likely loan offer",
+    fields: { carrierVerification: "failed" },
+  },
   { name: "business", dialString: "+14155550126", expected: "Verified business · Dentist" },
   { name: "spoofed", dialString: "+16695550190", expected: /may be spoofed/ },
-  { name: "contact", dialString: "+14155550142", expected: "Mobile · (415) 555-0142", fields: { carrierVerification: "passed" } },
+  {
+    name: "contact",
+    dialString: "+14155550142",
+    expected: "Mobile · (415) 555-0142",
+    fields: { carrierVerification: "passed" },
+  },
   { name: "low-score", dialString: "+16465550199", expected: /Spam score 52/ },
   { name: "hidden", dialString: "", expected: "Private number" },
 ];
@@ -53,7 +63,14 @@ test("the question after a short call", async ({ openPhone }) => {
 
 test("the SIM picker", async ({ openPhone }) => {
   const phone = await openPhone();
-  await phone.evaluateOnPhone(({ fakes }) => fakes.telephony.store.setState({ sims: [{ id: "sim-1", label: "Personal" }, { id: "sim-2", label: "Work" }] }));
+  await phone.evaluateOnPhone(({ fakes }) =>
+    fakes.telephony.store.setState({
+      sims: [
+        { id: "sim-1", label: "Personal" },
+        { id: "sim-2", label: "Work" },
+      ],
+    }),
+  );
   await phone.pressButton("Call Maya Alvarez");
   await expect(phone.getByText("Call with")).toBeVisible();
   await captureScreen(phone, "call-sim-picker");
