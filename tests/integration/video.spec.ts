@@ -11,13 +11,13 @@ import { expect, test as baseTest } from "../support/browser/fixtures";
 import { connectVideoCall, readCallStats, waitForNewFrame } from "../support/browser/video";
 
 const test = baseTest.extend({
-  turnEnvironment: async ({ browser: _browser }, provideFixture) => {
+  coturn: async ({ browser: _browser }, provideFixture) => {
     const coturn = await startCoturn();
-    await provideFixture({ ...coturn.environment, TURN_RELAY_ONLY: "true" });
+    await provideFixture(coturn);
     await coturn.stop();
   },
-  apiUrl: async ({ turnEnvironment }, provideFixture) => {
-    const server = await startApiServer({ environment: turnEnvironment });
+  apiUrl: async ({ coturn }, provideFixture) => {
+    const server = await startApiServer({ environment: { ...coturn.environment, TURN_RELAY_ONLY: "true" } });
     await provideFixture(server.url);
     await server.stop();
   },
@@ -31,8 +31,8 @@ async function readSelectedCandidateTypes(phone) {
 }
 
 /** Asks coturn for a relay with credentials that were issued at `issuedAt`. */
-function gatherCandidates(page, turnEnvironment, issuedAt) {
-  const { turnSettings } = createVideoGateways(turnEnvironment);
+function gatherCandidates(page, coturn, issuedAt) {
+  const { turnSettings } = createVideoGateways({ ...coturn.environment, TURN_RELAY_ONLY: "true" });
   return page.evaluate(
     async (configuration) => {
       const result = { candidateTypes: [], errorCodes: [] };
@@ -59,16 +59,28 @@ test("a relay-only video call carries frames both ways through coturn", async ({
   }
 });
 
-test("coturn grants a relay for current credentials", async ({ page, turnEnvironment }) => {
-  const { candidateTypes } = await gatherCandidates(page, turnEnvironment, new Date());
+test("a call reconnects after it loses its route", async ({ apiUrl, coturn, openPhone }) => {
+  const { caller, callee } = await connectVideoCall(openPhone, { apiUrl });
+  const readIceUsername = async () => (await readCallStats(callee)).find(({ type }) => type === "transport").iceLocalUsernameFragment;
+  const firstIceUsername = await readIceUsername();
+
+  await coturn.restart();
+
+  await expect.poll(readIceUsername).not.toBe(firstIceUsername);
+  await Promise.all([waitForNewFrame(caller), waitForNewFrame(callee)]);
+  await expect(caller.getByText("Reconnecting…")).toBeHidden();
+});
+
+test("coturn grants a relay for current credentials", async ({ page, coturn }) => {
+  const { candidateTypes } = await gatherCandidates(page, coturn, new Date());
 
   expect(candidateTypes).toContain("relay");
 });
 
-test("coturn refuses expired credentials", async ({ page, turnEnvironment }) => {
+test("coturn refuses expired credentials", async ({ page, coturn }) => {
   const issuedAt = subMinutes(new Date(), TURN_CREDENTIAL_LIFETIME_MIN + 1);
 
-  const { candidateTypes, errorCodes } = await gatherCandidates(page, turnEnvironment, issuedAt);
+  const { candidateTypes, errorCodes } = await gatherCandidates(page, coturn, issuedAt);
 
   expect(candidateTypes).toEqual([]);
   expect(errorCodes).toContain(401);

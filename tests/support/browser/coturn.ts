@@ -18,21 +18,13 @@ async function findFreePort() {
   return port;
 }
 
-/** Starts coturn on loopback. `environment` holds the settings that make the server issue credentials for it. */
-export async function startCoturn() {
-  const port = await findFreePort();
-  const secret = randomUUID();
-  const directory = await mkdtemp(path.join(tmpdir(), "ringwell-coturn-"));
+/** Runs turnserver until the returned function is called. It relays to loopback only. */
+async function spawnTurnServer({ port, secret, directory }) {
   const child = spawn(
     "turnserver",
     [
       ...["-n", "--no-cli", "--no-tls", "--no-dtls", "--log-file=stdout", "--realm=ringwell.test"],
-      ...[
-        `--listening-ip=${HOST}`,
-        `--listening-port=${port}`,
-        `--relay-ip=${HOST}`,
-        "--allow-loopback-peers",
-      ],
+      ...[`--listening-ip=${HOST}`, `--listening-port=${port}`, `--relay-ip=${HOST}`, "--allow-loopback-peers"],
       ...["--denied-peer-ip=0.0.0.0-255.255.255.255", `--allowed-peer-ip=${HOST}`],
       ...["--use-auth-secret", `--static-auth-secret=${secret}`],
       ...[`--pidfile=${path.join(directory, "pid")}`, `--db=${path.join(directory, "database")}`],
@@ -47,10 +39,28 @@ export async function startCoturn() {
     socket.destroy();
   }).toPass({ timeout: 30_000 });
 
-  async function stop() {
+  return async () => {
     child.kill("SIGKILL");
     await exited;
-    await rm(directory, { recursive: true });
-  }
-  return { environment: { TURN_URLS: `turn:${HOST}:${port}`, TURN_SECRET: secret }, stop };
+  };
+}
+
+/** Starts coturn on loopback. `environment` holds the settings that make the server issue credentials for it. */
+export async function startCoturn() {
+  const directory = await mkdtemp(path.join(tmpdir(), "ringwell-coturn-"));
+  const options = { port: await findFreePort(), secret: randomUUID(), directory };
+  let killProcess = await spawnTurnServer(options);
+
+  return {
+    environment: { TURN_URLS: `turn:${HOST}:${options.port}`, TURN_SECRET: options.secret },
+    /** Drops every allocation, as a change of network does. */
+    async restart() {
+      await killProcess();
+      killProcess = await spawnTurnServer(options);
+    },
+    async stop() {
+      await killProcess();
+      await rm(directory, { recursive: true });
+    },
+  };
 }

@@ -1,0 +1,35 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+
+import { createSampleContact } from "@/dev/sample-data/contacts";
+
+import { renderApp } from "../support/render-app";
+import { createServerCall, ICE_CONFIGURATION, NUMBER } from "./transport-harness";
+
+export const pressControl = async (role, name) => fireEvent.press(await screen.findByRole(role, { name }));
+
+/** The app of a signed-in user, whose contact Maya has `NUMBER`, on a server that accepts video calls. */
+export async function renderVideoApp({ isRegistered = true, prepare = (_phone) => {}, ...options } = {}) {
+  const app = await renderApp({
+    user: true,
+    contacts: [createSampleContact("Maya Alvarez", NUMBER)],
+    prepare(phone) {
+      const { api } = phone;
+      api.setHandler("GET /video-registrations/{number}", ({ params }) => ({ ...params, isRegistered }));
+      api.setHandler("POST /video-calls", () => ({
+        call: createServerCall({ direction: "outgoing" }),
+        iceConfiguration: ICE_CONFIGURATION,
+      }));
+      api.setHandler("POST /video-calls/{id}/answer", () => ICE_CONFIGURATION);
+      api.setHandler("POST /video-calls/{id}/end", () => undefined);
+      prepare(phone);
+    },
+    ...options,
+  });
+  const receiveEvent = (type, data) => act(async () => app.api.sendEvent({ type, data }));
+  return {
+    ...app,
+    receiveEvent,
+    receiveInvite: () => act(async () => app.push.simulateMessage({ type: "video.invite", data: createServerCall() })),
+    receiveSignal: (signal) => receiveEvent("video.signal", { callId: "server-call", signal }),
+  };
+}
