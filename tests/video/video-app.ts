@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { createSampleContact } from "@/dev/sample-data/contacts";
 
@@ -29,7 +29,19 @@ export async function renderVideoApp({ isRegistered = true, prepare = (_phone) =
   return {
     ...app,
     receiveEvent,
-    receiveInvite: () => act(async () => app.push.simulateMessage({ type: "video.invite", data: createServerCall() })),
+    receiveInvite: () => receiveEvent("video.invite", createServerCall()),
     receiveSignal: (signal) => receiveEvent("video.signal", { callId: "server-call", signal }),
   };
+}
+
+/** Answers Maya's call, and connects its media. */
+export async function renderConnectedCall(options = {}) {
+  const app = await renderVideoApp(options);
+  await app.receiveInvite();
+  await pressControl("button", "Answer");
+  await waitFor(() => expect(app.webRtc.connections[0]?.localDescription).toBeTruthy());
+  const [connection] = app.webRtc.connections;
+  await app.receiveSignal({ kind: "answer", sequence: 1, sdp: "answer" });
+  await act(async () => connection.simulateConnectionState("connected"));
+  return { ...app, connection };
 }

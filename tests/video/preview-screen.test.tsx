@@ -1,0 +1,89 @@
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+
+import { AR_ITEMS } from "@/lib/video/effects/ar-items";
+
+import { NUMBER } from "./transport-harness";
+import { pressControl, renderVideoApp } from "./video-app";
+
+const renderPreview = (options = {}) => renderVideoApp({ route: "VideoPreview", params: { number: NUMBER }, ...options });
+
+test("asks a guest to sign in, without checking the number", async () => {
+  const { api } = await renderPreview({ user: null });
+
+  expect(await screen.findByText("Sign in to continue")).toBeVisible();
+  expect(api.requests.filter(({ target }) => target.includes("video"))).toEqual([]);
+});
+
+test("places a normal call to an unregistered number", async () => {
+  const { telephony } = await renderPreview({ isRegistered: false });
+
+  await pressControl("button", "Make a normal call");
+
+  await waitFor(() => expect(telephony.store.getState().calls).toMatchObject([{ dialString: NUMBER }]));
+});
+
+test("refuses the user's own number", async () => {
+  await renderPreview({ user: { authSubject: NUMBER } });
+
+  expect(await screen.findByText("That’s your number")).toBeVisible();
+});
+
+test("offers to try again when the server cannot be reached", async () => {
+  await renderPreview({ prepare: ({ api }) => api.setReachable(false) });
+
+  expect(await screen.findByRole("button", { name: "Try again" })).toBeVisible();
+});
+
+test.each(["camera", "microphone"])("shows the picture once the %s is allowed", async (permission) => {
+  await renderPreview({ permissions: { [permission]: "denied" } });
+
+  await pressControl("button", "Allow");
+
+  expect(await screen.findByLabelText("Your video")).toBeVisible();
+});
+
+test("opens a camera that failed at first on the next attempt", async () => {
+  const { camera } = await renderPreview({ prepare: (phone) => void (phone.camera.state.isBroken = true) });
+  await screen.findByText("The camera didn’t start");
+  camera.state.isBroken = false;
+
+  await pressControl("button", "Try again");
+
+  expect(await screen.findByLabelText("Your video")).toBeVisible();
+});
+
+test("applies the chosen AR item to the camera", async () => {
+  const { camera } = await renderPreview();
+
+  await pressControl("radio", "Crown");
+
+  expect(camera.state.itemTexture).toBe(AR_ITEMS.find(({ id }) => id === "crown").texture);
+});
+
+test("keeps the beauty level after a restart", async () => {
+  const { restartRuntime } = await renderPreview();
+
+  fireEvent(await screen.findByLabelText("Beauty level"), "valueChange", 60);
+
+  expect((await restartRuntime()).video.effects.beautyStore.getState().level).toBe(60);
+});
+
+test("closes the camera and drops the AR item when the user goes back", async () => {
+  const { camera } = await renderPreview();
+  await pressControl("radio", "Crown");
+
+  await pressControl("button", "Back");
+
+  await waitFor(() => expect(camera.state).toMatchObject({ stream: null, itemTexture: null }));
+});
+
+test("hands the open camera over to the call", async () => {
+  const { camera } = await renderPreview();
+  await screen.findByLabelText("Your video");
+  const previewStream = camera.state.stream;
+
+  await pressControl("button", "Start video call");
+
+  expect(await screen.findByText("Calling…")).toBeVisible();
+  expect(camera.state.stream).toBe(previewStream);
+});
