@@ -1,22 +1,20 @@
 import { useKeepAwake } from "expo-keep-awake";
 import { LinearGradient } from "expo-linear-gradient";
+import { StatusBar } from "expo-status-bar";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStore } from "zustand";
 
+import { AudioRouteButton } from "@/app/calls/audio-route-button";
 import { RecordButton } from "@/app/recordings/record-button";
 import { RecordingIndicator } from "@/app/recordings/recording-indicator";
-import { CallButton } from "@/components/calls/call-button";
-import { CallStyleContext, DEFAULT_CALL_STYLE } from "@/components/calls/call-style";
 import { FIXED_COLORS, PALETTES } from "@/constants/tokens";
-import { useAction } from "@/hooks/use-action";
 import { useBackHandler } from "@/hooks/use-back-handler";
 import type { Caller } from "@/lib/callers/caller";
 import type { Call } from "@/lib/calls/call";
 import { useRuntime } from "@/lib/runtime/context";
 
-import { VideoCallEnded } from "./video-call-ended";
 import { VideoCallHeader } from "./video-call-header";
 import { VideoControls } from "./video-controls";
 import { VideoNotices } from "./video-notices";
@@ -28,32 +26,7 @@ const SCRIM_COLORS = [`${FIXED_COLORS.ink}CC`, `${FIXED_COLORS.ink}99`, `${FIXED
 const SCRIM_HEIGHT = 132;
 const RAIL_BUTTON_LAYOUT = { size: 48, hidesLabel: true };
 
-interface VideoCallScreenProps {
-  call: Call;
-  caller: Caller;
-}
-
-function AudioRail({ call }: { call: Call }) {
-  const { calls } = useRuntime();
-  const runAction = useAction();
-  const isOn = call.audioRoute === "speaker";
-  return (
-    <View className="gap-1 rounded-full bg-ink/70 p-1">
-      <CallButton
-        {...RAIL_BUTTON_LAYOUT}
-        icon="volume-up"
-        label="Speaker"
-        isOn={isOn}
-        onPress={() =>
-          runAction(calls.getTransport("video").setAudioRoute(call.id, isOn ? "earpiece" : "speaker"))
-        }
-      />
-      <RecordButton {...RAIL_BUTTON_LAYOUT} call={call} />
-    </View>
-  );
-}
-
-function CallInProgress({ call, caller }: VideoCallScreenProps) {
+export function VideoCallScreen({ call, caller }: { call: Call; caller: Caller }) {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const { video } = useRuntime();
   const insets = useSafeAreaInsets();
@@ -74,7 +47,9 @@ function CallInProgress({ call, caller }: VideoCallScreenProps) {
   useBackHandler(showsEffects, toggleEffects);
 
   return (
-    <View className="flex-1">
+    <View className="flex-1 bg-ink">
+      <StatusBar style="light" />
+      <LinearGradient colors={BACKDROP_COLORS} style={StyleSheet.absoluteFill} />
       <MainPicture call={call} caller={caller} side={isLocalMain ? "local" : "remote"} />
       <LinearGradient
         colors={SCRIM_COLORS}
@@ -86,7 +61,10 @@ function CallInProgress({ call, caller }: VideoCallScreenProps) {
       >
         <VideoCallHeader call={call} caller={caller} />
         <View className="flex-1 flex-row items-start justify-between">
-          <AudioRail call={call} />
+          <View className="gap-1 rounded-full bg-ink/70 p-1">
+            <AudioRouteButton {...RAIL_BUTTON_LAYOUT} call={call} />
+            <RecordButton {...RAIL_BUTTON_LAYOUT} call={call} />
+          </View>
           {isSendingVideo && isConnected && (
             <CornerPicture
               call={call}
@@ -108,24 +86,5 @@ function CallInProgress({ call, caller }: VideoCallScreenProps) {
         />
       </View>
     </View>
-  );
-}
-
-/** Ignores the call theme, since its colours were chosen for the theme's own background. */
-export function VideoCallScreen({ call, caller }: VideoCallScreenProps) {
-  const insets = useSafeAreaInsets();
-  return (
-    <CallStyleContext value={DEFAULT_CALL_STYLE}>
-      <View className="absolute inset-0 bg-ink">
-        <LinearGradient colors={BACKDROP_COLORS} style={StyleSheet.absoluteFill} />
-        {call.state === "ended" ? (
-          <View className="flex-1" style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}>
-            <VideoCallEnded call={call} caller={caller} />
-          </View>
-        ) : (
-          <CallInProgress key={call.id} call={call} caller={caller} />
-        )}
-      </View>
-    </CallStyleContext>
   );
 }

@@ -1,35 +1,27 @@
 import { getErrorMessage } from "@/lib/api/error-message";
-import { getDurationSec, type Call, type EndReason } from "@/lib/calls/call";
-import { formatTimer, joinDetails } from "@/lib/text/format";
+import type { Call, EndReason } from "@/lib/calls/call";
+import { getCallStatus } from "@/lib/calls/status";
+import { joinDetails } from "@/lib/text/format";
 
 import type { VideoState } from "./video-state";
 
-const END_TEXTS: Record<EndReason, string> = {
-  completed: "Call ended",
-  cancelled: "Call ended",
-  missed: "Missed video call",
-  declined: "Declined",
-  busy: "On another call",
-  noAnswer: "No answer",
-  failed: "Couldn’t connect",
+const UNANSWERED_TEXTS: Partial<Record<EndReason, string>> = {
+  declined: "They can’t take a video call right now.",
+  busy: "They’re on another call, and will see that you called.",
+  noAnswer: "They’ll see that you called.",
 };
 
 const START_ERROR_TEXTS = { not_registered: "This number isn’t signed in to Ringwell." };
 
-export function describeEnd(call: Call, { startError }: VideoState): string {
+/** `startError` is the server's refusal of `call`, if there was one. */
+export function describeFailure({ endReason }: Call, startError: unknown): string {
   if (startError) return getErrorMessage(startError, START_ERROR_TEXTS);
-  if (call.connectedAt === null) return END_TEXTS[call.endReason ?? "completed"];
-  return joinDetails(
-    call.endReason === "failed" ? "Connection lost" : "Call ended",
-    formatTimer(getDurationSec(call)),
-  );
+  return (endReason && UNANSWERED_TEXTS[endReason]) ?? "The connection was too weak for video.";
 }
 
 export function describeProgress(call: Call, state: VideoState, now: number): string {
-  if (call.state === "held") return "Paused";
-  if (call.state === "dialing") return state.isRemoteRinging ? "Ringing…" : "Calling…";
-  if (call.connectedAt === null) return "Connecting…";
-  if (call.state === "reconnecting") return "Reconnecting…";
-  const isHd = state.sendQuality === "hd" && state.isCameraOn && state.hasCamera;
-  return joinDetails(formatTimer((now - call.connectedAt) / 1000), isHd && "HD");
+  if (call.state === "dialing" && state.isRemoteRinging) return "Ringing…";
+  if (call.state === "reconnecting" && call.connectedAt === null) return "Connecting…";
+  const isHd = call.state === "active" && state.sendQuality === "hd" && state.isCameraOn && state.hasCamera;
+  return joinDetails(getCallStatus(call, now), isHd && "HD");
 }

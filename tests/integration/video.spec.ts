@@ -61,7 +61,8 @@ test("a relay-only video call carries frames both ways through coturn", async ({
 
 test("a call reconnects after it loses its route", async ({ apiUrl, coturn, openPhone }) => {
   const { caller, callee } = await connectVideoCall(openPhone, { apiUrl });
-  const readIceUsername = async () => (await readCallStats(callee)).find(({ type }) => type === "transport").iceLocalUsernameFragment;
+  const readIceUsername = async () =>
+    (await readCallStats(callee)).find(({ type }) => type === "transport").iceLocalUsernameFragment;
   const firstIceUsername = await readIceUsername();
 
   await coturn.restart();

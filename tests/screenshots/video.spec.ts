@@ -1,9 +1,21 @@
 import { createCredentials, createTestNumber, expect, test } from "../support/browser/fixtures";
 import { captureScreen } from "../support/browser/screenshots";
-import { getNumber, getRemoteVideo, openSignedInPhone, pressSwitch, startVideoCall, waitForNewFrame } from "../support/browser/video";
+import {
+  getNumber,
+  getRemoteVideo,
+  openSignedInPhone,
+  pressSwitch,
+  startVideoCall,
+  waitForNewFrame,
+} from "../support/browser/video";
 
 /** Sample contacts, so that the screens show names. Each test has its own, since tests run in parallel. */
-const NUMBERS = { jonah: "+14155550143", priya: "+14155550144", lukasz: "+14155550145", nora: "+14155550147" };
+const NUMBERS = {
+  jonah: "+14155550143",
+  priya: "+14155550144",
+  lukasz: "+14155550145",
+  nora: "+14155550147",
+};
 const ITEM_LOAD_DELAY_MS = 5_000;
 
 async function chooseItem({ page }, name) {
@@ -41,7 +53,7 @@ test("unanswered video call", async ({ openPhone }) => {
   await captureWithText(caller, "Ringing…", "video-ringing");
 
   await callee.pressButton("Decline");
-  await captureWithText(caller, "Declined", "video-declined");
+  await captureWithText(caller, "Call declined", "video-declined");
 });
 
 test("connected video call", async ({ openPhone }) => {
@@ -64,6 +76,8 @@ test("connected video call", async ({ openPhone }) => {
   await expect(getRemoteVideo(caller)).toBeHidden();
   await captureWithText(caller, "They’re muted", "video-call-camera-off");
 
-  await callee.evaluateOnPhone(({ runtime: { calls } }) => calls.getTransport("video").holdCall(calls.store.getState().calls[0].id));
+  await callee.evaluateOnPhone(({ runtime: { calls } }) =>
+    calls.getTransport("video").holdCall(calls.store.getState().calls[0].id),
+  );
   await captureWithText(callee, "Resume call", "video-call-paused");
 });

@@ -23,8 +23,8 @@ test("shows that the other phone is ringing", async () => {
 });
 
 test.each([
-  { reason: "declined", expected: "Declined" },
-  { reason: "busy", expected: "On another call" },
+  { reason: "declined", expected: "Call declined" },
+  { reason: "busy", expected: "Line busy" },
   { reason: "no_answer", expected: "No answer" },
 ])("shows “$expected” and offers a normal call", async ({ reason, expected }) => {
   const { receiveEvent } = await renderDialingCall();
@@ -72,7 +72,9 @@ test("warns of a weak connection", async () => {
 
   connection.availableOutgoingBitrate = 100_000;
 
-  expect(await screen.findByText("Weak connection", {}, { timeout: 10 * QUALITY_CHECK_INTERVAL_MS })).toBeVisible();
+  expect(
+    await screen.findByText("Weak connection", {}, { timeout: 10 * QUALITY_CHECK_INTERVAL_MS }),
+  ).toBeVisible();
 });
 
 test("pauses the video call when a cellular call is answered", async () => {
@@ -81,7 +83,9 @@ test("pauses the video call when a cellular call is answered", async () => {
 
   await act(() => telephony.answerCall(cellularCallId));
 
-  await waitFor(() => expect(runtime.calls.store.getState().calls[0]).toMatchObject({ transport: "video", state: "held" }));
+  await waitFor(() =>
+    expect(runtime.calls.store.getState().calls[0]).toMatchObject({ transport: "video", state: "held" }),
+  );
   expect(camera.state.stream.getTracks()).toEqual([{ kind: "video", enabled: false }]);
 });
 
@@ -93,5 +97,7 @@ test("rejects a blocked caller without ringing, and logs the call", async () => 
 
   await waitFor(() => expect(api.requests.at(-1)).toMatchObject({ body: { reason: "declined" } }));
   expect(callPresenter.store.getState().isCallScreenVisible).toBe(false);
-  expect(await runtime.callLog.readEntries(undefined, 5)).toMatchObject([{ transport: "video", direction: "rejected" }]);
+  expect(await runtime.callLog.readEntries(undefined, 5)).toMatchObject([
+    { transport: "video", direction: "rejected" },
+  ]);
 });

@@ -5,7 +5,8 @@ import { AR_ITEMS } from "@/lib/video/effects/ar-items";
 import { NUMBER } from "./transport-harness";
 import { pressControl, renderVideoApp } from "./video-app";
 
-const renderPreview = (options = {}) => renderVideoApp({ route: "VideoPreview", params: { number: NUMBER }, ...options });
+const renderPreview = (options = {}) =>
+  renderVideoApp({ route: "VideoPreview", params: { number: NUMBER }, ...options });
 
 test("asks a guest to sign in, without checking the number", async () => {
   const { api } = await renderPreview({ user: null });

@@ -24,7 +24,12 @@ async function spawnTurnServer({ port, secret, directory }) {
     "turnserver",
     [
       ...["-n", "--no-cli", "--no-tls", "--no-dtls", "--log-file=stdout", "--realm=ringwell.test"],
-      ...[`--listening-ip=${HOST}`, `--listening-port=${port}`, `--relay-ip=${HOST}`, "--allow-loopback-peers"],
+      ...[
+        `--listening-ip=${HOST}`,
+        `--listening-port=${port}`,
+        `--relay-ip=${HOST}`,
+        "--allow-loopback-peers",
+      ],
       ...["--denied-peer-ip=0.0.0.0-255.255.255.255", `--allowed-peer-ip=${HOST}`],
       ...["--use-auth-secret", `--static-auth-secret=${secret}`],
       ...[`--pidfile=${path.join(directory, "pid")}`, `--db=${path.join(directory, "database")}`],
