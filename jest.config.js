@@ -3,6 +3,7 @@ const ES_MODULE_PACKAGES = [
   "@react-native",
   "@react-navigation",
   "@?expo",
+  "@exodus/bytes",
   "@shopify/flash-list",
   "jose",
   "nativewind",

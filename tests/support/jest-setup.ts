@@ -17,5 +17,14 @@ jest.mock(
 );
 jest.mock("expo-font", () => ({ isLoaded: () => true, loadAsync: async () => {} }));
 
+// With Node's Buffer present, this library takes Expo's UTF-8-only TextDecoder for Node's. A phone has no Buffer.
+jest.mock("@exodus/bytes/encoding-lite.js", () => {
+  const { Buffer } = globalThis;
+  globalThis.Buffer = undefined;
+  const library = jest.requireActual("@exodus/bytes/encoding-lite.js");
+  globalThis.Buffer = Buffer;
+  return library;
+});
+
 setUpTests();
 configure({ asyncUtilTimeout: 15_000 });
