@@ -7,6 +7,7 @@ import { backgroundConnection } from "./background-connection";
 import { jsSipService } from "./jssip-service";
 import { createNetworkIdentity } from "./network-identity";
 import { createVoipPlatform } from "./voip-platform";
+import { webRtcCapture } from "./web-rtc-capture";
 
 export function createOperatorAdapters(): OperatorServices {
   // JsSIP expects the browser's WebRTC globals.
@@ -16,5 +17,6 @@ export function createOperatorAdapters(): OperatorServices {
     voipPlatform: createVoipPlatform(),
     networkIdentity: createNetworkIdentity(),
     backgroundConnection: Platform.OS === "android" ? backgroundConnection : null,
+    createWebRtcCapture: () => webRtcCapture,
   };
 }

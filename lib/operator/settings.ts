@@ -14,8 +14,7 @@ const settingsSchema = z.object({
   isRoamingEnabled: z.boolean().catch(false),
   isHomeEnabled: z.boolean().catch(false),
   homeNetwork: homeNetworkSchema.nullable().catch(null),
-  /** The `subscriberExpiresAt` whose reminder the user has dismissed. */
-  dismissedExpiry: z.string().nullable().catch(null),
+  dismissedReminderId: z.string().nullable().catch(null),
 });
 
 export type OperatorSettings = z.infer<typeof settingsSchema>;

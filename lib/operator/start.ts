@@ -1,7 +1,9 @@
+import type { startRecordings } from "@/lib/recordings/start";
 import { runInBackground } from "@/lib/runtime/background";
 import type { Core } from "@/lib/runtime/core";
 import { createSipConnection } from "@/lib/sip/connection";
 import { createSipTransport } from "@/lib/sip/transport";
+import type { startVideo } from "@/lib/video/start";
 import { startBackgroundCalls } from "@/lib/voip/background-calls";
 import { withSystemAudio } from "@/lib/voip/system-audio";
 import { startSystemCalls } from "@/lib/voip/system-calls";
@@ -10,8 +12,13 @@ import { createOperatorApi } from "./operator-api";
 import { DEFAULT_OPERATOR_SETTINGS, loadOperatorSettings } from "./settings";
 import { startWifiCalling } from "./wifi-calling";
 
-export async function startOperator(core: Core) {
-  const { services, session, calls } = core;
+interface OperatorSources extends Core {
+  recordings: Awaited<ReturnType<typeof startRecordings>>;
+  video: Awaited<ReturnType<typeof startVideo>>;
+}
+
+export async function startOperator(core: OperatorSources) {
+  const { services, session, calls, recordings, video } = core;
   const [settings, backgroundCalls] = await Promise.all([
     loadOperatorSettings(services.storage),
     startBackgroundCalls(core),
@@ -43,6 +50,8 @@ export async function startOperator(core: Core) {
     await calls.registerTransport("sip", withSystemAudio(sip.transport, services.voipPlatform)),
   );
   startSystemCalls(core, sip.hasRemoteAudio);
+  recordings.registerCapture("sip", services.createWebRtcCapture(sip.getPeerConnection));
+  recordings.registerCapture("video", services.createWebRtcCapture(video.getPeerConnection));
   const wifiCalling = startWifiCalling(core, { settings, connection, hasSipCalls: sip.hasCalls });
 
   return {

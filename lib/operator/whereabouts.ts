@@ -15,7 +15,7 @@ export function createWhereabouts({ services, permissions }: Core, settings: Sto
   async function readHomeFacts(): Promise<Omit<Whereabouts, "mobileRegion"> | null> {
     const { isHomeEnabled, homeNetwork } = settings.getState();
     if (!isHomeEnabled || !permissions.isGranted("location")) return null;
-    const wifiName = await services.networkIdentity.getWifiName();
+    const wifiName = await services.networkIdentity.getWifiName().catch(() => null);
     if (wifiName !== homeNetwork?.wifiName) return null;
     return { wifiName, position: await services.location.getPosition().catch(() => null) };
   }

@@ -46,7 +46,7 @@ export function startWifiCalling(core: Core, { settings, connection, hasSipCalls
   }
 
   function refreshConditions(): void {
-    runInBackground(whereabouts.refresh().finally(applyConditions));
+    runInBackground(whereabouts.refresh());
   }
 
   /** Also follows a move between two Wi-Fi networks, after which the old socket is dead. */
@@ -62,6 +62,7 @@ export function startWifiCalling(core: Core, { settings, connection, hasSipCalls
 
   core.addCleanup(
     connection.disconnect,
+    whereabouts.store.subscribe(applyConditions),
     settings.subscribe(refreshConditions),
     permissions.store.subscribe(refreshConditions),
     session.store.subscribe(applyConditions),
@@ -80,7 +81,6 @@ export function startWifiCalling(core: Core, { settings, connection, hasSipCalls
     /** The mobile network is read again, because it changes on landing without any change of Wi-Fi. */
     async selectTransport(dialString: string) {
       whereabouts.store.setState({ mobileRegion: await services.networkIdentity.getMobileRegion() });
-      applyConditions();
       return selectTransport(dialString, getConditions());
     },
   };

@@ -1,4 +1,5 @@
 import type { BackgroundConnectionService } from "./background-connection";
+import type { CallAudioCapture } from "./call-audio-capture";
 import type { NetworkIdentityService } from "./network-identity";
 import type { SipService } from "./sip";
 import type { VoipPlatform } from "./voip-platform";
@@ -9,4 +10,6 @@ export interface OperatorServices {
   networkIdentity: NetworkIdentityService;
   /** Null on iOS, which suspends a closed app. */
   backgroundConnection: BackgroundConnectionService | null;
+  /** Records the WebRTC audio of one transport's calls. */
+  createWebRtcCapture(getPeerConnection: (callId: string) => RTCPeerConnection | undefined): CallAudioCapture;
 }

@@ -11,7 +11,7 @@ function readCarrierVerification(assertedIdentity: string): Call["carrierVerific
 
 /** The caller chooses the From header's display name, so only the number is used. */
 export function readInviteCaller({ fromUser, assertedIdentity }: Omit<SipInvite, "session">): InviteCaller {
-  const [number] = fromUser.split(";");
+  const [number = ""] = fromUser.split(";");
   if (/^\+?\d{1,20}$/.test(number)) {
     return {
       dialString: number,

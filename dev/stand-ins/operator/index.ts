@@ -1,16 +1,22 @@
 import { jsSipService } from "@/adapters/operator/jssip-service";
 import type { Fakes } from "@/dev/fakes/fakes";
+import { devOptions } from "@/dev/options";
 import type { OperatorServices } from "@/lib/services/operator-services";
-import { SIMULATED_SIP_URL } from "@/server/dev/operator/numbers";
+
+import { createBrowserWebRtcCapture } from "./web-rtc-capture";
 
 export function createOperatorStandIns(fakes: Fakes): Partial<OperatorServices> {
+  fakes.simulatedCapture.store.setState({ files: fakes.cellularCapture.store.getState().files });
   return {
     sip: {
-      startUserAgent: (credentials, listener) =>
-        (credentials.websocketUrl === SIMULATED_SIP_URL ? fakes.sip : jsSipService).startUserAgent(
-          credentials,
-          listener,
-        ),
+      startUserAgent(credentials, listener) {
+        // The dev server names a `.invalid` domain unless it is given a real gateway.
+        const service = credentials.domain.endsWith(".invalid") ? fakes.sip : jsSipService;
+        return service.startUserAgent(credentials, listener);
+      },
     },
+    backgroundConnection: devOptions.platform === "ios" ? null : fakes.backgroundConnection,
+    createWebRtcCapture: (getPeerConnection) =>
+      createBrowserWebRtcCapture(getPeerConnection, fakes.simulatedCapture),
   };
 }

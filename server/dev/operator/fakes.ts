@@ -1,11 +1,11 @@
 import type { Config } from "../../src/config/config";
 import { readSipGateway, type OperatorGateways } from "../../src/operator/gateways";
 import { devEnvironment } from "../environment";
-import { SIMULATED_SIP_URL } from "./numbers";
 import { findSampleRatePlan } from "./rate-plans";
 
+/** For this domain the dev app uses its fake SIP client, and opens no connection. */
 const SIMULATED_SIP_GATEWAY = {
-  websocketUrl: SIMULATED_SIP_URL,
+  websocketUrl: "wss://sip.invalid",
   domain: "sip.invalid",
   secret: "development-only-sip-secret-000000",
 };

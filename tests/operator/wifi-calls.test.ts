@@ -1,0 +1,156 @@
+import { waitFor } from "@testing-library/react-native";
+
+import { REMOTE_NUMBER, startWifiPhone } from "./support";
+
+describe("an outgoing call", () => {
+  test("goes to the E.164 form of the dialed number", async () => {
+    const { dial } = await startWifiPhone();
+
+    expect((await dial("2025550143")).session.remoteUser).toBe(REMOTE_NUMBER);
+  });
+
+  test("sends the digits after a pause once it connects", async () => {
+    const { connectCall } = await startWifiPhone();
+
+    expect((await connectCall("2025550143,123")).session.requests.dtmfDigits).toBe(",123");
+  });
+
+  test("stays muted when it was muted before the answer", async () => {
+    const { dial, transport } = await startWifiPhone();
+    const { id, session } = await dial();
+
+    await transport.setMuted(id, true);
+    session.simulateEvent({ type: "accepted" });
+
+    expect(session.requests.isMuted).toBe(true);
+  });
+
+  test("sends no INVITE and frees the microphone when it is cancelled at once", async () => {
+    const { transport, getCalls, sip, webRtc } = await startWifiPhone();
+    const releaseStream = jest.spyOn(webRtc, "releaseStream");
+
+    await transport.placeCall(REMOTE_NUMBER);
+    await transport.hangUpCall(getCalls()[0].id);
+
+    await waitFor(() => expect(releaseStream).toHaveBeenCalled());
+    expect(sip.store.getState().sessions).toEqual([]);
+  });
+
+  test("fails when the gateway refuses the registration", async () => {
+    const { transport, getEndReason, sip, runtime, waitForStatus } = await startWifiPhone();
+    sip.store.setState({ registrationResult: "refused" });
+    runtime.operator.retryRegistration();
+    await waitForStatus("failed");
+
+    await transport.placeCall(REMOTE_NUMBER);
+
+    await waitFor(() => expect(getEndReason()).toBe("failed"));
+  });
+
+  test("fails when the microphone cannot be opened", async () => {
+    const { transport, getEndReason, webRtc } = await startWifiPhone();
+    jest.spyOn(webRtc, "openMicrophone").mockRejectedValue(new Error("The microphone is in use"));
+
+    await transport.placeCall(REMOTE_NUMBER);
+
+    await waitFor(() => expect(getEndReason()).toBe("failed"));
+  });
+});
+
+describe("an incoming call", () => {
+  test("connects when it is answered", async () => {
+    const { ring, transport, getCalls } = await startWifiPhone();
+    const { id } = await ring();
+
+    await transport.answerCall(id);
+
+    expect(getCalls()).toMatchObject([{ transport: "sip", state: "active", dialString: REMOTE_NUMBER }]);
+  });
+
+  test("from a blocked number is declined without reaching the system", async () => {
+    const { runtime, sip, voipPlatform } = await startWifiPhone();
+    const reportCall = jest.spyOn(voipPlatform, "reportCall");
+    await runtime.lists.addNumbers("blockedNumbers", [REMOTE_NUMBER]);
+
+    const session = sip.simulateIncomingCall(REMOTE_NUMBER);
+
+    await waitFor(() => expect(session.requests.refusal).toBe("declined"));
+    expect(reportCall).not.toHaveBeenCalled();
+  });
+
+  test("gets a busy signal while another call rings, and is logged as missed", async () => {
+    const { ring, sip, runtime } = await startWifiPhone();
+    await ring();
+
+    const session = sip.simulateIncomingCall("+12025550190");
+
+    expect(session.requests.refusal).toBe("busy");
+    await waitFor(async () =>
+      expect(await runtime.callLog.readEntries(undefined, 10)).toContainEqual(
+        expect.objectContaining({ number: "+12025550190", transport: "sip", direction: "missed" }),
+      ),
+    );
+  });
+
+  test("holds the first call when it is answered as a second one", async () => {
+    const { connectCall, ring, transport, getCalls } = await startWifiPhone();
+    const first = await connectCall();
+    const second = await ring("+12025550190");
+
+    await transport.answerCall(second.id);
+
+    expect(getCalls().map(({ state }) => state)).toEqual(["held", "active"]);
+    expect(first.session.requests.isHeld).toBe(true);
+  });
+});
+
+describe("a connected call", () => {
+  test("shows an interruption of its media until that recovers", async () => {
+    const { connectCall, getCalls } = await startWifiPhone();
+    const { session } = await connectCall();
+
+    session.simulateEvent({ type: "mediaInterrupted" });
+    expect(getCalls()[0].state).toBe("reconnecting");
+    session.simulateEvent({ type: "mediaConnected" });
+    expect(getCalls()[0].state).toBe("active");
+  });
+
+  test("is held when a cellular call is answered", async () => {
+    const { connectCall, telephony } = await startWifiPhone();
+    const { session } = await connectCall();
+
+    await telephony.answerCall(await telephony.simulateIncomingCall("+12025550190"));
+
+    await waitFor(() => expect(session.requests.isHeld).toBe(true));
+  });
+
+  test("frees the microphone when the other party hangs up", async () => {
+    const { connectCall, webRtc } = await startWifiPhone();
+    const { session } = await connectCall();
+
+    session.simulateEvent({ type: "ended", endedBy: "remote" });
+
+    expect(webRtc.openStreams.size).toBe(0);
+  });
+
+  test("is recorded when auto-record is on", async () => {
+    const { connectCall, runtime, simulatedCapture } = await startWifiPhone();
+    const startCapture = jest.spyOn(simulatedCapture, "startCapture").mockResolvedValue(undefined);
+    await runtime.recordings.settings.save({ autoRecord: true });
+
+    const { id } = await connectCall();
+
+    await waitFor(() =>
+      expect(startCapture).toHaveBeenCalledWith(id, expect.any(String), expect.any(Function)),
+    );
+  });
+
+  test("ends on sign-out", async () => {
+    const { connectCall, runtime } = await startWifiPhone();
+    const { session } = await connectCall();
+
+    await runtime.session.signOut();
+
+    expect(session.requests.isEnded).toBe(true);
+  });
+});
