@@ -1,7 +1,7 @@
-import { sql } from "drizzle-orm";
+import { sql, type SQL } from "drizzle-orm";
 
 import type { QueryExecutor } from "../database/connection";
-import { RECENT_WINDOW_DAYS, REPORT_WINDOW_DAYS } from "./score";
+import { RECENT_WINDOW_DAYS, REPORT_WINDOW_DAYS, SPAM_CATEGORIES } from "./score";
 import type { NumberReputation } from "./tables";
 
 const NUMBER_LOCK_NAMESPACE = 1;
@@ -11,6 +11,19 @@ const NUMBER_LOCK_COUNT = 127;
 // Hours, because the length of an interval in days depends on the session's time zone.
 const REPORT_WINDOW = sql.raw(`interval '${REPORT_WINDOW_DAYS * 24} hours'`);
 const RECENT_WINDOW = sql.raw(`interval '${RECENT_WINDOW_DAYS * 24} hours'`);
+
+function listCountColumns(prefix: string): SQL {
+  const categoryColumns = SPAM_CATEGORIES.map((category) => `${category}_count`);
+  const columns = ["report_count", "recent_reporter_count", ...categoryColumns, "expires_at"];
+  return sql.raw(columns.map((column) => prefix + column).join(", "));
+}
+
+const COUNT_COLUMNS = listCountColumns("");
+const STORED_COUNTS = listCountColumns("stored.");
+const NEW_COUNTS = listCountColumns("counts.");
+const CATEGORY_SUMS = sql.raw(
+  SPAM_CATEGORIES.map((category) => `coalesce(sum(count) filter (where category = '${category}'), 0)`).join(", "),
+);
 
 export function isExpired({ expiresAt }: NumberReputation, now: Date): boolean {
   return expiresAt !== null && expiresAt <= now;
@@ -58,27 +71,15 @@ export async function storeCounts(transaction: QueryExecutor, numbers: string[],
       from ranked_complaints where series_rank = 1
       union all
       select unnest(${sql.param(numbers)}::text[]), null, 0, false, null
+    ), counts (number, ${COUNT_COLUMNS}) as (
+      select number, sum(count), coalesce(sum(count) filter (where is_recent), 0), ${CATEGORY_SUMS}, min(expires_at)
+      from evidence group by number
     )
-    insert into number_reputations as stored (number, report_count, recent_reporter_count,
-      scam_count, ads_count, loan_count, survey_count, other_count, expires_at, updated_at)
-    select number, sum(count),
-      coalesce(sum(count) filter (where is_recent), 0),
-      coalesce(sum(count) filter (where category = 'scam'), 0),
-      coalesce(sum(count) filter (where category = 'ads'), 0),
-      coalesce(sum(count) filter (where category = 'loan'), 0),
-      coalesce(sum(count) filter (where category = 'survey'), 0),
-      coalesce(sum(count) filter (where category = 'other'), 0),
-      min(expires_at), ${currentTime}
-    from evidence group by number
-    on conflict (number) do update
-    set (report_count, recent_reporter_count, scam_count, ads_count, loan_count, survey_count, other_count,
-      expires_at, updated_at) = (excluded.report_count, excluded.recent_reporter_count, excluded.scam_count,
-      excluded.ads_count, excluded.loan_count, excluded.survey_count, excluded.other_count,
-      excluded.expires_at, excluded.updated_at)
-    where (stored.recent_reporter_count, stored.scam_count, stored.ads_count, stored.loan_count,
-      stored.survey_count, stored.other_count, stored.expires_at) is distinct from
-      (excluded.recent_reporter_count, excluded.scam_count, excluded.ads_count, excluded.loan_count,
-      excluded.survey_count, excluded.other_count, excluded.expires_at)`);
+    merge into number_reputations as stored using counts on counts.number = stored.number
+    when not matched then
+      insert (number, ${COUNT_COLUMNS}, updated_at) values (counts.number, ${NEW_COUNTS}, ${currentTime})
+    when matched and (${STORED_COUNTS}) is distinct from (${NEW_COUNTS}) then
+      update set (${COUNT_COLUMNS}, updated_at) = (${NEW_COUNTS}, ${currentTime})`);
 }
 
 /** Brings the stored counts of the distinct `numbers` up to `now`, in a transaction of its own. */
