@@ -22,7 +22,9 @@ const COUNT_COLUMNS = listCountColumns("");
 const STORED_COUNTS = listCountColumns("stored.");
 const NEW_COUNTS = listCountColumns("counts.");
 const CATEGORY_SUMS = sql.raw(
-  SPAM_CATEGORIES.map((category) => `coalesce(sum(count) filter (where category = '${category}'), 0)`).join(", "),
+  SPAM_CATEGORIES.map((category) => `coalesce(sum(count) filter (where category = '${category}'), 0)`).join(
+    ", ",
+  ),
 );
 
 export function isExpired({ expiresAt }: NumberReputation, now: Date): boolean {

@@ -1,5 +1,5 @@
-import { readFile, rm } from "node:fs/promises";
 import { once } from "node:events";
+import { readFile, rm } from "node:fs/promises";
 import { join, relative, resolve } from "node:path";
 
 import { sql } from "drizzle-orm";
@@ -46,6 +46,13 @@ describe("the production build", () => {
     expect(
       [`"${DEV_CODE}"`, DEV_MODERATOR_NUMBER, "development-only"].filter((text) => bundle.includes(text)),
     ).toEqual([]);
+  });
+
+  test("imports no development package", async () => {
+    const bundle = await readFile(join(buildDirectory, "main.js"), "utf8");
+    const { devDependencies } = JSON.parse(await readFile("package.json", "utf8"));
+
+    expect(Object.keys(devDependencies).filter((name) => bundle.includes(`from "${name}`))).toEqual([]);
   });
 
   test("refuses the dev code, and accepts the one that it sent over SMPP", async () => {
