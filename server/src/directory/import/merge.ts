@@ -7,7 +7,7 @@ import { addVocabulary } from "../search/spelling";
 import { splitWords } from "../search/words";
 import type { EditableField } from "../tables";
 
-const BATCH_SIZE = 5_000;
+const BATCH_SIZE = 1_000;
 
 function mergeColumn(field: EditableField, column: string = field): string {
   return `case when '${field}' = any(stored.edited_fields) then stored.${column}
