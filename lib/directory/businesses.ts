@@ -5,12 +5,17 @@ import type { Reputation, Schemas } from "@/lib/api/types";
 import { REPUTATION_QUERY_KEY } from "@/lib/reputation/reputations";
 import type { Core } from "@/lib/runtime/core";
 import type { Position } from "@/lib/services/location";
+import { joinDetails } from "@/lib/text/format";
+
+import { getCategoryDetails } from "./categories";
 
 export type Business = Schemas["Business"];
 
+export const OPENSTREETMAP_CREDIT = "© OpenStreetMap contributors";
+
 const BUSINESS_QUERY_KEY = "business";
 const SEARCH_QUERY_KEY = "business-search";
-export const MAX_QUERY_LENGTH = 100;
+
 /** Four decimals are about 11 m, so a drifting position does not repeat the search. */
 const POSITION_DECIMAL_COUNT = 4;
 
@@ -20,6 +25,16 @@ export interface BusinessSearch {
   position?: Position;
   sort?: "relevance" | "distance";
   limit?: number;
+}
+
+/** "Café · 12 Ferry Lane" */
+export function describeBusiness({ category, address }: Pick<Business, "category" | "address">): string {
+  return joinDetails(getCategoryDetails(category).label, address);
+}
+
+/** Codes, and digits after a pause or a wait, can be PINs, so a dial string that has them is never sent. */
+export function isSearchableDialString(dialString: string): boolean {
+  return /^\+?\d{4,15}$/.test(dialString);
 }
 
 export function getBusinessQueryOptions(api: ApiClient, id: string) {

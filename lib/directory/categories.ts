@@ -13,6 +13,8 @@ export const CATEGORY_GROUPS = {
 
 export type CategoryGroup = keyof typeof CATEGORY_GROUPS;
 
+export const CATEGORY_GROUP_NAMES = Object.keys(CATEGORY_GROUPS) as CategoryGroup[];
+
 export interface CategoryDetails {
   label: string;
   icon: IconName;
@@ -63,6 +65,6 @@ export function getCategoryDetails(category: string): CategoryDetails {
     const [, group, label, icon] = entry;
     return { label, icon, tone: CATEGORY_GROUPS[group].tone };
   }
-  const words = category === FALLBACK_CATEGORY ? "business" : category.replaceAll("_", " ");
+  const words = category === FALLBACK_CATEGORY ? "other business" : category.replaceAll("_", " ");
   return { label: words.charAt(0).toUpperCase() + words.slice(1), icon: "storefront", tone: "primary" };
 }

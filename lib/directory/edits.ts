@@ -6,9 +6,10 @@ import { readData, type ApiClient } from "@/lib/api/client";
 import { ACCOUNT_QUERY_KEY } from "@/lib/api/query-client";
 import type { Schemas } from "@/lib/api/types";
 import { formatNumber } from "@/lib/numbers/phone-number";
+import type { Core } from "@/lib/runtime/core";
 import type { Position } from "@/lib/services/location";
 
-import type { Business } from "./businesses";
+import { invalidateBusiness, type Business } from "./businesses";
 
 export type DirectoryEdit = Schemas["DirectoryEdit"];
 export type ListingChange = Schemas["ListingChange"];
@@ -24,17 +25,18 @@ export const EDIT_ERROR_MESSAGES = {
   rate_limited: "You’ve sent a lot of suggestions today. Try again tomorrow.",
 };
 
+/** Returns the E.164 form of `text` if it is a valid number with the calling code of `homeRegion`. */
+export function parseNationalNumber(text: string, homeRegion: CountryCode): string | undefined {
+  const phoneNumber = parsePhoneNumberFromString(text.trim(), { defaultCountry: homeRegion, extract: false });
+  const isNational = phoneNumber?.countryCallingCode === getCountryCallingCode(homeRegion);
+  return isNational && phoneNumber.isValid() ? phoneNumber.number : undefined;
+}
+
 export function createListingFormSchema(homeRegion: CountryCode) {
-  const numberSchema = z.string().transform((text, context) => {
-    const phoneNumber = parsePhoneNumberFromString(text.trim(), {
-      defaultCountry: homeRegion,
-      extract: false,
-    });
-    const isNational = phoneNumber?.countryCallingCode === getCountryCallingCode(homeRegion);
-    if (isNational && phoneNumber.isValid()) return phoneNumber.number as string;
-    context.addIssue("Enter a full national number, with its area code.");
-    return z.NEVER;
-  });
+  const numberSchema = z
+    .string()
+    .transform((text) => parseNationalNumber(text, homeRegion))
+    .pipe(z.string("Enter a full national number, with its area code."));
   return z.object({
     name: z.string().trim().min(1, "Enter the business’s name."),
     number: numberSchema,
@@ -49,21 +51,13 @@ export function createListingFormSchema(homeRegion: CountryCode) {
 export type ListingFormValues = z.input<ReturnType<typeof createListingFormSchema>>;
 export type ListingFormResult = z.output<ReturnType<typeof createListingFormSchema>>;
 
-export function createFormValues(
-  business: Business | undefined,
-  number: string,
-  homeRegion: CountryCode,
-): ListingFormValues {
-  return {
-    name: business?.name ?? "",
-    number: formatNumber(business?.number ?? number, homeRegion),
-    category: business?.category ?? "",
-    address: business?.address ?? "",
-    position: business ? { lat: business.lat, lon: business.lon } : null,
-  };
+export function createFormValues(listing: ListingChange, homeRegion: CountryCode): ListingFormValues {
+  const { name = "", number = "", category = "", address = "", lat, lon } = listing;
+  const position = lat === undefined || lon === undefined ? null : { lat, lon };
+  return { name, number: formatNumber(number, homeRegion), category, address, position };
 }
 
-/** Sends only what the user changed, so that it cannot undo a change that was approved while the form was open. */
+/** Holds only what the user changed, so that it cannot undo a change that was approved while the form was open. */
 export function buildProposal(
   { position, ...fields }: ListingFormResult,
   business: Business | undefined,
@@ -84,4 +78,17 @@ export function getEditsQueryOptions(api: ApiClient) {
     getNextPageParam: (page) => page.nextCursor,
     meta: { isLive: true },
   });
+}
+
+export async function sendEdit(core: Core, businessId: string | undefined, proposed: ListingChange): Promise<DirectoryEdit> {
+  const edit = await readData(core.api.POST("/directory-edits", { body: { businessId, proposed } }));
+  void core.queryClient.invalidateQueries({ queryKey: EDITS_QUERY_KEY });
+  if (edit.status === "approved" && edit.businessId) invalidateBusiness(core, { id: edit.businessId, number: edit.proposed.number });
+  return edit;
+}
+
+export async function withdrawEdit({ api, queryClient }: Core, id: string): Promise<void> {
+  await api
+    .DELETE("/directory-edits/{id}", { params: { path: { id } } })
+    .finally(() => queryClient.invalidateQueries({ queryKey: EDITS_QUERY_KEY }));
 }

@@ -1,14 +1,18 @@
 import type { Position } from "@/lib/services/location";
-import type { MapCamera, MapSize, TileAddress } from "@/lib/services/maps";
+import type { MapCamera, MapInfo, MapSize, TileAddress } from "@/lib/services/maps";
 
 export const TILE_SIZE = 256;
 const MAX_LAT = 85;
+/** The most detailed tiles stay readable when they are enlarged this much. */
+const MAX_OVERZOOM_LEVELS = 1;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 
 export interface Point {
   x: number;
   y: number;
 }
+
+type ZoomRange = Pick<MapInfo, "minZoom" | "maxZoom">;
 
 export interface Insets {
   top: number;
@@ -48,8 +52,15 @@ export function panCamera({ center, zoom }: MapCamera, offset: Point): MapCamera
   return { center: unprojectPoint({ x: x - offset.x, y: y - offset.y }, zoom), zoom };
 }
 
-/** The closest camera, up to `maxZoom`, that shows all `positions` inside `insets`. */
-export function fitCamera(positions: Position[], size: MapSize, insets: Insets, maxZoom: number): MapCamera {
+/** Zooms by `levelCount` levels around the point at `offset` from the map's middle. */
+export function zoomCamera(camera: MapCamera, levelCount: number, range: ZoomRange, offset = { x: 0, y: 0 }): MapCamera {
+  const zoom = clamp(camera.zoom + levelCount, range.minZoom, range.maxZoom + MAX_OVERZOOM_LEVELS);
+  const { center } = panCamera(camera, { x: -offset.x, y: -offset.y });
+  return panCamera({ center, zoom }, offset);
+}
+
+/** The closest camera within `range` that shows all `positions` inside `insets`. */
+export function fitCamera(positions: Position[], size: MapSize, insets: Insets, range: ZoomRange): MapCamera {
   const points = positions.map((position) => projectPosition(position, 0));
   const [west, east] = findRange(points.map(({ x }) => x));
   const [north, south] = findRange(points.map(({ y }) => y));
@@ -59,7 +70,7 @@ export function fitCamera(positions: Position[], size: MapSize, insets: Insets, 
   );
   const camera = {
     center: unprojectPoint({ x: (west + east) / 2, y: (north + south) / 2 }, 0),
-    zoom: clamp(Math.log2(scale), 0, maxZoom),
+    zoom: Math.max(range.minZoom, Math.min(range.maxZoom, Math.log2(scale))),
   };
   return panCamera(camera, { x: (insets.left - insets.right) / 2, y: (insets.top - insets.bottom) / 2 });
 }

@@ -7,6 +7,10 @@ import type { Schemas } from "@/lib/api/types";
 import type { Position } from "@/lib/services/location";
 import { formatDuration } from "@/lib/text/format";
 
+import { measureDistanceM } from "./distance";
+
+const MAX_SUGGESTED_WALK_M = 1_200;
+
 export type TravelMode = Schemas["TravelMode"];
 export type RouteStep = Schemas["RouteStep"];
 
@@ -44,6 +48,10 @@ export const ROUTE_ERROR_MESSAGES = {
   route_too_long: "It’s too far for this kind of travel.",
   routing_unavailable: "Ringwell can’t give directions right now.",
 };
+
+export function suggestTravelMode(origin: Position | undefined, destination: Position): TravelMode {
+  return origin && measureDistanceM(origin, destination) <= MAX_SUGGESTED_WALK_M ? "walking" : "driving";
+}
 
 export function formatTravelTime(durationS: number): string {
   return formatDuration(Math.max(60, durationS));

@@ -3,11 +3,13 @@ import { infiniteQueryOptions } from "@tanstack/react-query";
 import { readData, type ApiClient } from "@/lib/api/client";
 import { ACCOUNT_QUERY_KEY } from "@/lib/api/query-client";
 import type { Schemas } from "@/lib/api/types";
+import type { Core } from "@/lib/runtime/core";
 
 export type QueueItem = Schemas["QueueItem"];
 export type Decision = Schemas["ModerationDecision"]["decision"];
 
-export const QUEUE_QUERY_KEY = [ACCOUNT_QUERY_KEY, "moderation-queue"];
+const QUEUE_QUERY_KEY = [ACCOUNT_QUERY_KEY, "moderation-queue"];
+export const MAX_NOTE_LENGTH = 200;
 
 export const DECISION_ERROR_MESSAGES = {
   already_decided: "Someone else has already dealt with this.",
@@ -24,7 +26,14 @@ export function getQueueQueryOptions(api: ApiClient) {
   });
 }
 
-export interface DecisionText {
+/** Reloads the queue after a failure too, since another moderator may have decided the item. */
+export async function sendDecision({ api, queryClient }: Core, id: string, body: { decision: Decision; note: string }) {
+  await api
+    .POST("/moderation/{id}", { params: { path: { id } }, body })
+    .finally(() => queryClient.invalidateQueries({ queryKey: QUEUE_QUERY_KEY }));
+}
+
+interface DecisionText {
   label: string;
   /** What the decision does for everyone, shown before it is confirmed. */
   consequence: string;

@@ -3,6 +3,7 @@ import type { ComponentType } from "react";
 import type { Schemas } from "@/lib/api/types";
 
 import type { Position } from "./location";
+import type { Unsubscribe } from "./subscription";
 
 export interface MapCamera {
   center: Position;
@@ -53,6 +54,8 @@ export interface MapService {
   /** Null where the platform's map view cannot run; the app then draws the tiles itself. */
   NativeMap: ComponentType<MapSurfaceProps> | null;
   tileBundle: TileBundle | null;
+  /** Keeps the screen from sleeping until the result is called. */
+  keepScreenOn(): Unsubscribe;
   /** A link that opens directions to `destination` in the phone's maps app. */
   buildDirectionsUrl(destination: Position & { name: string }, mode: Schemas["TravelMode"]): string;
 }

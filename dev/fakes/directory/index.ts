@@ -5,6 +5,7 @@ export function createDirectoryFakes(): DirectoryServices {
     maps: {
       NativeMap: null,
       tileBundle: null,
+keepScreenOn: () => () => {},
       buildDirectionsUrl: ({ lat, lon }, mode) => `geo:${lat},${lon}?mode=${mode}`,
     },
   };
