@@ -1,5 +1,4 @@
 import Constants from "expo-constants";
-import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import { Platform } from "react-native";
 
 import { runInBackground } from "@/lib/runtime/background";
@@ -9,13 +8,6 @@ import { buildAndroidDirectionsUrl, buildIosDirectionsUrl } from "./directions-l
 import { NativeMap } from "./native-map";
 import { loadTileBundle } from "./tile-bundle";
 import { seedTileCache } from "./tile-cache";
-
-const KEEP_AWAKE_TAG = "guidance";
-
-function keepScreenOn() {
-  runInBackground(activateKeepAwakeAsync(KEEP_AWAKE_TAG));
-  return () => runInBackground(deactivateKeepAwake(KEEP_AWAKE_TAG));
-}
 
 export function createDirectoryAdapters(): DirectoryServices {
   const isIos = Platform.OS === "ios";
@@ -27,7 +19,8 @@ export function createDirectoryAdapters(): DirectoryServices {
   return {
     maps: {
       NativeMap: canUseNativeMap ? NativeMap : null,
-      tileBundle, keepScreenOn, buildDirectionsUrl: isIos ? buildIosDirectionsUrl : buildAndroidDirectionsUrl,
+      tileBundle,
+      buildDirectionsUrl: isIos ? buildIosDirectionsUrl : buildAndroidDirectionsUrl,
     },
   };
 }

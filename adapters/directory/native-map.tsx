@@ -40,8 +40,9 @@ export function NativeMap({
   // Apple Maps does not say whether a gesture moved the map, so a touch marks the next move as the user's.
   function handleRegionChange(region: Region) {
     if (!isMovedByUser.current) return;
-    reportedCamera.current = convertToCamera(region, size);
-    onCameraChange?.(reportedCamera.current);
+    const nextCamera = convertToCamera(region, size);
+    reportedCamera.current = nextCamera;
+    onCameraChange?.(() => nextCamera);
   }
 
   return (

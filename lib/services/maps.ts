@@ -3,7 +3,6 @@ import type { ComponentType } from "react";
 import type { Schemas } from "@/lib/api/types";
 
 import type { Position } from "./location";
-import type { Unsubscribe } from "./subscription";
 
 export interface MapCamera {
   center: Position;
@@ -34,8 +33,11 @@ export interface MapSurfaceProps {
   size: MapSize;
   tileServer: TileServer;
   camera: MapCamera;
-  /** Called when the user pans or zooms. Without it, the map does not react to touch. */
-  onCameraChange?(camera: MapCamera): void;
+  /**
+   * Called when the user pans or zooms. It takes a function, because several gesture events can arrive between
+   * two renders. Without it, the map does not react to touch.
+   */
+  onCameraChange?(getNextCamera: (current: MapCamera) => MapCamera): void;
   pin?: Position;
   userPosition?: Position;
   route?: Position[];
@@ -54,8 +56,6 @@ export interface MapService {
   /** Null where the platform's map view cannot run; the app then draws the tiles itself. */
   NativeMap: ComponentType<MapSurfaceProps> | null;
   tileBundle: TileBundle | null;
-  /** Keeps the screen from sleeping until the result is called. */
-  keepScreenOn(): Unsubscribe;
   /** A link that opens directions to `destination` in the phone's maps app. */
   buildDirectionsUrl(destination: Position & { name: string }, mode: Schemas["TravelMode"]): string;
 }

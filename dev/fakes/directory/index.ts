@@ -5,7 +5,6 @@ export function createDirectoryFakes(): DirectoryServices {
     maps: {
       NativeMap: null,
       tileBundle: null,
-keepScreenOn: () => () => {},
       buildDirectionsUrl: ({ lat, lon }, mode) => `geo:${lat},${lon}?mode=${mode}`,
     },
   };

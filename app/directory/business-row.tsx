@@ -1,0 +1,30 @@
+import { useNavigation } from "@react-navigation/native";
+
+import { useFormatDistance } from "@/app/maps/use-format-distance";
+import { Icon } from "@/components/ui/icon";
+import { IconButton } from "@/components/ui/icon-button";
+import { ListRow } from "@/components/ui/list-row";
+import { useDialer } from "@/hooks/use-dialer";
+import { describeBusiness, type Business } from "@/lib/directory/businesses";
+
+import { CategoryAvatar } from "./category-avatar";
+
+export function BusinessRow({ business, subtitle = describeBusiness(business) }: { business: Business; subtitle?: string }) {
+  const navigation = useNavigation();
+  const placeCall = useDialer();
+  const formatDistance = useFormatDistance();
+  const { id, name, number, category, verified, distanceM } = business;
+  const distance = distanceM === undefined ? undefined : formatDistance(distanceM);
+  return (
+    <ListRow
+      leading={<CategoryAvatar category={category} />}
+      title={name}
+      titleSuffix={verified && <Icon name="verified" size={16} color="primary" />}
+      subtitle={subtitle}
+      meta={distance}
+      accessibilityLabel={[name, verified && "verified", subtitle, distance].filter(Boolean).join(", ")}
+      onPress={() => navigation.navigate("Business", { businessId: id })}
+      action={<IconButton icon="call" label={`Call ${name}`} color="primary" size={22} onPress={() => placeCall(number)} />}
+    />
+  );
+}

@@ -1,0 +1,130 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { Button } from "@/components/ui/button";
+import { Chip, ChipRow } from "@/components/ui/chip";
+import { IconButton } from "@/components/ui/icon-button";
+import { ListSkeleton } from "@/components/ui/skeleton";
+import { Text } from "@/components/ui/text";
+import { useAction } from "@/hooks/use-action";
+import { useDialer } from "@/hooks/use-dialer";
+import { getErrorMessage } from "@/lib/api/error-message";
+import { describeBusiness, type Business } from "@/lib/directory/businesses";
+import { formatTravelTime, ROUTE_ERROR_MESSAGES, suggestTravelMode, TRAVEL_MODES, type Route, type TravelMode } from "@/lib/maps/route";
+import { useRuntime } from "@/lib/runtime/context";
+import { cn } from "@/lib/styles/cn";
+import { joinDetails } from "@/lib/text/format";
+
+import { DirectionsNotice } from "./directions-notice";
+import { MapButton } from "./map-button";
+import { MapView } from "./map-view";
+import { RouteSteps } from "./route-steps";
+import { useFormatDistance } from "./use-format-distance";
+import { usePosition } from "./use-position";
+import { useRoutes } from "./use-routes";
+
+/** Clears the Back button, the pin's height and the zoom buttons. */
+const ROUTE_INSETS = { top: 72, right: 84, bottom: 44, left: 48 };
+
+interface RoutePreviewProps {
+  business: Business;
+  onStart(route: Route, mode: TravelMode): void;
+}
+
+export function RoutePreview({ business, onStart }: RoutePreviewProps) {
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const { maps, device } = useRuntime().services;
+  const formatDistance = useFormatDistance();
+  const placeCall = useDialer();
+  const runAction = useAction();
+  const { position, isLocating, permission, refreshPosition } = usePosition();
+  const routes = useRoutes(position, business);
+  const [chosenMode, setChosenMode] = useState<TravelMode>();
+  const mode = chosenMode ?? suggestTravelMode(position, business);
+  const { data: route, error, refetch } = routes[mode];
+
+  const isUnavailable = !route && !isLocating && (!position || error !== null);
+
+  const openMapsApp = () => runAction(device.openUrl(maps.buildDirectionsUrl(business, mode)));
+
+  function describeMode(candidate: TravelMode): string {
+    const { data } = routes[candidate];
+    if (!data) return TRAVEL_MODES[candidate].label;
+    return joinDetails(formatTravelTime(data.durationS), candidate === mode && formatDistance(data.distanceM));
+  }
+
+  function renderSteps() {
+    if (route) return <RouteSteps steps={route.steps} />;
+    if (!isUnavailable) return <ListSkeleton rowCount={2} />;
+    if (!permission.isGranted) {
+      const action = { label: "Allow location", onPress: permission.requestPermission };
+      return <DirectionsNotice reason="Ringwell needs your location to find a route." action={action} />;
+    }
+    if (!position) {
+      const action = { label: "Try again", onPress: refreshPosition };
+      return <DirectionsNotice reason="Your phone can’t find its location. Check that location is on." action={action} />;
+    }
+    
+    const action = { label: "Try again", onPress: () => void refetch() };
+    return <DirectionsNotice reason={getErrorMessage(error, ROUTE_ERROR_MESSAGES)} action={action} />;
+  }
+
+  return (
+    <View className="flex-1 bg-surface">
+      <MapView
+        label={route ? `Map of the route to ${business.name}` : `Map showing ${business.name}`}
+        focus={route ? [...route.points, route.origin, business] : [business]}
+        focusInsets={route ? ROUTE_INSETS : undefined}
+        pin={business}
+        userPosition={position}
+        route={route?.points}
+        isInteractive
+        className="flex-1"
+      />
+      <View className="absolute left-3 top-3">
+        <MapButton icon="arrow-back" label="Back" onPress={() => navigation.goBack()} />
+      </View>
+      <View className={cn("border-t border-border", isUnavailable ? "max-h-[60%]" : "h-[46%] min-h-[290px]")} style={{ paddingBottom: insets.bottom }}>
+        <View className="flex-row items-center pl-5 pr-2 pt-3">
+          <View className="flex-1">
+            <Text role="heading" variant="title" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+              {business.name}
+            </Text>
+            <Text variant="detail" color="muted" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+              {describeBusiness(business)}
+            </Text>
+          </View>
+          {route && <IconButton icon="open-in-new" label="Open in maps app" color="primary" onPress={openMapsApp} />}
+        </View>
+        <ScrollView contentContainerClassName="pt-1.5">
+          {position && (
+            <ChipRow>
+              {(["walking", "driving"] as const).map((candidate) => (
+                <Chip
+                  key={candidate}
+                  icon={TRAVEL_MODES[candidate].icon}
+                  label={describeMode(candidate)}
+                  accessibilityLabel={`${TRAVEL_MODES[candidate].label}, ${describeMode(candidate)}`}
+                  isSelected={candidate === mode}
+                  onPress={() => setChosenMode(candidate)}
+                />
+              ))}
+            </ChipRow>
+          )}
+          {renderSteps()}
+        </ScrollView>
+        <View className="flex-row gap-2 px-4 py-3">
+          {route ? (
+            <Button label="Start" icon="navigation" className="flex-1" onPress={() => onStart(route, mode)} />
+          ) : (
+            <Button label="Maps app" icon="open-in-new" className="flex-1 px-2" onPress={openMapsApp} />
+          )}
+          <Button label="Call" icon="call" variant="tinted" className="flex-1" onPress={() => placeCall(business.number)} />
+        </View>
+      </View>
+    </View>
+  );
+}

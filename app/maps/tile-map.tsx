@@ -1,0 +1,72 @@
+
+import { useColorScheme, View } from "react-native";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import Svg, { Circle, G, Polyline } from "react-native-svg";
+
+import { FIXED_COLORS, PALETTES } from "@/constants/tokens";
+import { convertToScreen, panCamera, zoomCamera } from "@/lib/maps/projection";
+import type { MapSurfaceProps } from "@/lib/services/maps";
+
+import { MapPin } from "./map-pin";
+import { TileLayer } from "./tile-layer";
+
+/** The tiles are light in both colour schemes. */
+const ROUTE_COLOR = PALETTES.light.primary;
+
+function createMapGesture({ size, tileServer, onCameraChange: moveCamera }: Required<Pick<MapSurfaceProps, "size" | "tileServer" | "onCameraChange">>) {
+  function zoomAround(x: number, y: number, levelCount: number) {
+    const offset = { x: x - size.width / 2, y: y - size.height / 2 };
+    moveCamera((current) => zoomCamera(current, levelCount, tileServer, offset));
+  }
+
+  return Gesture.Simultaneous(
+    Gesture.Pan()
+      .runOnJS(true)
+      .averageTouches(true)
+      .onChange(({ changeX, changeY }) => moveCamera((current) => panCamera(current, { x: changeX, y: changeY }))),
+    Gesture.Pinch()
+      .runOnJS(true)
+      .onChange(({ focalX, focalY, scaleChange }) => zoomAround(focalX, focalY, Math.log2(scaleChange))),
+    Gesture.Tap()
+      .runOnJS(true)
+      .numberOfTaps(2)
+      .maxDistance(10)
+      .onStart(({ x, y }) => zoomAround(x, y, 1)),
+  );
+}
+
+/** The app's own map view, for where react-native-maps cannot run. */
+export function TileMap({ size, tileServer, camera, onCameraChange, pin, userPosition, route }: MapSurfaceProps) {
+  const isDark = useColorScheme() === "dark";
+  const userPoint = userPosition && convertToScreen(userPosition, camera, size);
+  const routePoints = route
+    ?.map((position) => convertToScreen(position, camera, size))
+    .map(({ x, y }) => `${x.toFixed(1)},${y.toFixed(1)}`)
+    .join(" ");
+
+  const content = (
+    <View collapsable={false} className="overflow-hidden" style={size}>
+      <TileLayer camera={camera} size={size} tileServer={tileServer} />
+      {isDark && <View className="absolute inset-0 bg-black/30" />}
+      <View className="absolute inset-0">
+        <Svg {...size}>
+          {routePoints && (
+            <G fill="none" strokeLinecap="round" strokeLinejoin="round">
+              <Polyline points={routePoints} stroke={FIXED_COLORS.white} strokeWidth={10} />
+              <Polyline testID="route-line" points={routePoints} stroke={ROUTE_COLOR} strokeWidth={6} />
+            </G>
+          )}
+          {userPoint && (
+            <G fill={ROUTE_COLOR}>
+              <Circle cx={userPoint.x} cy={userPoint.y} r={20} opacity={0.16} />
+              <Circle cx={userPoint.x} cy={userPoint.y} r={9} stroke={FIXED_COLORS.white} strokeWidth={3} />
+            </G>
+          )}
+        </Svg>
+      </View>
+      {pin && <MapPin point={convertToScreen(pin, camera, size)} />}
+    </View>
+  );
+  if (!onCameraChange) return content;
+  return <GestureDetector gesture={createMapGesture({ size, tileServer, onCameraChange })}>{content}</GestureDetector>;
+}

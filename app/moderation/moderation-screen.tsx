@@ -1,0 +1,75 @@
+import { useNavigation } from "@react-navigation/native";
+import { useInfiniteQuery } from "@tanstack/react-query";
+import { useState } from "react";
+import { View } from "react-native";
+
+import { PagedList } from "@/app/directory/paged-list";
+import { SignedOutState } from "@/components/signed-out-state";
+import { Button } from "@/components/ui/button";
+import { Card } from "@/components/ui/card";
+import { EmptyState } from "@/components/ui/empty-state";
+import { Screen } from "@/components/ui/screen";
+import { useUser } from "@/hooks/use-user";
+import { getDecisionTexts, getQueueQueryOptions, type Decision, type QueueItem } from "@/lib/moderation/queue";
+import { useRuntime } from "@/lib/runtime/context";
+
+import { DecisionSheet } from "./decision-sheet";
+import { DisputeEvidence } from "./dispute-evidence";
+import { ListingEvidence } from "./listing-evidence";
+
+function QueueCard({ item, onDecide }: { item: QueueItem; onDecide(decision: Decision): void }) {
+  const { approve, reject } = getDecisionTexts(item);
+  return (
+    <Card className="mb-3">
+      {item.kind === "dispute" ? <DisputeEvidence item={item} /> : <ListingEvidence item={item} />}
+      <View className="flex-row gap-2 px-4 pb-4">
+        <Button label={reject.label} variant="tinted" className="flex-1 px-2" onPress={() => onDecide("reject")} />
+        <Button label={approve.label} className="flex-1 px-2" onPress={() => onDecide("approve")} />
+      </View>
+    </Card>
+  );
+}
+
+function Queue() {
+  const { api } = useRuntime();
+  const query = useInfiniteQuery(getQueueQueryOptions(api));
+  const [choice, setChoice] = useState<{ item: QueueItem; decision: Decision }>();
+  const emptyState = (
+    <EmptyState
+      icon="task-alt"
+      tone="success"
+      title="All caught up"
+      message="No disputes or edits are waiting."
+      action={{ label: "Check again", onPress: () => void query.refetch() }}
+    />
+  );
+  return (
+    <>
+      <PagedList
+        query={query}
+        renderItem={(item) => <QueueCard item={item} onDecide={(decision) => setChoice({ item, decision })} />}
+        emptyState={emptyState}
+      />
+      {choice && <DecisionSheet {...choice} onClose={() => setChoice(undefined)} />}
+    </>
+  );
+}
+
+export function ModerationScreen() {
+  const navigation = useNavigation();
+  const user = useUser();
+  return (
+    <Screen title="Moderation">
+      {!user && <SignedOutState icon="gavel" message="Moderation needs a moderator’s account." />}
+      {user?.role === "moderator" && <Queue />}
+      {user?.role === "user" && (
+        <EmptyState
+          icon="lock"
+          title="For moderators only"
+          message="Your account can suggest edits, but not review them."
+          action={{ label: "Go back", onPress: () => navigation.goBack() }}
+        />
+      )}
+    </Screen>
+  );
+}
