@@ -26,7 +26,7 @@ import { usePosition } from "./use-position";
 import { useRoutes } from "./use-routes";
 
 /** Clears the Back button, the pin's height and the zoom buttons. */
-const ROUTE_INSETS = { top: 72, right: 84, bottom: 44, left: 48 };
+const ROUTE_INSETS = { top: 72, right: 84, bottom: 44, left: 80 };
 
 interface RoutePreviewProps {
   business: Business;

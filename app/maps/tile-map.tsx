@@ -3,15 +3,15 @@ import { useColorScheme, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Svg, { Circle, G, Polyline } from "react-native-svg";
 
-import { FIXED_COLORS, PALETTES } from "@/constants/tokens";
+import { usePalette } from "@/hooks/use-palette";
 import { convertToScreen, panCamera, zoomCamera } from "@/lib/maps/projection";
 import type { MapSurfaceProps } from "@/lib/services/maps";
 
 import { MapPin } from "./map-pin";
 import { TileLayer } from "./tile-layer";
 
-/** The tiles are light in both colour schemes. */
-const ROUTE_COLOR = PALETTES.light.primary;
+/** Turns light tiles dark and keeps their hues. */
+const NIGHT_FILTER = "invert(0.88) hue-rotate(180deg) brightness(1.15)";
 
 function createMapGesture({ size, tileServer, onCameraChange: moveCamera }: Required<Pick<MapSurfaceProps, "size" | "tileServer" | "onCameraChange">>) {
   function zoomAround(x: number, y: number, levelCount: number) {
@@ -37,6 +37,7 @@ function createMapGesture({ size, tileServer, onCameraChange: moveCamera }: Requ
 
 /** The app's own map view, for where react-native-maps cannot run. */
 export function TileMap({ size, tileServer, camera, onCameraChange, pin, userPosition, route }: MapSurfaceProps) {
+  const palette = usePalette();
   const isDark = useColorScheme() === "dark";
   const userPoint = userPosition && convertToScreen(userPosition, camera, size);
   const routePoints = route
@@ -46,20 +47,21 @@ export function TileMap({ size, tileServer, camera, onCameraChange, pin, userPos
 
   const content = (
     <View collapsable={false} className="overflow-hidden" style={size}>
-      <TileLayer camera={camera} size={size} tileServer={tileServer} />
-      {isDark && <View className="absolute inset-0 bg-black/30" />}
+      <View className="absolute inset-0" style={isDark && { filter: NIGHT_FILTER }}>
+        <TileLayer camera={camera} size={size} tileServer={tileServer} />
+      </View>
       <View className="absolute inset-0">
         <Svg {...size}>
           {routePoints && (
             <G fill="none" strokeLinecap="round" strokeLinejoin="round">
-              <Polyline points={routePoints} stroke={FIXED_COLORS.white} strokeWidth={10} />
-              <Polyline testID="route-line" points={routePoints} stroke={ROUTE_COLOR} strokeWidth={6} />
+              <Polyline points={routePoints} stroke={palette.surface} strokeWidth={10} />
+              <Polyline testID="route-line" points={routePoints} stroke={palette.primary} strokeWidth={6} />
             </G>
           )}
           {userPoint && (
-            <G fill={ROUTE_COLOR}>
+            <G fill={palette.primary}>
               <Circle cx={userPoint.x} cy={userPoint.y} r={20} opacity={0.16} />
-              <Circle cx={userPoint.x} cy={userPoint.y} r={9} stroke={FIXED_COLORS.white} strokeWidth={3} />
+              <Circle cx={userPoint.x} cy={userPoint.y} r={9} stroke={palette.white} strokeWidth={3} />
             </G>
           )}
         </Svg>

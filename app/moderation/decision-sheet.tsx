@@ -25,7 +25,7 @@ interface DecisionSheetProps {
 export function DecisionSheet({ item, decision, onClose }: DecisionSheetProps) {
   const runtime = useRuntime();
   const [note, setNote] = useState("");
-  const { label, consequence } = getDecisionTexts(item)[decision];
+  const { question, consequence } = getDecisionTexts(item)[decision];
   const { mutate, isPending, error } = useMutation({
     mutationFn: () => sendDecision(runtime, item.id, { decision, note }),
     onSuccess: onClose,
@@ -33,7 +33,7 @@ export function DecisionSheet({ item, decision, onClose }: DecisionSheetProps) {
 
   return (
     <Sheet
-      title={`${label}?`}
+      title={question}
       subtitle={consequence}
       onClose={onClose}
       footer={<Button label="Confirm" isLoading={isPending} onPress={() => mutate()} />}

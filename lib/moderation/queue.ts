@@ -35,26 +35,27 @@ export async function sendDecision({ api, queryClient }: Core, id: string, body:
 
 interface DecisionText {
   label: string;
+  question: string;
   /** What the decision does for everyone, shown before it is confirmed. */
   consequence: string;
 }
 
 const DECISION_TEXTS = {
   dispute: {
-    approve: { label: "Clear label", consequence: "All reports of this number are removed, for everyone." },
-    reject: { label: "Keep label", consequence: "The reports stay, and callers are still warned." },
+    approve: { label: "Clear label", question: "Clear the spam label?", consequence: "All reports of this number are removed, for everyone." },
+    reject: { label: "Keep label", question: "Keep the spam label?", consequence: "The reports stay, and callers are still warned." },
   },
   edit: {
-    approve: { label: "Approve", consequence: "Everyone sees the change at once." },
-    reject: { label: "Reject", consequence: "The directory stays as it is." },
+    approve: { label: "Approve", question: "Approve this suggestion?", consequence: "Everyone sees the change at once." },
+    reject: { label: "Reject", question: "Reject this suggestion?", consequence: "The directory stays as it is." },
   },
   changeReview: {
-    approve: { label: "Keep", consequence: "The change stays. You can verify the business on its page." },
-    reject: { label: "Undo", consequence: "The listing goes back to how it was." },
+    approve: { label: "Keep", question: "Keep this change?", consequence: "The change stays. You can verify the business on its page." },
+    reject: { label: "Undo", question: "Undo this change?", consequence: "The listing goes back to how it was." },
   },
   listingReview: {
-    approve: { label: "Keep", consequence: "The business stays in the directory." },
-    reject: { label: "Remove", consequence: "The business is removed from the directory." },
+    approve: { label: "Keep", question: "Keep this listing?", consequence: "The business stays in the directory." },
+    reject: { label: "Remove", question: "Remove this listing?", consequence: "The business is removed from the directory." },
   },
 } satisfies Record<string, Record<Decision, DecisionText>>;
 
