@@ -52,8 +52,9 @@ export function RoutePreview({ business, onStart }: RoutePreviewProps) {
 
   function describeMode(candidate: TravelMode): string {
     const { data } = routes[candidate];
-    if (!data) return TRAVEL_MODES[candidate].label;
-    return joinDetails(formatTravelTime(data.durationS), candidate === mode && formatDistance(data.distanceM));
+    const { label } = TRAVEL_MODES[candidate];
+    if (!data) return label;
+    return joinDetails(`${label} ${formatTravelTime(data.durationS)}`, candidate === mode && formatDistance(data.distanceM));
   }
 
   function renderSteps() {
@@ -107,7 +108,7 @@ export function RoutePreview({ business, onStart }: RoutePreviewProps) {
                   key={candidate}
                   icon={TRAVEL_MODES[candidate].icon}
                   label={describeMode(candidate)}
-                  accessibilityLabel={`${TRAVEL_MODES[candidate].label}, ${describeMode(candidate)}`}
+                  
                   isSelected={candidate === mode}
                   onPress={() => setChosenMode(candidate)}
                 />

@@ -21,8 +21,8 @@ export interface Route extends Omit<Schemas["Directions"], "polyline"> {
 }
 
 export const TRAVEL_MODES = {
-  walking: { label: "Walking", icon: "directions-walk" },
-  driving: { label: "Driving", icon: "directions-car" },
+  walking: { label: "Walk", icon: "directions-walk" },
+  driving: { label: "Drive", icon: "directions-car" },
 } satisfies Record<TravelMode, { label: string; icon: IconName }>;
 
 export const MANEUVER_ICONS: Record<Schemas["Maneuver"], IconName> = {

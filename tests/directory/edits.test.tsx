@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { createProblem } from "@/dev/fakes/api/fake-server";
 
-import { createPage, DENTIST, renderDirectory } from "./support";
+import { createPage, DENTIST, pressButton, renderDirectory } from "./support";
 
 const EDIT = {
   id: "edit-id",
@@ -23,7 +23,7 @@ async function renderForm({ params = { businessId: DENTIST.id }, answer = EDIT, 
 }
 
 const typeInto = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
-const pressButton = async (name) => fireEvent.press(await screen.findByRole("button", { name }));
+
 
 test("sends only the changed field, and closes the form", async () => {
   const { listSentBodies } = await renderForm();
@@ -53,7 +53,7 @@ test("sends a new listing with its category and pin", async () => {
   await pressButton("Category: Choose a category");
   fireEvent.press(screen.getByRole("radio", { name: "Café" }));
   await pressButton("Location: Place the pin");
-  fireEvent.press(await screen.findByRole("button", { name: "Use this spot", disabled: false }));
+  await pressButton("Use this spot");
   await pressButton("Send suggestion");
 
   await waitFor(() =>

@@ -1,4 +1,5 @@
 import { encode } from "@googlemaps/polyline-codec";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { renderApp } from "../support/render-app";
 
@@ -51,4 +52,10 @@ export async function renderDirectory({ handlers = {}, prepare = (_phone) => {},
     },
   });
   return { ...phone, listRequests: (target) => phone.api.requests.filter((request) => request.target === target) };
+}
+
+/** Presses the button once it is there and enabled, and lets the work that it starts settle. */
+export async function pressButton(name) {
+  const button = await screen.findByRole("button", { name, disabled: false });
+  await act(async () => fireEvent.press(button));
 }

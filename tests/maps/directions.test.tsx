@@ -40,7 +40,7 @@ test("finds the route once location is allowed", async () => {
 
 test("hands the chosen travel mode to the phone's maps app", async () => {
   const { device } = await renderDirections();
-  fireEvent.press(await screen.findByRole("radio", { name: /Driving/ }));
+  fireEvent.press(await screen.findByRole("radio", { name: /Drive/ }));
 
   fireEvent.press(await screen.findByRole("button", { name: "Open in maps app" }));
 

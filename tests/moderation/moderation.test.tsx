@@ -2,7 +2,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 
 import { createProblem } from "@/dev/fakes/api/fake-server";
 
-import { createPage, DENTIST, renderDirectory } from "../directory/support";
+import { createPage, DENTIST, pressButton, renderDirectory } from "../directory/support";
 
 const EDIT_ITEM = {
   id: "item-id",
@@ -21,7 +21,7 @@ function renderQueue(items, decideItem = () => items.pop()) {
   return renderDirectory({ route: "Moderation", user: { role: "moderator" }, handlers });
 }
 
-const pressButton = async (name) => fireEvent.press(await screen.findByRole("button", { name }));
+
 
 test("shows an edit's field before and after", async () => {
   await renderQueue([EDIT_ITEM]);
