@@ -49,7 +49,8 @@ function ListingForm({ business: liveBusiness, params }: ListingFormProps) {
     defaultValues: createFormValues(business ?? params, homeRegion),
   });
   const { mutate, isPending, isSuccess, error } = useMutation({
-    mutationFn: (result: ListingFormResult) => sendEdit(runtime, business?.id, buildProposal(result, business)),
+    mutationFn: (result: ListingFormResult) =>
+      sendEdit(runtime, business?.id, buildProposal(result, business)),
     onSuccess: ({ status }) =>
       showToast({
         message: status === "approved" ? "Thanks! Your change is live." : "Thanks! Your suggestion was sent.",
@@ -89,10 +90,28 @@ function ListingForm({ business: liveBusiness, params }: ListingFormProps) {
           <Text color="muted" className="px-1">
             It goes live when a moderator approves it, or when three people suggest the same.
           </Text>
-          <FormField control={control} name="name" label="Name" autoCapitalize="words" maxLength={MAX_NAME_LENGTH} />
-          <FormField control={control} name="number" label="Phone number" inputMode="tel" autoComplete="off" />
+          <FormField
+            control={control}
+            name="name"
+            label="Name"
+            autoCapitalize="words"
+            maxLength={MAX_NAME_LENGTH}
+          />
+          <FormField
+            control={control}
+            name="number"
+            label="Phone number"
+            inputMode="tel"
+            autoComplete="off"
+          />
           <CategoryField control={control} />
-          <FormField control={control} name="address" label="Address" autoCapitalize="words" maxLength={MAX_ADDRESS_LENGTH} />
+          <FormField
+            control={control}
+            name="address"
+            label="Address"
+            autoCapitalize="words"
+            maxLength={MAX_ADDRESS_LENGTH}
+          />
           <PositionField control={control} />
         </View>
       </ScreenScrollView>
@@ -102,5 +121,9 @@ function ListingForm({ business: liveBusiness, params }: ListingFormProps) {
 
 export function BusinessEditScreen({ route: { params } }: RouteProps<"BusinessEdit">) {
   if (!params.businessId) return <ListingForm params={params} />;
-  return <BusinessLoader businessId={params.businessId}>{(business) => <ListingForm business={business} params={params} />}</BusinessLoader>;
+  return (
+    <BusinessLoader businessId={params.businessId}>
+      {(business) => <ListingForm business={business} params={params} />}
+    </BusinessLoader>
+  );
 }

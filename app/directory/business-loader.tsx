@@ -36,10 +36,15 @@ export function BusinessLoader({ businessId, children }: BusinessLoaderProps) {
   const navigation = useNavigation();
   const { api, queryClient, directory } = useRuntime();
   const { recentBusinesses } = directory;
-  const { data: business, error, refetch } = useQuery({
+  const {
+    data: business,
+    error,
+    refetch,
+  } = useQuery({
     ...getBusinessQueryOptions(api, businessId),
     ...useLiveUpdates({ businessIds: [businessId] }),
-    initialData: () => findSearchResult({ queryClient }, businessId) ?? recentBusinesses.findBusiness(businessId),
+    initialData: () =>
+      findSearchResult({ queryClient }, businessId) ?? recentBusinesses.findBusiness(businessId),
   });
   const isRemoved = error instanceof ApiError && error.code === "business_not_found";
 

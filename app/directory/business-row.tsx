@@ -14,7 +14,13 @@ import { CategoryAvatar } from "./category-avatar";
 /** Below this width, measured in unscaled text, the distance leaves too little room for the name beside it. */
 const MIN_DISTANCE_COLUMN_WIDTH = 360;
 
-export function BusinessRow({ business, subtitle = describeBusiness(business) }: { business: Business; subtitle?: string }) {
+export function BusinessRow({
+  business,
+  subtitle = describeBusiness(business),
+}: {
+  business: Business;
+  subtitle?: string;
+}) {
   const navigation = useNavigation();
   const placeCall = useDialer();
   const formatDistance = useFormatDistance();
@@ -23,15 +29,23 @@ export function BusinessRow({ business, subtitle = describeBusiness(business) }:
   const { width, fontScale } = useWindowDimensions();
   const isNarrow = width / fontScale < MIN_DISTANCE_COLUMN_WIDTH;
   return (
-<ListRow
+    <ListRow
       leading={<CategoryAvatar category={category} />}
       title={name}
       titleSuffix={verified && <Icon name="verified" size={16} color="primary" />}
       subtitle={joinDetails(isNarrow && distance, subtitle)}
- meta={isNarrow ? undefined : distance}
+      meta={isNarrow ? undefined : distance}
       accessibilityLabel={[name, verified && "verified", subtitle, distance].filter(Boolean).join(", ")}
       onPress={() => navigation.navigate("Business", { businessId: id })}
-      action={<IconButton icon="call" label={`Call ${name}`} color="primary" size={22} onPress={() => placeCall(number)} />}
+      action={
+        <IconButton
+          icon="call"
+          label={`Call ${name}`}
+          color="primary"
+          size={22}
+          onPress={() => placeCall(number)}
+        />
+      }
     />
   );
 }

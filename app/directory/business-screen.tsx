@@ -54,7 +54,10 @@ function BusinessPage({ business }: { business: Business }) {
   const user = useUser();
   const placeCall = useDialer();
   const runAction = useAction();
-  const { spam, contactMatch, formattedNumber } = useCaller({ dialString: number, presentation: "allowed" }).caller;
+  const { spam, contactMatch, formattedNumber } = useCaller({
+    dialString: number,
+    presentation: "allowed",
+  }).caller;
 
   const openDirections = () => navigation.navigate("Directions", { businessId });
   const openContact = () =>
@@ -70,7 +73,11 @@ function BusinessPage({ business }: { business: Business }) {
         <ActionTileRow>
           <ActionTile icon="call" label="Call" onPress={() => placeCall(number)} />
           <ActionTile icon="directions" label="Directions" onPress={openDirections} />
-          <ActionTile icon={contactMatch ? "how-to-reg" : "person-add"} label={contactMatch ? "Saved" : "Save"} onPress={openContact} />
+          <ActionTile
+            icon={contactMatch ? "how-to-reg" : "person-add"}
+            label={contactMatch ? "Saved" : "Save"}
+            onPress={openContact}
+          />
         </ActionTileRow>
         {spam && verified && <SpoofingNotice name={name} />}
         {spam && !verified && (
@@ -82,14 +89,28 @@ function BusinessPage({ business }: { business: Business }) {
           />
         )}
         <CardSection>
-          <Pressable role="button" aria-label="Open the map" onPress={openDirections} className="active:opacity-80">
+          <Pressable
+            role="button"
+            aria-label="Open the map"
+            onPress={openDirections}
+            className="active:opacity-80"
+          >
             <MapView label={`Map showing ${name}`} focus={[business]} pin={business} className="h-44" />
           </Pressable>
           {address !== "" && (
             <CardRow
               icon="place"
               title={address}
-              trailing={<IconButton icon="content-copy" label="Copy address" color="muted" size={20} className="-my-1 -mr-3" onPress={copyAddress} />}
+              trailing={
+                <IconButton
+                  icon="content-copy"
+                  label="Copy address"
+                  color="muted"
+                  size={20}
+                  className="-my-1 -mr-3"
+                  onPress={copyAddress}
+                />
+              }
             />
           )}
           <CardRow
@@ -100,7 +121,10 @@ function BusinessPage({ business }: { business: Business }) {
           />
         </CardSection>
         <CardSection
-          footer={joinDetails(`Last updated: ${formatDay(new Date(business.updatedAt))}`, business.isFromOpenStreetMap && OPENSTREETMAP_CREDIT)}
+          footer={joinDetails(
+            `Last updated: ${formatDay(new Date(business.updatedAt))}`,
+            business.isFromOpenStreetMap && OPENSTREETMAP_CREDIT,
+          )}
         >
           <CardRow
             icon="edit"
@@ -116,5 +140,9 @@ function BusinessPage({ business }: { business: Business }) {
 }
 
 export function BusinessScreen({ route }: RouteProps<"Business">) {
-  return <BusinessLoader businessId={route.params.businessId}>{(business) => <BusinessPage business={business} />}</BusinessLoader>;
+  return (
+    <BusinessLoader businessId={route.params.businessId}>
+      {(business) => <BusinessPage business={business} />}
+    </BusinessLoader>
+  );
 }

@@ -14,7 +14,12 @@ import { SearchField } from "@/components/ui/search-field";
 import { Text } from "@/components/ui/text";
 import { ConnectionError } from "@/lib/api/errors";
 import { OPENSTREETMAP_CREDIT } from "@/lib/directory/businesses";
-import { CATEGORY_GROUP_NAMES, CATEGORY_GROUPS, listCategories, type CategoryGroup } from "@/lib/directory/categories";
+import {
+  CATEGORY_GROUP_NAMES,
+  CATEGORY_GROUPS,
+  listCategories,
+  type CategoryGroup,
+} from "@/lib/directory/categories";
 import { toE164 } from "@/lib/numbers/phone-number";
 import { useRuntime } from "@/lib/runtime/context";
 
@@ -49,13 +54,26 @@ export function DirectoryScreen() {
     <EmptyState
       icon="search-off"
       title="No businesses found"
-      message={group ? `Nothing in ${CATEGORY_GROUPS[group].label} matches.` : "Check the spelling, or add the business so that others can find it."}
-      action={group ? { label: "Search all categories", onPress: () => setGroup(undefined) } : { label: "Add this business", onPress: addBusiness }}
+      message={
+        group
+          ? `Nothing in ${CATEGORY_GROUPS[group].label} matches.`
+          : "Check the spelling, or add the business so that others can find it."
+      }
+      action={
+        group
+          ? { label: "Search all categories", onPress: () => setGroup(undefined) }
+          : { label: "Add this business", onPress: addBusiness }
+      }
     />
   );
   const footer = (
     <View className="items-center gap-1 pt-3">
-      <Button label="Add a missing business" variant="plain" isCompact onPress={() => navigation.navigate("BusinessEdit", {})} />
+      <Button
+        label="Add a missing business"
+        variant="plain"
+        isCompact
+        onPress={() => navigation.navigate("BusinessEdit", {})}
+      />
       {businesses.some((business) => business.isFromOpenStreetMap) && (
         <Text variant="caption" color="muted">
           {OPENSTREETMAP_CREDIT}
@@ -68,11 +86,22 @@ export function DirectoryScreen() {
   return (
     <TabScreen
       title="Directory"
-      actions={<IconButton icon="add-business" label="Add a business" onPress={() => navigation.navigate("BusinessEdit", {})} />}
+      actions={
+        <IconButton
+          icon="add-business"
+          label="Add a business"
+          onPress={() => navigation.navigate("BusinessEdit", {})}
+        />
+      }
     >
       <SearchField label="Search businesses" value={text} onChange={setText} className="mb-1.5" />
       <ChipRow>
-        <Chip icon="near-me" label="Nearest" isSelected={wantsNearest} onPress={() => setHasChosenNearest(!wantsNearest)} />
+        <Chip
+          icon="near-me"
+          label="Nearest"
+          isSelected={wantsNearest}
+          onPress={() => setHasChosenNearest(!wantsNearest)}
+        />
         <View className="my-1.5 w-px bg-border" />
         {CATEGORY_GROUP_NAMES.map((name) => (
           <Chip
@@ -84,7 +113,7 @@ export function DirectoryScreen() {
           />
         ))}
       </ChipRow>
-      {wantsNearest && !position && !isLocating && !isOffline && <LocationBanner />}
+      {wantsNearest && !position && !isLocating && !isOffline && <LocationBanner onRetry={refreshPosition} />}
       {isOffline && recentBusinesses.length > 0 ? (
         <OfflineBusinesses businesses={recentBusinesses} onRetry={() => void results.refetch()} />
       ) : (

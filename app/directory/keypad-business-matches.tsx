@@ -11,7 +11,13 @@ import { useBusinessSearch } from "./use-business-search";
 const MAX_MATCH_COUNT = 5;
 
 /** The listings whose numbers contain what the user has dialed. A failed search shows nothing. */
-export function KeypadBusinessMatches({ dialString, maxRowCount }: { dialString: string; maxRowCount: number }) {
+export function KeypadBusinessMatches({
+  dialString,
+  maxRowCount,
+}: {
+  dialString: string;
+  maxRowCount: number;
+}) {
   const { services, addressBook } = useRuntime();
   const findContact = useStore(addressBook.store, (state) => state.findContact);
   const canSearch = (text: string) => maxRowCount > 0 && isSearchableDialString(text) && !findContact(text);

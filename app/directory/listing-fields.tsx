@@ -5,7 +5,12 @@ import { Keyboard } from "react-native";
 import { MapView } from "@/app/maps/map-view";
 import { PinPicker } from "@/app/maps/pin-picker";
 import { MenuSheet } from "@/components/ui/menu-sheet";
-import { CATEGORY_GROUP_NAMES, FALLBACK_CATEGORY, getCategoryDetails, listCategories } from "@/lib/directory/categories";
+import {
+  CATEGORY_GROUP_NAMES,
+  FALLBACK_CATEGORY,
+  getCategoryDetails,
+  listCategories,
+} from "@/lib/directory/categories";
 import type { ListingFormResult, ListingFormValues } from "@/lib/directory/edits";
 
 import { PickerField } from "./picker-field";
@@ -31,7 +36,12 @@ export function CategoryField({ control }: ListingFieldProps) {
   const { label, icon } = getCategoryDetails(field.value || FALLBACK_CATEGORY);
   const items = SELECTABLE_CATEGORIES.map((category) => {
     const { label: title, ...appearance } = getCategoryDetails(category);
-    return { title, ...appearance, isSelected: category === field.value, onPress: () => field.onChange(category) };
+    return {
+      title,
+      ...appearance,
+      isSelected: category === field.value,
+      onPress: () => field.onChange(category),
+    };
   });
   return (
     <>
@@ -60,7 +70,11 @@ export function PositionField({ control }: ListingFieldProps) {
         text={position ? "Move the pin" : "Place the pin"}
         isEmpty={!position}
         error={fieldState.error?.message}
-        preview={position && <MapView label="Map showing the pin" focus={[position]} pin={position} className="h-32" />}
+        preview={
+          position && (
+            <MapView label="Map showing the pin" focus={[position]} pin={position} className="h-32" />
+          )
+        }
         onPress={openPicker}
       />
       {isOpen && (

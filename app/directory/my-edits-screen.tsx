@@ -73,7 +73,8 @@ function EditList() {
   const navigation = useNavigation();
   const { api } = useRuntime();
   const query = useInfiniteQuery({ ...getEditsQueryOptions(api), ...useLiveUpdates({}) });
-  const pendingEdits = query.data?.pages.flatMap((page) => page.items).filter((edit) => edit.status === "pending") ?? [];
+  const pendingEdits =
+    query.data?.pages.flatMap((page) => page.items).filter((edit) => edit.status === "pending") ?? [];
   useLiveUpdates({
     businessIds: pendingEdits.flatMap((edit) => edit.businessId ?? []),
     numbers: pendingEdits.flatMap((edit) => edit.proposed.number ?? []),
@@ -93,7 +94,14 @@ function EditList() {
 export function MyEditsScreen() {
   return (
     <Screen title="My edits">
-      {useUser() ? <EditList /> : <SignedOutState icon="edit-location-alt" message="Your directory suggestions are kept with your account." />}
+      {useUser() ? (
+        <EditList />
+      ) : (
+        <SignedOutState
+          icon="edit-location-alt"
+          message="Your directory suggestions are kept with your account."
+        />
+      )}
     </Screen>
   );
 }

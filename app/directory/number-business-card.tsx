@@ -34,7 +34,9 @@ export function NumberBusinessCard({ caller: { business, number, spam, contactMa
   const navigation = useNavigation();
   const { homeRegion } = useRuntime().services.config;
   if (!business) {
-    return number && !contactMatch && parseNationalNumber(number, homeRegion) ? <AddListingCard number={number} /> : null;
+    return number && !contactMatch && parseNationalNumber(number, homeRegion) ? (
+      <AddListingCard number={number} />
+    ) : null;
   }
 
   const { icon, tone } = getCategoryDetails(business.category);
@@ -50,7 +52,11 @@ export function NumberBusinessCard({ caller: { business, number, spam, contactMa
           trailing={business.verified ? <Badge icon="verified" label="Verified" /> : undefined}
           onPress={() => navigation.navigate("Business", { businessId: business.id })}
         />
-        <CardRow icon="edit" title="Suggest an edit" onPress={() => navigation.navigate("BusinessEdit", { businessId: business.id })} />
+        <CardRow
+          icon="edit"
+          title="Suggest an edit"
+          onPress={() => navigation.navigate("BusinessEdit", { businessId: business.id })}
+        />
       </CardSection>
     </>
   );

@@ -15,13 +15,23 @@ export function OfflineBusinesses({ businesses, onRetry }: { businesses: Busines
   const runAction = useAction();
   return (
     <ScrollView keyboardShouldPersistTaps="handled">
-      <Banner icon="cloud-off" message="Search needs a connection." action={{ label: "Try again", onPress: onRetry }} className="mt-1.5" />
+      <Banner
+        icon="cloud-off"
+        message="Search needs a connection."
+        action={{ label: "Try again", onPress: onRetry }}
+        className="mt-1.5"
+      />
       <SectionTitle title="Recently viewed" />
       {businesses.map((business) => (
         <BusinessRow key={business.id} business={business} />
       ))}
       <View className="items-center py-3">
-        <Button label="Clear this list" variant="plain" isCompact onPress={() => runAction(recentBusinesses.clearBusinesses())} />
+        <Button
+          label="Clear this list"
+          variant="plain"
+          isCompact
+          onPress={() => runAction(recentBusinesses.clearBusinesses())}
+        />
       </View>
     </ScrollView>
   );

@@ -19,7 +19,14 @@ interface PagedListProps<Item> {
 }
 
 /** A remote list with its loading, error and empty states, pull to refresh and endless scrolling. */
-export function PagedList<Item extends { id: string }>({ query, renderItem, emptyState, header, footer, onRefresh }: PagedListProps<Item>) {
+export function PagedList<Item extends { id: string }>({
+  query,
+  renderItem,
+  emptyState,
+  header,
+  footer,
+  onRefresh,
+}: PagedListProps<Item>) {
   const { data, error, hasNextPage, isFetching, isFetchNextPageError, refetch, fetchNextPage } = query;
   const [isRefreshing, setIsRefreshing] = useState(false);
 
@@ -36,16 +43,23 @@ export function PagedList<Item extends { id: string }>({ query, renderItem, empt
     return data ? emptyState : <ListSkeleton />;
   }
 
-  const retryAction = { label: "Try again", onPress: () => void (isFetchNextPageError ? fetchNextPage() : refetch()) };
+  const retryAction = {
+    label: "Try again",
+    onPress: () => void (isFetchNextPageError ? fetchNextPage() : refetch()),
+  };
   return (
     <>
-      {error && <Banner icon="cloud-off" message={getErrorMessage(error)} action={retryAction} className="mt-1.5" />}
+      {error && (
+        <Banner icon="cloud-off" message={getErrorMessage(error)} action={retryAction} className="mt-1.5" />
+      )}
       <FlashList
         data={items}
         keyExtractor={(item) => item.id}
         renderItem={({ item }) => renderItem(item)}
         ListHeaderComponent={header}
-        ListFooterComponent={hasNextPage && !error ? <ListSkeleton rowCount={1} /> : <View className="pb-6">{footer}</View>}
+        ListFooterComponent={
+          hasNextPage && !error ? <ListSkeleton rowCount={1} /> : <View className="pb-6">{footer}</View>
+        }
         onEndReached={() => hasNextPage && !isFetching && !error && void fetchNextPage()}
         onEndReachedThreshold={1}
         refreshing={isRefreshing}

@@ -28,7 +28,10 @@ export function PickerField({ label, icon, text, isEmpty, error, preview, onPres
         role="button"
         aria-label={`${label}: ${text}`}
         onPress={onPress}
-        className={cn("overflow-hidden rounded-xl border bg-surface active:opacity-70", error ? "border-danger" : "border-border")}
+        className={cn(
+          "overflow-hidden rounded-xl border bg-surface active:opacity-70",
+          error ? "border-danger" : "border-border",
+        )}
       >
         {preview}
         <View className="min-h-[52px] flex-row items-center gap-3 pl-4 pr-3">

@@ -11,7 +11,12 @@ export function VerificationRow({ business: { id, verified } }: { business: Busi
   const runAction = useAction();
   const { mutateAsync: setVerification, isPending } = useMutation({
     mutationFn: (isVerified: boolean) =>
-      readData(api.PUT("/businesses/{id}/verification", { params: { path: { id } }, body: { verified: isVerified } })),
+      readData(
+        api.PUT("/businesses/{id}/verification", {
+          params: { path: { id } },
+          body: { verified: isVerified },
+        }),
+      ),
     onSuccess: directory.applyUpdate,
   });
   return (

@@ -13,7 +13,12 @@ export function DirectionsScreen({ navigation, route: { params } }: RouteProps<"
     <BusinessLoader businessId={params.businessId}>
       {(business) =>
         trip ? (
-          <GuidanceView business={business} {...trip} onEnd={() => setTrip(undefined)} onArrive={navigation.goBack} />
+          <GuidanceView
+            business={business}
+            {...trip}
+            onEnd={() => setTrip(undefined)}
+            onArrive={navigation.goBack}
+          />
         ) : (
           <RoutePreview business={business} onStart={(route, mode) => setTrip({ route, mode })} />
         )

@@ -33,7 +33,13 @@ interface Instruction {
 function InstructionCard({ icon, tone, title, text }: Instruction) {
   useEffect(() => AccessibilityInfo.announceForAccessibility(text), [text]);
   return (
-    <View accessible className={cn("absolute inset-x-3 top-3 flex-row items-center gap-4 rounded-3xl px-5 py-4 shadow-md", FILL_CLASSES[tone])}>
+    <View
+      accessible
+      className={cn(
+        "absolute inset-x-3 top-3 flex-row items-center gap-4 rounded-3xl px-5 py-4 shadow-md",
+        FILL_CLASSES[tone],
+      )}
+    >
       <Icon name={icon} size={44} color="on-fill" />
       <View className="flex-1">
         <Text variant="headline" color="on-fill" maxFontSizeMultiplier={1.2}>
@@ -64,12 +70,20 @@ export function GuidanceView({ business, route, mode, onEnd, onArrive }: Guidanc
   useBackHandler(true, onEnd);
 
   function getInstruction(): Instruction {
-    if (hasArrived || !nextStep) return { icon: "place", tone: "success", title: "You’ve arrived", text: business.name };
+    if (hasArrived || !nextStep)
+      return { icon: "place", tone: "success", title: "You’ve arrived", text: business.name };
     if (hasLostPosition) {
-      return { icon: "location-off", tone: "warning", title: "No location", text: "Turn location on, then start again" };
+      return {
+        icon: "location-off",
+        tone: "warning",
+        title: "No location",
+        text: "Turn location on, then start again",
+      };
     }
     if (progress.isOffRoute) {
-      const text = hasRerouteFailed ? "Can’t get a new route. Head back to the blue line" : "Finding a new route…";
+      const text = hasRerouteFailed
+        ? "Can’t get a new route. Head back to the blue line"
+        : "Finding a new route…";
       return { icon: "alt-route", tone: "warning", title: "Off route", text };
     }
     const title = formatDistance(progress.distanceToNextStepM);
@@ -100,7 +114,10 @@ export function GuidanceView({ business, route, mode, onEnd, onArrive }: Guidanc
                 {formatTravelTime(remainingDurationS)}
               </Text>
               <Text color="muted">
-                {joinDetails(formatDistance(remainingDistanceM), formatTime(now + remainingDurationS * 1_000))}
+                {joinDetails(
+                  formatDistance(remainingDistanceM),
+                  formatTime(now + remainingDurationS * 1_000),
+                )}
               </Text>
             </View>
             <Button label="End" variant="tinted" tone="danger" className="px-8" onPress={onEnd} />

@@ -47,7 +47,8 @@ export function MapView({
   const [size, setSize] = useState<MapSize>();
   const [userCamera, setUserCamera] = useState<MapCamera>();
 
-  const offlineZoom = tileServer.isOffline && tileBundle ? tileBundle.maxZoom + OFFLINE_ENLARGEMENT_LEVELS : Infinity;
+  const offlineZoom =
+    tileServer.isOffline && tileBundle ? tileBundle.maxZoom + OFFLINE_ENLARGEMENT_LEVELS : Infinity;
   const zoomRange = { minZoom: tileServer.minZoom, maxZoom: Math.min(maxFocusZoom, offlineZoom) };
   const focusCamera = size && fitCamera(focus, size, focusInsets, zoomRange);
   const camera = userCamera ?? focusCamera;
@@ -57,7 +58,8 @@ export function MapView({
   function changeCamera(getNextCamera: (current: MapCamera) => MapCamera) {
     if (focusCamera) setUserCamera((current) => getNextCamera(current ?? focusCamera));
   }
-  const zoomBy = (levelCount: number) => changeCamera((current) => zoomCamera(current, levelCount, tileServer));
+  const zoomBy = (levelCount: number) =>
+    changeCamera((current) => zoomCamera(current, levelCount, tileServer));
 
   return (
     <View
@@ -66,7 +68,11 @@ export function MapView({
         layout.width > 0 && setSize({ width: layout.width, height: layout.height })
       }
     >
-      <View role="img" aria-label={label} className={cn("absolute inset-0", !isInteractive && "pointer-events-none")}>
+      <View
+        role="img"
+        aria-label={label}
+        className={cn("absolute inset-0", !isInteractive && "pointer-events-none")}
+      >
         {size && camera && (
           <Surface
             size={size}
@@ -80,7 +86,14 @@ export function MapView({
       {size && onPickPosition && <MapPin point={{ x: size.width / 2, y: size.height / 2 }} />}
       {isInteractive && (
         <View className="absolute bottom-8 right-3 gap-2">
-          {userCamera && <MapButton icon="my-location" label="Recenter" color="primary" onPress={() => setUserCamera(undefined)} />}
+          {userCamera && (
+            <MapButton
+              icon="my-location"
+              label="Recenter"
+              color="primary"
+              onPress={() => setUserCamera(undefined)}
+            />
+          )}
           <MapButton icon="add" label="Zoom in" onPress={() => zoomBy(1)} />
           <MapButton icon="remove" label="Zoom out" onPress={() => zoomBy(-1)} />
         </View>

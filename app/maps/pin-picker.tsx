@@ -31,7 +31,10 @@ export function PinPicker({ initialPosition, onPick, onClose }: PinPickerProps) 
   const [pickedPosition, setPickedPosition] = useState<Position>();
   const knownPosition = initialPosition ?? userPosition;
   // Without a position, any listing puts the map in the home country.
-  const anyListing = useInfiniteQuery({ ...getSearchQueryOptions(api, { query: "", limit: 1 }), enabled: !knownPosition });
+  const anyListing = useInfiniteQuery({
+    ...getSearchQueryOptions(api, { query: "", limit: 1 }),
+    enabled: !knownPosition,
+  });
   const position = pickedPosition ?? knownPosition;
 
   return (
@@ -49,7 +52,10 @@ export function PinPicker({ initialPosition, onPick, onClose }: PinPickerProps) 
         <View className="absolute left-3" style={{ top: insets.top + 12 }}>
           <MapButton icon="close" label="Close" onPress={onClose} />
         </View>
-        <View className="gap-1 border-t border-border bg-surface px-5 pt-4" style={{ paddingBottom: insets.bottom + 16 }}>
+        <View
+          className="gap-1 border-t border-border bg-surface px-5 pt-4"
+          style={{ paddingBottom: insets.bottom + 16 }}
+        >
           <Text role="heading" variant="title">
             Place the pin
           </Text>

@@ -12,7 +12,14 @@ import { useAction } from "@/hooks/use-action";
 import { useDialer } from "@/hooks/use-dialer";
 import { getErrorMessage } from "@/lib/api/error-message";
 import { describeBusiness, type Business } from "@/lib/directory/businesses";
-import { formatTravelTime, ROUTE_ERROR_MESSAGES, suggestTravelMode, TRAVEL_MODES, type Route, type TravelMode } from "@/lib/maps/route";
+import {
+  formatTravelTime,
+  ROUTE_ERROR_MESSAGES,
+  suggestTravelMode,
+  TRAVEL_MODES,
+  type Route,
+  type TravelMode,
+} from "@/lib/maps/route";
 import { useRuntime } from "@/lib/runtime/context";
 import { cn } from "@/lib/styles/cn";
 import { joinDetails } from "@/lib/text/format";
@@ -54,7 +61,10 @@ export function RoutePreview({ business, onStart }: RoutePreviewProps) {
     const { data } = routes[candidate];
     const { label } = TRAVEL_MODES[candidate];
     if (!data) return label;
-    return joinDetails(`${label} ${formatTravelTime(data.durationS)}`, candidate === mode && formatDistance(data.distanceM));
+    return joinDetails(
+      `${label} ${formatTravelTime(data.durationS)}`,
+      candidate === mode && formatDistance(data.distanceM),
+    );
   }
 
   function renderSteps() {
@@ -66,9 +76,14 @@ export function RoutePreview({ business, onStart }: RoutePreviewProps) {
     }
     if (!position) {
       const action = { label: "Try again", onPress: refreshPosition };
-      return <DirectionsNotice reason="Your phone can’t find its location. Check that location is on." action={action} />;
+      return (
+        <DirectionsNotice
+          reason="Your phone can’t find its location. Check that location is on."
+          action={action}
+        />
+      );
     }
-    
+
     const action = { label: "Try again", onPress: () => void refetch() };
     return <DirectionsNotice reason={getErrorMessage(error, ROUTE_ERROR_MESSAGES)} action={action} />;
   }
@@ -88,7 +103,10 @@ export function RoutePreview({ business, onStart }: RoutePreviewProps) {
       <View className="absolute left-3 top-3">
         <MapButton icon="arrow-back" label="Back" onPress={() => navigation.goBack()} />
       </View>
-      <View className={cn("border-t border-border", isUnavailable ? "max-h-[60%]" : "h-[46%] min-h-[290px]")} style={{ paddingBottom: insets.bottom }}>
+      <View
+        className={cn("border-t border-border", isUnavailable ? "max-h-[60%]" : "h-[46%] min-h-[290px]")}
+        style={{ paddingBottom: insets.bottom }}
+      >
         <View className="flex-row items-center pl-5 pr-2 pt-3">
           <View className="flex-1">
             <Text role="heading" variant="title" numberOfLines={1} maxFontSizeMultiplier={1.3}>
@@ -98,7 +116,9 @@ export function RoutePreview({ business, onStart }: RoutePreviewProps) {
               {describeBusiness(business)}
             </Text>
           </View>
-          {route && <IconButton icon="open-in-new" label="Open in maps app" color="primary" onPress={openMapsApp} />}
+          {route && (
+            <IconButton icon="open-in-new" label="Open in maps app" color="primary" onPress={openMapsApp} />
+          )}
         </View>
         <ScrollView contentContainerClassName="pt-1.5">
           {position && (
@@ -108,7 +128,7 @@ export function RoutePreview({ business, onStart }: RoutePreviewProps) {
                   key={candidate}
                   icon={TRAVEL_MODES[candidate].icon}
                   label={describeMode(candidate)}
-                  
+
                   isSelected={candidate === mode}
                   onPress={() => setChosenMode(candidate)}
                 />
@@ -123,7 +143,13 @@ export function RoutePreview({ business, onStart }: RoutePreviewProps) {
           ) : (
             <Button label="Maps app" icon="open-in-new" className="flex-1 px-2" onPress={openMapsApp} />
           )}
-          <Button label="Call" icon="call" variant="tinted" className="flex-1" onPress={() => placeCall(business.number)} />
+          <Button
+            label="Call"
+            icon="call"
+            variant="tinted"
+            className="flex-1"
+            onPress={() => placeCall(business.number)}
+          />
         </View>
       </View>
     </View>

@@ -10,17 +10,21 @@ const MAX_ENLARGEMENT_LEVELS = 4;
 const NEXT_LEVEL_MARGIN = 0.3;
 
 /** Draws the bundled tiles, which need no network, and the server's more detailed ones over them. */
-export function TileLayer({ camera, size, tileServer }: Pick<MapSurfaceProps, "camera" | "size" | "tileServer">) {
+export function TileLayer({
+  camera,
+  size,
+  tileServer,
+}: Pick<MapSurfaceProps, "camera" | "size" | "tileServer">) {
   const { tileBundle } = useRuntime().services.maps;
   const z = clamp(Math.floor(camera.zoom + NEXT_LEVEL_MARGIN), tileServer.minZoom, tileServer.maxZoom);
   const bundledZ = Math.min(z, tileBundle?.maxZoom ?? -Infinity);
 
-  const bundledTiles = (z - bundledZ <= MAX_ENLARGEMENT_LEVELS ? listVisibleTiles(camera, size, bundledZ) : []).map(
-    ({ frame, ...address }) => {
-      const key = `${address.z}/${address.x}/${address.y}`;
-      return { key, frame, source: tileBundle?.tiles.get(key) };
-    },
-  );
+  const bundledTiles = (
+    z - bundledZ <= MAX_ENLARGEMENT_LEVELS ? listVisibleTiles(camera, size, bundledZ) : []
+  ).map(({ frame, ...address }) => {
+    const key = `${address.z}/${address.x}/${address.y}`;
+    return { key, frame, source: tileBundle?.tiles.get(key) };
+  });
   const serverTiles = (z > bundledZ ? listVisibleTiles(camera, size, z) : []).map(({ frame, x, y }) => {
     const url = tileServer.urlTemplate.replace("{z}/{x}/{y}", `${z}/${x}/${y}`);
     // A new key makes a tile that failed offline load again.
@@ -28,6 +32,13 @@ export function TileLayer({ camera, size, tileServer }: Pick<MapSurfaceProps, "c
   });
 
   return [...bundledTiles, ...serverTiles].map(({ key, frame, source }) => (
-    <Image key={key} source={source} alt="" cachePolicy="memory-disk" contentFit="fill" style={{ position: "absolute", ...frame }} />
+    <Image
+      key={key}
+      source={source}
+      alt=""
+      cachePolicy="memory-disk"
+      contentFit="fill"
+      style={{ position: "absolute", ...frame }}
+    />
   ));
 }

@@ -1,4 +1,3 @@
-
 import { useColorScheme, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Svg, { Circle, G, Polyline } from "react-native-svg";
@@ -13,7 +12,11 @@ import { TileLayer } from "./tile-layer";
 /** Turns light tiles dark and keeps their hues. */
 const NIGHT_FILTER = "invert(0.88) hue-rotate(180deg) brightness(1.15)";
 
-function createMapGesture({ size, tileServer, onCameraChange: moveCamera }: Required<Pick<MapSurfaceProps, "size" | "tileServer" | "onCameraChange">>) {
+function createMapGesture({
+  size,
+  tileServer,
+  onCameraChange: moveCamera,
+}: Required<Pick<MapSurfaceProps, "size" | "tileServer" | "onCameraChange">>) {
   function zoomAround(x: number, y: number, levelCount: number) {
     const offset = { x: x - size.width / 2, y: y - size.height / 2 };
     moveCamera((current) => zoomCamera(current, levelCount, tileServer, offset));
@@ -23,7 +26,9 @@ function createMapGesture({ size, tileServer, onCameraChange: moveCamera }: Requ
     Gesture.Pan()
       .runOnJS(true)
       .averageTouches(true)
-      .onChange(({ changeX, changeY }) => moveCamera((current) => panCamera(current, { x: changeX, y: changeY }))),
+      .onChange(({ changeX, changeY }) =>
+        moveCamera((current) => panCamera(current, { x: changeX, y: changeY })),
+      ),
     Gesture.Pinch()
       .runOnJS(true)
       .onChange(({ focalX, focalY, scaleChange }) => zoomAround(focalX, focalY, Math.log2(scaleChange))),
@@ -36,7 +41,15 @@ function createMapGesture({ size, tileServer, onCameraChange: moveCamera }: Requ
 }
 
 /** The app's own map view, for where react-native-maps cannot run. */
-export function TileMap({ size, tileServer, camera, onCameraChange, pin, userPosition, route }: MapSurfaceProps) {
+export function TileMap({
+  size,
+  tileServer,
+  camera,
+  onCameraChange,
+  pin,
+  userPosition,
+  route,
+}: MapSurfaceProps) {
   const palette = usePalette();
   const isDark = useColorScheme() === "dark";
   const userPoint = userPosition && convertToScreen(userPosition, camera, size);
@@ -70,5 +83,9 @@ export function TileMap({ size, tileServer, camera, onCameraChange, pin, userPos
     </View>
   );
   if (!onCameraChange) return content;
-  return <GestureDetector gesture={createMapGesture({ size, tileServer, onCameraChange })}>{content}</GestureDetector>;
+  return (
+    <GestureDetector gesture={createMapGesture({ size, tileServer, onCameraChange })}>
+      {content}
+    </GestureDetector>
+  );
 }

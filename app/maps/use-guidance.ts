@@ -12,12 +12,16 @@ export function useGuidance(initialRoute: Route, destination: Position, mode: Tr
   const { api, queryClient, services } = useRuntime();
   const [hasLostPosition, setHasLostPosition] = useState(false);
   const [guidance] = useState(() =>
-    createGuidance(initialRoute, (origin) => queryClient.fetchQuery(getRouteQueryOptions(api, origin, destination, mode))),
+    createGuidance(initialRoute, (origin) =>
+      queryClient.fetchQuery(getRouteQueryOptions(api, origin, destination, mode)),
+    ),
   );
 
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   useEffect(() => {
-    const subscription = services.location.watchPosition(guidance.updatePosition).catch(() => setHasLostPosition(true));
+    const subscription = services.location
+      .watchPosition(guidance.updatePosition)
+      .catch(() => setHasLostPosition(true));
     return () => void subscription.then((unsubscribe) => unsubscribe?.());
   }, [services, guidance]);
 

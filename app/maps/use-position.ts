@@ -9,8 +9,14 @@ const POSITION_STALE_TIME_MS = 15_000;
 
 function readPosition(location: LocationService): Promise<Position> {
   return new Promise((resolve, reject) => {
-    const timer = setTimeout(() => reject(new Error(`No position within ${POSITION_TIMEOUT_MS} ms`)), POSITION_TIMEOUT_MS);
-    location.getPosition().then(resolve, reject).finally(() => clearTimeout(timer));
+    const timer = setTimeout(
+      () => reject(new Error(`No position within ${POSITION_TIMEOUT_MS} ms`)),
+      POSITION_TIMEOUT_MS,
+    );
+    location
+      .getPosition()
+      .then(resolve, reject)
+      .finally(() => clearTimeout(timer));
   });
 }
 

@@ -9,7 +9,13 @@ export function useRoutes(origin: Position | undefined, destination: Position) {
   const { api } = useRuntime();
   const enabled = origin !== undefined;
   return {
-    walking: useQuery({ ...getRouteQueryOptions(api, origin ?? destination, destination, "walking"), enabled }),
-    driving: useQuery({ ...getRouteQueryOptions(api, origin ?? destination, destination, "driving"), enabled }),
+    walking: useQuery({
+      ...getRouteQueryOptions(api, origin ?? destination, destination, "walking"),
+      enabled,
+    }),
+    driving: useQuery({
+      ...getRouteQueryOptions(api, origin ?? destination, destination, "driving"),
+      enabled,
+    }),
   };
 }

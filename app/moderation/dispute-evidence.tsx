@@ -5,9 +5,7 @@ import { Avatar } from "@/components/ui/avatar";
 import { Badge } from "@/components/ui/badge";
 import { Text } from "@/components/ui/text";
 import type { Schemas } from "@/lib/api/types";
-import { formatNumber } from "@/lib/numbers/phone-number";
 import { SPAM_CATEGORIES, SPAM_CATEGORY_DETAILS } from "@/lib/reputation/categories";
-import { useRuntime } from "@/lib/runtime/context";
 import { formatCount, formatDay, joinDetails } from "@/lib/text/format";
 
 interface NoteListProps {
@@ -33,13 +31,15 @@ function NoteList({ title, notes }: NoteListProps) {
   );
 }
 
-export function DisputeEvidence({ item }: { item: Schemas["DisputeQueueItem"] }) {
-  const { homeRegion } = useRuntime().services.config;
-  const { number, score, reportCount, topCategory, categoryCounts, business } = item.reputation;
+export function DisputeEvidence({ item, title }: { item: Schemas["DisputeQueueItem"]; title: string }) {
+  const { score, reportCount, topCategory, categoryCounts, business } = item.reputation;
   const { icon, tone } = SPAM_CATEGORY_DETAILS[topCategory ?? "other"];
   const disputeNotes = item.disputes
     .filter(({ note, isFromNumberHolder }) => note || isFromNumberHolder)
-    .map((dispute) => ({ ...dispute, source: dispute.isFromNumberHolder ? "From the number’s holder" : "From a user" }));
+    .map((dispute) => ({
+      ...dispute,
+      source: dispute.isFromNumberHolder ? "From the number’s holder" : "From a user",
+    }));
   const reportNotes = item.reports
     .filter(({ note }) => note)
     .map((report) => ({ ...report, source: SPAM_CATEGORY_DETAILS[report.category].label }));
@@ -48,18 +48,31 @@ export function DisputeEvidence({ item }: { item: Schemas["DisputeQueueItem"] })
     <>
       <CardHeading
         avatar={<Avatar icon={icon} tone={tone} />}
-        title={formatNumber(number, homeRegion)}
+        title={title}
         subtitle={joinDetails("Disputed label", formatDay(new Date(item.createdAt)))}
         businessId={business?.id}
       />
       <View className="flex-row flex-wrap gap-1.5 px-4 pb-4">
         <Badge label={`Score ${score}`} tone={tone} />
         {SPAM_CATEGORIES.filter((category) => categoryCounts[category] > 0).map((category) => (
-          <Badge key={category} label={`${SPAM_CATEGORY_DETAILS[category].label} × ${categoryCounts[category]}`} tone="muted" />
+          <Badge
+            key={category}
+            label={`${SPAM_CATEGORY_DETAILS[category].label} × ${categoryCounts[category]}`}
+            tone="muted"
+          />
         ))}
-        {business && <Badge icon={business.verified ? "verified" : "storefront"} label={business.name} className="max-w-full" />}
+        {business && (
+          <Badge
+            icon={business.verified ? "verified" : "storefront"}
+            label={business.name}
+            className="max-w-full"
+          />
+        )}
       </View>
-      <NoteList title={`${formatCount(item.authorCount, "person says", "people say")} it’s not spam`} notes={disputeNotes} />
+      <NoteList
+        title={`${formatCount(item.authorCount, "person says", "people say")} it’s not spam`}
+        notes={disputeNotes}
+      />
       <NoteList title={`${formatCount(reportCount, "report")} in 90 days`} notes={reportNotes} />
     </>
   );

@@ -8,29 +8,54 @@ import { FALLBACK_CATEGORY } from "@/lib/directory/categories";
 import { getChangePosition } from "@/lib/directory/changes";
 import { formatCount, formatDay, joinDetails } from "@/lib/text/format";
 
-export function ListingEvidence({ item }: { item: Schemas["ListingQueueItem"] }) {
+export function ListingEvidence({ item, title }: { item: Schemas["ListingQueueItem"]; title: string }) {
   const { kind, business, before, after, authorCount, wasVerified, reputation } = item;
-  const { name = "", category = FALLBACK_CATEGORY } = business ?? after;
+  const { category = FALLBACK_CATEGORY } = business ?? after;
   const position = getChangePosition(after);
   return (
     <>
       <CardHeading
         avatar={<CategoryAvatar category={category} />}
-        title={name}
-        subtitle={joinDetails(before ? "Edit" : "New listing", formatCount(authorCount, "person", "people"), formatDay(new Date(item.createdAt)))}
+        title={title}
+        subtitle={joinDetails(
+          before ? "Edit" : "New listing",
+          formatCount(authorCount, "person", "people"),
+          formatDay(new Date(item.createdAt)),
+        )}
         businessId={business?.id}
       />
       {kind === "review" && (
-        <Banner icon="groups" tone="primary" message="Already live, because three people agreed." className="mb-3" />
+        <Banner
+          icon="groups"
+          tone="primary"
+          message="Already live, because three people agreed."
+          className="mb-3"
+        />
       )}
       {wasVerified && (
-        <Banner icon="verified" message={`This listing ${kind === "review" ? "was" : "is"} verified.`} className="mb-3" />
+        <Banner
+          icon="verified"
+          message={`This listing ${kind === "review" ? "was" : "is"} verified.`}
+          className="mb-3"
+        />
       )}
       {reputation && reputation.reportCount > 0 && (
-        <Banner icon="report" tone="danger" message={`The new number has ${formatCount(reputation.reportCount, "spam report")}.`} className="mb-3" />
+        <Banner
+          icon="report"
+          tone="danger"
+          message={`The new number has ${formatCount(reputation.reportCount, "spam report")}.`}
+          className="mb-3"
+        />
       )}
       <ChangeList before={before} after={after} />
-      {position && <MapView label="Map showing the suggested pin" focus={[position]} pin={position} className="mx-4 mb-4 h-32 rounded-xl" />}
+      {position && (
+        <MapView
+          label="Map showing the suggested pin"
+          focus={[position]}
+          pin={position}
+          className="mx-4 mb-4 h-32 rounded-xl"
+        />
+      )}
     </>
   );
 }

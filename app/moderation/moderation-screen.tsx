@@ -10,7 +10,13 @@ import { Card } from "@/components/ui/card";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Screen } from "@/components/ui/screen";
 import { useUser } from "@/hooks/use-user";
-import { getDecisionTexts, getQueueQueryOptions, type Decision, type QueueItem } from "@/lib/moderation/queue";
+import {
+  getDecisionTexts,
+  getItemTitle,
+  getQueueQueryOptions,
+  type Decision,
+  type QueueItem,
+} from "@/lib/moderation/queue";
 import { useRuntime } from "@/lib/runtime/context";
 
 import { DecisionSheet } from "./decision-sheet";
@@ -18,15 +24,27 @@ import { DisputeEvidence } from "./dispute-evidence";
 import { ListingEvidence } from "./listing-evidence";
 
 function QueueCard({ item, onDecide }: { item: QueueItem; onDecide(decision: Decision): void }) {
+  const title = getItemTitle(item, useRuntime().services.config.homeRegion);
   const { approve, reject } = getDecisionTexts(item);
   return (
-    <Card className="mb-3">
-      {item.kind === "dispute" ? <DisputeEvidence item={item} /> : <ListingEvidence item={item} />}
-      <View className="flex-row gap-2 px-4 pb-4">
-        <Button label={reject.label} variant="tinted" className="flex-1 px-2" onPress={() => onDecide("reject")} />
-        <Button label={approve.label} className="flex-1 px-2" onPress={() => onDecide("approve")} />
-      </View>
-    </Card>
+    <View role="group" aria-label={title}>
+      <Card className="mb-3">
+        {item.kind === "dispute" ? (
+          <DisputeEvidence item={item} title={title} />
+        ) : (
+          <ListingEvidence item={item} title={title} />
+        )}
+        <View className="flex-row gap-2 px-4 pb-4">
+          <Button
+            label={reject.label}
+            variant="tinted"
+            className="flex-1 px-2"
+            onPress={() => onDecide("reject")}
+          />
+          <Button label={approve.label} className="flex-1 px-2" onPress={() => onDecide("approve")} />
+        </View>
+      </Card>
+    </View>
   );
 }
 
@@ -47,7 +65,9 @@ function Queue() {
     <>
       <PagedList
         query={query}
-        renderItem={(item) => <QueueCard item={item} onDecide={(decision) => setChoice({ item, decision })} />}
+        renderItem={(item) => (
+          <QueueCard item={item} onDecide={(decision) => setChoice({ item, decision })} />
+        )}
         emptyState={emptyState}
       />
       {choice && <DecisionSheet {...choice} onClose={() => setChoice(undefined)} />}

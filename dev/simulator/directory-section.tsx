@@ -25,10 +25,16 @@ export function DirectorySection({ fakes: { location } }: { fakes: Fakes }) {
             key={label}
             icon={icon}
             label={label}
-            onPress={() => location.setPosition({ lat: lat + north * STEP_DEGREES, lon: lon + east * STEP_DEGREES })}
+            onPress={() =>
+              location.setPosition({ lat: lat + north * STEP_DEGREES, lon: lon + east * STEP_DEGREES })
+            }
           />
         ))}
-        <IconButton icon="home" label="Return to the town centre" onPress={() => location.setPosition(location.store.getInitialState())} />
+        <IconButton
+          icon="home"
+          label="Return to the town centre"
+          onPress={() => location.setPosition(location.store.getInitialState())}
+        />
       </View>
     </CardSection>
   );

@@ -80,10 +80,15 @@ export function getEditsQueryOptions(api: ApiClient) {
   });
 }
 
-export async function sendEdit(core: Core, businessId: string | undefined, proposed: ListingChange): Promise<DirectoryEdit> {
+export async function sendEdit(
+  core: Core,
+  businessId: string | undefined,
+  proposed: ListingChange,
+): Promise<DirectoryEdit> {
   const edit = await readData(core.api.POST("/directory-edits", { body: { businessId, proposed } }));
   void core.queryClient.invalidateQueries({ queryKey: EDITS_QUERY_KEY });
-  if (edit.status === "approved" && edit.businessId) invalidateBusiness(core, { id: edit.businessId, number: edit.proposed.number });
+  if (edit.status === "approved" && edit.businessId)
+    invalidateBusiness(core, { id: edit.businessId, number: edit.proposed.number });
   return edit;
 }
 

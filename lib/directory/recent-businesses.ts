@@ -17,8 +17,8 @@ export async function loadRecentBusinesses(storage: KeyValueStorage) {
   return {
     store,
     findBusiness: (id: string) => store.getState().businesses.find((business) => business.id === id),
-/** The distance is left out, because it holds only where the search was made. */
-addBusiness: ({ distanceM, ...business }: Business) =>
+    /** The distance is left out, because it holds only where the search was made. */
+    addBusiness: ({ distanceM, ...business }: Business) =>
       store.save({ businesses: [business, ...listOthers(business.id)].slice(0, MAX_RECENT_COUNT) }),
     removeBusiness: (id: string) => store.save({ businesses: listOthers(id) }),
     clearBusinesses: () => store.save({ businesses: [] }),

@@ -53,7 +53,12 @@ export function panCamera({ center, zoom }: MapCamera, offset: Point): MapCamera
 }
 
 /** Zooms by `levelCount` levels around the point at `offset` from the map's middle. */
-export function zoomCamera(camera: MapCamera, levelCount: number, range: ZoomRange, offset = { x: 0, y: 0 }): MapCamera {
+export function zoomCamera(
+  camera: MapCamera,
+  levelCount: number,
+  range: ZoomRange,
+  offset = { x: 0, y: 0 },
+): MapCamera {
   const zoom = clamp(camera.zoom + levelCount, range.minZoom, range.maxZoom + MAX_OVERZOOM_LEVELS);
   const { center } = panCamera(camera, { x: -offset.x, y: -offset.y });
   return panCamera({ center, zoom }, offset);

@@ -1,8 +1,10 @@
 import { infiniteQueryOptions } from "@tanstack/react-query";
+import type { CountryCode } from "libphonenumber-js";
 
 import { readData, type ApiClient } from "@/lib/api/client";
 import { ACCOUNT_QUERY_KEY } from "@/lib/api/query-client";
 import type { Schemas } from "@/lib/api/types";
+import { formatNumber } from "@/lib/numbers/phone-number";
 import type { Core } from "@/lib/runtime/core";
 
 export type QueueItem = Schemas["QueueItem"];
@@ -27,10 +29,19 @@ export function getQueueQueryOptions(api: ApiClient) {
 }
 
 /** Reloads the queue after a failure too, since another moderator may have decided the item. */
-export async function sendDecision({ api, queryClient }: Core, id: string, body: { decision: Decision; note: string }) {
+export async function sendDecision(
+  { api, queryClient }: Core,
+  id: string,
+  body: { decision: Decision; note: string },
+) {
   await api
     .POST("/moderation/{id}", { params: { path: { id } }, body })
     .finally(() => queryClient.invalidateQueries({ queryKey: QUEUE_QUERY_KEY }));
+}
+
+export function getItemTitle(item: QueueItem, homeRegion: CountryCode): string {
+  if (item.kind === "dispute") return formatNumber(item.reputation.number, homeRegion);
+  return (item.business ?? item.after).name ?? "";
 }
 
 interface DecisionText {
@@ -42,20 +53,52 @@ interface DecisionText {
 
 const DECISION_TEXTS = {
   dispute: {
-    approve: { label: "Clear label", question: "Clear the spam label?", consequence: "All reports of this number are removed, for everyone." },
-    reject: { label: "Keep label", question: "Keep the spam label?", consequence: "The reports stay, and callers are still warned." },
+    approve: {
+      label: "Clear label",
+      question: "Clear the spam label?",
+      consequence: "All reports of this number are removed, for everyone.",
+    },
+    reject: {
+      label: "Keep label",
+      question: "Keep the spam label?",
+      consequence: "The reports stay, and callers are still warned.",
+    },
   },
   edit: {
-    approve: { label: "Approve", question: "Approve this suggestion?", consequence: "Everyone sees the change at once." },
-    reject: { label: "Reject", question: "Reject this suggestion?", consequence: "The directory stays as it is." },
+    approve: {
+      label: "Approve",
+      question: "Approve this suggestion?",
+      consequence: "Everyone sees the change at once.",
+    },
+    reject: {
+      label: "Reject",
+      question: "Reject this suggestion?",
+      consequence: "The directory stays as it is.",
+    },
   },
   changeReview: {
-    approve: { label: "Keep", question: "Keep this change?", consequence: "The change stays. You can verify the business on its page." },
-    reject: { label: "Undo", question: "Undo this change?", consequence: "The listing goes back to how it was." },
+    approve: {
+      label: "Keep",
+      question: "Keep this change?",
+      consequence: "The change stays. You can verify the business on its page.",
+    },
+    reject: {
+      label: "Undo",
+      question: "Undo this change?",
+      consequence: "The listing goes back to how it was.",
+    },
   },
   listingReview: {
-    approve: { label: "Keep", question: "Keep this listing?", consequence: "The business stays in the directory." },
-    reject: { label: "Remove", question: "Remove this listing?", consequence: "The business is removed from the directory." },
+    approve: {
+      label: "Keep",
+      question: "Keep this listing?",
+      consequence: "The business stays in the directory.",
+    },
+    reject: {
+      label: "Remove",
+      question: "Remove this listing?",
+      consequence: "The business is removed from the directory.",
+    },
   },
 } satisfies Record<string, Record<Decision, DecisionText>>;
 

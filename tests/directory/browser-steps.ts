@@ -16,13 +16,18 @@ export async function openBusiness(phone, name) {
 }
 
 export function movePhone(phone, position) {
-  return phone.evaluateOnPhone(({ fakes }, nextPosition) => fakes.location.setPosition(nextPosition), position);
+  return phone.evaluateOnPhone(
+    ({ fakes }, nextPosition) => fakes.location.setPosition(nextPosition),
+    position,
+  );
 }
 
 /** Waits until a map is on screen and every tile has loaded. */
 export function waitForMap({ page }) {
   return page.waitForFunction(() => {
-    const tiles = [...document.querySelectorAll("img[src*='/tiles/']")].filter((tile) => tile.checkVisibility());
+    const tiles = [...document.querySelectorAll("img[src*='/tiles/']")].filter((tile) =>
+      tile.checkVisibility(),
+    );
     return tiles.length > 0 && tiles.every((tile) => tile.complete && tile.naturalWidth > 0);
   });
 }

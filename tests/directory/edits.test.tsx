@@ -17,13 +17,20 @@ const EDIT = {
 };
 
 async function renderForm({ params = { businessId: DENTIST.id }, answer = EDIT, user = true } = {}) {
-  const phone = await renderDirectory({ route: "BusinessEdit", params, user, handlers: { "POST /directory-edits": () => answer } });
+  const phone = await renderDirectory({
+    route: "BusinessEdit",
+    params,
+    user,
+    handlers: { "POST /directory-edits": () => answer },
+  });
   await screen.findByLabelText("Name");
-  return { ...phone, listSentBodies: () => phone.listRequests("POST /directory-edits").map((request) => request.body) };
+  return {
+    ...phone,
+    listSentBodies: () => phone.listRequests("POST /directory-edits").map((request) => request.body),
+  };
 }
 
 const typeInto = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
-
 
 test("sends only the changed field, and closes the form", async () => {
   const { listSentBodies } = await renderForm();
@@ -58,7 +65,16 @@ test("sends a new listing with its category and pin", async () => {
 
   await waitFor(() =>
     expect(listSentBodies()).toEqual([
-      { proposed: { name: "Slack Tide", number: "+14155550170", category: "cafe", address: "", lat: 37.7936, lon: -122.3965 } },
+      {
+        proposed: {
+          name: "Slack Tide",
+          number: "+14155550170",
+          category: "cafe",
+          address: "",
+          lat: 37.7936,
+          lon: -122.3965,
+        },
+      },
     ]),
   );
 });
@@ -89,7 +105,11 @@ test("asks a guest to sign in instead of sending", async () => {
 });
 
 test("lists an own edit with its change and progress", async () => {
-  await renderDirectory({ route: "MyEdits", user: true, handlers: { "GET /directory-edits": () => createPage([EDIT]) } });
+  await renderDirectory({
+    route: "MyEdits",
+    user: true,
+    handlers: { "GET /directory-edits": () => createPage([EDIT]) },
+  });
 
   expect(await screen.findByLabelText("Phone: from (415) 555-0126 to (415) 555-0199")).toBeVisible();
   expect(screen.getByText("2 of 3 people")).toBeVisible();
@@ -97,7 +117,10 @@ test("lists an own edit with its change and progress", async () => {
 
 test("withdraws an edit after a confirmation", async () => {
   const edits = [EDIT];
-  const handlers = { "GET /directory-edits": () => createPage(edits), "DELETE /directory-edits/{id}": () => void edits.pop() };
+  const handlers = {
+    "GET /directory-edits": () => createPage(edits),
+    "DELETE /directory-edits/{id}": () => void edits.pop(),
+  };
   await renderDirectory({ route: "MyEdits", user: true, handlers });
 
   await pressButton("Withdraw");

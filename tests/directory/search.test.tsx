@@ -13,7 +13,9 @@ test("lists the nearest businesses first when location is allowed", async () => 
   const { listRequests } = await renderDirectory({ tab: "Directory", handlers });
 
   expect(await screen.findByRole("button", { name: /^Harbor Dental, verified, .*0\.3 mi$/ })).toBeVisible();
-  expect(listRequests("GET /businesses")).toMatchObject([{ query: { sort: "distance", lat: "37.7936", lon: "-122.3965" } }]);
+  expect(listRequests("GET /businesses")).toMatchObject([
+    { query: { sort: "distance", lat: "37.7936", lon: "-122.3965" } },
+  ]);
 });
 
 test("keeps relevance order and shows a banner when Nearest is chosen without location", async () => {
@@ -36,7 +38,8 @@ test("sorts by distance once location is allowed from the banner", async () => {
 });
 
 test("falls back to relevance when the phone cannot find its position", async () => {
-  const prepare = ({ location }) => jest.spyOn(location, "getPosition").mockRejectedValue(new Error("No fix"));
+  const prepare = ({ location }) =>
+    jest.spyOn(location, "getPosition").mockRejectedValue(new Error("No fix"));
 
   await renderDirectory({ tab: "Directory", prepare });
 
@@ -49,7 +52,9 @@ test("filters by every category of the chosen group", async () => {
 
   fireEvent.press(screen.getByRole("radio", { name: "Food" }));
 
-  await waitFor(() => expect(listRequests("GET /businesses").at(-1).query.category).toBe("restaurant,cafe,bar,bakery"));
+  await waitFor(() =>
+    expect(listRequests("GET /businesses").at(-1).query.category).toBe("restaurant,cafe,bar,bakery"),
+  );
 });
 
 test("offers to add a business that the search did not find, under the typed name", async () => {
@@ -65,7 +70,10 @@ test("offers to add a business that the search did not find, under the typed nam
 
 test("shows a listing's new name when the server announces it", async () => {
   let business = DENTIST;
-  const { api } = await renderDirectory({ tab: "Directory", handlers: { "GET /businesses": () => createPage([business]) } });
+  const { api } = await renderDirectory({
+    tab: "Directory",
+    handlers: { "GET /businesses": () => createPage([business]) },
+  });
   await screen.findByText(DENTIST.name);
 
   business = { ...DENTIST, name: "Bay Dental" };

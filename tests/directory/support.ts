@@ -27,8 +27,20 @@ export const DIRECTIONS = {
   ]),
   steps: [
     { instruction: "Walk north", maneuver: "depart", distanceM: 200, durationS: 150, pointIndex: 0 },
-    { instruction: "Turn left onto Pine Street", maneuver: "left", distanceM: 200, durationS: 150, pointIndex: 1 },
-    { instruction: "Your destination is on the right", maneuver: "arrive", distanceM: 0, durationS: 0, pointIndex: 2 },
+    {
+      instruction: "Turn left onto Pine Street",
+      maneuver: "left",
+      distanceM: 200,
+      durationS: 150,
+      pointIndex: 1,
+    },
+    {
+      instruction: "Your destination is on the right",
+      maneuver: "arrive",
+      distanceM: 0,
+      durationS: 0,
+      pointIndex: 2,
+    },
   ],
 };
 
@@ -51,11 +63,14 @@ export async function renderDirectory({ handlers = {}, prepare = (_phone) => {},
       return prepare(fakes);
     },
   });
-  return { ...phone, listRequests: (target) => phone.api.requests.filter((request) => request.target === target) };
+  return {
+    ...phone,
+    listRequests: (target) => phone.api.requests.filter((request) => request.target === target),
+  };
 }
 
 /** Presses the button once it is there and enabled, and lets the work that it starts settle. */
 export async function pressButton(name) {
   const button = await screen.findByRole("button", { name, disabled: false });
-  await act(async () => fireEvent.press(button));
+  await act(async () => void fireEvent.press(button));
 }

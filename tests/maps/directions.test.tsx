@@ -11,7 +11,9 @@ function renderDirections(options = {}) {
 
 /** The test renderer has no layout, and the map draws once it knows its size. */
 function layOutMap() {
-  fireEvent(screen.getByLabelText(/^Map /), "layout", { nativeEvent: { layout: { width: 390, height: 450 } } });
+  fireEvent(screen.getByLabelText(/^Map /), "layout", {
+    nativeEvent: { layout: { width: 390, height: 450 } },
+  });
 }
 
 async function startGuidance() {
@@ -61,7 +63,12 @@ test("requests a new route from where the user left the line", async () => {
 
   await movePhone(37.794, -122.395);
 
-  await waitFor(() => expect(listRequests("GET /route").at(-1).query).toMatchObject({ from: "37.794,-122.395", mode: "walking" }));
+  await waitFor(() =>
+    expect(listRequests("GET /route").at(-1).query).toMatchObject({
+      from: "37.794,-122.395",
+      mode: "walking",
+    }),
+  );
 });
 
 test("says so when a new route cannot be fetched", async () => {

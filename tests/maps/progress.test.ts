@@ -13,11 +13,24 @@ function createRoute(corners, origin = corners[0]) {
     const distanceM = Math.hypot(nextEast - east, nextNorth - north);
     return { instruction: `Step ${pointIndex}`, pointIndex, distanceM, durationS: distanceM && 100 };
   });
-  return { origin: createPosition(...origin), points: corners.map((corner) => createPosition(...corner)), steps };
+  return {
+    origin: createPosition(...origin),
+    points: corners.map((corner) => createPosition(...corner)),
+    steps,
+  };
 }
 
-const CORNER_ROUTE = [[0, 0], [0, 200], [300, 200]];
-const OUT_AND_BACK_ROUTE = [[0, 0], [0, 300], [8, 300], [8, 0]];
+const CORNER_ROUTE = [
+  [0, 0],
+  [0, 200],
+  [300, 200],
+];
+const OUT_AND_BACK_ROUTE = [
+  [0, 0],
+  [0, 300],
+  [8, 300],
+  [8, 0],
+];
 
 test("measures what remains from the nearest point of the line", () => {
   expect(calculateProgress(createRoute(CORNER_ROUTE), createPosition(10, 50))).toMatchObject({
@@ -42,15 +55,24 @@ test("does not return to the way out on a route that doubles back", () => {
 });
 
 test("does not count a start away from every road as leaving the route", () => {
-  expect(calculateProgress(createRoute(CORNER_ROUTE, [-150, 0]), createPosition(-145, 0)).isOffRoute).toBe(false);
+  expect(calculateProgress(createRoute(CORNER_ROUTE, [-150, 0]), createPosition(-145, 0)).isOffRoute).toBe(
+    false,
+  );
 });
 
 test("does not count a distant position past the end as an arrival", () => {
-  expect(calculateProgress(createRoute(CORNER_ROUTE), createPosition(500, 200))).toMatchObject({ hasArrived: false, isOffRoute: true });
+  expect(calculateProgress(createRoute(CORNER_ROUTE), createPosition(500, 200))).toMatchObject({
+    hasArrived: false,
+    isOffRoute: true,
+  });
 });
 
 test("follows the new route after leaving the old one", async () => {
-  const newRoute = createRoute([[100, 0], [100, 200], [300, 200]]);
+  const newRoute = createRoute([
+    [100, 0],
+    [100, 200],
+    [300, 200],
+  ]);
   const guidance = createGuidance(createRoute(CORNER_ROUTE), async () => newRoute);
 
   await guidance.updatePosition(createPosition(100, 0));

@@ -1,5 +1,12 @@
 import { formatDistance } from "@/lib/maps/distance";
-import { convertToCamera, convertToRegion, convertToScreen, fitCamera, listVisibleTiles, zoomCamera } from "@/lib/maps/projection";
+import {
+  convertToCamera,
+  convertToRegion,
+  convertToScreen,
+  fitCamera,
+  listVisibleTiles,
+  zoomCamera,
+} from "@/lib/maps/projection";
 
 const SIZE = { width: 390, height: 450 };
 const ZOOM_RANGE = { minZoom: 0, maxZoom: 18 };
@@ -20,7 +27,10 @@ test("fits positions exactly between the insets", () => {
 
   const camera = fitCamera(positions, SIZE, { top: 10, right: 90, bottom: 10, left: 40 }, ZOOM_RANGE);
 
-  expect(positions.map((position) => convertToScreen(position, camera, SIZE).x)).toEqual([expect.closeTo(40), expect.closeTo(300)]);
+  expect(positions.map((position) => convertToScreen(position, camera, SIZE).x)).toEqual([
+    expect.closeTo(40),
+    expect.closeTo(300),
+  ]);
 });
 
 test("keeps the pinched point in place while zooming", () => {
@@ -33,7 +43,10 @@ test("keeps the pinched point in place while zooming", () => {
 });
 
 test("converts a camera to a native map's region and back", () => {
-  expect(convertToCamera(convertToRegion(CAMERA, SIZE), SIZE)).toEqual({ ...CAMERA, zoom: expect.closeTo(16) });
+  expect(convertToCamera(convertToRegion(CAMERA, SIZE), SIZE)).toEqual({
+    ...CAMERA,
+    zoom: expect.closeTo(16),
+  });
 });
 
 test.each([

@@ -21,8 +21,6 @@ function renderQueue(items, decideItem = () => items.pop()) {
   return renderDirectory({ route: "Moderation", user: { role: "moderator" }, handlers });
 }
 
-
-
 test("shows an edit's field before and after", async () => {
   await renderQueue([EDIT_ITEM]);
 
@@ -37,7 +35,9 @@ test("sends a decision with its note, and takes the item off the queue", async (
   await pressButton("Confirm");
 
   expect(await screen.findByText("All caught up")).toBeVisible();
-  expect(listRequests("POST /moderation/item-id")).toMatchObject([{ body: { decision: "reject", note: "Still the old name" } }]);
+  expect(listRequests("POST /moderation/item-id")).toMatchObject([
+    { body: { decision: "reject", note: "Still the old name" } },
+  ]);
 });
 
 test("says so when another moderator decided first", async () => {

@@ -93,7 +93,10 @@ test("moderation", async ({ openPhone }) => {
   await phone.navigateTo("Moderation");
   await expect(phone.getByText("Disputed label").first()).toBeVisible();
   await captureScreen(phone, "moderation");
-  await phone.getByText("Already live").first().evaluate((element) => element.scrollIntoView({ block: "center" }));
+  await phone
+    .getByText("Already live")
+    .first()
+    .evaluate((element) => element.scrollIntoView({ block: "center" }));
   await captureScreen(phone, "moderation-review");
   await phone.page.getByRole("button", { name: "Undo" }).first().click();
   await captureScreen(phone, "moderation-decision");
