@@ -55,3 +55,21 @@ export function findMatches(segments: TranscriptSegment[], query: string): Trans
     findRanges(text, foldedQuery).map((range) => ({ ...range, segmentIndex })),
   );
 }
+
+const SNIPPET_LEAD_LENGTH = 14;
+
+/** Returns the first match's segment, shortened at the start so that one line shows the match. */
+export function createSnippet(segments: TranscriptSegment[], query: string): { text: string; range: TextRange } | null {
+  const foldedQuery = foldQuery(query);
+  for (const { text } of segments) {
+    const [range] = foldedQuery === "" ? [] : findRanges(text, foldedQuery);
+    if (!range) continue;
+    const lead = text.slice(0, range.start);
+    const shortLead = lead.length > SNIPPET_LEAD_LENGTH ? `…${lead.slice(-SNIPPET_LEAD_LENGTH).replace(/^\S*\s/, "")}` : lead;
+    return {
+      text: shortLead + text.slice(range.start),
+      range: { start: shortLead.length, end: shortLead.length + range.end - range.start },
+    };
+  }
+  return null;
+}

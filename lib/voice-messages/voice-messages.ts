@@ -8,7 +8,7 @@ import type { MediaClient } from "@/lib/media/media-client";
 import { isInternationalNumber } from "@/lib/numbers/phone-number";
 import { runInBackground } from "@/lib/runtime/background";
 import type { Core } from "@/lib/runtime/core";
-import { evaluateCall } from "@/lib/screening/evaluate-call";
+import { evaluateCall, type ScreeningRules } from "@/lib/screening/evaluate-call";
 import type { UploadOptions } from "@/lib/services/file-uploader";
 import { createEmitter } from "@/lib/services/subscription";
 
@@ -20,7 +20,7 @@ const QUERY_KEY = [ACCOUNT_QUERY_KEY, "voice-messages"];
 const EXTENSIONS_BY_CONTENT_TYPE: Record<string, string> = { "audio/mp4": "m4a", "audio/wav": "wav" };
 
 export function startVoiceMessages(core: Core, media: MediaClient) {
-  const { api, queryClient, push, session, rules, addressBook, reputations, services } = core;
+  const { api, queryClient, push, session, addressBook, reputations, services } = core;
   const { audioFiles, config } = services;
   const alerts = createEmitter<VoiceMessage>();
   const clipUrisById = new Map<string, string>();
@@ -29,8 +29,8 @@ export function startVoiceMessages(core: Core, media: MediaClient) {
   const invalidateQueries = () => queryClient.invalidateQueries({ queryKey: QUERY_KEY });
 
   /** True if a call from the E.164 `number` would be blocked, going by what the phone already knows. */
-  function isSenderBlocked(number: string): boolean {
-    const { action } = evaluateCall(rules.getState(), {
+  function isSenderBlocked(number: string, rules: ScreeningRules): boolean {
+    const { action } = evaluateCall(rules, {
       number,
       isContact: addressBook.store.getState().findContact(number) !== undefined,
       isInternational: isInternationalNumber(number, config.homeRegion),
@@ -53,7 +53,7 @@ export function startVoiceMessages(core: Core, media: MediaClient) {
     push.onMessage((event) => {
       if (event.type !== "voice-message.received") return;
       void invalidateQueries();
-      if (!isSenderBlocked(event.data.senderNumber)) alerts.emit(event.data);
+      if (!isSenderBlocked(event.data.senderNumber, core.rules.getState())) alerts.emit(event.data);
     }),
     session.store.subscribe(({ user }, previous) => {
       if (user?.id === previous.user?.id) return;

@@ -1,0 +1,107 @@
+import { useNavigation } from "@react-navigation/native";
+import { FlashList } from "@shopify/flash-list";
+import { useState } from "react";
+
+import { SectionTitle } from "@/components/ui/card";
+import { EmptyState, ErrorState } from "@/components/ui/empty-state";
+import { IconButton } from "@/components/ui/icon-button";
+import { Screen } from "@/components/ui/screen";
+import { SearchField } from "@/components/ui/search-field";
+import { ListSkeleton } from "@/components/ui/skeleton";
+import { useIdentifyCaller } from "@/hooks/use-caller";
+import { useStopPlaybackOnBlur } from "@/hooks/use-playback";
+import { formatSize } from "@/lib/recordings/format-size";
+import { useRecordings, useTranscriptSearch } from "@/lib/recordings/queries";
+import type { Recording } from "@/lib/recordings/tables";
+import { formatCount, joinDetails } from "@/lib/text/format";
+import { foldQuery, foldText } from "@/lib/transcripts/search";
+
+import { RecordingRow, TranscriptMatchRow } from "./recording-row";
+
+function describeStorage(recordings: Recording[]): string {
+  const sizeBytes = recordings.reduce((total, recording) => total + recording.sizeBytes, 0);
+  return joinDetails(formatCount(recordings.length, "recording"), `${formatSize(sizeBytes)} used`);
+}
+
+function SearchResults({ recordings, query }: { recordings: Recording[]; query: string }) {
+  const identifyParty = useIdentifyCaller();
+  const { data: matchingIds, error, refetch } = useTranscriptSearch(query);
+  if (error) return <ErrorState error={error} onRetry={refetch} />;
+  if (!matchingIds) return <ListSkeleton rowCount={3} />;
+
+  const foldedQuery = foldQuery(query);
+  const matchingDialStrings = new Set(
+    [...new Set(recordings.map(({ dialString }) => dialString))].filter((dialString) => {
+      const { title } = identifyParty({ dialString, presentation: "allowed" });
+      return foldText(`${title}\n${dialString}`).includes(foldedQuery);
+    }),
+  );
+  const results = recordings.filter(({ id, dialString }) => matchingIds.has(id) || matchingDialStrings.has(dialString));
+  if (results.length === 0) {
+    return <EmptyState icon="search-off" tone="muted" title="No matches" message="Words are found only in recordings that have a transcript." />;
+  }
+  return (
+    <FlashList
+      data={results}
+      keyExtractor={({ id }) => id}
+      getItemType={({ id }) => String(matchingIds.has(id))}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      maintainVisibleContentPosition={{ disabled: true }}
+      ListHeaderComponent={<SectionTitle title={formatCount(results.length, "recording")} />}
+      renderItem={({ item }) =>
+        matchingIds.has(item.id) ? (
+          <TranscriptMatchRow recording={item} caller={identifyParty(item)} query={query} />
+        ) : (
+          <RecordingRow recording={item} caller={identifyParty(item)} />
+        )
+      }
+    />
+  );
+}
+
+function RecordingList({ recordings }: { recordings: Recording[] }) {
+  const identifyParty = useIdentifyCaller();
+  const [query, setQuery] = useState("");
+  return (
+    <>
+      <SearchField label="Search names and transcripts" value={query} onChange={setQuery} />
+      {query.trim() ? (
+        <SearchResults recordings={recordings} query={query.trim()} />
+      ) : (
+        <FlashList
+          data={recordings}
+          keyExtractor={({ id }) => id}
+          ListHeaderComponent={<SectionTitle title={describeStorage(recordings)} />}
+          renderItem={({ item }) => <RecordingRow recording={item} caller={identifyParty(item)} />}
+        />
+      )}
+    </>
+  );
+}
+
+export function RecordingsScreen() {
+  const navigation = useNavigation();
+  const { data: recordings, error, refetch } = useRecordings();
+  const openSettings = () => navigation.navigate("Settings");
+  useStopPlaybackOnBlur();
+
+  function renderContent() {
+    if (!recordings) return error ? <ErrorState error={error} onRetry={refetch} /> : <ListSkeleton />;
+    if (recordings.length > 0) return <RecordingList recordings={recordings} />;
+    return (
+      <EmptyState
+        icon="graphic-eq"
+        title="No recordings yet"
+        message="Tap Record during a call, or let Ringwell record every call."
+        action={{ label: "Open Settings", onPress: openSettings }}
+      />
+    );
+  }
+
+  return (
+    <Screen title="Recordings" actions={<IconButton icon="tune" label="Recording settings" onPress={openSettings} />}>
+      {renderContent()}
+    </Screen>
+  );
+}
