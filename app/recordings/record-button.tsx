@@ -11,7 +11,13 @@ import { useRuntime } from "@/lib/runtime/context";
 import { useCallRecordingState } from "./use-call-recording-state";
 import { describeMissingPermissions, useRecordingSetup } from "./use-recording-setup";
 
-export function RecordButton({ call }: { call: Call }) {
+interface RecordButtonProps {
+  call: Call;
+  size?: number;
+  hidesLabel?: boolean;
+}
+
+export function RecordButton({ call, ...layout }: RecordButtonProps) {
   const { calls, permissions, recordings } = useRuntime();
   const confirm = useConfirm();
   const runAction = useAction();
@@ -33,6 +39,7 @@ export function RecordButton({ call }: { call: Call }) {
 
   return (
     <CallButton
+      {...layout}
       icon="fiber-manual-record"
       label="Record"
       isOn={isOn}

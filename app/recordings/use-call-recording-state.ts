@@ -10,6 +10,6 @@ export function useCallRecordingState(call: Call): CallRecordingState | undefine
   const { calls, recordings } = useRuntime();
   const allCalls = useStore(calls.store, (state) => state.calls);
   const statesByCallId = useStore(recordings.recorder.store, (state) => state.statesByCallId);
-  const states = listRecordableCalls(call, allCalls).flatMap(({ id }) => statesByCallId[id] ?? []);
+  const states = listRecordableCalls(call.id, allCalls).flatMap(({ id }) => statesByCallId[id] ?? []);
   return states.find(isRecordingOn) ?? states[0];
 }

@@ -20,8 +20,6 @@ import type { Recording } from "./tables";
 /** Recording is on for a call, or it ended early for the given reason. */
 export type CallRecordingState = "manual" | "auto" | CaptureInterruption;
 
-export type RecordingRestriction = "emergency" | "unsupported" | "permission" | "notConnected";
-
 interface RunningCapture {
   call: Call;
   recording: Recording;
@@ -51,11 +49,13 @@ export function startRecorder(core: Core, library: Library, settings: RecordingS
     store.setState({ statesByCallId: state ? { ...otherStates, [callId]: state } : otherStates });
   }
 
-  function getRestriction(call: Call): RecordingRestriction | null {
-    if (hasEmergencyCall(calls.store.getState().calls)) return "emergency";
-    if (!captures.has(call.transport)) return "unsupported";
-    if (listMissingPermissions(permissions.store.getState()).length > 0) return "permission";
-    return call.connectedAt === null || call.state === "ended" ? "notConnected" : null;
+  function canRecord(call: Call): boolean {
+    return (
+      call.connectedAt !== null &&
+      captures.has(call.transport) &&
+      !hasEmergencyCall(calls.store.getState().calls) &&
+      listMissingPermissions(permissions.store.getState()).length === 0
+    );
   }
 
   async function finishCapture(
@@ -116,7 +116,7 @@ export function startRecorder(core: Core, library: Library, settings: RecordingS
   function handleCallChange({ call, previous }: CallChange): void {
     const hasJustConnected = call.connectedAt !== null && !previous?.connectedAt;
     const startsAutomatically = hasJustConnected && !call.isConference && settings.getState().autoRecord;
-    if (startsAutomatically && !getRestriction(call)) setCallState(call.id, "auto");
+    if (startsAutomatically && canRecord(call)) setCallState(call.id, "auto");
     if (call.state === "ended") setCallState(call.id, undefined);
     scheduleUpdate();
   }
@@ -126,16 +126,19 @@ export function startRecorder(core: Core, library: Library, settings: RecordingS
 
   return {
     store,
-    getRestriction,
     registerCapture: (transport: TransportName, capture: CallAudioCapture) =>
       void captures.set(transport, capture),
 
-    /** Does nothing when `call` has a restriction and `isOn` is true. */
-    setRecording(call: Call, isOn: boolean): void {
-      if (isOn && getRestriction(call)) return;
-      for (const { id } of listRecordableCalls(call, calls.store.getState().calls)) {
-        setCallState(id, isOn ? "manual" : undefined);
+    /** Does nothing if the call has ended. */
+    startRecording(callId: string): void {
+      for (const call of listRecordableCalls(callId, calls.store.getState().calls)) {
+        setCallState(call.id, canRecord(call) ? "manual" : "failed");
       }
+      scheduleUpdate();
+    },
+
+    stopRecording(callId: string): void {
+      for (const { id } of listRecordableCalls(callId, calls.store.getState().calls)) setCallState(id, undefined);
       scheduleUpdate();
     },
   };

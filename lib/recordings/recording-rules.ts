@@ -16,9 +16,9 @@ export function hasEmergencyCall(calls: Call[]): boolean {
 }
 
 /** A conference has no log entry, so it is recorded as one of its participants. */
-export function listRecordableCalls(call: Call, calls: Call[]): Call[] {
-  const participants = calls.filter(({ parentId }) => parentId === call.id);
-  return participants.length > 0 ? participants : [call];
+export function listRecordableCalls(callId: string, calls: Call[]): Call[] {
+  const participants = calls.filter(({ parentId }) => parentId === callId);
+  return participants.length > 0 ? participants : calls.filter(({ id }) => id === callId);
 }
 
 /**

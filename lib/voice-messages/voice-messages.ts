@@ -64,6 +64,7 @@ export function startVoiceMessages(core: Core, media: MediaClient) {
 
   return {
     isSenderBlocked,
+    invalidateQueries,
     /** Reports each new message, except those of blocked senders. */
     onAlert: alerts.subscribe,
 
@@ -81,6 +82,13 @@ export function startVoiceMessages(core: Core, media: MediaClient) {
       queryFn: () => readData(api.GET("/voice-messages/unheard")),
       meta: { isLive: true },
     }),
+
+    /** A number that can receive video calls has an account, which is all that a voice message needs. */
+    getRegistrationQuery: (number: string) =>
+      queryOptions({
+        queryKey: [ACCOUNT_QUERY_KEY, "voice-message-recipient", number],
+        queryFn: () => readData(api.GET("/video-registrations/{number}", { params: { path: { number } } })),
+      }),
 
     /** Downloads the clip once, and marks the message as heard. */
     async openClip({ id, mediaUrl, heardAt }: VoiceMessage): Promise<string> {

@@ -16,7 +16,7 @@ export interface S3Options {
   secretAccessKey: string;
 }
 
-export function createS3Store({ endpoint, region, bucket, ...credentials }: S3Options): MediaStore {
+export function createS3Store({ endpoint, region, bucket, ...credentials }: S3Options, idleTimeoutMs = SOCKET_IDLE_TIMEOUT_MS): MediaStore {
   const client = new S3Client({
     endpoint,
     region,
@@ -24,7 +24,7 @@ export function createS3Store({ endpoint, region, bucket, ...credentials }: S3Op
     forcePathStyle: true,
     // Several S3-compatible stores do not decode the trailing checksums that the SDK sends by default.
     requestChecksumCalculation: "WHEN_REQUIRED",
-    requestHandler: { connectionTimeout: CONNECTION_TIMEOUT_MS, socketTimeout: SOCKET_IDLE_TIMEOUT_MS },
+    requestHandler: { connectionTimeout: CONNECTION_TIMEOUT_MS, socketTimeout: idleTimeoutMs },
   });
 
   return {

@@ -12,7 +12,7 @@ const SOUND_DESCRIPTION_PATTERN = /\[[^\]]*\]|\([^)]*\)/g;
 const inferenceSchema = z.object({ text: z.string() });
 
 /** `inferenceUrl` is the `/inference` endpoint of whisper.cpp's `whisper-server`. */
-export function createWhisperEngine(inferenceUrl: string): SpeechEngine {
+export function createWhisperEngine(inferenceUrl: string, timeoutMs = REQUEST_TIMEOUT_MS): SpeechEngine {
   async function recognizeClip(clipPath: string, signal: AbortSignal): Promise<string> {
     const body = new FormData();
     body.set("file", await openAsBlob(clipPath), "clip.wav");
@@ -20,7 +20,7 @@ export function createWhisperEngine(inferenceUrl: string): SpeechEngine {
     const response = await fetch(inferenceUrl, {
       method: "POST",
       body,
-      signal: AbortSignal.any([signal, AbortSignal.timeout(REQUEST_TIMEOUT_MS)]),
+      signal: AbortSignal.any([signal, AbortSignal.timeout(timeoutMs)]),
     });
     if (!response.ok) throw new Error(`whisper-server answered with status ${response.status}`);
     return inferenceSchema.parse(await response.json()).text.replaceAll(SOUND_DESCRIPTION_PATTERN, "");

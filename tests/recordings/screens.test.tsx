@@ -1,0 +1,250 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+
+import { createSampleContact } from "@/dev/fakes/contacts/sample-contact";
+
+import { renderApp } from "../support/render-app";
+import { addTranscriptionRoutes, advanceSeconds, connectCall, installFakeClock, MAYA_NUMBER, recordCall } from "./support";
+
+installFakeClock();
+
+const pressButton = async (name) => fireEvent.press(await screen.findByRole("button", { name }));
+const waitSeconds = (seconds) => act(() => advanceSeconds(seconds));
+
+async function openRecording({ user = true, transcription = {} } = {}) {
+  const phone = await renderApp({ user, contacts: [createSampleContact("Maya Alvarez", MAYA_NUMBER)] });
+  const server = Object.assign(addTranscriptionRoutes(phone.api), transcription);
+  const recording = await act(() => recordCall(phone, { durationSec: 12 }));
+  await phone.navigateTo("Recording", { recordingId: recording.id });
+  return { ...phone, server };
+}
+
+async function openTranscript(options = {}) {
+  const phone = await openRecording(options);
+  await pressButton("Get transcript");
+  await waitSeconds(5);
+  return phone;
+}
+
+async function searchTranscript(query) {
+  fireEvent.changeText(await screen.findByLabelText("Search this transcript"), query);
+}
+
+describe("Recordings", () => {
+  test("explains how to make the first recording", async () => {
+    await renderApp({ route: "Recordings" });
+
+    expect(await screen.findByText("No recordings yet")).toBeVisible();
+  });
+
+  test("shows the storage used", async () => {
+    const phone = await openRecording();
+
+    await phone.navigateTo("Recordings");
+
+    expect(await screen.findByText("1 recording · 0.77 MB used")).toBeVisible();
+  });
+
+  test("opens a transcript at the word that was found across recordings", async () => {
+    const phone = await openTranscript();
+    await phone.navigateTo("Recordings");
+
+    fireEvent.changeText(await screen.findByLabelText("Search names and transcripts"), "cafe");
+    fireEvent.press(await screen.findByText(/at the café/));
+
+    expect(await screen.findByRole("button", { selected: true, name: /at the café/ })).toBeVisible();
+  });
+});
+
+describe("the player", () => {
+  test("plays at the selected speed", async () => {
+    const { audioPlayer } = await openRecording();
+
+    await pressButton("Speed 1×");
+    await pressButton("Play recording");
+    await waitSeconds(0);
+
+    expect(audioPlayer.output).toMatchObject({ isPlaying: true, speed: 1.5 });
+  });
+
+  test("starts from a position that was chosen before playing", async () => {
+    const { audioPlayer } = await openRecording();
+
+    await pressButton("Forward 10 seconds");
+    await pressButton("Play recording");
+    await waitSeconds(0);
+
+    expect(audioPlayer.output).toMatchObject({ isPlaying: true, positionSec: 10 });
+  });
+
+  test("pauses when the phone rings", async () => {
+    const { audioPlayer, ringFrom } = await openRecording();
+    await pressButton("Play recording");
+    await waitSeconds(0);
+
+    await ringFrom(MAYA_NUMBER);
+
+    expect(audioPlayer.output.isPlaying).toBe(false);
+  });
+
+  test("stops when the user leaves", async () => {
+    const { audioPlayer } = await openRecording();
+    await pressButton("Play recording");
+    await waitSeconds(0);
+
+    await pressButton("Back");
+
+    expect(audioPlayer.output.fileUri).toBeNull();
+  });
+
+  test("shares the audio under a dated name", async () => {
+    const { files } = await openRecording();
+
+    await pressButton("Share recording");
+    await waitSeconds(0);
+
+    expect(files.sharedFiles).toEqual([{ mimeType: "audio/wav", uri: expect.stringMatching(/Call-[\d-]+\.wav$/) }]);
+  });
+
+  test("deletes the recording after a confirmation", async () => {
+    const { audioFiles } = await openRecording();
+
+    await pressButton("Delete recording");
+    await pressButton("Delete");
+
+    expect(await screen.findByText("Recording deleted")).toBeVisible();
+    expect(audioFiles.bytesByUri.size).toBe(0);
+  });
+});
+
+describe("the transcript", () => {
+  test("asks a guest to sign in", async () => {
+    await openRecording({ user: false });
+
+    expect(await screen.findByRole("button", { name: "Sign in" })).toBeVisible();
+  });
+
+  test("says so when the server makes none", async () => {
+    await openRecording({ transcription: { isAvailable: false } });
+
+    expect(await screen.findByText("Transcripts are unavailable")).toBeVisible();
+  });
+
+  test("can be retried after it failed", async () => {
+    const { server } = await openTranscript({ transcription: { status: "failed" } });
+    await waitSeconds(120);
+    server.status = "done";
+
+    await pressButton("Try again");
+    await waitSeconds(5);
+
+    expect(await screen.findByText("Thursday suits me.")).toBeVisible();
+  });
+
+  test("highlights every match", async () => {
+    await openTranscript();
+
+    await searchTranscript("thursday");
+
+    expect(screen.getAllByTestId("search-match")).toHaveLength(2);
+  });
+
+  test("steps to the next match", async () => {
+    await openTranscript();
+    await searchTranscript("thursday");
+
+    await pressButton("Next match");
+
+    expect(screen.getByRole("button", { selected: true, name: /See you on Thursday/ })).toBeVisible();
+  });
+
+  test("plays from a tapped bubble", async () => {
+    const { audioPlayer } = await openTranscript();
+
+    await pressButton(/See you on Thursday/);
+    await waitSeconds(0);
+
+    expect(audioPlayer.output).toMatchObject({ isPlaying: true, positionSec: 2 });
+  });
+
+  test("says that the speakers of a mono recording could not be separated", async () => {
+    await openTranscript({ transcription: { segments: [{ speaker: null, startMs: 0, text: "Hello" }] } });
+
+    expect(await screen.findByText(/speakers couldn’t be separated/)).toBeVisible();
+  });
+});
+
+describe("during a call", () => {
+  async function startCall(options = {}) {
+    const phone = await renderApp(options);
+    await act(() => connectCall(phone));
+    return phone;
+  }
+  const pressRecord = async () => fireEvent.press(await screen.findByRole("switch", { name: "Record" }));
+
+  test("shows the indicator while recording", async () => {
+    await startCall();
+
+    await pressRecord();
+    await pressButton("I understand");
+
+    expect(await screen.findByLabelText("Recording this call")).toBeVisible();
+  });
+
+  test("explains consent only once", async () => {
+    await startCall();
+    await pressRecord();
+    await pressButton("I understand");
+    await waitSeconds(1);
+    await pressRecord();
+    await waitSeconds(1);
+
+    await pressRecord();
+
+    expect(await screen.findByLabelText("Recording this call")).toBeVisible();
+  });
+
+  test("explains a missing permission instead of recording", async () => {
+    await startCall({ permissions: { microphone: "denied" } });
+
+    await pressRecord();
+
+    expect(await screen.findByText("Allow Microphone to record calls.")).toBeVisible();
+  });
+
+  test("shows the unsupported-handset notice only once", async () => {
+    const { cellularCapture, runtime } = await startCall();
+    cellularCapture.store.setState({ handsetType: "silent" });
+    await runtime.recordings.settings.save({ hasSeenConsentNotice: true });
+    await pressRecord();
+    await waitSeconds(7);
+    await pressButton("OK");
+
+    await pressRecord();
+    await waitSeconds(7);
+
+    expect(screen.getByText("Not recording: no call audio")).toBeVisible();
+    expect(screen.queryByText("This phone can’t record calls")).toBeNull();
+  });
+});
+
+describe("Settings", () => {
+  const pressSwitch = async (name) => fireEvent.press(await screen.findByRole("switch", { name }));
+
+  test("turns on auto-record after the consent notice", async () => {
+    await renderApp({ route: "Settings" });
+
+    await pressSwitch("Record all calls");
+    await pressButton("I understand");
+
+    expect(await screen.findByRole("switch", { name: "Record all calls", checked: true })).toBeVisible();
+  });
+
+  test("leaves automatic transcripts off when the user declines the upload", async () => {
+    await renderApp({ route: "Settings", user: true });
+
+    await pressSwitch("Automatic transcripts");
+    await pressButton("Cancel");
+
+    expect(screen.getByRole("switch", { name: "Automatic transcripts" })).not.toBeChecked();
+  });
+});
