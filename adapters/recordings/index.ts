@@ -4,6 +4,7 @@ import { audioFiles } from "./audio-files";
 import { createPhoneAudioPlayer } from "./audio-player";
 import { createCellularCapture } from "./cellular-capture";
 import { fileUploader } from "./file-uploader";
+import { messageNotifier } from "./message-notifier";
 import { voiceRecorder } from "./voice-recorder";
 
 export function createRecordingsAdapters(): RecordingsServices {
@@ -12,6 +13,7 @@ export function createRecordingsAdapters(): RecordingsServices {
     audioPlayer: createPhoneAudioPlayer(),
     cellularCapture: createCellularCapture(),
     fileUploader,
+    messageNotifier,
     voiceRecorder,
   };
 }

@@ -29,7 +29,11 @@ export function NumberRecordingsSection({ caller }: { caller: Caller }) {
         />
       ))}
       {recordings.length > rowCount && (
-        <Button variant="plain" label="Show more recordings" onPress={() => setRowCount(rowCount + ADDED_ROW_COUNT)} />
+        <Button
+          variant="plain"
+          label="Show more recordings"
+          onPress={() => setRowCount(rowCount + ADDED_ROW_COUNT)}
+        />
       )}
     </CardSection>
   );

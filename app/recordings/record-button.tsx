@@ -28,7 +28,12 @@ export function RecordButton({ call, ...layout }: RecordButtonProps) {
 
   async function explainPermissions(): Promise<boolean> {
     const message = `${describeMissingPermissions(missingPermissions)}.`;
-    const isConfirmed = await confirm({ title: "Permission needed", message, confirmLabel: "Allow", cancelLabel: "Not now" });
+    const isConfirmed = await confirm({
+      title: "Permission needed",
+      message,
+      confirmLabel: "Allow",
+      cancelLabel: "Not now",
+    });
     return isConfirmed && requestMissingPermissions();
   }
 

@@ -22,9 +22,18 @@ const INTERRUPTION_LABELS: Record<CaptureInterruption, string> = {
 function RecordingTimer({ startedAt }: { startedAt: number }) {
   const now = useNow(1_000);
   return (
-    <View accessible aria-label="Recording this call" className="flex-row items-center gap-2 rounded-full bg-danger-tint px-3.5 py-1.5">
+    <View
+      accessible
+      aria-label="Recording this call"
+      className="flex-row items-center gap-2 rounded-full bg-danger-tint px-3.5 py-1.5"
+    >
       <View className="h-2 w-2 rounded-full bg-danger" />
-      <Text variant="detail" color="danger" className="font-semibold tabular-nums" maxFontSizeMultiplier={1.3}>
+      <Text
+        variant="detail"
+        color="danger"
+        className="font-semibold tabular-nums"
+        maxFontSizeMultiplier={1.3}
+      >
         Recording {formatTimer((now - startedAt) / 1000)}
       </Text>
     </View>

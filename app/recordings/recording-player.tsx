@@ -27,7 +27,14 @@ export function RecordingPlayer({ recording }: { recording: Recording }) {
     playback.seekAudio(audio, (audioId === audio.id ? positionSec : 0) + offsetSec);
   }
 
-  if (isError) return <Banner icon="error-outline" tone="danger" message="This recording’s audio is no longer on your phone." />;
+  if (isError)
+    return (
+      <Banner
+        icon="error-outline"
+        tone="danger"
+        message="This recording’s audio is no longer on your phone."
+      />
+    );
   if (isShortScreen) {
     return (
       <Card className="flex-row items-center gap-2 py-2 pl-3">
@@ -44,9 +51,19 @@ export function RecordingPlayer({ recording }: { recording: Recording }) {
       <SeekBar audio={audio} levels={levels} caption={formatDayAndTime(recording.createdAt)} />
       <View className="flex-row items-center justify-between pt-1">
         <SpeedButton />
-        <IconButton icon="replay-10" size={28} label={`Back ${SKIP_SEC} seconds`} onPress={() => skipBy(-SKIP_SEC)} />
+        <IconButton
+          icon="replay-10"
+          size={28}
+          label={`Back ${SKIP_SEC} seconds`}
+          onPress={() => skipBy(-SKIP_SEC)}
+        />
         <PlayButton audio={audio} subject="recording" size={56} />
-        <IconButton icon="forward-10" size={28} label={`Forward ${SKIP_SEC} seconds`} onPress={() => skipBy(SKIP_SEC)} />
+        <IconButton
+          icon="forward-10"
+          size={28}
+          label={`Forward ${SKIP_SEC} seconds`}
+          onPress={() => skipBy(SKIP_SEC)}
+        />
         <OutputButton />
       </View>
     </Card>

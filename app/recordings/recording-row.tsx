@@ -31,7 +31,9 @@ export function RecordingRow({ recording, caller }: RecordingRowProps) {
       leading={<CallerAvatar caller={caller} />}
       title={caller.title}
       titleSuffix={transcriptStatus === "done" && <Icon name="subtitles" size={16} color="muted" />}
-      subtitlePrefix={<Icon name={direction === "in" ? "call-received" : "call-made"} size={14} color="muted" />}
+      subtitlePrefix={
+        <Icon name={direction === "in" ? "call-received" : "call-made"} size={14} color="muted" />
+      }
       subtitle={joinDetails(formatDuration(durationSec), formatDayAndTime(createdAt))}
       action={
         <View className="px-3">

@@ -39,7 +39,14 @@ function Transcript({ recording, caller, query }: TranscriptProps) {
   const { data: segments, error, refetch } = useSegments(recording.id);
   if (!segments) return error ? <ErrorState error={error} onRetry={refetch} /> : <TranscriptSkeleton />;
   if (segments.length === 0) {
-    return <EmptyState icon="voice-over-off" tone="muted" title="No speech found" message="No words could be made out in this recording." />;
+    return (
+      <EmptyState
+        icon="voice-over-off"
+        tone="muted"
+        title="No speech found"
+        message="No words could be made out in this recording."
+      />
+    );
   }
   return <TranscriptChat audio={audio} segments={segments} otherName={caller.title} initialQuery={query} />;
 }
@@ -56,7 +63,12 @@ export function RecordingScreen({ route: { params }, navigation }: RouteProps<"R
     return (
       <Screen title="Recording">
         {recording === null ? (
-          <EmptyState icon="delete-outline" tone="muted" title="Recording deleted" message="This recording is no longer on your phone." />
+          <EmptyState
+            icon="delete-outline"
+            tone="muted"
+            title="Recording deleted"
+            message="This recording is no longer on your phone."
+          />
         ) : error ? (
           <ErrorState error={error} onRetry={refetch} />
         ) : (
@@ -71,14 +83,28 @@ export function RecordingScreen({ route: { params }, navigation }: RouteProps<"R
   const caller = identifyParty(recording);
   const actions = (
     <>
-      <IconButton icon="share" label="Share recording" onPress={() => runAction(library.shareRecording(recording))} />
-      <IconButton icon="delete-outline" label="Delete recording" onPress={() => deleteRecording(recording, navigation.goBack)} />
+      <IconButton
+        icon="share"
+        label="Share recording"
+        onPress={() => runAction(library.shareRecording(recording))}
+      />
+      <IconButton
+        icon="delete-outline"
+        label="Delete recording"
+        onPress={() => deleteRecording(recording, navigation.goBack)}
+      />
     </>
   );
   return (
     <Screen title={caller.title} actions={actions}>
       <RecordingPlayer recording={recording} />
-      {recording.interruption && <Banner icon="warning-amber" message={INTERRUPTION_MESSAGES[recording.interruption]} className="mt-2" />}
+      {recording.interruption && (
+        <Banner
+          icon="warning-amber"
+          message={INTERRUPTION_MESSAGES[recording.interruption]}
+          className="mt-2"
+        />
+      )}
       <View className="flex-row items-center gap-2 px-5 pb-2.5 pt-4">
         <Text role="heading" variant="label" className="font-semibold">
           Transcript

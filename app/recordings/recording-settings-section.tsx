@@ -27,15 +27,31 @@ function AutoTranscriptRow() {
   async function turnOn(userId: string): Promise<void> {
     const isConfirmed = await confirm({
       title: "Upload every recording?",
-      message: "To make a transcript, the audio is uploaded to Ringwell’s server and deleted there afterwards. That takes about 4 MB a minute, on mobile data too.",
+      message:
+        "To make a transcript, the audio is uploaded to Ringwell’s server and deleted there afterwards. That takes about 4 MB a minute, on mobile data too.",
       confirmLabel: "Turn on",
     });
     if (isConfirmed) await settings.save({ autoTranscribeUserId: userId });
   }
 
-  if (!isAvailable && !isOn) return <CardRow icon="subtitles-off" tone="muted" title={TRANSCRIPTS_TITLE} subtitle="Transcripts are unavailable" />;
+  if (!isAvailable && !isOn)
+    return (
+      <CardRow
+        icon="subtitles-off"
+        tone="muted"
+        title={TRANSCRIPTS_TITLE}
+        subtitle="Transcripts are unavailable"
+      />
+    );
   if (!user) {
-    return <CardRow icon="subtitles" title={TRANSCRIPTS_TITLE} subtitle="Sign in to get transcripts" onPress={() => navigation.navigate("SignIn")} />;
+    return (
+      <CardRow
+        icon="subtitles"
+        title={TRANSCRIPTS_TITLE}
+        subtitle="Sign in to get transcripts"
+        onPress={() => navigation.navigate("SignIn")}
+      />
+    );
   }
   return (
     <SwitchRow
@@ -43,19 +59,26 @@ function AutoTranscriptRow() {
       title={TRANSCRIPTS_TITLE}
       subtitle="Beta. Uploads each new recording"
       isOn={isOn}
-      onChange={(shouldTurnOn) => runAction(shouldTurnOn ? turnOn(user.id) : settings.save({ autoTranscribeUserId: null }))}
+      onChange={(shouldTurnOn) =>
+        runAction(shouldTurnOn ? turnOn(user.id) : settings.save({ autoTranscribeUserId: null }))
+      }
     />
   );
 }
 
 function getFooter(hasCellularCapture: boolean, isHandsetUnsupported: boolean): string {
   if (!hasCellularCapture) return "This phone lets Ringwell record only Wi-Fi and video calls.";
-  if (isHandsetUnsupported) return "This phone gave only silence on your last recorded call. Wi-Fi and video calls can still be recorded.";
+  if (isHandsetUnsupported)
+    return "This phone gave only silence on your last recorded call. Wi-Fi and video calls can still be recorded.";
   return "Recording works best on phones sold by your operator. Emergency calls are never recorded.";
 }
 
 export function RecordingSettingsSection() {
-  const { services, permissions, recordings: { settings } } = useRuntime();
+  const {
+    services,
+    permissions,
+    recordings: { settings },
+  } = useRuntime();
   const runAction = useAction();
   const { explainConsentOnce } = useRecordingSetup();
   const { autoRecord, isHandsetUnsupported } = useStore(settings);
@@ -67,7 +90,10 @@ export function RecordingSettingsSection() {
   }
 
   return (
-    <CardSection title="Recording" footer={getFooter(services.cellularCapture !== null, isHandsetUnsupported)}>
+    <CardSection
+      title="Recording"
+      footer={getFooter(services.cellularCapture !== null, isHandsetUnsupported)}
+    >
       <SwitchRow
         icon="radio-button-checked"
         tone="danger"
@@ -77,7 +103,12 @@ export function RecordingSettingsSection() {
         isDisabled={!autoRecord && missingPermissions.length > 0}
         onChange={(isOn) => runAction(changeAutoRecord(isOn))}
       />
-      {firstMissingPermission && <PermissionRow permission={firstMissingPermission} message={describeMissingPermissions(missingPermissions)} />}
+      {firstMissingPermission && (
+        <PermissionRow
+          permission={firstMissingPermission}
+          message={describeMissingPermissions(missingPermissions)}
+        />
+      )}
       <AutoTranscriptRow />
     </CardSection>
   );

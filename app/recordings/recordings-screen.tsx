@@ -36,9 +36,18 @@ function SearchResults({ recordings, query }: { recordings: Recording[]; query: 
       return foldText(`${title}\n${dialString}`).includes(foldedQuery);
     }),
   );
-  const results = recordings.filter(({ id, dialString }) => matchingIds.has(id) || matchingDialStrings.has(dialString));
+  const results = recordings.filter(
+    ({ id, dialString }) => matchingIds.has(id) || matchingDialStrings.has(dialString),
+  );
   if (results.length === 0) {
-    return <EmptyState icon="search-off" tone="muted" title="No matches" message="Words are found only in recordings that have a transcript." />;
+    return (
+      <EmptyState
+        icon="search-off"
+        tone="muted"
+        title="No matches"
+        message="Words are found only in recordings that have a transcript."
+      />
+    );
   }
   return (
     <FlashList
@@ -100,7 +109,10 @@ export function RecordingsScreen() {
   }
 
   return (
-    <Screen title="Recordings" actions={<IconButton icon="tune" label="Recording settings" onPress={openSettings} />}>
+    <Screen
+      title="Recordings"
+      actions={<IconButton icon="tune" label="Recording settings" onPress={openSettings} />}
+    >
       {renderContent()}
     </Screen>
   );

@@ -18,7 +18,14 @@ interface TranscriptBubbleProps {
   onPress(): void;
 }
 
-export function TranscriptBubble({ segment, otherName, matches, hasCurrentMatch, isPlaying, onPress }: TranscriptBubbleProps) {
+export function TranscriptBubble({
+  segment,
+  otherName,
+  matches,
+  hasCurrentMatch,
+  isPlaying,
+  onPress,
+}: TranscriptBubbleProps) {
   const { speaker, startMs, text } = segment;
   const isMine = speaker === "me";
   const detailColor = isMine ? "on-fill" : "muted";
@@ -37,7 +44,12 @@ export function TranscriptBubble({ segment, otherName, matches, hasCurrentMatch,
           hasCurrentMatch ? "border-highlight" : "border-transparent",
         )}
       >
-        <View className={cn("gap-0.5 rounded-2xl border px-3.5 py-2", isMine ? "border-primary bg-primary" : "border-border bg-surface")}>
+        <View
+          className={cn(
+            "gap-0.5 rounded-2xl border px-3.5 py-2",
+            isMine ? "border-primary bg-primary" : "border-border bg-surface",
+          )}
+        >
           <Text color={isMine ? "on-fill" : "foreground"}>
             <MarkedText text={text} ranges={matches} />
           </Text>

@@ -28,7 +28,13 @@ function MatchStepper({ matchIndex, matchCount, onChange }: MatchStepperProps) {
   const stepBy = (offset: number) => onChange((matchIndex + offset + matchCount) % matchCount);
   return (
     <View className="flex-row items-center">
-      <Text variant="detail" color="muted" aria-live="polite" maxFontSizeMultiplier={1.2} className={matchCount === 0 ? "pr-4" : undefined}>
+      <Text
+        variant="detail"
+        color="muted"
+        aria-live="polite"
+        maxFontSizeMultiplier={1.2}
+        className={matchCount === 0 ? "pr-4" : undefined}
+      >
         {matchCount === 0 ? "No matches" : `${matchIndex + 1} of ${matchCount}`}
       </Text>
       {matchCount > 0 && (
@@ -72,7 +78,13 @@ export function TranscriptChat({ audio, segments, otherName, initialQuery }: Tra
     runAction(playback.playAudio(audio));
   }
 
-  const stepper = <MatchStepper matchIndex={matchIndex} matchCount={matches.length} onChange={(index) => setSearch({ query, matchIndex: index })} />;
+  const stepper = (
+    <MatchStepper
+      matchIndex={matchIndex}
+      matchCount={matches.length}
+      onChange={(index) => setSearch({ query, matchIndex: index })}
+    />
+  );
   return (
     <>
       <SearchField
@@ -90,7 +102,12 @@ export function TranscriptChat({ audio, segments, otherName, initialQuery }: Tra
         keyboardDismissMode="on-drag"
         ListHeaderComponent={
           segments[0]?.speaker === null ? (
-            <Banner icon="info-outline" tone="muted" message="The speakers couldn’t be separated in this recording." className="my-1" />
+            <Banner
+              icon="info-outline"
+              tone="muted"
+              message="The speakers couldn’t be separated in this recording."
+              className="my-1"
+            />
           ) : null
         }
         ListFooterComponent={

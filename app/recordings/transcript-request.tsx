@@ -28,8 +28,13 @@ export function TranscriptSkeleton() {
 
 function TranscriptProgress({ recording }: { recording: Recording }) {
   const { store } = useRuntime().recordings.transcripts;
-  const fraction = useStore(store, ({ upload }) => (upload?.recordingId === recording.id ? upload.fraction : null));
-  const waitingText = recording.transcriptRetryCount > 0 ? "That didn’t work. Trying again…" : "Writing the transcript. You can leave this screen.";
+  const fraction = useStore(store, ({ upload }) =>
+    upload?.recordingId === recording.id ? upload.fraction : null,
+  );
+  const waitingText =
+    recording.transcriptRetryCount > 0
+      ? "That didn’t work. Trying again…"
+      : "Writing the transcript. You can leave this screen.";
   return (
     <>
       <View className="gap-2 px-5 pb-4">
@@ -54,15 +59,39 @@ export function TranscriptRequest({ recording }: { recording: Recording }) {
 
   if (recording.transcriptRequesterId) {
     if (!isOffline) return <TranscriptProgress recording={recording} />;
-    return <EmptyState icon="cloud-off" tone="warning" title="Waiting for a connection" message="The transcript continues when you’re back online." />;
+    return (
+      <EmptyState
+        icon="cloud-off"
+        tone="warning"
+        title="Waiting for a connection"
+        message="The transcript continues when you’re back online."
+      />
+    );
   }
   if (recording.transcriptFailure === "tooLong") {
-    return <EmptyState icon="hourglass-disabled" tone="muted" title="Too long for a transcript" message="You can still listen to this recording and share it." />;
+    return (
+      <EmptyState
+        icon="hourglass-disabled"
+        tone="muted"
+        title="Too long for a transcript"
+        message="You can still listen to this recording and share it."
+      />
+    );
   }
   if (!isAvailable) {
-    return <EmptyState icon="subtitles-off" tone="muted" title="Transcripts are unavailable" message="Your operator doesn’t offer them right now." />;
+    return (
+      <EmptyState
+        icon="subtitles-off"
+        tone="muted"
+        title="Transcripts are unavailable"
+        message="Your operator doesn’t offer them right now."
+      />
+    );
   }
-  if (!user) return <SignedOutState icon="subtitles" message="Sign in to read this call as a chat and search its words." />;
+  if (!user)
+    return (
+      <SignedOutState icon="subtitles" message="Sign in to read this call as a chat and search its words." />
+    );
   if (recording.transcriptStatus === "failed") {
     return (
       <EmptyState

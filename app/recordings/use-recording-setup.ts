@@ -2,7 +2,10 @@ import { useConfirm } from "@/components/ui/dialog";
 import { listMissingPermissions, type RecordingPermission } from "@/lib/recordings/recording-rules";
 import { useRuntime } from "@/lib/runtime/context";
 
-const PERMISSION_LABELS: Record<RecordingPermission, string> = { microphone: "Microphone", storage: "Storage" };
+const PERMISSION_LABELS: Record<RecordingPermission, string> = {
+  microphone: "Microphone",
+  storage: "Storage",
+};
 
 /** "Allow Microphone and Storage to record calls" */
 export function describeMissingPermissions(names: RecordingPermission[]): string {
@@ -25,7 +28,8 @@ export function useRecordingSetup() {
     if (recordings.settings.getState().hasSeenConsentNotice) return true;
     const isConfirmed = await confirm({
       title: "Before you record",
-      message: "In many places you need the other person’s consent to record a call. Ringwell doesn’t announce the recording, so tell them yourself.",
+      message:
+        "In many places you need the other person’s consent to record a call. Ringwell doesn’t announce the recording, so tell them yourself.",
       confirmLabel: "I understand",
     });
     if (isConfirmed) await recordings.settings.save({ hasSeenConsentNotice: true });

@@ -59,7 +59,10 @@ function useObstacle(caller: Caller, hasDraft: boolean) {
   const placeCall = useDialer();
   const microphone = usePermission("microphone");
   const isInCall = useStore(calls.store, (state) => state.calls.length > 0);
-  const registration = useQuery({ ...recordings.voiceMessages.getRegistrationQuery(caller.dialString), enabled: user !== null });
+  const registration = useQuery({
+    ...recordings.voiceMessages.getRegistrationQuery(caller.dialString),
+    enabled: user !== null,
+  });
 
   if (!user) return <SignedOutState icon="mic" message="Sign in to send voice messages." />;
   if (hasDraft) return null;
@@ -74,8 +77,16 @@ function useObstacle(caller: Caller, hasDraft: boolean) {
       />
     );
   }
-  if (!microphone.isGranted) return <PermissionState permission="microphone" message="Allow Microphone to record voice messages." />;
-  if (isInCall) return <EmptyState icon="phone-in-talk" title="You’re on a call" message="You can record a message when it ends." />;
+  if (!microphone.isGranted)
+    return <PermissionState permission="microphone" message="Allow Microphone to record voice messages." />;
+  if (isInCall)
+    return (
+      <EmptyState
+        icon="phone-in-talk"
+        title="You’re on a call"
+        message="You can record a message when it ends."
+      />
+    );
   return null;
 }
 
@@ -90,7 +101,8 @@ export function ComposeScreen({ route: { params }, navigation }: RouteProps<"Voi
   const obstacle = useObstacle(caller, hasDraft);
   const [uploadFraction, setUploadFraction] = useState(0);
   const sending = useMutation({
-    mutationFn: (uri: string) => voiceMessages.sendMessage(params.number, uri, { onProgress: setUploadFraction }),
+    mutationFn: (uri: string) =>
+      voiceMessages.sendMessage(params.number, uri, { onProgress: setUploadFraction }),
     onSuccess: () => showToast({ message: "Voice message sent" }),
   });
 
@@ -108,9 +120,21 @@ export function ComposeScreen({ route: { params }, navigation }: RouteProps<"Voi
   if (obstacle) return <Screen title={TITLE}>{obstacle}</Screen>;
   const footer = fileUri && (
     <>
-      {sending.error && <Banner icon="error-outline" tone="danger" className="mx-0" message={getErrorMessage(sending.error, SEND_ERROR_MESSAGES)} />}
+      {sending.error && (
+        <Banner
+          icon="error-outline"
+          tone="danger"
+          className="mx-0"
+          message={getErrorMessage(sending.error, SEND_ERROR_MESSAGES)}
+        />
+      )}
       {sending.isPending && <UploadProgress fraction={uploadFraction} />}
-      <Button icon="send" label="Send" isLoading={sending.isPending} onPress={() => sending.mutate(fileUri)} />
+      <Button
+        icon="send"
+        label="Send"
+        isLoading={sending.isPending}
+        onPress={() => sending.mutate(fileUri)}
+      />
       <Button variant="plain" label="Record again" isDisabled={sending.isPending} onPress={recordAgain} />
     </>
   );

@@ -52,7 +52,12 @@ export function DraftRecorder({ draft }: { draft: Draft }) {
   return (
     <>
       <View className="grow justify-center gap-3 px-10 py-3">
-        <Text role="timer" variant="display" color={isRecording ? "foreground" : "muted"} className="text-center tabular-nums">
+        <Text
+          role="timer"
+          variant="display"
+          color={isRecording ? "foreground" : "muted"}
+          className="text-center tabular-nums"
+        >
           {formatTimer(durationSec)}
         </Text>
         <Waveform
@@ -71,11 +76,19 @@ export function DraftRecorder({ draft }: { draft: Draft }) {
           style={{ width: RING_SIZE, height: RING_SIZE }}
         >
           <ProgressRing progress={durationSec / MAX_VOICE_MESSAGE_SEC} />
-          <View className={cn("h-20 w-20 items-center justify-center rounded-full", isRecording ? "bg-end" : "bg-primary")}>
+          <View
+            className={cn(
+              "h-20 w-20 items-center justify-center rounded-full",
+              isRecording ? "bg-end" : "bg-primary",
+            )}
+          >
             <Icon name={isRecording ? "stop" : "mic"} size={38} color={isRecording ? "white" : "on-fill"} />
           </View>
         </Pressable>
-        <Text color={phase === "failed" || remainingSec <= COUNTDOWN_SEC ? "danger" : "muted"} className="text-center">
+        <Text
+          color={phase === "failed" || remainingSec <= COUNTDOWN_SEC ? "danger" : "muted"}
+          className="text-center"
+        >
           {getHint()}
         </Text>
       </View>

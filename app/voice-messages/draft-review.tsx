@@ -12,7 +12,10 @@ const BAR_COUNT = 32;
 export function DraftReview({ draft, fileUri }: { draft: Draft; fileUri: string }) {
   const { durationSec, levels } = useStore(draft.store);
   const audio = { id: fileUri, durationSec: Math.max(1, durationSec), loadUri: async () => fileUri };
-  const barLevels = Array.from({ length: BAR_COUNT }, (_, index) => levels[Math.floor((index * levels.length) / BAR_COUNT)] ?? 0);
+  const barLevels = Array.from(
+    { length: BAR_COUNT },
+    (_, index) => levels[Math.floor((index * levels.length) / BAR_COUNT)] ?? 0,
+  );
   return (
     <View className="grow justify-center gap-3 pt-4">
       <Card className="flex-row items-center gap-3 p-3 pr-4">
@@ -22,7 +25,9 @@ export function DraftReview({ draft, fileUri }: { draft: Draft; fileUri: string 
         </View>
       </Card>
       <Text color="muted" className="px-6 text-center" aria-live="polite">
-        {durationSec >= MAX_VOICE_MESSAGE_SEC ? `Stopped at the ${MAX_VOICE_MESSAGE_SEC}-second limit` : "Listen back before you send it"}
+        {durationSec >= MAX_VOICE_MESSAGE_SEC
+          ? `Stopped at the ${MAX_VOICE_MESSAGE_SEC}-second limit`
+          : "Listen back before you send it"}
       </Text>
     </View>
   );

@@ -36,7 +36,12 @@ function MessageActions({ message }: { message: VoiceMessage }) {
   const runAction = useAction();
 
   async function handleDelete() {
-    const dialog = { title: "Delete this voice message?", message: "It can’t be restored.", confirmLabel: "Delete", isDestructive: true };
+    const dialog = {
+      title: "Delete this voice message?",
+      message: "It can’t be restored.",
+      confirmLabel: "Delete",
+      isDestructive: true,
+    };
     if (!(await confirm(dialog))) return;
     playback.stopAudio();
     runAction(voiceMessages.deleteMessage(message.id), { message: "Voice message deleted" });
@@ -45,8 +50,21 @@ function MessageActions({ message }: { message: VoiceMessage }) {
   return (
     <View className="flex-row items-center pb-2 pl-4 pr-2 pt-2">
       <View className="flex-1 flex-row flex-wrap gap-2">
-        <Button isCompact variant="tinted" tone="success" icon="call" label="Call back" onPress={() => placeCall(message.senderNumber)} />
-        <Button isCompact variant="tinted" icon="mic" label="Reply" onPress={() => navigation.navigate("VoiceMessageCompose", { number: message.senderNumber })} />
+        <Button
+          isCompact
+          variant="tinted"
+          tone="success"
+          icon="call"
+          label="Call back"
+          onPress={() => placeCall(message.senderNumber)}
+        />
+        <Button
+          isCompact
+          variant="tinted"
+          icon="mic"
+          label="Reply"
+          onPress={() => navigation.navigate("VoiceMessageCompose", { number: message.senderNumber })}
+        />
       </View>
       <IconButton icon="delete-outline" color="danger" label="Delete message" onPress={handleDelete} />
     </View>
@@ -63,7 +81,11 @@ export function MessageCard({ message, isExpanded, onExpandedChange }: MessageCa
   const { voiceMessages } = useRuntime().recordings;
   const identifyParty = useIdentifyCaller();
   const caller = identifyParty({ dialString: message.senderNumber, presentation: "allowed" });
-  const audio = { id: message.id, durationSec: message.durationSec, loadUri: () => voiceMessages.openClip(message) };
+  const audio = {
+    id: message.id,
+    durationSec: message.durationSec,
+    loadUri: () => voiceMessages.openClip(message),
+  };
   const spamDetails = caller.spam && SPAM_CATEGORY_DETAILS[caller.spam.category];
 
   return (
@@ -78,7 +100,11 @@ export function MessageCard({ message, isExpanded, onExpandedChange }: MessageCa
           <CallerAvatar caller={caller} />
           <View className="flex-1 gap-0.5">
             <View className="flex-row items-center gap-1.5">
-              <Text variant="label" numberOfLines={1} className={message.heardAt ? "shrink" : "shrink font-bold"}>
+              <Text
+                variant="label"
+                numberOfLines={1}
+                className={message.heardAt ? "shrink" : "shrink font-bold"}
+              >
                 {caller.title}
               </Text>
               <MessageBadge message={message} caller={caller} />
@@ -89,11 +115,20 @@ export function MessageCard({ message, isExpanded, onExpandedChange }: MessageCa
               </Text>
             )}
             <Text variant="detail" color="muted" numberOfLines={1}>
-              {joinDetails(formatDuration(message.durationSec), formatDayAndTime(new Date(message.createdAt)))}
+              {joinDetails(
+                formatDuration(message.durationSec),
+                formatDayAndTime(new Date(message.createdAt)),
+              )}
             </Text>
           </View>
         </Pressable>
-        <PlayButton audio={audio} subject={`message from ${caller.title}`} size={40} isTinted onPlay={() => onExpandedChange(true)} />
+        <PlayButton
+          audio={audio}
+          subject={`message from ${caller.title}`}
+          size={40}
+          isTinted
+          onPlay={() => onExpandedChange(true)}
+        />
       </View>
       {isExpanded && (
         <>

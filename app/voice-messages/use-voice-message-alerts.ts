@@ -1,23 +1,27 @@
 import { useNavigation } from "@react-navigation/native";
-import { useEffect, useEffectEvent } from "react";
+import { useEffect } from "react";
 
 import { useToast } from "@/components/ui/toast";
-import { useIdentifyCaller } from "@/hooks/use-caller";
 import { useRuntime } from "@/lib/runtime/context";
-import type { VoiceMessage } from "@/lib/voice-messages/voice-messages";
+import { INBOX_LINK } from "@/lib/voice-messages/voice-messages";
 
+/** Announces each new message, and opens the inbox when its toast or its notification is tapped. */
 export function useVoiceMessageAlerts(): void {
-  const { voiceMessages } = useRuntime().recordings;
+  const { services, recordings } = useRuntime();
   const navigation = useNavigation();
-  const identifyParty = useIdentifyCaller();
   const showToast = useToast();
 
-  const showAlert = useEffectEvent(({ senderNumber }: VoiceMessage) => {
-    const { title } = identifyParty({ dialString: senderNumber, presentation: "allowed" });
-    showToast({
-      message: `New voice message from ${title}`,
-      action: { label: "Listen", onPress: () => navigation.navigate("VoiceMessages") },
-    });
-  });
-  useEffect(() => voiceMessages.onAlert((message) => showAlert(message)), [voiceMessages]);
+  useEffect(() => {
+    const openInbox = () => navigation.navigate("VoiceMessages");
+    const subscriptions = [
+      services.device.subscribeToLinks((url) => url === INBOX_LINK && openInbox()),
+      recordings.voiceMessages.onAlert((senderTitle) =>
+        showToast({
+          message: `New voice message from ${senderTitle}`,
+          action: { label: "Listen", onPress: openInbox },
+        }),
+      ),
+    ];
+    return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+  }, [services, recordings, navigation, showToast]);
 }

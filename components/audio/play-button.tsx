@@ -20,7 +20,13 @@ interface PlayButtonProps {
   onPlay?(): void;
 }
 
-export function PlayButton({ audio, subject, size = MIN_TOUCH_SIZE, isTinted = false, onPlay }: PlayButtonProps) {
+export function PlayButton({
+  audio,
+  subject,
+  size = MIN_TOUCH_SIZE,
+  isTinted = false,
+  onPlay,
+}: PlayButtonProps) {
   const { playback } = useRuntime().recordings;
   const palette = usePalette();
   const runAction = useAction();
@@ -40,13 +46,20 @@ export function PlayButton({ audio, subject, size = MIN_TOUCH_SIZE, isTinted = f
       aria-label={`${isActive ? "Pause" : "Play"} ${subject}`}
       onPress={handlePress}
       hitSlop={Math.max(0, (MIN_TOUCH_SIZE - size) / 2)}
-      className={cn("items-center justify-center rounded-full active:opacity-70", isFilled ? "bg-primary" : "bg-primary-tint")}
+      className={cn(
+        "items-center justify-center rounded-full active:opacity-70",
+        isFilled ? "bg-primary" : "bg-primary-tint",
+      )}
       style={{ width: size, height: size }}
     >
       {state === "loading" ? (
         <ActivityIndicator color={palette["on-fill"]} aria-hidden />
       ) : (
-        <Icon name={isActive ? "pause" : "play-arrow"} size={Math.round(size * 0.58)} color={isFilled ? "on-fill" : "primary"} />
+        <Icon
+          name={isActive ? "pause" : "play-arrow"}
+          size={Math.round(size * 0.58)}
+          color={isFilled ? "on-fill" : "primary"}
+        />
       )}
     </Pressable>
   );

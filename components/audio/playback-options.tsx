@@ -16,7 +16,11 @@ export function SpeedButton() {
       onPress={playback.selectNextSpeed}
       className="h-12 w-12 items-center justify-center active:opacity-50"
     >
-      <Text color={speed === 1 ? "foreground" : "primary"} className="font-semibold" maxFontSizeMultiplier={1.1}>
+      <Text
+        color={speed === 1 ? "foreground" : "primary"}
+        className="font-semibold"
+        maxFontSizeMultiplier={1.1}
+      >
         {speed}×
       </Text>
     </Pressable>

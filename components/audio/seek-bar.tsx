@@ -71,14 +71,23 @@ export function SeekBar({ audio, levels, caption }: SeekBarProps) {
       >
         {/* `locationX` is relative to the touched view, so the bars must not receive touches. */}
         <View style={{ pointerEvents: "none" }}>
-          {levels ? <Waveform levels={levels} activeCount={Math.ceil(progress * levels.length)} /> : <Track progress={progress} />}
+          {levels ? (
+            <Waveform levels={levels} activeCount={Math.ceil(progress * levels.length)} />
+          ) : (
+            <Track progress={progress} />
+          )}
         </View>
       </View>
       <View className="flex-row gap-2">
         <Text variant="caption" color="muted" className="tabular-nums">
           {formatTimer(positionSec)}
         </Text>
-        <Text variant="caption" color={hasFailed ? "danger" : "muted"} className="flex-1 text-center" numberOfLines={1}>
+        <Text
+          variant="caption"
+          color={hasFailed ? "danger" : "muted"}
+          className="flex-1 text-center"
+          numberOfLines={1}
+        >
           {hasFailed ? "Can’t be played" : caption}
         </Text>
         <Text variant="caption" color="muted" className="tabular-nums">

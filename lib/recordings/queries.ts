@@ -20,7 +20,8 @@ export function useRecordingsOfParty(number: string | null, dialString: string) 
   const { library } = useRuntime().recordings;
   return useQuery({
     queryKey: [RECORDINGS_QUERY_KEY, "party", number, dialString],
-    queryFn: () => library.readRecordings(number ? eq(recordings.number, number) : eq(recordings.dialString, dialString)),
+    queryFn: () =>
+      library.readRecordings(number ? eq(recordings.number, number) : eq(recordings.dialString, dialString)),
   });
 }
 
@@ -35,7 +36,11 @@ export function useRecording(id: string) {
 
 export function usePlayableRecording(recording: Recording): PlayableAudio {
   const { library } = useRuntime().recordings;
-  return { id: recording.id, durationSec: recording.durationSec, loadUri: async () => library.getFileUri(recording) };
+  return {
+    id: recording.id,
+    durationSec: recording.durationSec,
+    loadUri: async () => library.getFileUri(recording),
+  };
 }
 
 export function useWaveform(recording: Recording, barCount: number) {
@@ -69,6 +74,9 @@ export function useTranscriptSearch(query: string) {
 /** False only once the server has said that it makes no transcripts. */
 export function useAreTranscriptsAvailable(): boolean {
   const { api } = useRuntime();
-  const { data } = useQuery({ queryKey: ["transcription-support"], queryFn: () => fetchTranscriptionSupport(api) });
+  const { data } = useQuery({
+    queryKey: ["transcription-support"],
+    queryFn: () => fetchTranscriptionSupport(api),
+  });
   return data?.isAvailable ?? true;
 }

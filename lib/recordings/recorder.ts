@@ -138,7 +138,8 @@ export function startRecorder(core: Core, library: Library, settings: RecordingS
     },
 
     stopRecording(callId: string): void {
-      for (const { id } of listRecordableCalls(callId, calls.store.getState().calls)) setCallState(id, undefined);
+      for (const { id } of listRecordableCalls(callId, calls.store.getState().calls))
+        setCallState(id, undefined);
       scheduleUpdate();
     },
   };

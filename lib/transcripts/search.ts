@@ -30,21 +30,22 @@ function mapFoldedOffsets(text: string): TextRange[] {
 
 function findRanges(text: string, foldedQuery: string): TextRange[] {
   const foldedText = foldText(text);
-  let offset = foldedText.indexOf(foldedQuery);
-  if (offset === -1) return [];
-
-  const sourceRanges = mapFoldedOffsets(text);
   const ranges: TextRange[] = [];
-  while (offset !== -1) {
-    const endOffset = offset + foldedQuery.length;
-    const range = {
-      start: sourceRanges[offset]?.start ?? 0,
-      end: sourceRanges[endOffset - 1]?.end ?? text.length,
-    };
-    if (range.start >= (ranges.at(-1)?.end ?? 0)) ranges.push(range);
-    offset = foldedText.indexOf(foldedQuery, endOffset);
+  let start = foldedText.indexOf(foldedQuery);
+  while (start !== -1) {
+    const end = start + foldedQuery.length;
+    ranges.push({ start, end });
+    start = foldedText.indexOf(foldedQuery, end);
   }
-  return ranges;
+  if (ranges.length === 0 || foldedText.length === text.length) return ranges;
+
+  const sources = mapFoldedOffsets(text);
+  return ranges
+    .map((range) => ({
+      start: sources[range.start]?.start ?? 0,
+      end: sources[range.end - 1]?.end ?? text.length,
+    }))
+    .filter((range, index, sourceRanges) => range.start >= (sourceRanges[index - 1]?.end ?? 0));
 }
 
 /** Finds every occurrence of `query`, which is literal text, in order. */
@@ -59,13 +60,17 @@ export function findMatches(segments: TranscriptSegment[], query: string): Trans
 const SNIPPET_LEAD_LENGTH = 14;
 
 /** Returns the first match's segment, shortened at the start so that one line shows the match. */
-export function createSnippet(segments: TranscriptSegment[], query: string): { text: string; range: TextRange } | null {
+export function createSnippet(
+  segments: TranscriptSegment[],
+  query: string,
+): { text: string; range: TextRange } | null {
   const foldedQuery = foldQuery(query);
   for (const { text } of segments) {
     const [range] = foldedQuery === "" ? [] : findRanges(text, foldedQuery);
     if (!range) continue;
     const lead = text.slice(0, range.start);
-    const shortLead = lead.length > SNIPPET_LEAD_LENGTH ? `…${lead.slice(-SNIPPET_LEAD_LENGTH).replace(/^\S*\s/, "")}` : lead;
+    const shortLead =
+      lead.length > SNIPPET_LEAD_LENGTH ? `…${lead.slice(-SNIPPET_LEAD_LENGTH).replace(/^\S*\s/, "")}` : lead;
     return {
       text: shortLead + text.slice(range.start),
       range: { start: shortLead.length, end: shortLead.length + range.end - range.start },

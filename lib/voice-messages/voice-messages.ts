@@ -5,7 +5,7 @@ import { ApiError } from "@/lib/api/errors";
 import { ACCOUNT_QUERY_KEY } from "@/lib/api/query-client";
 import type { Schemas } from "@/lib/api/types";
 import type { MediaClient } from "@/lib/media/media-client";
-import { isInternationalNumber } from "@/lib/numbers/phone-number";
+import { formatNumber, isInternationalNumber } from "@/lib/numbers/phone-number";
 import { runInBackground } from "@/lib/runtime/background";
 import type { Core } from "@/lib/runtime/core";
 import { evaluateCall, type ScreeningRules } from "@/lib/screening/evaluate-call";
@@ -14,6 +14,9 @@ import { createEmitter } from "@/lib/services/subscription";
 
 export type VoiceMessage = Schemas["VoiceMessage"];
 
+/** A tap on a notification opens the app with this link. */
+export const INBOX_LINK = "ringwell://voice-messages";
+
 const QUERY_KEY = [ACCOUNT_QUERY_KEY, "voice-messages"];
 
 /** iOS selects its decoder by the file's extension. */
@@ -21,8 +24,8 @@ const EXTENSIONS_BY_CONTENT_TYPE: Record<string, string> = { "audio/mp4": "m4a",
 
 export function startVoiceMessages(core: Core, media: MediaClient) {
   const { api, queryClient, push, session, addressBook, reputations, services } = core;
-  const { audioFiles, config } = services;
-  const alerts = createEmitter<VoiceMessage>();
+  const { audioFiles, messageNotifier, config } = services;
+  const alerts = createEmitter<string>();
   const clipUrisById = new Map<string, string>();
   const mediaIdsByFileUri = new Map<string, string>();
 
@@ -43,6 +46,13 @@ export function startVoiceMessages(core: Core, media: MediaClient) {
     return action === "block";
   }
 
+  function raiseAlert({ senderNumber }: VoiceMessage): void {
+    const contact = addressBook.store.getState().findContact(senderNumber)?.contact;
+    const senderTitle = contact?.name || formatNumber(senderNumber, config.homeRegion);
+    alerts.emit(senderTitle);
+    runInBackground(messageNotifier.showNotification(senderTitle, "New voice message", INBOX_LINK));
+  }
+
   async function deleteClip(messageId: string): Promise<void> {
     const uri = clipUrisById.get(messageId);
     clipUrisById.delete(messageId);
@@ -53,11 +63,12 @@ export function startVoiceMessages(core: Core, media: MediaClient) {
     push.onMessage((event) => {
       if (event.type !== "voice-message.received") return;
       void invalidateQueries();
-      if (!isSenderBlocked(event.data.senderNumber, core.rules.getState())) alerts.emit(event.data);
+      if (!isSenderBlocked(event.data.senderNumber, core.rules.getState())) raiseAlert(event.data);
     }),
     session.store.subscribe(({ user }, previous) => {
       if (user?.id === previous.user?.id) return;
       mediaIdsByFileUri.clear();
+      runInBackground(messageNotifier.clearNotifications());
       for (const messageId of clipUrisById.keys()) runInBackground(deleteClip(messageId));
     }),
   );
@@ -65,7 +76,7 @@ export function startVoiceMessages(core: Core, media: MediaClient) {
   return {
     isSenderBlocked,
     invalidateQueries,
-    /** Reports each new message, except those of blocked senders. */
+    /** Reports the sender's name or number for each new message, except those of blocked senders. */
     onAlert: alerts.subscribe,
 
     inboxQuery: infiniteQueryOptions({

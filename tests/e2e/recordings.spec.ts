@@ -1,6 +1,14 @@
 import { expect, test } from "../support/browser/fixtures";
 import {
-  decodeAudio, expectPlaybackPast, listRecordings, MAYA_NUMBER, recordCall, sendVoiceMessage, shareOpenRecording, startRecordedCall, WITH_CLOCK,
+  decodeAudio,
+  expectPlaybackPast,
+  listRecordings,
+  MAYA_NUMBER,
+  recordCall,
+  sendVoiceMessage,
+  shareOpenRecording,
+  startRecordedCall,
+  WITH_CLOCK,
 } from "../support/browser/recordings";
 
 test("acceptance check 6: auto-record saves a 30 s call, linked to its log entry", async ({ openPhone }) => {
@@ -50,10 +58,14 @@ test("acceptance check 12: a 70 s voice message stops at 60 s", async ({ openPho
   await expect(phone.getByText("Stopped at the 60-second limit")).toBeVisible();
   await phone.pressButton("Send");
   await expect(phone.getByText("Voice message sent")).toBeVisible();
-  const fetchFromApi = (path) => fetch(process.env.TEST_API_URL + path, { headers: { Authorization: `Bearer ${token}` } });
+  const fetchFromApi = (path) =>
+    fetch(process.env.TEST_API_URL + path, { headers: { Authorization: `Bearer ${token}` } });
   const { items } = await (await fetchFromApi("/voice-messages")).json();
   const clip = Buffer.from(await (await fetchFromApi(items[0].mediaUrl)).arrayBuffer());
-  expect(await decodeAudio(phone, clip)).toEqual({ durationSec: expect.closeTo(60, 1), audibleChannelCount: 1 });
+  expect(await decodeAudio(phone, clip)).toEqual({
+    durationSec: expect.closeTo(60, 1),
+    audibleChannelCount: 1,
+  });
 });
 
 test("plays a recording from a tap on its waveform", async ({ openPhone }) => {

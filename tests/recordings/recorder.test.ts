@@ -157,11 +157,16 @@ test("recovers a playable file after a crash", async () => {
 test("reports a capture that cannot start", async () => {
   const phone = await startAutoRecordingPhone();
   const warning = jest.spyOn(console, "warn").mockImplementation(() => {});
-  phone.runtime.recordings.registerCapture("cellular", { startCapture: () => Promise.reject(new Error("No source")) });
+  phone.runtime.recordings.registerCapture("cellular", {
+    startCapture: () => Promise.reject(new Error("No source")),
+  });
 
   const callId = await connectCall(phone);
 
-  expect(phone.runtime.recordings.recorder.store.getState()).toEqual({ running: null, statesByCallId: { [callId]: "failed" } });
+  expect(phone.runtime.recordings.recorder.store.getState()).toEqual({
+    running: null,
+    statesByCallId: { [callId]: "failed" },
+  });
   warning.mockRestore();
 });
 

@@ -1,9 +1,16 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
-import { createSampleContact } from "@/dev/fakes/contacts/sample-contact";
+import { createSampleContact } from "@/dev/sample-data/contacts";
 
 import { renderApp } from "../support/render-app";
-import { addTranscriptionRoutes, advanceSeconds, connectCall, installFakeClock, MAYA_NUMBER, recordCall } from "./support";
+import {
+  addTranscriptionRoutes,
+  advanceSeconds,
+  connectCall,
+  installFakeClock,
+  MAYA_NUMBER,
+  recordCall,
+} from "./support";
 
 installFakeClock();
 
@@ -102,7 +109,9 @@ describe("the player", () => {
     await pressButton("Share recording");
     await waitSeconds(0);
 
-    expect(files.sharedFiles).toEqual([{ mimeType: "audio/wav", uri: expect.stringMatching(/Call-[\d-]+\.wav$/) }]);
+    expect(files.sharedFiles).toEqual([
+      { mimeType: "audio/wav", uri: expect.stringMatching(/Call-[\d-]+\.wav$/) },
+    ]);
   });
 
   test("deletes the recording after a confirmation", async () => {

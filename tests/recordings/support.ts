@@ -42,10 +42,23 @@ export async function recordCall(phone, { durationSec = 3, dialString = MAYA_NUM
 
 /** Adds the transcription endpoints to the fake API. Tests change the returned object to steer them. */
 export function addTranscriptionRoutes(api) {
-  const server = { isAvailable: true, maxDurationSec: 7_200, status: "done", segments: SEGMENTS, deletedIds: [] };
+  const server = {
+    isAvailable: true,
+    maxDurationSec: 7_200,
+    status: "done",
+    segments: SEGMENTS,
+    deletedIds: [],
+  };
   api.setHandler("GET /recordings/transcribe", () => server);
-  api.setHandler("POST /recordings/transcribe", ({ body }) => ({ id: body.mediaId, status: "queued", segments: [] }));
+  api.setHandler("POST /recordings/transcribe", ({ body }) => ({
+    id: body.mediaId,
+    status: "queued",
+    segments: [],
+  }));
   api.setHandler("GET /recordings/transcribe/{id}", ({ params }) => ({ ...server, id: params.id }));
-  api.setHandler("DELETE /recordings/transcribe/{id}", ({ params }) => void server.deletedIds.push(params.id));
+  api.setHandler(
+    "DELETE /recordings/transcribe/{id}",
+    ({ params }) => void server.deletedIds.push(params.id),
+  );
   return server;
 }

@@ -1,5 +1,11 @@
 import { createTestNumber, expect, test } from "../support/browser/fixtures";
-import { endRecordedCall, recordCall, sendVoiceMessage, startRecordedCall, WITH_CLOCK } from "../support/browser/recordings";
+import {
+  endRecordedCall,
+  recordCall,
+  sendVoiceMessage,
+  startRecordedCall,
+  WITH_CLOCK,
+} from "../support/browser/recordings";
 import { captureScreen } from "../support/browser/screenshots";
 
 async function captureWithText(phone, text, name) {
@@ -8,7 +14,10 @@ async function captureWithText(phone, text, name) {
 }
 
 function setHandsetType(phone, type) {
-  return phone.evaluateOnPhone(({ fakes }, handsetType) => fakes.cellularCapture.store.setState({ handsetType }), type);
+  return phone.evaluateOnPhone(
+    ({ fakes }, handsetType) => fakes.cellularCapture.store.setState({ handsetType }),
+    type,
+  );
 }
 
 test("recordings and transcripts", async ({ openPhone }) => {
@@ -26,7 +35,9 @@ test("recordings and transcripts", async ({ openPhone }) => {
   await phone.pressButton("Get transcript");
   await captureWithText(phone, "Waiting for a connection", "recording-offline");
 
-  await phone.page.route("**/recordings/transcribe/*", (route) => route.fulfill({ json: { status: "queued" } }));
+  await phone.page.route("**/recordings/transcribe/*", (route) =>
+    route.fulfill({ json: { status: "queued" } }),
+  );
   await phone.setNetworkType("wifi");
   await captureWithText(phone, /Writing the transcript/, "recording-transcribing");
   await phone.page.unrouteAll();
@@ -53,7 +64,10 @@ test("an interrupted mono recording", async ({ openPhone }) => {
   await captureWithText(phone, /storage is full/, "call-recording-stopped");
 
   const recording = await endRecordedCall(phone, callId);
-  await phone.evaluateOnPhone(({ runtime }, id) => runtime.recordings.library.updateRecording(id, { transcriptStatus: "failed" }), recording.id);
+  await phone.evaluateOnPhone(
+    ({ runtime }, id) => runtime.recordings.library.updateRecording(id, { transcriptStatus: "failed" }),
+    recording.id,
+  );
   await phone.navigateTo("Recording", { recordingId: recording.id });
   await captureWithText(phone, "The transcript failed", "recording-failed");
   await phone.pressButton("Try again");

@@ -1,6 +1,12 @@
 import { readSegments, searchTranscripts } from "@/lib/transcripts/storage";
 
-import { addTranscriptionRoutes, advanceSeconds, installFakeClock, recordCall, SEGMENTS } from "../recordings/support";
+import {
+  addTranscriptionRoutes,
+  advanceSeconds,
+  installFakeClock,
+  recordCall,
+  SEGMENTS,
+} from "../recordings/support";
 import { startTestPhone } from "../support/test-phone";
 
 installFakeClock();
@@ -119,16 +125,19 @@ test("drops a waiting request when another user signs in", async () => {
 test.each([
   { name: "this user", isSameUser: true, expected: "done" },
   { name: "another user", isSameUser: false, expected: "none" },
-])("leaves a new recording $expected when $name turned on automatic transcripts", async ({ isSameUser, expected }) => {
-  const { phone, readRecording } = await startWithRecording();
-  const userId = isSameUser ? phone.runtime.session.store.getState().user.id : "another-user";
-  await phone.runtime.recordings.settings.save({ autoTranscribeUserId: userId });
+])(
+  "leaves a new recording $expected when $name turned on automatic transcripts",
+  async ({ isSameUser, expected }) => {
+    const { phone, readRecording } = await startWithRecording();
+    const userId = isSameUser ? phone.runtime.session.store.getState().user.id : "another-user";
+    await phone.runtime.recordings.settings.save({ autoTranscribeUserId: userId });
 
-  await recordCall(phone);
-  await advanceSeconds(5);
+    await recordCall(phone);
+    await advanceSeconds(5);
 
-  expect((await readRecording()).transcriptStatus).toBe(expected);
-});
+    expect((await readRecording()).transcriptStatus).toBe(expected);
+  },
+);
 
 test("cancels the server's work on a deleted recording", async () => {
   const { phone, server, recording, requestAndWait, uploads } = await startWithRecording();

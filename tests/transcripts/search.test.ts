@@ -15,7 +15,10 @@ test.each([
 });
 
 test("starts a snippet at a word shortly before the match", () => {
-  const { text, range } = createSnippet([{ text: "Hello" }, { text: "I can book a table for seven people" }], "seven");
+  const { text, range } = createSnippet(
+    [{ text: "Hello" }, { text: "I can book a table for seven people" }],
+    "seven",
+  );
 
   expect([text, text.slice(range.start, range.end)]).toEqual(["…a table for seven people", "seven"]);
 });

@@ -13,7 +13,14 @@ const pressButton = async (name) => fireEvent.press(await screen.findByRole("but
 const waitSeconds = (seconds) => act(() => advanceSeconds(seconds));
 
 function createMessage(id = "message-1") {
-  return { id, senderNumber: MAYA_NUMBER, mediaUrl: "/media/clip", durationSec: 8, heardAt: null, createdAt: new Date().toISOString() };
+  return {
+    id,
+    senderNumber: MAYA_NUMBER,
+    mediaUrl: "/media/clip",
+    durationSec: 8,
+    heardAt: null,
+    createdAt: new Date().toISOString(),
+  };
 }
 
 async function renderWithInbox({ messages = [], isRegistered = true, ...options } = {}) {
@@ -22,12 +29,23 @@ async function renderWithInbox({ messages = [], isRegistered = true, ...options 
   function addRoutes({ api }) {
     api.setHandler("GET /voice-messages", () => ({ items: messages, nextCursor: null }));
     api.setHandler("GET /voice-messages/unheard", () => ({
-      items: messages.filter(({ heardAt }) => !heardAt).map(({ senderNumber }) => ({ senderNumber, unheardCount: 1 })),
+      items: messages
+        .filter(({ heardAt }) => !heardAt)
+        .map(({ senderNumber }) => ({ senderNumber, unheardCount: 1 })),
     }));
-    api.setHandler("PUT /voice-messages/{id}/heard", (request) => void (findMessage(request).heardAt = new Date().toISOString()));
-    api.setHandler("DELETE /voice-messages/{id}", (request) => void messages.splice(messages.indexOf(findMessage(request)), 1));
+    api.setHandler(
+      "PUT /voice-messages/{id}/heard",
+      (request) => void (findMessage(request).heardAt = new Date().toISOString()),
+    );
+    api.setHandler(
+      "DELETE /voice-messages/{id}",
+      (request) => void messages.splice(messages.indexOf(findMessage(request)), 1),
+    );
     api.setHandler("POST /voice-messages", ({ body }) => sentBodies.push(body) && createMessage());
-    api.setHandler("GET /media/{id}", () => new Response("clip", { headers: { "Content-Type": "audio/mp4" } }));
+    api.setHandler(
+      "GET /media/{id}",
+      () => new Response("clip", { headers: { "Content-Type": "audio/mp4" } }),
+    );
     api.setHandler("GET /video-registrations/{number}", () => ({ isRegistered }));
   }
   const phone = await renderApp({ user: true, prepare: addRoutes, route: "VoiceMessages", ...options });
@@ -108,8 +126,18 @@ describe("the inbox", () => {
     expect(screen.getByText(`New voice message from ${MAYA_TITLE}`)).toBeVisible();
   });
 
+  test("opens from a new message's notification", async () => {
+    const { receiveMessage, messageNotifier, device } = await renderWithInbox({ route: null });
+    await receiveMessage();
+
+    await act(async () => device.simulateLink(messageNotifier.notifications[0].link));
+
+    expect(await screen.findByText("1 new message")).toBeVisible();
+    expect(messageNotifier.notifications).toEqual([]);
+  });
+
   test("lists a blocked sender's message without an alert or a count", async () => {
-    const { runtime, receiveMessage } = await renderWithInbox();
+    const { runtime, receiveMessage, messageNotifier } = await renderWithInbox();
     await act(() => runtime.lists.addNumbers("blockedNumbers", [MAYA_NUMBER]));
 
     await receiveMessage();
@@ -117,6 +145,7 @@ describe("the inbox", () => {
     expect(await screen.findByText("Blocked")).toBeVisible();
     expect(screen.getByText("No new messages")).toBeVisible();
     expect(screen.queryByText(/New voice message/)).toBeNull();
+    expect(messageNotifier.notifications).toEqual([]);
   });
 });
 

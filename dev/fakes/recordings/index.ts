@@ -4,6 +4,7 @@ import { createFakeAudioFiles } from "./audio-files";
 import { createFakeAudioPlayer } from "./audio-player";
 import { createFakeCellularCapture } from "./cellular-capture";
 import { createFakeFileUploader } from "./file-uploader";
+import { createFakeMessageNotifier } from "./message-notifier";
 import { createFakeVoiceRecorder } from "./voice-recorder";
 
 export function createRecordingsFakes() {
@@ -13,6 +14,7 @@ export function createRecordingsFakes() {
     audioPlayer: createFakeAudioPlayer(),
     cellularCapture: createFakeCellularCapture(audioFiles),
     fileUploader: createFakeFileUploader(),
+    messageNotifier: createFakeMessageNotifier(),
     voiceRecorder: createFakeVoiceRecorder(audioFiles),
   } satisfies RecordingsServices;
 }

@@ -23,7 +23,7 @@ function createBrowserAudioPlayer(): AudioPlayer {
   };
 }
 
-export function createRecordingsStandIns(fakes: Fakes): RecordingsServices {
+export function createRecordingsStandIns(fakes: Fakes): Partial<RecordingsServices> {
   const services =
     Platform.OS === "web"
       ? {

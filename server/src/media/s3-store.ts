@@ -16,7 +16,10 @@ export interface S3Options {
   secretAccessKey: string;
 }
 
-export function createS3Store({ endpoint, region, bucket, ...credentials }: S3Options, idleTimeoutMs = SOCKET_IDLE_TIMEOUT_MS): MediaStore {
+export function createS3Store(
+  { endpoint, region, bucket, ...credentials }: S3Options,
+  idleTimeoutMs = SOCKET_IDLE_TIMEOUT_MS,
+): MediaStore {
   const client = new S3Client({
     endpoint,
     region,

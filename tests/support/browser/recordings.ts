@@ -20,14 +20,17 @@ export async function startRecordedCall(phone, dialString = MAYA_NUMBER) {
   await saveRecordingSettings(phone, { autoRecord: true, hasSeenConsentNotice: true });
   const callId = await phone.ringFrom(dialString);
   await phone.evaluateOnPhone(({ fakes }, id) => fakes.telephony.answerCall(id), callId);
-  await phone.page.waitForFunction(() => globalThis.ringwell.runtime.recordings.recorder.store.getState().running);
+  await phone.page.waitForFunction(
+    () => globalThis.ringwell.runtime.recordings.recorder.store.getState().running,
+  );
   return callId;
 }
 
 /** Ends the call, and returns its recording. */
 export async function endRecordedCall(phone, callId) {
   await phone.evaluateOnPhone(({ fakes }, id) => fakes.telephony.hangUpCall(id), callId);
-  const findRecording = async () => (await listRecordings(phone)).find(({ callLogId }) => callLogId === callId);
+  const findRecording = async () =>
+    (await listRecordings(phone)).find(({ callLogId }) => callLogId === callId);
   await expect.poll(findRecording).toBeDefined();
   await phone.evaluateOnPhone(({ runtime }) => runtime.calls.dismissEndedCall());
   return findRecording();
@@ -54,13 +57,18 @@ export function decodeAudio(phone, bytes) {
 
 /** Shares the open recording, which a browser does as a download, and returns the file. */
 export async function shareOpenRecording(phone) {
-  const [download] = await Promise.all([phone.page.waitForEvent("download"), phone.pressButton("Share recording")]);
+  const [download] = await Promise.all([
+    phone.page.waitForEvent("download"),
+    phone.pressButton("Share recording"),
+  ]);
   return readFile(await download.path());
 }
 
 export function expectPlaybackPast(phone, positionSec) {
   const slider = phone.page.getByRole("slider", { name: "Playback position" });
-  return expect.poll(async () => Number(await slider.getAttribute("aria-valuenow"))).toBeGreaterThan(positionSec);
+  return expect
+    .poll(async () => Number(await slider.getAttribute("aria-valuenow")))
+    .toBeGreaterThan(positionSec);
 }
 
 /** Records a few seconds from the microphone and sends them. */

@@ -1,0 +1,52 @@
+import { once } from "node:events";
+import { createServer } from "node:http";
+
+import { pino } from "pino";
+import { expect, onTestFinished, test } from "vitest";
+
+import { createSampleWav } from "../../dev/media/sample-audio";
+import { createS3Store } from "../../src/media/s3-store";
+import { media } from "../../src/media/tables";
+import { createWhisperEngine } from "../../src/transcripts/whisper-engine";
+import { transcribeThroughApi } from "../transcripts/support";
+import { startMediaServer, uploadFile } from "./support";
+
+const TIMEOUT_MS = 300;
+const audio = createSampleWav({ durationSec: 1 });
+const logger = pino({ level: "silent" });
+
+/** Returns the URL of a server that accepts requests and never answers. */
+async function startHungServer() {
+  const server = createServer((request) => request.resume());
+  await once(server.listen(0, "127.0.0.1"), "listening");
+  onTestFinished(() => server.close().closeAllConnections());
+  return `http://127.0.0.1:${server.address().port}`;
+}
+
+test("fails an upload to a hung object store, and frees its quota", async () => {
+  const options = {
+    endpoint: await startHungServer(),
+    region: "test",
+    bucket: "test",
+    accessKeyId: "a",
+    secretAccessKey: "b",
+  };
+  const server = await startMediaServer({ mediaStore: createS3Store(options, TIMEOUT_MS), logger });
+
+  const [upload, health] = await Promise.all([
+    uploadFile(await server.createUser(), audio),
+    server.guest.get("/health"),
+  ]);
+
+  expect([upload.status, health.status]).toEqual([500, 200]);
+  expect(await server.database.select().from(media)).toMatchObject([{ ownerId: null }]);
+});
+
+test("fails a transcription on a hung whisper-server", async () => {
+  const engine = createWhisperEngine(await startHungServer(), TIMEOUT_MS);
+  const transcriber = { transcribeAudio: ({ path }, signal) => engine.recognizeClips([path], signal) };
+
+  const transcription = await transcribeThroughApi(await startMediaServer({ transcriber, logger }), audio);
+
+  expect(transcription.status).toBe("failed");
+});
