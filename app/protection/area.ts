@@ -1,5 +1,11 @@
 import type { AppArea } from "@/app/navigation/area";
 
+import { AllowListScreen } from "./allow-list-screen";
+import { BlockListScreen } from "./block-list-screen";
+import { CheckNumberScreen } from "./check-number-screen";
+import { MyReportsScreen } from "./my-reports-screen";
+import { SpamProtectionScreen } from "./spam-protection-screen";
+
 declare global {
   namespace ReactNavigation {
     interface RootParamList {
@@ -12,4 +18,4 @@ declare global {
   }
 }
 
-export const protectionArea: AppArea = {};
+export const protectionArea: AppArea = { screens: { SpamProtection: () => SpamProtectionScreen, BlockList: () => BlockListScreen, AllowList: () => AllowListScreen, CheckNumber: () => CheckNumberScreen, MyReports: () => MyReportsScreen } };

@@ -12,15 +12,14 @@ interface ChipProps {
   isSelected: boolean;
   onPress(): void;
   icon?: IconName;
-  accessibilityLabel?: string;
 }
 
-export function Chip({ label, isSelected, onPress, icon, accessibilityLabel }: ChipProps) {
+export function Chip({ label, isSelected, onPress, icon }: ChipProps) {
   const color = isSelected ? "on-fill" : "foreground";
   return (
     <Pressable
       role="radio"
-      aria-label={accessibilityLabel ?? label}
+      aria-label={label}
       aria-checked={isSelected}
       onPress={onPress}
       hitSlop={6}

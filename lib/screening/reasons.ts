@@ -1,11 +1,6 @@
-import type { ScreeningAction, ScreeningReason } from "./evaluate-call";
+import type { ScreeningReason } from "./evaluate-call";
 
-export const ACTION_LABELS: Record<ScreeningAction, string> = {
-  allow: "Ring",
-  warn: "Warn",
-  silence: "Silence",
-  block: "Block",
-};
+
 
 /** `label` names the rule in a call's row, and `explanation` says why it applies to a number. */
 export const REASON_TEXTS: Record<ScreeningReason, { label: string; explanation: string }> = {
