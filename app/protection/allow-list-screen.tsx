@@ -9,9 +9,19 @@ import { EntryList } from "./entry-list";
 
 export function AllowListScreen() {
   const [isAdding, setIsAdding] = useState(false);
-  const emptyState = <EmptyState icon="verified-user" tone="success" title="No allowed numbers" message="Numbers here always ring, with no warning. Your contacts already do." />;
+  const emptyState = (
+    <EmptyState
+      icon="verified-user"
+      tone="success"
+      title="No allowed numbers"
+      message="Numbers here always ring, with no warning. Your contacts already do."
+    />
+  );
   return (
-    <Screen title="Allowed numbers" footer={<Button label="Allow a number" icon="add" onPress={() => setIsAdding(true)} />}>
+    <Screen
+      title="Allowed numbers"
+      footer={<Button label="Allow a number" icon="add" onPress={() => setIsAdding(true)} />}
+    >
       <EntryList list="allowedNumbers" emptyState={emptyState} />
       {isAdding && <AddEntrySheet list="allowedNumbers" onClose={() => setIsAdding(false)} />}
     </Screen>

@@ -18,4 +18,12 @@ declare global {
   }
 }
 
-export const protectionArea: AppArea = { screens: { SpamProtection: () => SpamProtectionScreen, BlockList: () => BlockListScreen, AllowList: () => AllowListScreen, CheckNumber: () => CheckNumberScreen, MyReports: () => MyReportsScreen } };
+export const protectionArea: AppArea = {
+  screens: {
+    SpamProtection: () => SpamProtectionScreen,
+    BlockList: () => BlockListScreen,
+    AllowList: () => AllowListScreen,
+    CheckNumber: () => CheckNumberScreen,
+    MyReports: () => MyReportsScreen,
+  },
+};

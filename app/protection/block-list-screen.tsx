@@ -13,8 +13,18 @@ import { AddEntrySheet } from "./add-entry-sheet";
 import { EntryList } from "./entry-list";
 
 const LIST_TEXTS = {
-  blockedNumbers: { chip: "Numbers", action: "Block a number", title: "No blocked numbers", message: "Calls from a blocked number are rejected without ringing." },
-  blockedPrefixes: { chip: "Prefixes", action: "Block a prefix", title: "No blocked prefixes", message: "Block a whole range, such as an area code or a country." },
+  blockedNumbers: {
+    chip: "Numbers",
+    action: "Block a number",
+    title: "No blocked numbers",
+    message: "Calls from a blocked number are rejected without ringing.",
+  },
+  blockedPrefixes: {
+    chip: "Prefixes",
+    action: "Block a prefix",
+    title: "No blocked prefixes",
+    message: "Block a whole range, such as an area code or a country.",
+  },
 };
 
 export function BlockListScreen({ navigation }: RouteProps<"BlockList">) {
@@ -25,20 +35,37 @@ export function BlockListScreen({ navigation }: RouteProps<"BlockList">) {
 
   const actions = (
     <>
-      <IconButton icon="file-download" label="Import block list" onPress={() => navigation.navigate("BlockListImport")} />
+      <IconButton
+        icon="file-download"
+        label="Import block list"
+        onPress={() => navigation.navigate("BlockListImport")}
+      />
       <ExportButton />
     </>
   );
   return (
-    <Screen title="Block list" actions={actions} footer={<Button label={action} icon="add" onPress={() => setIsAdding(true)} />}>
+    <Screen
+      title="Block list"
+      actions={actions}
+      footer={<Button label={action} icon="add" onPress={() => setIsAdding(true)} />}
+    >
       {controlsCellularCalls && (
         <ChipRow>
           {(["blockedNumbers", "blockedPrefixes"] as const).map((name) => (
-            <Chip key={name} label={LIST_TEXTS[name].chip} isSelected={name === list} onPress={() => setList(name)} />
+            <Chip
+              key={name}
+              label={LIST_TEXTS[name].chip}
+              isSelected={name === list}
+              onPress={() => setList(name)}
+            />
           ))}
         </ChipRow>
       )}
-      <EntryList key={list} list={list} emptyState={<EmptyState icon="block" tone="danger" title={title} message={message} />} />
+      <EntryList
+        key={list}
+        list={list}
+        emptyState={<EmptyState icon="block" tone="danger" title={title} message={message} />}
+      />
       {isAdding && <AddEntrySheet list={list} onClose={() => setIsAdding(false)} />}
     </Screen>
   );

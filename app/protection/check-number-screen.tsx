@@ -37,13 +37,20 @@ function CheckResult({ dialString }: { dialString: string }) {
   const party = { dialString, presentation: "allowed" } as const;
   const { caller, reputation, lookup } = useCaller(party);
   // The check runs again when the reputation changes, and on return from a screen that can change the rules.
-  const check = useQuery({ queryKey: ["number-check", dialString, lookup.dataUpdatedAt], queryFn: () => screener.checkParty(party), enabled: useIsFocused() });
+  const check = useQuery({
+    queryKey: ["number-check", dialString, lookup.dataUpdatedAt],
+    queryFn: () => screener.checkParty(party),
+    enabled: useIsFocused(),
+  });
 
   if (check.isError) return <ErrorState error={check.error} onRetry={check.refetch} />;
   if (!check.data) return <ListSkeleton rowCount={2} />;
   const { action, reason } = check.data.decision;
   const { title, icon, tone } = RESULTS[action];
-  const score = !caller.contactMatch && reputation && `Spam score ${reputation.score} · ${formatCount(reputation.reportCount, "report")}`;
+  const score =
+    !caller.contactMatch &&
+    reputation &&
+    `Spam score ${reputation.score} · ${formatCount(reputation.reportCount, "report")}`;
   return (
     <>
       <CardSection>
@@ -56,9 +63,19 @@ function CheckResult({ dialString }: { dialString: string }) {
             {REASON_TEXTS[reason].explanation}
           </Text>
         </View>
-        <CardRow title={caller.title} subtitle={joinDetails(caller.name && caller.formattedNumber, score)} onPress={() => navigation.navigate("NumberDetail", { dialString })} />
+        <CardRow
+          title={caller.title}
+          subtitle={joinDetails(caller.name && caller.formattedNumber, score)}
+          onPress={() => navigation.navigate("NumberDetail", { dialString })}
+        />
       </CardSection>
-      {lookup.isError && <Banner icon="cloud-off" className="mt-3" message="Ringwell is out of reach, so this uses only what is on your phone." />}
+      {lookup.isError && (
+        <Banner
+          icon="cloud-off"
+          className="mt-3"
+          message="Ringwell is out of reach, so this uses only what is on your phone."
+        />
+      )}
     </>
   );
 }
@@ -66,7 +83,10 @@ function CheckResult({ dialString }: { dialString: string }) {
 export function CheckNumberScreen() {
   const { homeRegion } = useRuntime().services.config;
   const [checkedNumber, setCheckedNumber] = useState<string | null>(null);
-  const { control, handleSubmit } = useForm({ resolver: zodResolver(createEntryFormSchema("number", homeRegion)), defaultValues: { entry: "" } });
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(createEntryFormSchema("number", homeRegion)),
+    defaultValues: { entry: "" },
+  });
 
   const checkNumber = handleSubmit(
     ({ entry }) => {
@@ -80,7 +100,15 @@ export function CheckNumberScreen() {
     <Screen title="Check a number" footer={<Button label="Check" onPress={checkNumber} />}>
       <ScreenScrollView>
         <View className="px-4 pt-2">
-          <FormField control={control} name="entry" label="Phone number" hint="See what would happen if it called you now, and why." inputMode="tel" autoFocus onSubmitEditing={checkNumber} />
+          <FormField
+            control={control}
+            name="entry"
+            label="Phone number"
+            hint="See what would happen if it called you now, and why."
+            inputMode="tel"
+            autoFocus
+            onSubmitEditing={checkNumber}
+          />
         </View>
         {checkedNumber && <CheckResult dialString={checkedNumber} />}
       </ScreenScrollView>

@@ -35,11 +35,32 @@ function EntryRow({ list, entry }: { list: ListName; entry: string }) {
     runAction(lists.removeNumbers(list, [entry]), { message: result, action });
   }
 
-  const action = <IconButton icon="close" color="muted" label={`${verb} ${isPrefix ? entry : caller.title}`} onPress={removeEntry} />;
+  const action = (
+    <IconButton
+      icon="close"
+      color="muted"
+      label={`${verb} ${isPrefix ? entry : caller.title}`}
+      onPress={removeEntry}
+    />
+  );
   if (isPrefix) {
-    return <ListRow leading={<Avatar icon="more-horiz" tone="danger" />} title={`${entry}…`} subtitle="Every number that starts like this" action={action} />;
+    return (
+      <ListRow
+        leading={<Avatar icon="more-horiz" tone="danger" />}
+        title={`${entry}…`}
+        subtitle="Every number that starts like this"
+        action={action}
+      />
+    );
   }
-  return <CallerRow caller={caller} subtitle={caller.name && caller.formattedNumber} action={action} onPress={() => navigation.navigate("NumberDetail", { dialString: entry })} />;
+  return (
+    <CallerRow
+      caller={caller}
+      subtitle={caller.name && caller.formattedNumber}
+      action={action}
+      onPress={() => navigation.navigate("NumberDetail", { dialString: entry })}
+    />
+  );
 }
 
 /** The entries of one list, newest first. */
@@ -52,7 +73,14 @@ export function EntryList({ list, emptyState }: { list: ListName; emptyState: Re
   if (entries.size === 0) return emptyState;
   return (
     <>
-      {(entries.size >= MIN_SEARCHABLE_COUNT || searchText !== "") && <SearchField label="Search by number" value={searchText} onChange={setSearchText} className="my-1.5" />}
+      {(entries.size >= MIN_SEARCHABLE_COUNT || searchText !== "") && (
+        <SearchField
+          label="Search by number"
+          value={searchText}
+          onChange={setSearchText}
+          className="my-1.5"
+        />
+      )}
       {matches.length === 0 ? (
         <EmptyState icon="search-off" title="No matches" message="No entry has these digits." />
       ) : (

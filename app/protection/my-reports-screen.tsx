@@ -35,7 +35,14 @@ function ReportRow({ report, onOpen }: { report: ListedReport; onOpen(): void })
 
   async function confirmWithdrawal() {
     const message = `It will no longer count towards the spam score of ${title}.`;
-    if (await confirm({ title: "Withdraw this report?", message, confirmLabel: "Withdraw", isDestructive: true })) {
+    if (
+      await confirm({
+        title: "Withdraw this report?",
+        message,
+        confirmLabel: "Withdraw",
+        isDestructive: true,
+      })
+    ) {
       runAction(reports.withdrawReport(report.number), { message: "Report withdrawn" });
     }
   }
@@ -47,7 +54,15 @@ function ReportRow({ report, onOpen }: { report: ListedReport; onOpen(): void })
       subtitle={joinDetails(label, STATUS_LABELS[report.status])}
       meta={formatDay(report.createdAt)}
       onPress={onOpen}
-      action={<IconButton icon="undo" color="muted" label={`Withdraw report on ${title}`} isDisabled={report.status === "removed"} onPress={confirmWithdrawal} />}
+      action={
+        <IconButton
+          icon="undo"
+          color="muted"
+          label={`Withdraw report on ${title}`}
+          isDisabled={report.status === "removed"}
+          onPress={confirmWithdrawal}
+        />
+      }
     />
   );
 }
@@ -58,19 +73,48 @@ export function MyReportsScreen({ navigation }: RouteProps<"MyReports">) {
 
   function renderContent() {
     if (query.isLoading) return <ListSkeleton />;
-    if (myReports.length === 0 && query.isError) return <ErrorState error={query.error} onRetry={query.refetch} />;
+    if (myReports.length === 0 && query.isError)
+      return <ErrorState error={query.error} onRetry={query.refetch} />;
     if (myReports.length === 0) {
-      const action = { label: "Open Recents", onPress: () => navigation.popTo("Tabs", { screen: "Recents" }) };
-      return <EmptyState icon="flag" title="No reports yet" message="Report a spam call, and the next person it calls gets a warning." action={action} />;
+      const action = {
+        label: "Open Recents",
+        onPress: () => navigation.popTo("Tabs", { screen: "Recents" }),
+      };
+      return (
+        <EmptyState
+          icon="flag"
+          title="No reports yet"
+          message="Report a spam call, and the next person it calls gets a warning."
+          action={action}
+        />
+      );
     }
     return (
       <>
-        {!user && <Banner icon="info" tone="primary" message="These reports warn only you." action={{ label: "Sign in to share", onPress: () => navigation.navigate("SignIn") }} />}
-        {query.isError && <Banner icon="cloud-off" message="Showing what is on this phone." action={{ label: "Try again", onPress: () => query.refetch() }} />}
+        {!user && (
+          <Banner
+            icon="info"
+            tone="primary"
+            message="These reports warn only you."
+            action={{ label: "Sign in to share", onPress: () => navigation.navigate("SignIn") }}
+          />
+        )}
+        {query.isError && (
+          <Banner
+            icon="cloud-off"
+            message="Showing what is on this phone."
+            action={{ label: "Try again", onPress: () => query.refetch() }}
+          />
+        )}
         <FlashList
           data={myReports}
           keyExtractor={(report) => report.number}
-          renderItem={({ item }) => <ReportRow report={item} onOpen={() => navigation.navigate("NumberDetail", { dialString: item.number })} />}
+          renderItem={({ item }) => (
+            <ReportRow
+              report={item}
+              onOpen={() => navigation.navigate("NumberDetail", { dialString: item.number })}
+            />
+          )}
           onEndReached={() => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })}
           refreshing={false}
           onRefresh={user ? query.refetch : undefined}

@@ -13,14 +13,28 @@ export function OfflineListSection() {
   const { offlineList } = useRuntime();
   const { updatedAt, reputationsByNumber } = useStore(offlineList.store);
   const showToast = useToast();
-  const refresh = useMutation({ mutationFn: offlineList.refreshList, onError: (error) => showToast({ message: getErrorMessage(error) }) });
+  const refresh = useMutation({
+    mutationFn: offlineList.refreshList,
+    onError: (error) => showToast({ message: getErrorMessage(error) }),
+  });
   return (
-    <CardSection title="Offline list" footer="The most reported numbers are saved every day, so warnings work without a connection.">
+    <CardSection
+      title="Offline list"
+      footer="The most reported numbers are saved every day, so warnings work without a connection."
+    >
       <CardRow
         icon="cloud-done"
         title={updatedAt ? formatCount(reputationsByNumber.size, "number") : "Not downloaded yet"}
         subtitle={updatedAt ? `Last updated: ${formatDayAndTime(updatedAt)}` : undefined}
-        trailing={<Button label="Update" variant="plain" isCompact isLoading={refresh.isPending} onPress={() => refresh.mutate()} />}
+        trailing={
+          <Button
+            label="Update"
+            variant="plain"
+            isCompact
+            isLoading={refresh.isPending}
+            onPress={() => refresh.mutate()}
+          />
+        }
       />
     </CardSection>
   );

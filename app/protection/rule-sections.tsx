@@ -29,7 +29,14 @@ export function RuleSections() {
 
   return (
     <>
-      <CardSection title="Reported callers" footer={controlsCellularCalls ? undefined : "iOS lets apps label or block listed numbers. It has no silencing, and no rules for hidden or unknown callers."}>
+      <CardSection
+        title="Reported callers"
+        footer={
+          controlsCellularCalls
+            ? undefined
+            : "iOS lets apps label or block listed numbers. It has no silencing, and no rules for hidden or unknown callers."
+        }
+      >
         <ThresholdRow />
         {SPAM_CATEGORIES.map((category) => {
           const { label, icon, tone } = SPAM_CATEGORY_DETAILS[category];
@@ -41,7 +48,9 @@ export function RuleSections() {
               tone={tone}
               actions={controlsCellularCalls ? ["warn", "silence", "block"] : ["warn", "block"]}
               selectedAction={settings.categoryActions[category]}
-              onSelect={(action) => saveSettings({ categoryActions: { ...settings.categoryActions, [category]: action } })}
+              onSelect={(action) =>
+                saveSettings({ categoryActions: { ...settings.categoryActions, [category]: action } })
+              }
             />
           );
         })}
@@ -49,17 +58,42 @@ export function RuleSections() {
       {controlsCellularCalls && (
         <CardSection title="Other callers">
           {CALLER_RULES.map(({ setting, title, icon }) => (
-            <ActionRow key={setting} title={title} icon={icon} tone="muted" actions={["allow", "silence", "block"]} selectedAction={settings[setting]} onSelect={(action) => saveSettings({ [setting]: action })} />
+            <ActionRow
+              key={setting}
+              title={title}
+              icon={icon}
+              tone="muted"
+              actions={["allow", "silence", "block"]}
+              selectedAction={settings[setting]}
+              onSelect={(action) => saveSettings({ [setting]: action })}
+            />
           ))}
         </CardSection>
       )}
       <CardSection
         title="Always allowed"
-        footer={controlsCellularCalls ? "Your contacts and numbers that you called in the last 7 days ring too, unless you block them. After an emergency call, everyone rings for two hours." : "Your contacts always ring, unless you block them."}
+        footer={
+          controlsCellularCalls
+            ? "Your contacts and numbers that you called in the last 7 days ring too, unless you block them. After an emergency call, everyone rings for two hours."
+            : "Your contacts always ring, unless you block them."
+        }
       >
-        <CardRow icon="verified-user" tone="success" title="Allowed numbers" subtitle={formatCount(allowedCount, "number")} onPress={() => navigation.navigate("AllowList")} />
+        <CardRow
+          icon="verified-user"
+          tone="success"
+          title="Allowed numbers"
+          subtitle={formatCount(allowedCount, "number")}
+          onPress={() => navigation.navigate("AllowList")}
+        />
         {controlsCellularCalls && (
-          <SwitchRow icon="repeat" tone="success" title="Urgent repeat calls" subtitle="Ring if they call again within 5 minutes" isOn={settings.allowsRepeatCalls} onChange={(allowsRepeatCalls) => saveSettings({ allowsRepeatCalls })} />
+          <SwitchRow
+            icon="repeat"
+            tone="success"
+            title="Urgent repeat calls"
+            subtitle="Ring if they call again within 5 minutes"
+            isOn={settings.allowsRepeatCalls}
+            onChange={(allowsRepeatCalls) => saveSettings({ allowsRepeatCalls })}
+          />
         )}
       </CardSection>
     </>

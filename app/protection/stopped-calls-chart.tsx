@@ -21,8 +21,19 @@ export function StoppedCallsChart() {
   function renderBar(callCount: number, weekIndex: number) {
     const weekStart = weekStartFormat.format(subDays(dataUpdatedAt, 7 * (weekIndex + 1)));
     return (
-      <View key={weekIndex} accessible role="img" aria-label={`Week from ${weekStart}: ${formatCount(callCount, "call")}`} className="flex-1 items-center justify-end gap-1">
-        <Text variant="caption" color={weekIndex === 0 ? "success" : "muted"} className="font-semibold" allowFontScaling={false}>
+      <View
+        key={weekIndex}
+        accessible
+        role="img"
+        aria-label={`Week from ${weekStart}: ${formatCount(callCount, "call")}`}
+        className="flex-1 items-center justify-end gap-1"
+      >
+        <Text
+          variant="caption"
+          color={weekIndex === 0 ? "success" : "muted"}
+          className="font-semibold"
+          allowFontScaling={false}
+        >
           {callCount}
         </Text>
         <View

@@ -40,7 +40,7 @@ export function ListRow({
   return (
     <View className={cn("flex-row items-center bg-background", action ? "pr-2" : "pr-5", className)}>
       <Pressable
-        role={handlers.onPress && "button"}
+        role={handlers.onPress ? "button" : undefined}
         disabled={!handlers.onPress}
         aria-label={accessibilityLabel}
         className="min-h-[68px] flex-1 flex-row items-center gap-3 py-2 pl-5 active:opacity-60"

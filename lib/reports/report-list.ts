@@ -26,11 +26,13 @@ export function mergeReports({ ownReports, serverReports, outboxRows }: ReportSo
     reportsByNumber.set(number, { number, category, createdAt, status: "onPhoneOnly" });
   }
   for (const { number, category, createdAt, status } of serverReports) {
-    if (status !== "withdrawn") reportsByNumber.set(number, { number, category, createdAt: Date.parse(createdAt), status });
+    if (status !== "withdrawn")
+      reportsByNumber.set(number, { number, category, createdAt: Date.parse(createdAt), status });
   }
   for (const { number, request, createdAt } of outboxRows) {
     if (request.kind === "withdrawal") reportsByNumber.delete(number);
-    if (request.kind === "report") reportsByNumber.set(number, { number, category: request.category, createdAt, status: "waiting" });
+    if (request.kind === "report")
+      reportsByNumber.set(number, { number, category: request.category, createdAt, status: "waiting" });
   }
   return [...reportsByNumber.values()].sort((first, second) => second.createdAt - first.createdAt);
 }

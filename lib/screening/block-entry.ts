@@ -17,7 +17,9 @@ export function normalizePrefix(text: string, homeRegion: CountryCode): string |
 
 function findPrefixProblem(prefix: string | null, homeRegion: CountryCode): string | null {
   if (!prefix) return "Enter the first digits, such as an area code or + and a country code.";
-  return `+${getCountryCallingCode(homeRegion)}`.startsWith(prefix) ? "That would block every number in your country." : null;
+  return `+${getCountryCallingCode(homeRegion)}`.startsWith(prefix)
+    ? "That would block every number in your country."
+    : null;
 }
 
 function findNumberProblem(text: string, homeRegion: CountryCode): string | null {
@@ -34,7 +36,8 @@ export function createEntryFormSchema(kind: "number" | "prefix", homeRegion: Cou
       .trim()
       .transform((text, context) => {
         const prefix = normalizePrefix(text, homeRegion);
-        const problem = kind === "prefix" ? findPrefixProblem(prefix, homeRegion) : findNumberProblem(text, homeRegion);
+        const problem =
+          kind === "prefix" ? findPrefixProblem(prefix, homeRegion) : findNumberProblem(text, homeRegion);
         if (problem) context.addIssue(problem);
         return kind === "prefix" ? (prefix ?? "") : getNumberKey(text, homeRegion);
       }),

@@ -1,7 +1,5 @@
 import type { ScreeningReason } from "./evaluate-call";
 
-
-
 /** `label` names the rule in a call's row, and `explanation` says why it applies to a number. */
 export const REASON_TEXTS: Record<ScreeningReason, { label: string; explanation: string }> = {
   emergencyCallback: {
