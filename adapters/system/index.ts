@@ -1,5 +1,12 @@
+import { Platform } from "react-native";
+
 import type { SystemServices } from "@/lib/services/system-services";
 
+import { createAndroidAdapters } from "./android";
+import { createBackgroundRefresh } from "./background-refresh";
+import { createIosAdapters } from "./ios";
+
 export function createSystemAdapters(): SystemServices {
-  throw new Error("The system adapters are not implemented");
+  const platformAdapters = Platform.OS === "android" ? createAndroidAdapters() : createIosAdapters();
+  return { ...platformAdapters, backgroundRefresh: createBackgroundRefresh() };
 }

@@ -1,5 +1,7 @@
 import type { AppArea } from "@/app/navigation/area";
 
+import { CallDirectoryScreen } from "./call-directory-screen";
+
 declare global {
   namespace ReactNavigation {
     interface RootParamList {
@@ -8,4 +10,4 @@ declare global {
   }
 }
 
-export const systemArea: AppArea = {};
+export const systemArea: AppArea = { screens: { CallDirectory: () => CallDirectoryScreen } };

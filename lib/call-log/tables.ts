@@ -28,12 +28,15 @@ export const callLogEntries = sqliteTable(
     spamCategory: text("spam_category").$type<SpamCategory>(),
     reportCount: integer("report_count"),
     business: text("business", { mode: "json" }).$type<BusinessSummary>(),
+    /** Identifies the row of the system's call log that this entry was last seen as. */
+    systemKey: text("system_key"),
     /** Set while a deletion can still be undone. */
     deletedAt: integer("deleted_at"),
   },
   (table) => [
     index("call_log_entries_started_at").on(table.startedAt, table.id),
     index("call_log_entries_number").on(table.number, table.startedAt),
+    index("call_log_entries_system_key").on(table.systemKey),
   ],
 );
 

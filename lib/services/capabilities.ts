@@ -1,3 +1,5 @@
+import type { PermissionStatuses } from "./permissions";
+
 /** What the platform and the build allow. Screens read this instead of the platform's name. */
 export interface Capabilities {
   /** The app screens, shows and controls cellular calls. Otherwise the system's phone app does. */
@@ -21,4 +23,15 @@ export const IOS_CAPABILITIES: Capabilities = {
   readsSms: false,
   sendsSms: false,
   hasCallDirectory: true,
+};
+
+/** The permissions for which iOS has no prompt. App storage and Bluetooth audio need none. */
+export const IOS_FIXED_STATUSES: Partial<PermissionStatuses> = {
+  dialerRole: "unavailable",
+  phone: "unavailable",
+  callLog: "unavailable",
+  notifications: "unavailable",
+  sms: "unavailable",
+  storage: "granted",
+  nearbyDevices: "granted",
 };

@@ -1,7 +1,11 @@
+import type { BackgroundRefresh } from "./background-refresh";
+import type { CallDirectoryService } from "./call-directory";
 import type { CallPresenter } from "./call-presenter";
 import type { Capabilities } from "./capabilities";
+import type { NativeScreening } from "./native-screening";
 import type { PermissionService } from "./permissions";
 import type { SmsService } from "./sms";
+import type { SystemCallLog } from "./system-call-log";
 import type { TelephonyService } from "./telephony";
 
 /** The phone system, whose adapters differ between Android and iOS. */
@@ -11,4 +15,11 @@ export interface SystemServices {
   telephony: TelephonyService;
   callPresenter: CallPresenter;
   sms: SmsService;
+  backgroundRefresh: BackgroundRefresh;
+  /** Null on iOS. */
+  systemCallLog: SystemCallLog | null;
+  /** Null on iOS. */
+  nativeScreening: NativeScreening | null;
+  /** Null on Android. */
+  callDirectory: CallDirectoryService | null;
 }

@@ -1,18 +1,9 @@
 import { createStore } from "zustand";
 
-import type { CallPresenter } from "@/lib/services/call-presenter";
+import { createOverlayPresenter } from "@/lib/system/overlay-presenter";
 
-/** The dev entry covers the main root with the call root while `isCallScreenVisible`. */
+/** The overlay of iOS, with a lock screen whose prompt gets the answer `acceptsUnlock`. */
 export function createFakeCallPresenter() {
   const store = createStore(() => ({ isCallScreenVisible: false, acceptsUnlock: true }));
-  const showCallScreen = () => store.setState({ isCallScreenVisible: true });
-  const hideCallScreen = () => store.setState({ isCallScreenVisible: false });
-  const presenter: CallPresenter = {
-    announceCall: showCallScreen,
-    showCallScreen,
-    hideCallScreen,
-    showMainScreen: hideCallScreen,
-    requestUnlock: async () => store.getState().acceptsUnlock,
-  };
-  return { ...presenter, store };
+  return { ...createOverlayPresenter(store), requestUnlock: async () => store.getState().acceptsUnlock, store };
 }

@@ -1,8 +1,12 @@
 import { ANDROID_CAPABILITIES } from "@/lib/services/capabilities";
 
+import { createFakeBackgroundRefresh } from "./background-refresh";
+import { createFakeCallDirectory } from "./call-directory";
 import { createFakeCallPresenter } from "./call-presenter";
+import { createFakeNativeScreening } from "./native-screening";
 import { createFakePermissions } from "./permissions";
 import { createFakeSms } from "./sms";
+import { createFakeSystemCallLog } from "./system-call-log";
 import { createFakeTelephony } from "./telephony";
 
 export function createSystemFakes() {
@@ -13,5 +17,11 @@ export function createSystemFakes() {
     telephony: createFakeTelephony(sms),
     callPresenter: createFakeCallPresenter(),
     sms,
+    backgroundRefresh: createFakeBackgroundRefresh(),
+    systemCallLog: createFakeSystemCallLog(),
+    nativeScreening: createFakeNativeScreening(),
+    callDirectory: null,
+    /** `createIosServices` makes this the `callDirectory`. */
+    callDirectoryExtension: createFakeCallDirectory(),
   };
 }
