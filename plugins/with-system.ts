@@ -14,7 +14,9 @@ const withSmsHistory: ConfigPlugin = (config) => {
 
 /** `allowBackup` covers the cloud, and expo-secure-store's rules a transfer between phones. iOS has modules/backup-exclusion. */
 const withoutBackup: ConfigPlugin = (config) =>
-  withPlugins({ ...config, android: { ...config.android, allowBackup: false } }, [["expo-secure-store", { faceIDPermission: false }]]);
+  withPlugins({ ...config, android: { ...config.android, allowBackup: false } }, [
+    ["expo-secure-store", { faceIDPermission: false }],
+  ]);
 
 /** `canOpenURL` answers only for the schemes listed here. */
 const withTelQuery: ConfigPlugin = (config) =>
@@ -26,4 +28,10 @@ const withTelQuery: ConfigPlugin = (config) =>
 
 /** Android's services, activities and other permissions are in the manifest of modules/telecom. */
 export const withSystem: ConfigPlugin = (config) =>
-  withPlugins(config, [withSmsHistory, withoutBackup, withTelQuery, withCallDirectory, "expo-background-task"]);
+  withPlugins(config, [
+    withSmsHistory,
+    withoutBackup,
+    withTelQuery,
+    withCallDirectory,
+    "expo-background-task",
+  ]);

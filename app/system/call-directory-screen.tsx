@@ -14,7 +14,17 @@ import { formatDayAndTime } from "@/lib/text/format";
 
 import { CallDirectoryStatus } from "./call-directory-status";
 
-function CountTile({ icon, tone, count, label }: { icon: IconName; tone: Tone; count: number; label: string }) {
+function CountTile({
+  icon,
+  tone,
+  count,
+  label,
+}: {
+  icon: IconName;
+  tone: Tone;
+  count: number;
+  label: string;
+}) {
   return (
     <View accessible className="flex-1 gap-1 p-4">
       <Text variant="headline">{count.toLocaleString()}</Text>
@@ -54,10 +64,27 @@ export function CallDirectoryScreen() {
         <CallDirectoryStatus />
         {callDirectory && <LoadedListSection callDirectory={callDirectory} />}
         <CardSection title="How it works on iPhone">
-          <CardRow icon="list-alt" title="A list on your phone" subtitle="It holds the most reported numbers, your reports and your blocks, and follows your spam settings." />
-          <CardRow icon="visibility-off" title="Your calls stay private" subtitle="Your iPhone checks the list itself. Ringwell never learns who called, so incoming calls stay in the Phone app." />
-          <CardRow icon="person" title="Contacts always ring" subtitle="They are never on the list. To block a contact, use the Phone app." />
-          <CardRow icon="info-outline" tone="muted" title="Whole numbers only" subtitle="iPhone doesn’t let apps silence calls, or block prefixes, hidden numbers or everyone unknown." />
+          <CardRow
+            icon="list-alt"
+            title="A list on your phone"
+            subtitle="It holds the most reported numbers, your reports and your blocks, and follows your spam settings."
+          />
+          <CardRow
+            icon="visibility-off"
+            title="Your calls stay private"
+            subtitle="Your iPhone checks the list itself. Ringwell never learns who called, so incoming calls stay in the Phone app."
+          />
+          <CardRow
+            icon="person"
+            title="Contacts always ring"
+            subtitle="They are never on the list. To block a contact, use the Phone app."
+          />
+          <CardRow
+            icon="info-outline"
+            tone="muted"
+            title="Whole numbers only"
+            subtitle="iPhone doesn’t let apps silence calls, or block prefixes, hidden numbers or everyone unknown."
+          />
         </CardSection>
       </ScreenScrollView>
     </Screen>

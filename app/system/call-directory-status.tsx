@@ -12,15 +12,47 @@ import { usePalette } from "@/hooks/use-palette";
 import { useRuntime } from "@/lib/runtime/context";
 import type { CallDirectory, CallDirectoryStatusName } from "@/lib/system/call-directory";
 
-const STATUS_DETAILS: Record<CallDirectoryStatusName, { icon: IconName; tone: Tone; title: string; message: string }> = {
-  checking: { icon: "hourglass-empty", tone: "muted", title: "Checking…", message: "Asking your iPhone whether Ringwell is on." },
-  enabled: { icon: "verified-user", tone: "success", title: "Caller ID is on", message: "Your iPhone labels and blocks spam calls, even when Ringwell is closed." },
-  disabled: { icon: "gpp-maybe", tone: "warning", title: "Caller ID is off", message: "Turn it on to see spam warnings before you answer." },
-  timedOut: { icon: "schedule", tone: "warning", title: "Your iPhone didn’t answer", message: "Check in Settings that Ringwell is on, then try again." },
-  failed: { icon: "error-outline", tone: "danger", title: "The list didn’t load", message: "Try again, or turn Ringwell off and on in Settings." },
+const STATUS_DETAILS: Record<
+  CallDirectoryStatusName,
+  { icon: IconName; tone: Tone; title: string; message: string }
+> = {
+  checking: {
+    icon: "hourglass-empty",
+    tone: "muted",
+    title: "Checking…",
+    message: "Asking your iPhone whether Ringwell is on.",
+  },
+  enabled: {
+    icon: "verified-user",
+    tone: "success",
+    title: "Caller ID is on",
+    message: "Your iPhone labels and blocks spam calls, even when Ringwell is closed.",
+  },
+  disabled: {
+    icon: "gpp-maybe",
+    tone: "warning",
+    title: "Caller ID is off",
+    message: "Turn it on to see spam warnings before you answer.",
+  },
+  timedOut: {
+    icon: "schedule",
+    tone: "warning",
+    title: "Your iPhone didn’t answer",
+    message: "Check in Settings that Ringwell is on, then try again.",
+  },
+  failed: {
+    icon: "error-outline",
+    tone: "danger",
+    title: "The list didn’t load",
+    message: "Try again, or turn Ringwell off and on in Settings.",
+  },
 };
 
-const SETUP_STEPS = ["Tap Open Settings below.", "If you see Call Blocking & Identification, tap it.", "Turn on Ringwell, then come back here."];
+const SETUP_STEPS = [
+  "Tap Open Settings below.",
+  "If you see Call Blocking & Identification, tap it.",
+  "Turn on Ringwell, then come back here.",
+];
 
 function SetupSteps() {
   return (
@@ -66,7 +98,11 @@ function StatusCard({ callDirectory }: { callDirectory: CallDirectory }) {
       {(status === "disabled" || canRetry) && (
         <View className="gap-2">
           {canRetry && <Button label="Try again" onPress={() => runAction(callDirectory.retryUpdate())} />}
-          <Button label="Open Settings" variant={canRetry ? "tinted" : "filled"} onPress={() => runAction(callDirectory.openSettings())} />
+          <Button
+            label="Open Settings"
+            variant={canRetry ? "tinted" : "filled"}
+            onPress={() => runAction(callDirectory.openSettings())}
+          />
         </View>
       )}
     </Card>

@@ -31,7 +31,10 @@ function SystemLogRows({ fakes: { systemCallLog } }: { fakes: Fakes }) {
   const { rows } = useStore(systemCallLog.store);
   return (
     <>
-      <CardRow title="Log a missed call while the app was closed" onPress={() => systemCallLog.addRows([{ dialString: MISSED_NUMBER, startedAt: Date.now() }])} />
+      <CardRow
+        title="Log a missed call while the app was closed"
+        onPress={() => systemCallLog.addRows([{ dialString: MISSED_NUMBER, startedAt: Date.now() }])}
+      />
       <CardRow
         title="Clear the system’s log in another app"
         subtitle={formatCount(rows.length, "call")}
@@ -47,7 +50,10 @@ export function SystemSection({ fakes }: { fakes: Fakes }) {
     <CardSection title="Platform" footer="Switching the platform reloads the page.">
       <ChoiceRow values={["android", "ios"]} selectedValue={platform} onSelect={switchPlatform} />
       {platform === "ios" ? <ExtensionRow fakes={fakes} /> : <SystemLogRows fakes={fakes} />}
-      <CardRow title="Run the background refresh" onPress={() => runInBackground(fakes.backgroundRefresh.simulateRun())} />
+      <CardRow
+        title="Run the background refresh"
+        onPress={() => runInBackground(fakes.backgroundRefresh.simulateRun())}
+      />
     </CardSection>
   );
 }

@@ -24,7 +24,10 @@ export function restoreEntries(core: Core, entryIds: string[]): Promise<void> {
  * Permanently removes the given entries, or without `entryIds` all those that an earlier run left hidden. Their
  * system rows go first: if that fails, the entries stay hidden instead of being imported again.
  */
-export async function purgeEntries({ database, services, permissions }: Core, entryIds?: string[]): Promise<void> {
+export async function purgeEntries(
+  { database, services, permissions }: Core,
+  entryIds?: string[],
+): Promise<void> {
   const condition = entryIds ? isAnyOf(entries.id, entryIds) : isNotNull(entries.deletedAt);
   const { id, transport, systemKey, startedAt, dialString, presentation } = entries;
   const purgedEntries = await database
@@ -35,7 +38,15 @@ export async function purgeEntries({ database, services, permissions }: Core, en
   const cellularEntries = purgedEntries.filter((entry) => entry.transport === "cellular");
   if (services.systemCallLog && cellularEntries.length > 0) {
     if (!permissions.isGranted("callLog")) return;
-    await deleteSystemRows(services.systemCallLog, cellularEntries.map((entry) => entry.systemKey ?? getSystemKey(entry)));
+    await deleteSystemRows(
+      services.systemCallLog,
+      cellularEntries.map((entry) => entry.systemKey ?? getSystemKey(entry)),
+    );
   }
-  await database.delete(entries).where(isAnyOf(entries.id, purgedEntries.map((entry) => entry.id)));
+  await database.delete(entries).where(
+    isAnyOf(
+      entries.id,
+      purgedEntries.map((entry) => entry.id),
+    ),
+  );
 }

@@ -6,7 +6,10 @@ export interface CallOverlayState {
   isCallScreenVisible: boolean;
 }
 
-export type CallOverlayStore = Pick<StoreApi<CallOverlayState>, "getState" | "getInitialState" | "subscribe"> & {
+export type CallOverlayStore = Pick<
+  StoreApi<CallOverlayState>,
+  "getState" | "getInitialState" | "subscribe"
+> & {
   setState(state: CallOverlayState): void;
 };
 

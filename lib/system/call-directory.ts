@@ -8,7 +8,13 @@ import type { Core } from "@/lib/runtime/core";
 import type { CallDirectoryService } from "@/lib/services/call-directory";
 
 import { coalesceRuns } from "./coalesce-runs";
-import { createEntries, formatEntries, listCandidateNumbers, type DirectoryEntry, type DirectoryFacts } from "./directory-entries";
+import {
+  createEntries,
+  formatEntries,
+  listCandidateNumbers,
+  type DirectoryEntry,
+  type DirectoryFacts,
+} from "./directory-entries";
 
 export const STATUS_TIMEOUT_MS = 5_000;
 const RELOAD_TIMEOUT_MS = 60_000;
@@ -23,7 +29,13 @@ interface CallDirectoryState {
   loadedList: { labelCount: number; blockCount: number; loadedAt: number } | null;
 }
 
-async function readFacts({ rules, offlineList, addressBook, callLog, screeningSettings }: Core): Promise<DirectoryFacts> {
+async function readFacts({
+  rules,
+  offlineList,
+  addressBook,
+  callLog,
+  screeningSettings,
+}: Core): Promise<DirectoryFacts> {
   await addressBook.firstLoad;
   const isOutgoing = and(eq(callLogEntries.direction, "out"), isNotNull(callLogEntries.number));
   const outgoingCalls = await callLog.readEntries(isOutgoing, MAX_OUTGOING_CALL_COUNT);
@@ -33,7 +45,9 @@ async function readFacts({ rules, offlineList, addressBook, callLog, screeningSe
     reputationsByNumber: offlineList.store.getState().reputationsByNumber,
     isContact: status === "ready" ? (number) => findContact(number) !== undefined : null,
     // The newest call of a number comes last, and so stays.
-    lastOutgoingCallTimes: new Map(outgoingCalls.reverse().map((entry) => [entry.number ?? "", entry.startedAt])),
+    lastOutgoingCallTimes: new Map(
+      outgoingCalls.reverse().map((entry) => [entry.number ?? "", entry.startedAt]),
+    ),
     lastEmergencyCallAt: screeningSettings.getState().lastEmergencyCallAt,
     now: Date.now(),
   };
@@ -68,12 +82,16 @@ export function startCallDirectory(core: Core, service: CallDirectoryService) {
     await pTimeout(service.reloadExtension(), RELOAD_TIMEOUT_MS);
     loadedText = text;
     const blockCount = entries.filter((entry) => entry.label === null).length;
-    store.setState({ loadedList: { labelCount: entries.length - blockCount, blockCount, loadedAt: Date.now() } });
+    store.setState({
+      loadedList: { labelCount: entries.length - blockCount, blockCount, loadedAt: Date.now() },
+    });
     return "enabled";
   }
 
   const updateList = coalesceRuns(async () => {
-    const status = await loadList().catch((error: unknown) => (error instanceof TimeoutError ? "timedOut" : "failed"));
+    const status = await loadList().catch((error: unknown) =>
+      error instanceof TimeoutError ? "timedOut" : "failed",
+    );
     if (status !== "enabled") loadedText = null;
     store.setState({ status });
   });
@@ -83,7 +101,9 @@ export function startCallDirectory(core: Core, service: CallDirectoryService) {
     core.rules.subscribe(handleChange),
     core.offlineList.store.subscribe(handleChange),
     core.addressBook.store.subscribe(handleChange),
-    core.calls.onCallChange(({ call }) => call.direction === "out" && call.state === "ended" && handleChange()),
+    core.calls.onCallChange(
+      ({ call }) => call.direction === "out" && call.state === "ended" && handleChange(),
+    ),
     core.services.device.subscribeToResume(handleChange),
   );
   handleChange();

@@ -62,5 +62,7 @@ export function formatEntries(entries: DirectoryEntry[]): string {
     sortedDigits[index] = digits;
     if (label !== null) labels.set(digits, label);
   });
-  return Array.from(sortedDigits.sort(), (digits) => (labels.has(digits) ? `${digits}\t${labels.get(digits)}` : digits)).join("\n");
+  return Array.from(sortedDigits.sort(), (digits) =>
+    labels.has(digits) ? `${digits}\t${labels.get(digits)}` : digits,
+  ).join("\n");
 }

@@ -21,7 +21,11 @@ function getStartDifference(first: { startedAt: number }, second: { startedAt: n
 /** The candidate that is the same call as `call`. Of a robot's quick redials, the nearest one is. */
 function findSameCall<Candidate extends TimedParty>(call: TimedParty, candidates: Candidate[]) {
   return candidates
-    .filter((candidate) => getStartDifference(candidate, call) <= MAX_START_DIFFERENCE_MS && getPartySuffix(candidate) === getPartySuffix(call))
+    .filter(
+      (candidate) =>
+        getStartDifference(candidate, call) <= MAX_START_DIFFERENCE_MS &&
+        getPartySuffix(candidate) === getPartySuffix(call),
+    )
     .sort((first, second) => getStartDifference(first, call) - getStartDifference(second, call))[0];
 }
 
@@ -31,7 +35,11 @@ function getSystemColumns(row: SystemLogRow) {
   return { systemKey: getSystemKey(row), direction, durationSec: row.durationSec, simId: row.simId };
 }
 
-function createEntry({ services, addressBook, offlineList }: LogSources, row: SystemLogRow, record?: ScreeningRecord) {
+function createEntry(
+  { services, addressBook, offlineList }: LogSources,
+  row: SystemLogRow,
+  record?: ScreeningRecord,
+) {
   const isHidden = isHiddenParty(row);
   const number = isHidden ? null : toE164(row.dialString, services.config.homeRegion);
   const cachedReputation = number ? offlineList.store.getState().reputationsByNumber.get(number) : null;
@@ -79,7 +87,11 @@ function readUnmatchedEntries({ database }: LogSources, rows: SystemLogRow[]) {
       and(
         isNull(entries.systemKey),
         eq(entries.transport, "cellular"),
-        between(startedAt, Math.min(...times) - MAX_START_DIFFERENCE_MS, Math.max(...times) + MAX_START_DIFFERENCE_MS),
+        between(
+          startedAt,
+          Math.min(...times) - MAX_START_DIFFERENCE_MS,
+          Math.max(...times) + MAX_START_DIFFERENCE_MS,
+        ),
       ),
     );
 }
@@ -98,7 +110,11 @@ export async function linkRows(sources: LogSources, rows: SystemLogRow[]): Promi
 }
 
 /** Adds an entry for each of `rows`, with the screening of its call. */
-export function importRows(sources: LogSources, rows: SystemLogRow[], records: ScreeningRecord[]): Promise<void> {
+export function importRows(
+  sources: LogSources,
+  rows: SystemLogRow[],
+  records: ScreeningRecord[],
+): Promise<void> {
   return insertEntries(
     sources,
     rows.map((row) => createEntry(sources, row, row.type === "out" ? undefined : findSameCall(row, records))),

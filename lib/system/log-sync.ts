@@ -18,7 +18,9 @@ export function startLogSync(core: Core, log: SystemCallLog): () => Promise<void
     log.subscribe(handleChange),
     // Android can drop change events for a process that it has frozen.
     services.device.subscribeToResume(handleChange),
-    permissions.store.subscribe((statuses, previous) => statuses.callLog !== previous.callLog && handleChange()),
+    permissions.store.subscribe(
+      (statuses, previous) => statuses.callLog !== previous.callLog && handleChange(),
+    ),
   );
   handleChange();
   return synchronizeLog;

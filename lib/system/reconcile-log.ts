@@ -39,7 +39,10 @@ function findTrimTime(startTimesBySim: Map<string | null, number[]>): number {
 async function removeMissingEntries({ database }: Sources, missingKeys: string[], trimTime: number) {
   const isMissing = isAnyOf(entries.systemKey, missingKeys);
   await database.batch([
-    database.update(entries).set({ systemKey: null }).where(and(isMissing, lt(entries.startedAt, trimTime))),
+    database
+      .update(entries)
+      .set({ systemKey: null })
+      .where(and(isMissing, lt(entries.startedAt, trimTime))),
     database.delete(entries).where(isMissing),
   ]);
 }

@@ -24,7 +24,10 @@ export function formatRulesFile({ rules, reputations, ...settings }: RulesFileCo
     ["homeRegion", settings.homeRegion],
     ["lastEmergencyCallAt", settings.lastEmergencyCallAt ?? ""],
     ["spamThreshold", rules.spamThreshold],
-    ...Object.entries(rules.categoryActions).map(([category, action]) => [`categoryActions.${category}`, action]),
+    ...Object.entries(rules.categoryActions).map(([category, action]) => [
+      `categoryActions.${category}`,
+      action,
+    ]),
     ["hiddenAction", rules.hiddenAction],
     ["internationalAction", rules.internationalAction],
     ["notInContactsAction", rules.notInContactsAction],
@@ -35,7 +38,11 @@ export function formatRulesFile({ rules, reputations, ...settings }: RulesFileCo
     ["ownReports", formatList(Array.from(rules.ownReports, (report) => report.join(":")))],
     [
       "reputations",
-      formatList(Array.from(reputations, (item) => [item.number, item.score, item.reportCount, item.topCategory].join(":"))),
+      formatList(
+        Array.from(reputations, (item) =>
+          [item.number, item.score, item.reportCount, item.topCategory].join(":"),
+        ),
+      ),
     ],
   ];
   return fields.map(([name, value]) => `${name}=${value}\n`).join("");

@@ -14,7 +14,9 @@ function createTelUrl(dialString: string): string {
 }
 
 async function refuseCommand(callId: string): Promise<never> {
-  throw new Error(`The system's phone app controls cellular calls, received a command for callId "${callId}"`);
+  throw new Error(
+    `The system's phone app controls cellular calls, received a command for callId "${callId}"`,
+  );
 }
 
 /** Hands calls to the system's phone app. Their progress is unknown, so each is reported once, as ended, for the log. */

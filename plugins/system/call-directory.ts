@@ -3,17 +3,27 @@ import path from "node:path";
 
 import plist from "@expo/plist";
 import type { ExpoConfig } from "expo/config";
-import { withDangerousMod, withEntitlementsPlist, withInfoPlist, withPlugins, type ConfigPlugin } from "expo/config-plugins";
+import {
+  withDangerousMod,
+  withEntitlementsPlist,
+  withInfoPlist,
+  withPlugins,
+  type ConfigPlugin,
+} from "expo/config-plugins";
 
 import { withExtensionTarget } from "./extension-target";
 
 /** Also the suffix of the extension's bundle identifier, which CallDirectoryModule.swift relies on. */
 const TARGET_NAME = "CallDirectory";
-const SOURCE_PATHS = ["modules/call-directory/extension/CallDirectoryHandler.swift", "modules/call-directory/ios/EntriesFile.swift"];
+const SOURCE_PATHS = [
+  "modules/call-directory/extension/CallDirectoryHandler.swift",
+  "modules/call-directory/ios/EntriesFile.swift",
+];
 const APP_GROUPS_KEY = "com.apple.security.application-groups";
 
 function getAppGroup(config: ExpoConfig): string {
-  if (!config.ios?.bundleIdentifier) throw new Error("The Call Directory extension requires ios.bundleIdentifier");
+  if (!config.ios?.bundleIdentifier)
+    throw new Error("The Call Directory extension requires ios.bundleIdentifier");
   return `group.${config.ios.bundleIdentifier}`;
 }
 
@@ -45,10 +55,19 @@ const withExtensionFiles: ConfigPlugin = (config) =>
       const outputDirectory = path.join(platformProjectRoot, TARGET_NAME);
       mkdirSync(outputDirectory, { recursive: true });
       for (const sourcePath of SOURCE_PATHS) {
-        copyFileSync(path.join(projectRoot, sourcePath), path.join(outputDirectory, path.basename(sourcePath)));
+        copyFileSync(
+          path.join(projectRoot, sourcePath),
+          path.join(outputDirectory, path.basename(sourcePath)),
+        );
       }
-      writeFileSync(path.join(outputDirectory, `${TARGET_NAME}-Info.plist`), plist.build(createInfoPlist(modConfig)));
-      writeFileSync(path.join(outputDirectory, `${TARGET_NAME}.entitlements`), plist.build({ [APP_GROUPS_KEY]: [getAppGroup(modConfig)] }));
+      writeFileSync(
+        path.join(outputDirectory, `${TARGET_NAME}-Info.plist`),
+        plist.build(createInfoPlist(modConfig)),
+      );
+      writeFileSync(
+        path.join(outputDirectory, `${TARGET_NAME}.entitlements`),
+        plist.build({ [APP_GROUPS_KEY]: [getAppGroup(modConfig)] }),
+      );
       return modConfig;
     },
   ]);
@@ -72,5 +91,8 @@ export const withCallDirectory: ConfigPlugin = (config) =>
     withAppGroupEntitlement,
     withAppGroupName,
     withExtensionFiles,
-    [withExtensionTarget, { name: TARGET_NAME, sourceFiles: SOURCE_PATHS.map((sourcePath) => path.basename(sourcePath)) }],
+    [
+      withExtensionTarget,
+      { name: TARGET_NAME, sourceFiles: SOURCE_PATHS.map((sourcePath) => path.basename(sourcePath)) },
+    ],
   ]);

@@ -19,13 +19,20 @@ function moveEmbedPhase(project: XcodeProject): void {
 export const withExtensionTarget: ConfigPlugin<ExtensionTarget> = (config, { name, sourceFiles }) =>
   withXcodeProject(config, (modConfig) => {
     const project = modConfig.modResults;
-    const targetNames = IOSConfig.Target.getNativeTargets(project).map(([, target]) => IOSConfig.XcodeUtils.unquote(target.name));
+    const targetNames = IOSConfig.Target.getNativeTargets(project).map(([, target]) =>
+      IOSConfig.XcodeUtils.unquote(target.name),
+    );
     if (targetNames.includes(name)) return modConfig;
 
     // `addTarget` makes the app depend on the extension only if these sections exist.
     project.hash.project.objects.PBXTargetDependency ??= {};
     project.hash.project.objects.PBXContainerItemProxy ??= {};
-    const target = project.addTarget(name, "app_extension", name, `${modConfig.ios?.bundleIdentifier}.${name}`);
+    const target = project.addTarget(
+      name,
+      "app_extension",
+      name,
+      `${modConfig.ios?.bundleIdentifier}.${name}`,
+    );
     moveEmbedPhase(project);
 
     const group = project.addPbxGroup(sourceFiles, name, name);
@@ -33,7 +40,10 @@ export const withExtensionTarget: ConfigPlugin<ExtensionTarget> = (config, { nam
     project.addBuildPhase(sourceFiles, "PBXSourcesBuildPhase", "Sources", target.uuid);
     project.addBuildPhase([], "PBXFrameworksBuildPhase", "Frameworks", target.uuid);
 
-    const configurations = IOSConfig.XcodeUtils.getBuildConfigurationsForListId(project, target.pbxNativeTarget.buildConfigurationList);
+    const configurations = IOSConfig.XcodeUtils.getBuildConfigurationsForListId(
+      project,
+      target.pbxNativeTarget.buildConfigurationList,
+    );
     for (const [, { buildSettings }] of configurations) {
       Object.assign(buildSettings, {
         APPLICATION_EXTENSION_API_ONLY: "YES",

@@ -22,7 +22,9 @@ export function listNativeMembers(sources: string[]): string[] {
     return expression.match(/^"(\w+)"$/)?.[1] ?? sources.join("\n").match(constantPattern)?.[1] ?? expression;
   }
 
-  const members = definition.matchAll(/\b(Name|AsyncFunction|Function|Constant|Property)(?:<.*>)?\("(\w+)"/g);
+  const members = definition.matchAll(
+    /\b(Name|AsyncFunction|Function|Constant|Property)(?:<.*>)?\(\s*"(\w+)"/g,
+  );
   const events = definition.match(/\bEvents\(([^)]*)\)/)?.[1]?.match(/[^\s,]+/g) ?? [];
   return [
     ...[...members].map(([, kind, name]) => `${kind === "Constant" ? "Property" : kind} ${name}`),

@@ -4,6 +4,7 @@ import { parseArgs } from "node:util";
 import { checkBridge } from "./bridge";
 import { listModuleDirectories } from "./files";
 import { lintKotlin, testKotlin } from "./kotlin";
+import { checkPrebuild } from "./prebuild";
 
 const { values, positionals } = parseArgs({
   options: { module: { type: "string" } },
@@ -19,6 +20,7 @@ const CHECKS: Record<string, () => void | Promise<void>> = {
   bridge: () => modules.forEach(checkBridge),
   lint: () => lintKotlin(modules),
   test: () => testKotlin(allModules, modules),
+  prebuild: checkPrebuild,
 };
 
 /** Runs the named checks, or all of them. */

@@ -29,11 +29,27 @@ describe("permissions", () => {
     ["storage needs no permission from Android 13", { apiLevel: 33 }, { storage: "granted" }],
     ["storage needs one before Android 13", { apiLevel: 32 }, { storage: "denied" }],
     ["nearby devices need none before Android 12", { apiLevel: 30 }, { nearbyDevices: "granted" }],
-    ["an approximate location is enough", { grantedNames: ["ACCESS_COARSE_LOCATION"] }, { location: "granted" }],
-    ["a build without READ_SMS needs only SEND_SMS", { declaresReadSms: false, grantedNames: ["SEND_SMS"] }, { sms: "granted" }],
+    [
+      "an approximate location is enough",
+      { grantedNames: ["ACCESS_COARSE_LOCATION"] },
+      { location: "granted" },
+    ],
+    [
+      "a build without READ_SMS needs only SEND_SMS",
+      { declaresReadSms: false, grantedNames: ["SEND_SMS"] },
+      { sms: "granted" },
+    ],
     ["a permission that cannot be requested again is blocked", { canAskAgain: false }, { camera: "blocked" }],
-    ["notifications turned off in settings are blocked", { apiLevel: 31, areNotificationsEnabled: async () => false }, { notifications: "blocked" }],
-    ["a device without telephony has no dialer role", { isDialerRoleAvailable: async () => false }, { dialerRole: "unavailable" }],
+    [
+      "notifications turned off in settings are blocked",
+      { apiLevel: 31, areNotificationsEnabled: async () => false },
+      { notifications: "blocked" },
+    ],
+    [
+      "a device without telephony has no dialer role",
+      { isDialerRoleAvailable: async () => false },
+      { dialerRole: "unavailable" },
+    ],
   ])("%s", async (_name, phone, expected) => {
     expect(await createAndroidPermissions(createTelecom(phone)).getStatuses()).toMatchObject(expected);
   });
@@ -43,7 +59,10 @@ describe("permissions", () => {
 
     await createAndroidPermissions(telecom).requestPermission("callLog");
 
-    expect(telecom.requestPermissions).toHaveBeenCalledWith(["android.permission.READ_CALL_LOG", "android.permission.WRITE_CALL_LOG"]);
+    expect(telecom.requestPermissions).toHaveBeenCalledWith([
+      "android.permission.READ_CALL_LOG",
+      "android.permission.WRITE_CALL_LOG",
+    ]);
   });
 
   test("the role is blocked after two refusals", async () => {
@@ -71,11 +90,14 @@ test.each([
   { appState: "active", action: "warn", expectedCount: 1 },
   { appState: "active", action: "silence", expectedCount: 0 },
   { appState: "background", action: "warn", expectedCount: 0 },
-])("opens the call screen $expectedCount times for $action in the $appState app", ({ appState, action, expectedCount }) => {
-  const telecom = { showCallScreen: jest.fn(async () => {}) };
-  AppState.currentState = appState;
+])(
+  "opens the call screen $expectedCount times for $action in the $appState app",
+  ({ appState, action, expectedCount }) => {
+    const telecom = { showCallScreen: jest.fn(async () => {}) };
+    AppState.currentState = appState;
 
-  createActivityPresenter(telecom).announceCall({ ...sampleCall, screening: { decision: { action } } });
+    createActivityPresenter(telecom).announceCall({ ...sampleCall, screening: { decision: { action } } });
 
-  expect(telecom.showCallScreen).toHaveBeenCalledTimes(expectedCount);
-});
+    expect(telecom.showCallScreen).toHaveBeenCalledTimes(expectedCount);
+  },
+);

@@ -13,7 +13,9 @@ const SCAM_LINE = "12025550143\tLikely scam";
 const CONTACT = createSampleContact("Ada", "(202) 555-0143");
 
 function setScamAction({ screeningSettings }, action) {
-  return screeningSettings.save({ categoryActions: { ...screeningSettings.getState().categoryActions, scam: action } });
+  return screeningSettings.save({
+    categoryActions: { ...screeningSettings.getState().categoryActions, scam: action },
+  });
 }
 
 async function startWithScamNumber(options = {}) {
@@ -28,15 +30,39 @@ async function startWithScamNumber(options = {}) {
 
 describe("the list", () => {
   test.each([
-    ["labels a number at the threshold", ({ screeningSettings }) => screeningSettings.save({ spamThreshold: 90 }), SCAM_LINE],
-    ["leaves out a number below the threshold", ({ screeningSettings }) => screeningSettings.save({ spamThreshold: 91 }), ""],
+    [
+      "labels a number at the threshold",
+      ({ screeningSettings }) => screeningSettings.save({ spamThreshold: 90 }),
+      SCAM_LINE,
+    ],
+    [
+      "leaves out a number below the threshold",
+      ({ screeningSettings }) => screeningSettings.save({ spamThreshold: 91 }),
+      "",
+    ],
     ["blocks a category", (runtime) => setScamAction(runtime, "block"), BLOCK_LINE],
-    ["labels a category that Android would silence", (runtime) => setScamAction(runtime, "silence"), SCAM_LINE],
-    ["lists a blocked and reported number once", ({ lists }) => lists.addNumbers("blockedNumbers", [NUMBER]), BLOCK_LINE],
+    [
+      "labels a category that Android would silence",
+      (runtime) => setScamAction(runtime, "silence"),
+      SCAM_LINE,
+    ],
+    [
+      "lists a blocked and reported number once",
+      ({ lists }) => lists.addNumbers("blockedNumbers", [NUMBER]),
+      BLOCK_LINE,
+    ],
     ["leaves out an allowed number", ({ lists }) => lists.addNumbers("allowedNumbers", [NUMBER]), ""],
     ["leaves out a short code", ({ lists }) => lists.addNumbers("blockedNumbers", ["22395"]), SCAM_LINE],
-    ["uses the user's own category", ({ reports }) => reports.reportNumber({ number: NUMBER, category: "survey", note: "" }), "12025550143\tLikely survey"],
-    ["ignores the rule for everyone outside contacts", ({ screeningSettings }) => screeningSettings.save({ notInContactsAction: "block" }), SCAM_LINE],
+    [
+      "uses the user's own category",
+      ({ reports }) => reports.reportNumber({ number: NUMBER, category: "survey", note: "" }),
+      "12025550143\tLikely survey",
+    ],
+    [
+      "ignores the rule for everyone outside contacts",
+      ({ screeningSettings }) => screeningSettings.save({ notInContactsAction: "block" }),
+      SCAM_LINE,
+    ],
   ])("%s", async (_name, applyChange, expected) => {
     const { runtime, readLoadedText } = await startWithScamNumber();
 
@@ -81,7 +107,10 @@ describe("the list", () => {
   test("holds every number of a list that spans several chunks", async () => {
     const { runtime, readLoadedText, getState } = await startWithScamNumber();
 
-    await runtime.lists.addNumbers("blockedNumbers", Array.from({ length: 4_500 }, (_, index) => `+1312555${9_999 - index}`));
+    await runtime.lists.addNumbers(
+      "blockedNumbers",
+      Array.from({ length: 4_500 }, (_, index) => `+1312555${9_999 - index}`),
+    );
     await readLoadedText();
 
     expect(getState().loadedList).toMatchObject({ blockCount: 4_500, labelCount: 1 });
@@ -98,10 +127,13 @@ describe("the list", () => {
   });
 
   test("is in numeric order for numbers of any length", () => {
-    const property = fc.property(fc.uniqueArray(fc.integer({ min: 10, max: 999_999_999_999_999 }), { minLength: 1 }), (numbers) => {
-      const lines = formatEntries(numbers.map((digits) => ({ digits, label: null }))).split("\n");
-      expect(lines).toEqual(numbers.toSorted((first, second) => first - second).map(String));
-    });
+    const property = fc.property(
+      fc.uniqueArray(fc.integer({ min: 10, max: 999_999_999_999_999 }), { minLength: 1 }),
+      (numbers) => {
+        const lines = formatEntries(numbers.map((digits) => ({ digits, label: null }))).split("\n");
+        expect(lines).toEqual(numbers.toSorted((first, second) => first - second).map(String));
+      },
+    );
 
     fc.assert(property, { seed: 8 });
   });
@@ -120,7 +152,9 @@ describe("the status", () => {
   });
 
   test("is checked again when the user returns from Settings", async () => {
-    const { extension, device, readLoadedText, getState } = await startWithScamNumber({ behavior: "disabled" });
+    const { extension, device, readLoadedText, getState } = await startWithScamNumber({
+      behavior: "disabled",
+    });
     await readLoadedText();
 
     extension.store.setState({ behavior: "enabled" });

@@ -11,13 +11,18 @@ import numberCases from "./number-key-cases.json";
 // The Kotlin tests of modules/telecom read the same files.
 
 test.each(numberCases)("identifies $dialString in $homeRegion", ({ homeRegion, dialString, expected }) => {
-  expect({ key: getNumberKey(dialString, homeRegion), isInternational: isInternationalNumber(dialString, homeRegion) }).toEqual(expected);
+  expect({
+    key: getNumberKey(dialString, homeRegion),
+    isInternational: isInternationalNumber(dialString, homeRegion),
+  }).toEqual(expected);
 });
 
 test("a call from Kotlin has the fields and defaults of Call", () => {
   const { id, dialString, startedAt, screening } = sampleCall;
 
-  expect(createCall({ id, dialString, startedAt, screening, transport: "cellular", direction: "in" })).toEqual(sampleCall);
+  expect(
+    createCall({ id, dialString, startedAt, screening, transport: "cellular", direction: "in" }),
+  ).toEqual(sampleCall);
 });
 
 test("writes the rules file that Kotlin reads", () => {

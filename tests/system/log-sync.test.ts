@@ -13,7 +13,10 @@ const TIME = Date.now() - 60_000;
 const ROW = { dialString: NUMBER, startedAt: TIME };
 
 async function startPhoneWithLog(rows = [], options = {}) {
-  const phone = await startTestPhone({ ...options, prepare: ({ systemCallLog }) => systemCallLog.addRows(rows) });
+  const phone = await startTestPhone({
+    ...options,
+    prepare: ({ systemCallLog }) => systemCallLog.addRows(rows),
+  });
   async function readEntries() {
     await phone.runtime.system.synchronizeLog();
     return phone.runtime.callLog.readEntries(undefined, 20_000);
@@ -27,7 +30,11 @@ async function startPhoneWithLog(rows = [], options = {}) {
 }
 
 function createRows(rowCount, fields = {}) {
-  return Array.from({ length: rowCount }, (_, index) => ({ ...ROW, startedAt: TIME - (rowCount - index) * 60_000, ...fields }));
+  return Array.from({ length: rowCount }, (_, index) => ({
+    ...ROW,
+    startedAt: TIME - (rowCount - index) * 60_000,
+    ...fields,
+  }));
 }
 
 function createRecord(decision, startedAt = TIME) {
@@ -36,9 +43,13 @@ function createRecord(decision, startedAt = TIME) {
 
 describe("importing", () => {
   test("imports a call from before the app was installed", async () => {
-    const { readEntries } = await startPhoneWithLog([{ ...ROW, dialString: "(202) 555-0143", type: "out", durationSec: 42 }]);
+    const { readEntries } = await startPhoneWithLog([
+      { ...ROW, dialString: "(202) 555-0143", type: "out", durationSec: 42 },
+    ]);
 
-    expect(await readEntries()).toMatchObject([{ number: NUMBER, direction: "out", durationSec: 42, startedAt: TIME, simId: "sim-1" }]);
+    expect(await readEntries()).toMatchObject([
+      { number: NUMBER, direction: "out", durationSec: 42, startedAt: TIME, simId: "sim-1" },
+    ]);
   });
 
   test("imports every page of a long log once", async () => {
@@ -114,7 +125,9 @@ describe("screening reasons", () => {
 
     systemCallLog.addRows([{ ...ROW, type: "blocked" }]);
 
-    expect(await readEntries()).toMatchObject([{ direction: "rejected", screeningAction: "block", screeningReason: "blockedPrefix" }]);
+    expect(await readEntries()).toMatchObject([
+      { direction: "rejected", screeningAction: "block", screeningReason: "blockedPrefix" },
+    ]);
   });
 
   test("keeps the business that the native lookup found", async () => {
@@ -138,7 +151,9 @@ describe("screening reasons", () => {
   test("deletes old records and keeps that of a ringing call", async () => {
     const { nativeScreening, readEntries } = await startPhoneWithLog();
     const decision = { action: "allow", reason: "noRule" };
-    nativeScreening.store.setState({ records: [createRecord(decision, TIME - 3_600_000), createRecord(decision)] });
+    nativeScreening.store.setState({
+      records: [createRecord(decision, TIME - 3_600_000), createRecord(decision)],
+    });
 
     await readEntries();
 
@@ -162,7 +177,10 @@ describe("matching the app's own entries", () => {
 
     systemCallLog.addRows([ROW, { ...ROW, startedAt: TIME + 2_000, type: "rejected" }]);
 
-    expect(await readEntries()).toMatchObject([{ direction: "rejected", startedAt: TIME + 2_000 }, { id: "call-1", direction: "missed" }]);
+    expect(await readEntries()).toMatchObject([
+      { direction: "rejected", startedAt: TIME + 2_000 },
+      { id: "call-1", direction: "missed" },
+    ]);
   });
 
   test.each([
@@ -206,7 +224,10 @@ describe("deletions in another app", () => {
   });
 
   test("keeps an entry that one SIM's full log dropped", async () => {
-    const { systemCallLog, readEntries } = await startPhoneWithLog([{ ...ROW, startedAt: 1, simId: "sim-2" }, ...createRows(501)]);
+    const { systemCallLog, readEntries } = await startPhoneWithLog([
+      { ...ROW, startedAt: 1, simId: "sim-2" },
+      ...createRows(501),
+    ]);
 
     await systemCallLog.deleteRows([2]);
 
@@ -227,7 +248,9 @@ describe("deletions in the app", () => {
   test("deletes the row of a purged entry by its current ID", async () => {
     const { runtime, systemCallLog, readEntries, getRows } = await startPhoneWithLog(createRows(2));
     const [newerEntry, olderEntry] = await readEntries();
-    systemCallLog.store.setState(({ rows }) => ({ rows: rows.toReversed().map((row, index) => ({ ...row, id: index + 1 })) }));
+    systemCallLog.store.setState(({ rows }) => ({
+      rows: rows.toReversed().map((row, index) => ({ ...row, id: index + 1 })),
+    }));
 
     await purgeEntries(runtime, [newerEntry.id]);
 

@@ -16,11 +16,31 @@ test("writes the server's address and the home region on start", async () => {
 });
 
 test.each([
-  ["a blocked number", ({ lists }) => lists.addNumbers("blockedNumbers", [NUMBER]), `blockedNumbers= ${NUMBER} `],
-  ["a setting", ({ screeningSettings }) => screeningSettings.save({ hiddenAction: "block" }), "hiddenAction=block"],
-  ["an emergency call", ({ screeningSettings }) => screeningSettings.save({ lastEmergencyCallAt: 5 }), "lastEmergencyCallAt=5"],
-  ["a report", ({ reports }) => reports.reportNumber({ number: NUMBER, category: "ads", note: "" }), ` ${NUMBER}:ads `],
-  ["a new offline list", (runtime) => setOfflineList(runtime, [createReputation(NUMBER)]), ` ${NUMBER}:90:12:scam `],
+  [
+    "a blocked number",
+    ({ lists }) => lists.addNumbers("blockedNumbers", [NUMBER]),
+    `blockedNumbers= ${NUMBER} `,
+  ],
+  [
+    "a setting",
+    ({ screeningSettings }) => screeningSettings.save({ hiddenAction: "block" }),
+    "hiddenAction=block",
+  ],
+  [
+    "an emergency call",
+    ({ screeningSettings }) => screeningSettings.save({ lastEmergencyCallAt: 5 }),
+    "lastEmergencyCallAt=5",
+  ],
+  [
+    "a report",
+    ({ reports }) => reports.reportNumber({ number: NUMBER, category: "ads", note: "" }),
+    ` ${NUMBER}:ads `,
+  ],
+  [
+    "a new offline list",
+    (runtime) => setOfflineList(runtime, [createReputation(NUMBER)]),
+    ` ${NUMBER}:90:12:scam `,
+  ],
 ])("rewrites the file after %s", async (_name, applyChange, expectedText) => {
   const phone = await startTestPhone();
 

@@ -24,5 +24,7 @@ export function createReputation(number, score = 90, topCategory = "scam") {
 /** Replaces the offline list once its first download has ended. */
 export async function setOfflineList({ offlineList }, reputations) {
   await offlineList.refreshListIfStale();
-  offlineList.store.setState({ reputationsByNumber: new Map(reputations.map((item) => [item.number, item])) });
+  offlineList.store.setState({
+    reputationsByNumber: new Map(reputations.map((item) => [item.number, item])),
+  });
 }

@@ -21,7 +21,11 @@ test("logs the call without opening a call screen", async () => {
 
   await runtime.services.telephony.placeCall("2025550143");
 
-  await waitFor(async () => expect(await runtime.callLog.readEntries(undefined, 10)).toMatchObject([{ number: "+12025550143", direction: "out" }]));
+  await waitFor(async () =>
+    expect(await runtime.callLog.readEntries(undefined, 10)).toMatchObject([
+      { number: "+12025550143", direction: "out" },
+    ]),
+  );
   expect(callPresenter.store.getState().isCallScreenVisible).toBe(false);
 });
 

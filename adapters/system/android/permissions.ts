@@ -43,8 +43,10 @@ export function createAndroidPermissions(telecom: TelecomModule): PermissionServ
     if (name === "dialerRole") return getRoleStatus();
     // The user can answer the location prompt with "Approximate", which is enough.
     const names = name === "location" ? ["ACCESS_COARSE_LOCATION"] : groups[name];
-    const status = names.length > 0 ? toPermissionStatus(await telecom.getPermissions(qualifyNames(names))) : "granted";
-    const isTurnedOff = name === "notifications" && status === "granted" && !(await telecom.areNotificationsEnabled());
+    const status =
+      names.length > 0 ? toPermissionStatus(await telecom.getPermissions(qualifyNames(names))) : "granted";
+    const isTurnedOff =
+      name === "notifications" && status === "granted" && !(await telecom.areNotificationsEnabled());
     return isTurnedOff ? "blocked" : status;
   }
 

@@ -16,8 +16,14 @@ interface Prompt {
 
 const PROMPTS: Partial<Record<PermissionName, Prompt>> = {
   contacts: { getStatus: Contacts.getPermissionsAsync, request: Contacts.requestPermissionsAsync },
-  location: { getStatus: Location.getForegroundPermissionsAsync, request: Location.requestForegroundPermissionsAsync },
-  microphone: { getStatus: Audio.getRecordingPermissionsAsync, request: Audio.requestRecordingPermissionsAsync },
+  location: {
+    getStatus: Location.getForegroundPermissionsAsync,
+    request: Location.requestForegroundPermissionsAsync,
+  },
+  microphone: {
+    getStatus: Audio.getRecordingPermissionsAsync,
+    request: Audio.requestRecordingPermissionsAsync,
+  },
   camera: { getStatus: Camera.getCameraPermissionsAsync, request: Camera.requestCameraPermissionsAsync },
 };
 
@@ -25,7 +31,9 @@ export const iosPermissions: PermissionService = {
   getStatuses: () =>
     readStatuses(async (name) => {
       const prompt = PROMPTS[name];
-      return prompt ? toPermissionStatus(await prompt.getStatus()) : (IOS_FIXED_STATUSES[name] ?? "unavailable");
+      return prompt
+        ? toPermissionStatus(await prompt.getStatus())
+        : (IOS_FIXED_STATUSES[name] ?? "unavailable");
     }),
   requestPermission: async (name) => void (await PROMPTS[name]?.request()),
   openSystemSettings: () => Linking.openSettings(),

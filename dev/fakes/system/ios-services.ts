@@ -5,7 +5,11 @@ import type { SystemServices } from "@/lib/services/system-services";
 import { createSystemDialer } from "@/lib/system/system-dialer";
 
 /** The services that turn the simulated Android phone into an iPhone. Calls end up in `device.openedUrls`. */
-export function createIosServices({ device, permissions, callDirectoryExtension }: Fakes): Partial<SystemServices> {
+export function createIosServices({
+  device,
+  permissions,
+  callDirectoryExtension,
+}: Fakes): Partial<SystemServices> {
   return {
     capabilities: IOS_CAPABILITIES,
     permissions: {

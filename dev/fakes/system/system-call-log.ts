@@ -27,7 +27,8 @@ export function createFakeSystemCallLog() {
       const earlierRows = store.getState().rows.filter((row) => beforeId === null || row.id < beforeId);
       return earlierRows.slice(-limit).reverse();
     },
-    deleteRows: async (ids) => store.setState(({ rows }) => ({ rows: rows.filter((row) => !ids.includes(row.id)) })),
+    deleteRows: async (ids) =>
+      store.setState(({ rows }) => ({ rows: rows.filter((row) => !ids.includes(row.id)) })),
     clearMissedCalls: async () => void (counts.missedCallsCleared += 1),
     subscribe: (listener) => store.subscribe(() => listener()),
   };

@@ -21,7 +21,10 @@ function createPersistentLog({ systemCallLog, telephony }: Fakes): SystemCallLog
     const row = { dialString, presentation, startedAt, type: direction, durationSec, simId };
     setTimeout(() => systemCallLog.addRows([row]), LOG_WRITE_DELAY_MS);
   });
-  return { ...systemCallLog, readRows: (beforeId, limit) => restoredLog.then(() => systemCallLog.readRows(beforeId, limit)) };
+  return {
+    ...systemCallLog,
+    readRows: (beforeId, limit) => restoredLog.then(() => systemCallLog.readRows(beforeId, limit)),
+  };
 }
 
 export function createSystemStandIns(fakes: Fakes): Partial<SystemServices> {

@@ -4,7 +4,9 @@ const STORAGE_KEY = "dev/platform";
 
 /** The simulator's choice, which is read before the runtime starts and so needs synchronous storage. */
 export function getPlatform(): DevOptions["platform"] {
-  return (globalThis.localStorage?.getItem(STORAGE_KEY) as DevOptions["platform"] | null) ?? devOptions.platform;
+  return (
+    (globalThis.localStorage?.getItem(STORAGE_KEY) as DevOptions["platform"] | null) ?? devOptions.platform
+  );
 }
 
 /** Restarts the app, because services never change while it runs. */

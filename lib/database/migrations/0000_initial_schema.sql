@@ -16,11 +16,13 @@ CREATE TABLE `call_log_entries` (
 	`spam_category` text,
 	`report_count` integer,
 	`business` text,
+	`system_key` text,
 	`deleted_at` integer
 );
 --> statement-breakpoint
 CREATE INDEX `call_log_entries_started_at` ON `call_log_entries` (`started_at`,`id`);--> statement-breakpoint
 CREATE INDEX `call_log_entries_number` ON `call_log_entries` (`number`,`started_at`);--> statement-breakpoint
+CREATE INDEX `call_log_entries_system_key` ON `call_log_entries` (`system_key`);--> statement-breakpoint
 CREATE TABLE `outbox_rows` (
 	`sequence` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
 	`idempotency_key` text NOT NULL,
