@@ -22,6 +22,7 @@ export function createAddressBook(
 ) {
   const store = createStore<AddressBookState>(() => createState("loading", []));
   const enqueue = pLimit(1);
+  let queuedRead: Promise<void> | null = null;
 
   function createState(status: AddressBookState["status"], contacts: Contact[]): AddressBookState {
     return { status, contacts, findContact: createNumberIndex(contacts, homeRegion) };
@@ -36,7 +37,16 @@ export function createAddressBook(
     }
   }
 
-  return { store, firstLoad: enqueue(readContacts), reloadContacts: () => enqueue(readContacts) };
+  /** Requests that arrive before a queued read starts share it, since a sync reports each changed contact. */
+  function reloadContacts(): Promise<void> {
+    queuedRead ??= enqueue(() => {
+      queuedRead = null;
+      return readContacts();
+    });
+    return queuedRead;
+  }
+
+  return { store, firstLoad: enqueue(readContacts), reloadContacts };
 }
 
 export type AddressBook = ReturnType<typeof createAddressBook>;

@@ -8,6 +8,8 @@ export interface ContactPhone {
 export interface Contact {
   id: string;
   name: string;
+  /** A contact without a person's name has its company as `name`. */
+  company?: string;
   phones: ContactPhone[];
   photoUri: string | null;
   isFavorite: boolean;
