@@ -1,0 +1,74 @@
+import { isSupportedCountry, type CountryCode } from "libphonenumber-js";
+
+import { isEmergencyNumber, parseNumber } from "@/lib/numbers/phone-number";
+
+export const PREFIX_WILDCARD = "*";
+
+const DATE_PATTERN = /^(\d{4}[-/.]\d{1,2}[-/.]\d{1,2}|\d{1,2}[-/.]\d{1,2}[-/.](19|20)\d{2})$/;
+const SCIENTIFIC_PATTERN = /^(\d)(?:[.,](\d+))?E\+?(\d{1,2})$/i;
+const PREFIX_PATTERN = /^\+[1-9]\d{0,13}\*$/;
+/** A shorter string of digits is more likely a national number with a typo than an international one. */
+const MIN_INTERNATIONAL_DIGIT_COUNT = 11;
+const MAX_SHORT_CODE_LENGTH = 6;
+
+export type CellProblem = "missing" | "invalid" | "shortCode" | "emergency" | "rounded";
+
+export type ParsedCell =
+  | { type: "number"; value: string; isPlusAssumed: boolean }
+  | { type: "prefix"; value: string }
+  | { type: "problem"; problem: CellProblem };
+
+/** Undoes what spreadsheets do to a number: text markers, direction marks, digit grouping and zero decimals. */
+export function cleanCell(cell = ""): string {
+  return cell
+    .normalize("NFKC")
+    .replace(/[\u200B-\u200F\u202A-\u202E\u2066-\u2069\uFEFF]/g, "")
+    .trim()
+    .replace(/^=?["“](.*)["”]$/, "$1")
+    .replace(/^(['’=]|tel:)/i, "")
+    .replace(/^(\+?\d{1,3}(?:[,'’ ]\d{3})+|\+?\d{1,3}(?:,\d{2})+,\d{3}|\+?\d+)(?:[.,]0{1,2})?$/, (_, digits) =>
+      digits.replace(/[^+\d]/g, ""),
+    );
+}
+
+/** True for a cleaned cell that is meant as a number, valid or not. */
+export function isNumericCell(cell: string): boolean {
+  return SCIENTIFIC_PATTERN.test(cell) || (/^\P{L}*\d\P{L}*\d\P{L}*\d\P{L}*$/u.test(cell) && !DATE_PATTERN.test(cell));
+}
+
+/** The digits of a number in scientific notation, or null if the spreadsheet has rounded some away. */
+function expandScientific([, firstDigit, decimals = "", exponent]: RegExpMatchArray): string | null {
+  return decimals.length === Number(exponent) ? firstDigit + decimals : null;
+}
+
+function parseText(text: string, region: CountryCode): ParsedCell {
+  const digits = text.replace(/\D/g, "");
+  const phoneNumber = /[,;]/.test(text) || DATE_PATTERN.test(text) ? undefined : parseNumber(text, region);
+
+  // A spreadsheet drops the plus sign of "+33199001234", and many countries write it as "00".
+  if (/^[\d\s().-]+$/.test(text) && digits.length >= MIN_INTERNATIONAL_DIGIT_COUNT && !phoneNumber?.isValid()) {
+    const internationalNumber = parseNumber(`+${digits.replace(/^00/, "")}`, region);
+    if (internationalNumber?.isValid()) {
+      return { type: "number", value: internationalNumber.number, isPlusAssumed: !digits.startsWith("00") };
+    }
+  }
+  if (phoneNumber) return { type: "number", value: phoneNumber.number, isPlusAssumed: false };
+  if (text === digits && isEmergencyNumber(text)) return { type: "problem", problem: "emergency" };
+  const isShortCode = text === digits && digits.length > 2 && digits.length <= MAX_SHORT_CODE_LENGTH;
+  return { type: "problem", problem: isShortCode ? "shortCode" : "invalid" };
+}
+
+/** `country` is the row's calling code, such as "33", its region, such as "FR", or empty. Both cells are cleaned. */
+export function parseNumberCell(cell: string, country: string, homeRegion: CountryCode): ParsedCell {
+  if (cell === "") return { type: "problem", problem: "missing" };
+  if (PREFIX_PATTERN.test(cell)) return { type: "prefix", value: cell.slice(0, -PREFIX_WILDCARD.length) };
+
+  const scientificMatch = cell.match(SCIENTIFIC_PATTERN);
+  const text = scientificMatch ? expandScientific(scientificMatch) : cell;
+  if (text === null) return { type: "problem", problem: "rounded" };
+
+  const callingCode = country.match(/^\+?0*(\d{1,3})$/)?.[1];
+  if (callingCode && !text.includes("+")) return parseText(`+${callingCode} ${text}`, homeRegion);
+  const region = country.toUpperCase();
+  return parseText(text, isSupportedCountry(region) ? region : homeRegion);
+}

@@ -1,0 +1,67 @@
+import { z } from "zod";
+
+import type { ContactChanges, ContactRecord, LabeledValue } from "./contact-record";
+
+export const PHONE_LABELS = ["Mobile", "Home", "Work", "Main", "Other"];
+export const EMAIL_LABELS = ["Home", "Work", "Other"];
+
+const PHONE_PATTERN = /^[\d\s()+*#,;./-]*\d[\d\s()+*#,;./-]*$/;
+
+export interface ContactFormValues extends Required<Omit<ContactChanges, "isFavorite">> {
+  isBusiness: boolean;
+}
+
+/** A value that another app stored is accepted as it is, so that it never blocks an edit of another field. */
+function createListSchema(storedValues: LabeledValue[], isValid: (value: string) => boolean, message: string) {
+  const isStored = (value: string) => storedValues.some((stored) => stored.value === value);
+  const valueSchema = z
+    .string()
+    .refine((value) => isStored(value) || value.trim() === "" || isValid(value.trim()), message);
+  return z.array(z.object({ id: z.string().optional(), label: z.string(), value: valueSchema }));
+}
+
+export function createContactFormSchema(stored: ContactRecord) {
+  return z
+    .object({
+      isBusiness: z.boolean(),
+      photoUri: z.string().nullable(),
+      givenName: z.string(),
+      familyName: z.string(),
+      company: z.string(),
+      note: z.string(),
+      phones: createListSchema(stored.phones, (value) => PHONE_PATTERN.test(value), "Enter a phone number"),
+      emails: createListSchema(
+        stored.emails,
+        (value) => z.regexes.unicodeEmail.test(value),
+        "Enter an address like name@example.com",
+      ),
+    })
+    .superRefine(({ isBusiness, givenName, familyName, company, phones, emails }, context) => {
+      const texts = [givenName, familyName, company, ...[...phones, ...emails].map(({ value }) => value)];
+      if (texts.some((text) => text.trim() !== "")) return;
+      const path = [isBusiness ? "company" : "givenName"];
+      context.addIssue({ code: "custom", path, message: "Enter a name or a number" });
+    });
+}
+
+function cleanList(values: LabeledValue[], storedValues: LabeledValue[]): LabeledValue[] {
+  return values.flatMap(({ id, label, value }) => {
+    const storedValue = storedValues.find((stored) => id !== undefined && stored.id === id);
+    if (storedValue?.value === value) return { ...storedValue, label };
+    return value.trim() === "" ? [] : { ...(id !== undefined && { id }), label, value: value.trim() };
+  });
+}
+
+/** The fields of `values` that differ from `stored`. Nothing else is written, so an edit keeps the rest. */
+export function getContactChanges(values: ContactFormValues, stored: ContactRecord): ContactChanges {
+  const changes: ContactChanges = {};
+  for (const field of ["givenName", "familyName", "company", "note"] as const) {
+    if (values[field].trim() !== stored[field].trim()) changes[field] = values[field].trim();
+  }
+  for (const field of ["phones", "emails"] as const) {
+    const list = cleanList(values[field], stored[field]);
+    if (JSON.stringify(list) !== JSON.stringify(stored[field])) changes[field] = list;
+  }
+  if (values.photoUri !== stored.photoUri) changes.photoUri = values.photoUri;
+  return changes;
+}
