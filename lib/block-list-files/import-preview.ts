@@ -18,8 +18,8 @@ export interface SkippedRow {
 export interface ImportPreview {
   numbers: string[];
   prefixes: string[];
-  /** How many of `numbers` had no plus sign and were read as international. */
-  assumedPlusCount: number;
+  /** The rows that are valid only as international numbers that lost their plus sign. The user decides. */
+  numbersWithoutPlus: string[];
   skippedRows: SkippedRow[];
 }
 
@@ -47,14 +47,14 @@ export async function createImportPreview(
   onProgress?: (fraction: number) => void,
 ): Promise<ImportPreview> {
   const values = { number: new Set<string>(), prefix: new Set<string>() };
-  let assumedPlusCount = 0;
+  const numbersWithoutPlus = new Set<string>();
 
   function addCell(cell: ParsedCell): SkipReason | null {
     if (cell.type === "problem") return cell.problem;
     const reason = values[cell.type].has(cell.value) ? "duplicate" : findConflict(cell, context);
     if (reason) return reason;
     values[cell.type].add(cell.value);
-    if (cell.type === "number" && cell.isPlusAssumed) assumedPlusCount += 1;
+    if (cell.type === "number" && cell.isPlusAssumed) numbersWithoutPlus.add(cell.value);
     return null;
   }
 
@@ -68,9 +68,9 @@ export async function createImportPreview(
     onProgress,
   );
   return {
-    numbers: [...values.number],
+    numbers: [...values.number].filter((number) => !numbersWithoutPlus.has(number)),
     prefixes: [...values.prefix],
-    assumedPlusCount,
+    numbersWithoutPlus: [...numbersWithoutPlus],
     skippedRows: skippedRows.flat(),
   };
 }
