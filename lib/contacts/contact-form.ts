@@ -1,4 +1,7 @@
+import type { CountryCode } from "libphonenumber-js";
 import { z } from "zod";
+
+import { formatNumber, getNumberKey } from "@/lib/numbers/phone-number";
 
 import type { ContactChanges, ContactRecord, LabeledValue } from "./contact-record";
 
@@ -9,6 +12,18 @@ const PHONE_PATTERN = /^[\d\s()+*#,;./-]*\d[\d\s()+*#,;./-]*$/;
 
 export interface ContactFormValues extends Required<Omit<ContactChanges, "isFavorite">> {
   isBusiness: boolean;
+}
+
+/** The form starts with `number` among its phones, and always with a row to type one into. */
+export function createFormValues(
+  { givenName, familyName, company, note, phones, emails, photoUri }: ContactRecord,
+  { isBusiness, number = "" }: { isBusiness: boolean; number?: string },
+  homeRegion: CountryCode,
+): ContactFormValues {
+  const isStored = phones.some(({ value }) => getNumberKey(value, homeRegion) === getNumberKey(number, homeRegion));
+  const needsRow = phones.length === 0 || (number !== "" && !isStored);
+  const newRow = { label: isBusiness ? "Main" : "Mobile", value: formatNumber(number, homeRegion) };
+  return { isBusiness, givenName, familyName, company, note, emails, photoUri, phones: needsRow ? [...phones, newRow] : phones };
 }
 
 /** A value that another app stored is accepted as it is, so that it never blocks an edit of another field. */

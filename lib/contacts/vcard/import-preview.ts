@@ -48,7 +48,7 @@ function createDuplicateCheck(contacts: Contact[]) {
 }
 
 /** Sorts the cards of a vCard file into those that an import would add to `contacts` and those it would skip. */
-export async function previewContactImport(file: PickedFile, contacts: Contact[]): Promise<ContactImportPreview> {
+export async function previewContactImport(file: PickedFile, contacts: Contact[], onProgress?: (fraction: number) => void): Promise<ContactImportPreview> {
   const cardLines = splitCards(await readImportFile(file, MAX_FILE_SIZE_MB));
   if (cardLines.length === 0) {
     throw new ImportFileError("This isn’t a contacts file. Export your contacts as a vCard (.vcf) and choose that.");
@@ -56,7 +56,7 @@ export async function previewContactImport(file: PickedFile, contacts: Contact[]
 
   const isDuplicate = createDuplicateCheck(contacts);
   const preview: ContactImportPreview = { cards: [], skippedCards: [] };
-  (await mapInChunks(cardLines, parseCard)).forEach((card, index) => {
+  (await mapInChunks(cardLines, parseCard, onProgress)).forEach((card, index) => {
     const cardNumber = index + 1;
     if ("problem" in card) preview.skippedCards.push({ cardNumber, name: null, reason: card.problem });
     else if (!isDuplicate(card)) preview.cards.push(card);

@@ -1,0 +1,105 @@
+import { useNavigation } from "@react-navigation/native";
+import { useMutation } from "@tanstack/react-query";
+import { useState, type ReactNode } from "react";
+
+import { ImportSample, ImportSummary } from "@/components/file-import";
+import { SkippedItems, type ReasonText } from "@/components/skipped-items";
+import { Button } from "@/components/ui/button";
+import { CardSection } from "@/components/ui/card";
+import { SwitchRow } from "@/components/ui/card-row";
+import { Screen, ScreenScrollView } from "@/components/ui/screen";
+import { useToast } from "@/components/ui/toast";
+import { useAction } from "@/hooks/use-action";
+import type { ImportPreview, SkippedRow, SkipReason } from "@/lib/block-list-files/import-preview";
+import { formatNumber } from "@/lib/numbers/phone-number";
+import { useRuntime } from "@/lib/runtime/context";
+import { formatCount } from "@/lib/text/format";
+
+export const IMPORT_TITLE = "Import block list";
+
+const REASON_TEXTS: Record<SkipReason, ReasonText> = {
+  missing: { title: "No number in the row" },
+  invalid: { title: "Not a full phone number", subtitle: "Too short, too long or not a number" },
+  shortCode: { title: "Short code", subtitle: "Only full numbers can be blocked" },
+  emergency: { title: "Emergency number", subtitle: "Never blocked" },
+  rounded: { title: "Rounded by a spreadsheet", subtitle: "Format the column as text and save again" },
+  duplicate: { title: "Repeated in the file" },
+  alreadyBlocked: { title: "Already blocked" },
+  allowed: { title: "On your allow list" },
+  contact: { title: "In your contacts" },
+};
+
+interface ImportPreviewScreenProps {
+  fileName: string;
+  preview: ImportPreview;
+  columnPicker: ReactNode;
+  onChooseFile(): void;
+}
+
+export function ImportPreviewScreen({ fileName, preview, columnPicker, onChooseFile }: ImportPreviewScreenProps) {
+  const navigation = useNavigation();
+  const { lists, services } = useRuntime();
+  const showToast = useToast();
+  const runAction = useAction();
+  const { prefixes, numbersWithoutPlus, skippedRows } = preview;
+  // Where most rows lack the plus sign, a spreadsheet removed it. A few such rows are more likely typos.
+  const [addsPlus, setAddsPlus] = useState(numbersWithoutPlus.length > preview.numbers.length);
+  const numbers = addsPlus ? [...preview.numbers, ...numbersWithoutPlus] : preview.numbers;
+  const countText = [
+    numbers.length > 0 && formatCount(numbers.length, "number"),
+    prefixes.length > 0 && formatCount(prefixes.length, "prefix", "prefixes"),
+  ]
+    .filter(Boolean)
+    .join(" and ");
+
+  async function removeEntries() {
+    await lists.removeNumbers("blockedNumbers", numbers);
+    await lists.removeNumbers("blockedPrefixes", prefixes);
+  }
+
+  const save = useMutation({
+    networkMode: "always",
+    async mutationFn() {
+      await lists.addNumbers("blockedNumbers", numbers);
+      await lists.addNumbers("blockedPrefixes", prefixes);
+    },
+    onSuccess() {
+      showToast({ message: `${countText} blocked`, action: { label: "Undo", onPress: () => runAction(removeEntries()) } });
+      navigation.goBack();
+    },
+    onError: () => showToast({ message: "The list couldn’t be saved. Try again." }),
+  });
+
+  const footer = (
+    <>
+      {countText !== "" && <Button label={`Block ${countText}`} isLoading={save.isPending} onPress={() => save.mutate()} />}
+      <Button variant="plain" label="Choose another file" onPress={onChooseFile} />
+    </>
+  );
+
+  return (
+    <Screen title={IMPORT_TITLE} footer={footer}>
+      <ScreenScrollView>
+        <ImportSummary icon="block" title={countText ? `${countText} to block` : "Nothing to block"} detail={fileName} />
+        {columnPicker}
+        {numbersWithoutPlus.length > 0 && (
+          <CardSection>
+            <SwitchRow
+              title={`Include ${formatCount(numbersWithoutPlus.length, "foreign number")}`}
+              subtitle={`Written without a + sign, like ${numbersWithoutPlus[0]?.slice(1)}`}
+              isOn={addsPlus}
+              onChange={setAddsPlus}
+            />
+          </CardSection>
+        )}
+        <SkippedItems
+          items={skippedRows}
+          reasonTexts={REASON_TEXTS}
+          describeItem={({ rowNumber, text }: SkippedRow) => ({ position: `Row ${rowNumber}`, text })}
+        />
+        <ImportSample title="Prefixes to block" items={prefixes} describeItem={(prefix) => ({ title: `Numbers that start with ${prefix}` })} />
+        <ImportSample title="Numbers to block" items={numbers} describeItem={(number) => ({ title: formatNumber(number, services.config.homeRegion) })} />
+      </ScreenScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,35 @@
+import { View } from "react-native";
+
+import { Avatar } from "@/components/ui/avatar";
+import { Button } from "@/components/ui/button";
+import { useAction } from "@/hooks/use-action";
+import { UserFacingError } from "@/lib/api/error-message";
+import { useRuntime } from "@/lib/runtime/context";
+
+interface PhotoFieldProps {
+  photoUri: string | null;
+  isBusiness: boolean;
+  onChange(photoUri: string | null): void;
+}
+
+export function PhotoField({ photoUri, isBusiness, onChange }: PhotoFieldProps) {
+  const { services, permissions } = useRuntime();
+  const runAction = useAction();
+
+  async function pickPhoto() {
+    const isAllowed = permissions.store.getState().storage === "unavailable" || (await permissions.requestPermission("storage"));
+    if (!isAllowed) throw new UserFacingError("Allow Storage to choose a photo.");
+    const image = await services.files.pickImage({ cropToSquare: true });
+    if (image) onChange(image.uri);
+  }
+
+  return (
+    <View className="items-center gap-1">
+      <Avatar photoUri={photoUri} icon={isBusiness ? "storefront" : "person"} tone="primary" shape={isBusiness ? "square" : "circle"} size={96} />
+      <View className="flex-row flex-wrap justify-center">
+        <Button variant="plain" isCompact icon="add-a-photo" label={photoUri ? "Change photo" : "Add photo"} onPress={() => runAction(pickPhoto())} />
+        {photoUri && <Button variant="plain" tone="danger" isCompact label="Remove photo" onPress={() => onChange(null)} />}
+      </View>
+    </View>
+  );
+}
