@@ -1,5 +1,8 @@
 import type { ContactsServices } from "@/lib/services/contacts-services";
 
+import { createContactService } from "./contacts";
+import { createSpeechService } from "./speech";
+
 export function createContactsAdapters(): ContactsServices {
-  throw new Error("The contacts adapters are not implemented");
+  return { contacts: createContactService(), speech: createSpeechService() };
 }

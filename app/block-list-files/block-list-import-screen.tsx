@@ -60,7 +60,7 @@ export function BlockListImportScreen() {
     return { source, preview: await createImportPreview(source.table, source.columnIndex, context, setFraction) };
   }
 
-  const { data, error, isPending, mutate } = useMutation({ mutationFn: loadPreview, networkMode: "always" });
+  const { data, error, isPending, mutate } = useMutation({ mutationFn: loadPreview });
   const chooseFile = () => mutate(null);
 
   if (data) {

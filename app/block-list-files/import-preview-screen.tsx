@@ -58,7 +58,6 @@ export function ImportPreviewScreen({ fileName, preview, columnPicker, onChooseF
   }
 
   const save = useMutation({
-    networkMode: "always",
     async mutationFn() {
       await lists.addNumbers("blockedNumbers", numbers);
       await lists.addNumbers("blockedPrefixes", prefixes);

@@ -1,12 +1,13 @@
-import { StackActions, useNavigation, type StaticScreenProps } from "@react-navigation/native";
+import { StackActions, useNavigation } from "@react-navigation/native";
 
+import type { RouteProps } from "@/app/navigation/area";
 import { IconButton } from "@/components/ui/icon-button";
 import { Screen } from "@/components/ui/screen";
 
 import { ContactPicker } from "./contact-picker";
 import { useContactIndex } from "./use-contacts";
 
-export function AddToContactScreen({ route }: StaticScreenProps<{ number: string }>) {
+export function AddToContactScreen({ route }: RouteProps<"AddToContact">) {
   const navigation = useNavigation();
   const index = useContactIndex();
 

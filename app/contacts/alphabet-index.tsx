@@ -1,9 +1,8 @@
-import { selectionAsync } from "expo-haptics";
 import { useState } from "react";
 import { View, type AccessibilityActionEvent, type GestureResponderEvent } from "react-native";
 
 import { Text } from "@/components/ui/text";
-import { runInBackground } from "@/lib/runtime/background";
+import { playKeyHaptic } from "@/lib/device/haptics";
 
 const LETTER_HEIGHT = 16;
 const PREVIEW_SIZE = 56;
@@ -27,7 +26,7 @@ export function AlphabetIndex({ letters, onSelect }: AlphabetIndexProps) {
     if (letter === undefined || (isDragging && index === selectedIndex)) return;
     setSelectedIndex(index);
     onSelect(letter);
-    runInBackground(selectionAsync());
+    playKeyHaptic();
   }
 
   function handleTouch({ nativeEvent }: GestureResponderEvent) {

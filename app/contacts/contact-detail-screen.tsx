@@ -1,6 +1,7 @@
-import { useNavigation, type StaticScreenProps } from "@react-navigation/native";
+import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 
+import type { RouteProps } from "@/app/navigation/area";
 import { Banner } from "@/components/ui/banner";
 import { CardSection } from "@/components/ui/card";
 import { CardRow } from "@/components/ui/card-row";
@@ -81,7 +82,7 @@ function ContactDetail({ contact }: { contact: Contact }) {
   );
 }
 
-export function ContactDetailScreen({ route }: StaticScreenProps<{ contactId: string }>) {
+export function ContactDetailScreen({ route }: RouteProps<"ContactDetail">) {
   const contact = useContacts().find(({ id }) => id === route.params.contactId);
   if (contact) return <ContactDetail contact={contact} />;
   return (

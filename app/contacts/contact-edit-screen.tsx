@@ -1,6 +1,7 @@
-import { StackActions, useNavigation, type StaticScreenProps } from "@react-navigation/native";
+import { StackActions, useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 
+import type { RouteParams, RouteProps } from "@/app/navigation/area";
 import { ErrorState } from "@/components/ui/empty-state";
 import { Screen } from "@/components/ui/screen";
 import { ListSkeleton } from "@/components/ui/skeleton";
@@ -11,16 +12,7 @@ import { useRuntime } from "@/lib/runtime/context";
 import { ContactForm } from "./contact-form";
 import { useContactRecord, useContacts, useIsBusiness } from "./use-contacts";
 
-export interface ContactEditParams {
-  /** Without it, the form creates a contact. */
-  contactId?: string;
-  /** Added to the contact's numbers. */
-  number?: string;
-  name?: string;
-  isBusiness?: boolean;
-}
-
-function NewContactForm({ number, name = "", isBusiness = false }: ContactEditParams) {
+function NewContactForm({ number, name = "", isBusiness = false }: RouteParams["ContactEdit"]) {
   const navigation = useNavigation();
   const { contacts, services } = useRuntime();
   const record = createContactRecord(isBusiness ? { company: name } : { givenName: name });
@@ -68,6 +60,6 @@ function StoredContactLoader({ contactId, number }: { contactId: string; number?
   return <Screen title="Edit contact">{error ? <ErrorState error={error} onRetry={refetch} /> : <ListSkeleton rowCount={4} />}</Screen>;
 }
 
-export function ContactEditScreen({ route: { params = {} } }: StaticScreenProps<ContactEditParams | undefined>) {
+export function ContactEditScreen({ route: { params } }: RouteProps<"ContactEdit">) {
   return params.contactId ? <StoredContactLoader contactId={params.contactId} number={params.number} /> : <NewContactForm {...params} />;
 }

@@ -36,7 +36,7 @@ export function ContactForm({ title, stored, initialValues, saveContact, onSaved
   const { value: photoUri, onChange: setPhotoUri } = useController({ control, name: "photoUri" }).field;
   const hasPersonName = useWatch({ control, name: ["givenName", "familyName"] }).some(Boolean);
   const showsPersonName = !isBusiness || hasPersonName || initialValues.givenName + initialValues.familyName !== "";
-  const save = useMutation({ mutationFn: saveContact, networkMode: "always" });
+  const save = useMutation({ mutationFn: saveContact });
 
   // The screen closes in an effect, once the guard has seen that nothing is unsaved.
   useDiscardGuard(formState.isDirty && !save.isSuccess);

@@ -71,7 +71,6 @@ export function ContactImportScreen() {
   const [fraction, setFraction] = useState(0);
 
   const preview = useMutation({
-    networkMode: "always",
     async mutationFn() {
       setFraction(0);
       const file = await services.files.pickFile();
@@ -79,7 +78,6 @@ export function ContactImportScreen() {
     },
   });
   const save = useMutation({
-    networkMode: "always",
     async mutationFn(cards: Card[]) {
       setFraction(0);
       const result = await importCards(services.contacts, cards, setFraction);

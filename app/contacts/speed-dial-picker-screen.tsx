@@ -1,5 +1,6 @@
-import { useNavigation, type StaticScreenProps } from "@react-navigation/native";
+import { useNavigation } from "@react-navigation/native";
 
+import type { RouteProps } from "@/app/navigation/area";
 import { Screen } from "@/components/ui/screen";
 import { useAction } from "@/hooks/use-action";
 import type { Contact } from "@/lib/contacts/contact";
@@ -9,7 +10,7 @@ import { ContactPicker } from "./contact-picker";
 import { useContactIndex } from "./use-contacts";
 import { usePhoneChoice } from "./use-phone-choice";
 
-export function SpeedDialPickerScreen({ route }: StaticScreenProps<{ digit: string }>) {
+export function SpeedDialPickerScreen({ route }: RouteProps<"SpeedDialPicker">) {
   const { digit } = route.params;
   const navigation = useNavigation();
   const { speedDial } = useRuntime().contacts;

@@ -28,8 +28,6 @@ export function useContactRecord(contactId: string) {
   return useQuery({
     queryKey: [CONTACT_QUERY_KEY, contactId],
     queryFn: () => services.contacts.getRecord(contactId),
-    networkMode: "always",
-    retry: false,
     gcTime: 0,
   });
 }

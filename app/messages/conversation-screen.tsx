@@ -1,5 +1,4 @@
-import type { StaticScreenProps } from "@react-navigation/native";
-
+import type { RouteProps } from "@/app/navigation/area";
 import { IconButton } from "@/components/ui/icon-button";
 import { Screen } from "@/components/ui/screen";
 import { useIdentifyCaller } from "@/hooks/use-caller";
@@ -7,7 +6,7 @@ import { useDialer } from "@/hooks/use-dialer";
 
 import { Conversation } from "./conversation";
 
-export function ConversationScreen({ route }: StaticScreenProps<{ number: string }>) {
+export function ConversationScreen({ route }: RouteProps<"Conversation">) {
   const { number } = route.params;
   const identifyParty = useIdentifyCaller();
   const placeCall = useDialer();

@@ -22,7 +22,6 @@ export function MessageComposer({ number, onSent }: MessageComposerProps) {
   const setDraft = (text: string) => messageDrafts.setState({ [number]: text });
 
   const send = useMutation({
-    networkMode: "always",
     mutationFn: (text: string) => sendOrComposeMessage(runtime, number, text),
     onSuccess(result, text) {
       // The user can have typed on while the message was being sent.

@@ -12,8 +12,6 @@ export function useMessages(number: string, limit: number) {
     queryKey: ["messages", number, limit],
     queryFn: () => sms.getMessages(number, limit),
     enabled: isEnabled,
-    networkMode: "always",
-    retry: false,
     gcTime: 0,
   });
   const { refetch } = query;

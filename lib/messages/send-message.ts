@@ -1,29 +1,37 @@
+import type { Caller } from "@/lib/callers/caller";
 import type { Call } from "@/lib/calls/call";
 import type { Core } from "@/lib/runtime/core";
 
-/** Sends `text` if the app may, and otherwise hands it to the system composer, which needs an unlocked phone. */
-export async function sendOrComposeMessage(
-  { services, permissions }: Pick<Core, "services" | "permissions">,
-  number: string,
-  text: string,
-): Promise<"sent" | "composed" | "cancelled"> {
-  if (services.capabilities.sendsSms && permissions.isGranted("sms")) {
-    await services.sms.sendMessage(number, text);
-    return "sent";
-  }
+export type SendResult = "sent" | "composed" | "cancelled";
+
+/** The caller's full number or short code. Null for a hidden number or a service code such as `*123#`. */
+export function getSmsAddress({ number, dialString }: Caller): string | null {
+  return number ?? (/^\d+$/.test(dialString) ? dialString : null);
+}
+
+async function composeMessage({ services }: Core, number: string, text: string): Promise<SendResult> {
   if (!(await services.callPresenter.requestUnlock())) return "cancelled";
   await services.sms.openComposer(number, text);
   return "composed";
 }
 
+/** Sends `text` if the app may, and otherwise hands it to the system composer, which needs an unlocked phone. */
+export async function sendOrComposeMessage(core: Core, number: string, text: string): Promise<SendResult> {
+  const { capabilities, sms } = core.services;
+  if (!capabilities.sendsSms || !core.permissions.isGranted("sms")) return composeMessage(core, number, text);
+  await sms.sendMessage(number, text);
+  return "sent";
+}
+
 /** Declines `call` with a message. Where the system sends it, no SMS permission is needed. */
-export async function declineWithReply(
-  core: Pick<Core, "services" | "permissions" | "calls">,
-  call: Call,
-  text: string,
-): Promise<void> {
+export async function declineWithReply(core: Core, call: Call, text: string): Promise<void> {
   const transport = core.calls.getTransport(call.transport);
   if (call.capabilities.canDeclineWithText) return transport.declineCall(call.id, text);
   await transport.declineCall(call.id);
   await sendOrComposeMessage(core, call.dialString, text);
+}
+
+export async function declineAndCompose(core: Core, call: Call): Promise<void> {
+  await core.calls.getTransport(call.transport).declineCall(call.id);
+  await composeMessage(core, call.dialString, "");
 }

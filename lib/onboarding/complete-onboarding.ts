@@ -1,3 +1,5 @@
 import type { Runtime } from "@/lib/runtime/runtime";
 
-export async function completeOnboarding(_runtime: Runtime): Promise<void> {}
+export function completeOnboarding({ contacts }: Runtime): Promise<void> {
+  return contacts.onboarding.save({ isComplete: true });
+}

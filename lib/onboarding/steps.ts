@@ -1,3 +1,4 @@
+import type { Permissions } from "@/lib/permissions/permissions";
 import type { Capabilities } from "@/lib/services/capabilities";
 import type { PermissionName, PermissionStatuses } from "@/lib/services/permissions";
 
@@ -25,9 +26,21 @@ export function getMissingPermissions(
   return names.filter((name) => statuses[name] !== "granted" && statuses[name] !== "unavailable");
 }
 
+export function getStepPermissions(step: StepName): readonly PermissionName[] {
+  if (step === "welcome" || step === "callDirectory") return [];
+  return step === "required" ? REQUIRED_PERMISSIONS : [step];
+}
+
 /** False if the step has nothing to ask, because the platform lacks it or it is already granted. */
 export function isStepNeeded(step: StepName, statuses: PermissionStatuses, capabilities: Capabilities): boolean {
   if (step === "welcome") return true;
   if (step === "callDirectory") return capabilities.hasCallDirectory;
-  return getMissingPermissions(statuses, step === "required" ? REQUIRED_PERMISSIONS : [step]).length > 0;
+  return getMissingPermissions(statuses, getStepPermissions(step)).length > 0;
+}
+
+/** Shows the system prompts one after another. A permission that is blocked has none, and is left out. */
+export async function requestPermissions(permissions: Permissions, names: readonly PermissionName[]): Promise<void> {
+  for (const name of names) {
+    if (permissions.store.getState()[name] !== "blocked") await permissions.requestPermission(name);
+  }
 }

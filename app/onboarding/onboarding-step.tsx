@@ -1,0 +1,61 @@
+import { useMutation } from "@tanstack/react-query";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { CallDirectoryStatus } from "@/app/system/call-directory-status";
+import { Button } from "@/components/ui/button";
+import { useToast } from "@/components/ui/toast";
+import { useIsShortScreen } from "@/hooks/use-is-short-screen";
+import { getErrorMessage } from "@/lib/api/error-message";
+import { getStepPermissions, requestPermissions, type StepName } from "@/lib/onboarding/steps";
+import { useRuntime } from "@/lib/runtime/context";
+
+import { OnboardingLayout } from "./onboarding-layout";
+import { STEP_CONTENTS } from "./step-contents";
+
+const PICTURE_WIDTH = 284;
+const FRAME_HEIGHT = 296;
+const SHORT_SCREEN_SCALE = 0.64;
+
+function PictureFrame({ children }: { children: ReactNode }) {
+  const scale = useIsShortScreen() ? SHORT_SCREEN_SCALE : 1;
+  return (
+    <View aria-hidden className="mx-6 items-center justify-center overflow-hidden rounded-3xl bg-primary-tint" style={{ height: FRAME_HEIGHT * scale }}>
+      <View className="gap-2.5" style={{ width: PICTURE_WIDTH, transform: [{ scale }] }}>
+        {children}
+      </View>
+    </View>
+  );
+}
+
+export function OnboardingStep({ step, onAnswered }: { step: StepName; onAnswered(): void }) {
+  const { permissions } = useRuntime();
+  const showToast = useToast();
+  const { Picture, title, message, actionLabel } = STEP_CONTENTS[step];
+  const names = getStepPermissions(step);
+  const request = useMutation({
+    mutationFn: () => requestPermissions(permissions, names),
+    onError: (error) => showToast({ message: getErrorMessage(error) }),
+    onSettled: onAnswered,
+  });
+
+  return (
+    <OnboardingLayout
+      title={title}
+      message={message}
+      picture={
+        <PictureFrame>
+          <Picture />
+        </PictureFrame>
+      }
+      footer={
+        <>
+          <Button label={actionLabel} isLoading={request.isPending} onPress={() => request.mutate()} />
+          {names.length > 0 && step !== "required" && <Button variant="plain" label="Not now" onPress={onAnswered} />}
+        </>
+      }
+    >
+      {step === "callDirectory" && <CallDirectoryStatus />}
+    </OnboardingLayout>
+  );
+}
