@@ -132,7 +132,8 @@ export function readCard(properties: CardProperty[]): Card {
       value: parseTelLink(phone.value) ?? phone.value,
     })),
     emails: readValues(properties, "email"),
-    urls: readValues(properties, "url"),
+    // Apple and Google escape a URL as text, which ical.js does not expect.
+    urls: readValues(properties, "url").map((url) => ({ ...url, value: url.value.replace(/\\(.)/g, "$1") })),
     relations: readValues(properties, "x-abrelatednames"),
     addresses: readAddresses(properties),
     dates: readDates(properties),
