@@ -75,7 +75,10 @@ export function ImportSample<Item>({ title, items, describeItem }: ImportSampleP
   if (items.length === 0) return null;
   const hiddenCount = items.length - MAX_LISTED_COUNT;
   return (
-    <CardSection title={title} footer={hiddenCount > 0 ? `And ${formatCount(hiddenCount, "more", "more")}` : undefined}>
+    <CardSection
+      title={title}
+      footer={hiddenCount > 0 ? `And ${formatCount(hiddenCount, "more", "more")}` : undefined}
+    >
       {items.slice(0, MAX_LISTED_COUNT).map((item, index) => (
         <CardRow key={index} {...describeItem(item)} />
       ))}

@@ -25,27 +25,40 @@ function SkippedItemsSheet<Item>({
   items,
   describeItem,
   ...sheetProps
-}: ReasonText & { items: Item[]; describeItem: SkippedItemsProps<Item, string>["describeItem"]; onClose(): void }) {
+}: ReasonText & {
+  items: Item[];
+  describeItem: SkippedItemsProps<Item, string>["describeItem"];
+  onClose(): void;
+}) {
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   return (
     <Sheet {...sheetProps}>
-      {items.slice(0, visibleCount).map(describeItem).map(({ position, text }, index) => (
-        <View key={index} className="flex-row gap-3 px-4 py-2">
-          <Text color="muted" className="min-w-20">
-            {position}
-          </Text>
-          <Text numberOfLines={2} className="flex-1">
-            {text}
-          </Text>
-        </View>
-      ))}
-      {items.length > visibleCount && <Button variant="plain" label="Show more" onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)} />}
+      {items
+        .slice(0, visibleCount)
+        .map(describeItem)
+        .map(({ position, text }, index) => (
+          <View key={index} className="flex-row gap-3 px-4 py-2">
+            <Text color="muted" className="min-w-20">
+              {position}
+            </Text>
+            <Text numberOfLines={2} className="flex-1">
+              {text}
+            </Text>
+          </View>
+        ))}
+      {items.length > visibleCount && (
+        <Button variant="plain" label="Show more" onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)} />
+      )}
     </Sheet>
   );
 }
 
 /** What an import leaves out, counted by reason. Each reason opens its items. */
-export function SkippedItems<Item, Reason extends string>({ items, reasonTexts, describeItem }: SkippedItemsProps<Item, Reason>) {
+export function SkippedItems<Item, Reason extends string>({
+  items,
+  reasonTexts,
+  describeItem,
+}: SkippedItemsProps<Item, Reason>) {
   const [openReason, setOpenReason] = useState<Reason | null>(null);
   const getItems = (reason: Reason) => items.filter((item) => item.reason === reason);
   if (items.length === 0) return null;
@@ -53,11 +66,21 @@ export function SkippedItems<Item, Reason extends string>({ items, reasonTexts, 
     <>
       <CardSection title="Skipped">
         {[...new Set(items.map(({ reason }) => reason))].map((reason) => (
-          <CardRow key={reason} {...reasonTexts[reason]} value={getItems(reason).length.toLocaleString()} onPress={() => setOpenReason(reason)} />
+          <CardRow
+            key={reason}
+            {...reasonTexts[reason]}
+            value={getItems(reason).length.toLocaleString()}
+            onPress={() => setOpenReason(reason)}
+          />
         ))}
       </CardSection>
       {openReason && (
-        <SkippedItemsSheet {...reasonTexts[openReason]} items={getItems(openReason)} describeItem={describeItem} onClose={() => setOpenReason(null)} />
+        <SkippedItemsSheet
+          {...reasonTexts[openReason]}
+          items={getItems(openReason)}
+          describeItem={describeItem}
+          onClose={() => setOpenReason(null)}
+        />
       )}
     </>
   );

@@ -4,7 +4,10 @@ export const withContacts: ConfigPlugin = (config) =>
   withPlugins(config, [
     [
       "expo-contacts",
-      { contactsPermission: "Ringwell shows who is calling and lets you edit your contacts. They are never uploaded." },
+      {
+        contactsPermission:
+          "Ringwell shows who is calling and lets you edit your contacts. They are never uploaded.",
+      },
     ],
     [
       "expo-speech-recognition",

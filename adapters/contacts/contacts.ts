@@ -7,7 +7,13 @@ import type { ContactService } from "@/lib/services/contacts";
 import { createEmitter } from "@/lib/services/subscription";
 
 import { convertFromNativeLabel } from "./labels";
-import { convertFromNative, convertToNative, createPatch, readDates, type NativeDetails } from "./native-record";
+import {
+  convertFromNative,
+  convertToNative,
+  createPatch,
+  readDates,
+  type NativeDetails,
+} from "./native-record";
 import { savePhoto } from "./photos";
 import { readAllDetails, readDetails, RECORD_FIELDS, SUMMARY_FIELDS } from "./read-details";
 import { writeFavorite } from "./stored-favorites";
@@ -24,7 +30,8 @@ function convertToContact(details: NativeDetails): Contact {
   const birthday = readDates(details).find(({ label }) => label === BIRTHDAY_LABEL);
   return {
     id: details.id,
-    name: details.fullName || details.company || phones[0]?.number || details.emails?.[0]?.address || "No name",
+    name:
+      details.fullName || details.company || phones[0]?.number || details.emails?.[0]?.address || "No name",
     company: details.company || undefined,
     // Messaging apps add their own copy of a number to the contact.
     phones: phones.filter(

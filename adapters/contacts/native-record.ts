@@ -29,7 +29,9 @@ function readValues<Item extends { id: string; label?: string }>(
 /** iOS has a birthday field. Android keeps the birthday among the dates. */
 export function readDates({ birthday, dates }: NativeDetails): LabeledDate[] {
   return [{ label: BIRTHDAY_LABEL, date: birthday }, ...(dates ?? [])].flatMap(({ label, date }) =>
-    date ? { label: convertFromNativeLabel(label), year: date.year ?? null, month: date.month, day: date.day } : [],
+    date
+      ? { label: convertFromNativeLabel(label), year: date.year ?? null, month: date.month, day: date.day }
+      : [],
   );
 }
 

@@ -63,7 +63,9 @@ export async function readAllDetails(
   }
 
   const dateRows = await Contact.getAllDetails([ContactField.DATES]).catch(() =>
-    requiresDates ? Promise.all(contacts.map(async ({ id }) => ({ id, dates: await readAndroidDates(id) }))) : [],
+    requiresDates
+      ? Promise.all(contacts.map(async ({ id }) => ({ id, dates: await readAndroidDates(id) })))
+      : [],
   );
   const datesById = new Map(dateRows.map(({ id, dates }) => [id, dates]));
   return contacts.map((details) => ({ ...details, dates: datesById.get(details.id) }));

@@ -27,7 +27,12 @@ function ColumnPicker({ source, onChange }: { source: ImportSource; onChange(sou
       <SectionTitle title="Column to import" />
       <ChipRow>
         {numberColumns.map(({ index, name }) => (
-          <Chip key={index} label={name} isSelected={index === source.columnIndex} onPress={() => onChange({ ...source, columnIndex: index })} />
+          <Chip
+            key={index}
+            label={name}
+            isSelected={index === source.columnIndex}
+            onPress={() => onChange({ ...source, columnIndex: index })}
+          />
         ))}
       </ChipRow>
     </>
@@ -57,7 +62,10 @@ export function BlockListImportScreen() {
       homeRegion: services.config.homeRegion,
       isContact: (number: string) => findContact(number) !== undefined,
     };
-    return { source, preview: await createImportPreview(source.table, source.columnIndex, context, setFraction) };
+    return {
+      source,
+      preview: await createImportPreview(source.table, source.columnIndex, context, setFraction),
+    };
   }
 
   const { data, error, isPending, mutate } = useMutation({ mutationFn: loadPreview });

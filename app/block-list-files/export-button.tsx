@@ -16,5 +16,12 @@ export function ExportButton() {
     runAction(services.files.shareText({ name: "block-list.csv", mimeType: "text/csv", text }));
   }
 
-  return <IconButton icon="file-upload" label="Export block list" isDisabled={blockedNumbers.size + blockedPrefixes.size === 0} onPress={exportList} />;
+  return (
+    <IconButton
+      icon="file-upload"
+      label="Export block list"
+      isDisabled={blockedNumbers.size + blockedPrefixes.size === 0}
+      onPress={exportList}
+    />
+  );
 }

@@ -36,7 +36,12 @@ interface ImportPreviewScreenProps {
   onChooseFile(): void;
 }
 
-export function ImportPreviewScreen({ fileName, preview, columnPicker, onChooseFile }: ImportPreviewScreenProps) {
+export function ImportPreviewScreen({
+  fileName,
+  preview,
+  columnPicker,
+  onChooseFile,
+}: ImportPreviewScreenProps) {
   const navigation = useNavigation();
   const { lists, services } = useRuntime();
   const showToast = useToast();
@@ -63,7 +68,10 @@ export function ImportPreviewScreen({ fileName, preview, columnPicker, onChooseF
       await lists.addNumbers("blockedPrefixes", prefixes);
     },
     onSuccess() {
-      showToast({ message: `${countText} blocked`, action: { label: "Undo", onPress: () => runAction(removeEntries()) } });
+      showToast({
+        message: `${countText} blocked`,
+        action: { label: "Undo", onPress: () => runAction(removeEntries()) },
+      });
       navigation.goBack();
     },
     onError: () => showToast({ message: "The list couldn’t be saved. Try again." }),
@@ -71,7 +79,9 @@ export function ImportPreviewScreen({ fileName, preview, columnPicker, onChooseF
 
   const footer = (
     <>
-      {countText !== "" && <Button label={`Block ${countText}`} isLoading={save.isPending} onPress={() => save.mutate()} />}
+      {countText !== "" && (
+        <Button label={`Block ${countText}`} isLoading={save.isPending} onPress={() => save.mutate()} />
+      )}
       <Button variant="plain" label="Choose another file" onPress={onChooseFile} />
     </>
   );
@@ -79,7 +89,11 @@ export function ImportPreviewScreen({ fileName, preview, columnPicker, onChooseF
   return (
     <Screen title={IMPORT_TITLE} footer={footer}>
       <ScreenScrollView>
-        <ImportSummary icon="block" title={countText ? `${countText} to block` : "Nothing to block"} detail={fileName} />
+        <ImportSummary
+          icon="block"
+          title={countText ? `${countText} to block` : "Nothing to block"}
+          detail={fileName}
+        />
         {columnPicker}
         {numbersWithoutPlus.length > 0 && (
           <CardSection>
@@ -96,8 +110,16 @@ export function ImportPreviewScreen({ fileName, preview, columnPicker, onChooseF
           reasonTexts={REASON_TEXTS}
           describeItem={({ rowNumber, text }: SkippedRow) => ({ position: `Row ${rowNumber}`, text })}
         />
-        <ImportSample title="Prefixes to block" items={prefixes} describeItem={(prefix) => ({ title: `Numbers that start with ${prefix}` })} />
-        <ImportSample title="Numbers to block" items={numbers} describeItem={(number) => ({ title: formatNumber(number, services.config.homeRegion) })} />
+        <ImportSample
+          title="Prefixes to block"
+          items={prefixes}
+          describeItem={(prefix) => ({ title: `Numbers that start with ${prefix}` })}
+        />
+        <ImportSample
+          title="Numbers to block"
+          items={numbers}
+          describeItem={(number) => ({ title: formatNumber(number, services.config.homeRegion) })}
+        />
       </ScreenScrollView>
     </Screen>
   );

@@ -16,7 +16,10 @@ export function AddToContactScreen({ route }: RouteProps<"AddToContact">) {
   }
 
   return (
-    <Screen title="Add to a contact" actions={<IconButton icon="person-add-alt" label="New contact" onPress={() => openForm()} />}>
+    <Screen
+      title="Add to a contact"
+      actions={<IconButton icon="person-add-alt" label="New contact" onPress={() => openForm()} />}
+    >
       <ContactPicker entries={index} onSelect={({ id }) => openForm(id)} onCreate={() => openForm()} />
     </Screen>
   );

@@ -13,7 +13,12 @@ export function AddressBookGate({ children }: { children: ReactNode }) {
 
   if (status === "loading") return <ListSkeleton />;
   if (status === "permissionNeeded") {
-    return <PermissionState permission="contacts" message="Allow Contacts to see the people saved on this phone." />;
+    return (
+      <PermissionState
+        permission="contacts"
+        message="Allow Contacts to see the people saved on this phone."
+      />
+    );
   }
   if (status === "failed") {
     return (

@@ -62,14 +62,24 @@ export function AlphabetIndex({ letters, onSelect }: AlphabetIndexProps) {
       >
         <View className="pointer-events-none select-none items-center">
           {visibleLetters.map((letter) => (
-            <Text key={letter} variant="caption" color="primary" allowFontScaling={false} className="font-semibold">
+            <Text
+              key={letter}
+              variant="caption"
+              color="primary"
+              allowFontScaling={false}
+              className="font-semibold"
+            >
               {letter}
             </Text>
           ))}
           {isDragging && (
             <View
               className="absolute right-12 items-center justify-center rounded-full bg-primary"
-              style={{ width: PREVIEW_SIZE, height: PREVIEW_SIZE, top: (selectedIndex + 0.5) * stepHeight - PREVIEW_SIZE / 2 }}
+              style={{
+                width: PREVIEW_SIZE,
+                height: PREVIEW_SIZE,
+                top: (selectedIndex + 0.5) * stepHeight - PREVIEW_SIZE / 2,
+              }}
             >
               <Text variant="headline" color="on-fill" allowFontScaling={false}>
                 {letters[selectedIndex]}

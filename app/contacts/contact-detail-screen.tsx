@@ -38,7 +38,8 @@ function ContactDetail({ contact }: { contact: Contact }) {
       confirmLabel: "Delete",
       isDestructive: true,
     });
-    if (isConfirmed) runAction(contacts.deleteContact(contact).then(navigation.goBack), { message: "Contact deleted" });
+    if (isConfirmed)
+      runAction(contacts.deleteContact(contact).then(navigation.goBack), { message: "Contact deleted" });
   }
 
   const actions = (
@@ -49,7 +50,11 @@ function ContactDetail({ contact }: { contact: Contact }) {
         label={contact.isFavorite ? "Remove from favorites" : "Add to favorites"}
         onPress={() => runAction(contacts.setFavorite(contact.id, !contact.isFavorite))}
       />
-      <IconButton icon="edit" label="Edit contact" onPress={() => navigation.navigate("ContactEdit", { contactId: contact.id })} />
+      <IconButton
+        icon="edit"
+        label="Edit contact"
+        onPress={() => navigation.navigate("ContactEdit", { contactId: contact.id })}
+      />
     </>
   );
 
@@ -58,24 +63,46 @@ function ContactDetail({ contact }: { contact: Contact }) {
       <ScreenScrollView>
         <View className="items-center gap-1 px-6 pb-5">
           <ContactAvatar contact={{ ...contact, photoUri: record?.photoUri ?? contact.photoUri }} size={96} />
-          <Text role="heading" variant="headline" className="pt-2 text-center">
+          <Text role="heading" variant="title" className="self-stretch pt-2 text-center">
             {contact.name}
           </Text>
           {subtitle !== "" && (
-            <Text color="muted" className="text-center">
+            <Text color="muted" className="self-stretch text-center">
               {subtitle}
             </Text>
           )}
         </View>
         <ContactPhones contact={contact} />
         {isError && (
-          <Banner icon="error-outline" message="Some details didn’t load." action={{ label: "Try again", onPress: () => refetch() }} className="mt-3" />
+          <Banner
+            icon="error-outline"
+            message="Some details didn’t load."
+            action={{ label: "Try again", onPress: () => refetch() }}
+            className="mt-3"
+          />
         )}
         {record && <ContactInfoSection record={record} />}
         <CardSection title="Options">
-          <CardRow icon="palette" title="Call theme" onPress={() => navigation.navigate("Themes", { contactId: contact.id })} />
-          {record && <CardRow icon="share" title="Share contact" trailing={null} onPress={() => shareContact(record)} />}
-          <CardRow icon="delete" tone="danger" title="Delete contact" trailing={null} onPress={deleteContact} />
+          <CardRow
+            icon="palette"
+            title="Call theme"
+            onPress={() => navigation.navigate("Themes", { contactId: contact.id })}
+          />
+          {record && (
+            <CardRow
+              icon="share"
+              title="Share contact"
+              trailing={null}
+              onPress={() => shareContact(record)}
+            />
+          )}
+          <CardRow
+            icon="delete"
+            tone="danger"
+            title="Delete contact"
+            trailing={null}
+            onPress={deleteContact}
+          />
         </CardSection>
       </ScreenScrollView>
     </Screen>
@@ -88,7 +115,12 @@ export function ContactDetailScreen({ route }: RouteProps<"ContactDetail">) {
   return (
     <Screen>
       <AddressBookGate>
-        <EmptyState icon="person-off" tone="muted" title="Contact not found" message="It was deleted or merged with another contact." />
+        <EmptyState
+          icon="person-off"
+          tone="muted"
+          title="Contact not found"
+          message="It was deleted or merged with another contact."
+        />
       </AddressBookGate>
     </Screen>
   );

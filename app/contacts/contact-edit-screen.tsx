@@ -57,9 +57,17 @@ function StoredContactForm({ record, number }: { record: StoredContactRecord; nu
 function StoredContactLoader({ contactId, number }: { contactId: string; number?: string }) {
   const { data, error, refetch } = useContactRecord(contactId);
   if (data) return <StoredContactForm record={data} number={number} />;
-  return <Screen title="Edit contact">{error ? <ErrorState error={error} onRetry={refetch} /> : <ListSkeleton rowCount={4} />}</Screen>;
+  return (
+    <Screen title="Edit contact">
+      {error ? <ErrorState error={error} onRetry={refetch} /> : <ListSkeleton rowCount={4} />}
+    </Screen>
+  );
 }
 
 export function ContactEditScreen({ route: { params } }: RouteProps<"ContactEdit">) {
-  return params.contactId ? <StoredContactLoader contactId={params.contactId} number={params.number} /> : <NewContactForm {...params} />;
+  return params.contactId ? (
+    <StoredContactLoader contactId={params.contactId} number={params.number} />
+  ) : (
+    <NewContactForm {...params} />
+  );
 }

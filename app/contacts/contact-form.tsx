@@ -35,7 +35,8 @@ export function ContactForm({ title, stored, initialValues, saveContact, onSaved
   const { value: isBusiness, onChange: setIsBusiness } = useController({ control, name: "isBusiness" }).field;
   const { value: photoUri, onChange: setPhotoUri } = useController({ control, name: "photoUri" }).field;
   const hasPersonName = useWatch({ control, name: ["givenName", "familyName"] }).some(Boolean);
-  const showsPersonName = !isBusiness || hasPersonName || initialValues.givenName + initialValues.familyName !== "";
+  const showsPersonName =
+    !isBusiness || hasPersonName || initialValues.givenName + initialValues.familyName !== "";
   const save = useMutation({ mutationFn: saveContact });
 
   // The screen closes in an effect, once the guard has seen that nothing is unsaved.
@@ -47,8 +48,19 @@ export function ContactForm({ title, stored, initialValues, saveContact, onSaved
 
   const footer = (
     <>
-      {save.isError && <Banner icon="error-outline" tone="danger" message="The phone couldn’t save this contact. Try again." className="mx-0" />}
-      <Button label="Save" isLoading={save.isPending} onPress={handleSubmit((values) => save.mutate(values))} />
+      {save.isError && (
+        <Banner
+          icon="error-outline"
+          tone="danger"
+          message="The phone couldn’t save this contact. Try again."
+          className="mx-0"
+        />
+      )}
+      <Button
+        label="Save"
+        isLoading={save.isPending}
+        onPress={handleSubmit((values) => save.mutate(values))}
+      />
     </>
   );
 
@@ -62,14 +74,33 @@ export function ContactForm({ title, stored, initialValues, saveContact, onSaved
         <View className="gap-4 px-4">
           {showsPersonName && (
             <>
-              <FormField control={control} name="givenName" label="First name" autoCapitalize="words" autoCorrect={false} />
-              <FormField control={control} name="familyName" label="Last name" autoCapitalize="words" autoCorrect={false} />
+              <FormField
+                control={control}
+                name="givenName"
+                label="First name"
+                autoCapitalize="words"
+                autoCorrect={false}
+              />
+              <FormField
+                control={control}
+                name="familyName"
+                label="Last name"
+                autoCapitalize="words"
+                autoCorrect={false}
+              />
             </>
           )}
-          <FormField control={control} name="company" label={isBusiness ? "Business name" : "Company"} autoCapitalize="words" />
+          <FormField
+            control={control}
+            name="company"
+            label={isBusiness ? "Business name" : "Company"}
+            autoCapitalize="words"
+          />
           <LabeledListField control={control} name="phones" />
           <LabeledListField control={control} name="emails" />
-          {supportsNotes && <FormField control={control} name="note" label="Note" multiline className="min-h-24" />}
+          {supportsNotes && (
+            <FormField control={control} name="note" label="Note" multiline className="min-h-24" />
+          )}
         </View>
       </ScreenScrollView>
     </Screen>

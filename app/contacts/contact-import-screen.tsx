@@ -9,7 +9,11 @@ import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Screen, ScreenScrollView } from "@/components/ui/screen";
 import { getDisplayName } from "@/lib/contacts/contact-record";
-import { previewContactImport, type ContactImportPreview, type SkippedCard } from "@/lib/contacts/vcard/import-preview";
+import {
+  previewContactImport,
+  type ContactImportPreview,
+  type SkippedCard,
+} from "@/lib/contacts/vcard/import-preview";
 import type { Card } from "@/lib/contacts/vcard/read-card";
 import { importCards, type ImportResult } from "@/lib/contacts/vcard/transfer";
 import { useRuntime } from "@/lib/runtime/context";
@@ -34,17 +38,27 @@ function PreviewContent({ fileName, cards, skippedCards }: ContactImportPreview 
     <ScreenScrollView>
       <ImportSummary icon="contact-page" title={title} detail={fileName} />
       {!supportsNotes && cards.some(({ record }) => record.note !== "") && (
-        <Banner icon="info" message="This phone doesn’t let apps save contact notes, so they are left out." className="mt-3" />
+        <Banner
+          icon="info"
+          message="This phone doesn’t let apps save contact notes, so they are left out."
+          className="mt-3"
+        />
       )}
       <SkippedItems
         items={skippedCards}
         reasonTexts={REASON_TEXTS}
-        describeItem={({ cardNumber, name }: SkippedCard) => ({ position: `Contact ${cardNumber}`, text: name ?? "" })}
+        describeItem={({ cardNumber, name }: SkippedCard) => ({
+          position: `Contact ${cardNumber}`,
+          text: name ?? "",
+        })}
       />
       <ImportSample
         title="To add"
         items={cards}
-        describeItem={({ record }) => ({ title: getDisplayName(record), subtitle: record.phones[0]?.value ?? "No number" })}
+        describeItem={({ record }) => ({
+          title: getDisplayName(record),
+          subtitle: record.phones[0]?.value ?? "No number",
+        })}
       />
     </ScreenScrollView>
   );
@@ -53,14 +67,30 @@ function PreviewContent({ fileName, cards, skippedCards }: ContactImportPreview 
 function ResultContent({ businessChoices, failedNames, namesWithoutPhoto }: ImportResult) {
   const title = `${formatCount(Object.keys(businessChoices).length, "contact")} added`;
   if (failedNames.length + namesWithoutPhoto.length === 0) {
-    return <EmptyState icon="check-circle" tone="success" title={title} message="You’ll see their names when they call." />;
+    return (
+      <EmptyState
+        icon="check-circle"
+        tone="success"
+        title={title}
+        message="You’ll see their names when they call."
+      />
+    );
   }
-  const detail = failedNames.length > 0 ? "Import the file again to retry the rest." : "Some photos couldn’t be read.";
+  const detail =
+    failedNames.length > 0 ? "Import the file again to retry the rest." : "Some photos couldn’t be read.";
   return (
     <ScreenScrollView>
       <ImportSummary icon="contact-page" title={title} detail={detail} />
-      <ImportSample title="Couldn’t be saved" items={failedNames} describeItem={(name) => ({ title: name })} />
-      <ImportSample title="Added without a photo" items={namesWithoutPhoto} describeItem={(name) => ({ title: name })} />
+      <ImportSample
+        title="Couldn’t be saved"
+        items={failedNames}
+        describeItem={(name) => ({ title: name })}
+      />
+      <ImportSample
+        title="Added without a photo"
+        items={namesWithoutPhoto}
+        describeItem={(name) => ({ title: name })}
+      />
     </ScreenScrollView>
   );
 }
@@ -74,7 +104,12 @@ export function ContactImportScreen() {
     async mutationFn() {
       setFraction(0);
       const file = await services.files.pickFile();
-      return file && { fileName: file.name, ...(await previewContactImport(file, addressBook.store.getState().contacts, setFraction)) };
+      return (
+        file && {
+          fileName: file.name,
+          ...(await previewContactImport(file, addressBook.store.getState().contacts, setFraction)),
+        }
+      );
     },
   });
   const save = useMutation({
@@ -105,7 +140,9 @@ export function ContactImportScreen() {
     const { cards } = preview.data;
     const footer = (
       <>
-        {cards.length > 0 && <Button label={`Add ${formatCount(cards.length, "contact")}`} onPress={() => save.mutate(cards)} />}
+        {cards.length > 0 && (
+          <Button label={`Add ${formatCount(cards.length, "contact")}`} onPress={() => save.mutate(cards)} />
+        )}
         <Button variant="plain" label="Choose another file" onPress={chooseFile} />
       </>
     );

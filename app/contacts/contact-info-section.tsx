@@ -1,7 +1,12 @@
 import { CardSection } from "@/components/ui/card";
 import { CardRow } from "@/components/ui/card-row";
 import { useAction } from "@/hooks/use-action";
-import { BIRTHDAY_LABEL, formatAddress, type ContactRecord, type LabeledDate } from "@/lib/contacts/contact-record";
+import {
+  BIRTHDAY_LABEL,
+  formatAddress,
+  type ContactRecord,
+  type LabeledDate,
+} from "@/lib/contacts/contact-record";
 import { useRuntime } from "@/lib/runtime/context";
 
 /** Any leap year, so that February 29 exists. */
@@ -47,7 +52,11 @@ export function ContactInfoSection({ record }: { record: ContactRecord }) {
       title: formatDate(date),
       subtitle: date.label,
     })),
-    ...record.relations.map(({ label, value }) => ({ icon: "people" as const, title: value, subtitle: label })),
+    ...record.relations.map(({ label, value }) => ({
+      icon: "people" as const,
+      title: value,
+      subtitle: label,
+    })),
     { icon: "face" as const, title: record.nickname, subtitle: "Nickname" },
     { icon: "notes" as const, title: record.note, subtitle: "Note" },
   ].filter(({ title }) => title !== "");

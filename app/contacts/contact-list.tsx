@@ -36,7 +36,14 @@ function ContactRow({ contact, onSelect, onCall }: ContactRowProps) {
       onPress={() => onSelect(contact)}
       action={
         phone &&
-        onCall && <IconButton icon="call" color="primary" label={`Call ${contact.name}`} onPress={() => onCall(phone.number)} />
+        onCall && (
+          <IconButton
+            icon="call"
+            color="primary"
+            label={`Call ${contact.name}`}
+            onPress={() => onCall(phone.number)}
+          />
+        )
       }
     />
   );
@@ -75,7 +82,11 @@ export function ContactList({ entries, hasSections, header, ...rowProps }: Conta
           keyExtractor={(item) => (typeof item === "string" ? `section ${item}` : item.contact.id)}
           getItemType={(item) => typeof item}
           renderItem={({ item }) =>
-            typeof item === "string" ? <SectionTitle title={item} /> : <ContactRow contact={item.contact} {...rowProps} />
+            typeof item === "string" ? (
+              <SectionTitle title={item} />
+            ) : (
+              <ContactRow contact={item.contact} {...rowProps} />
+            )
           }
           ListHeaderComponent={header}
           maintainVisibleContentPosition={{ disabled: true }}
@@ -88,7 +99,9 @@ export function ContactList({ entries, hasSections, header, ...rowProps }: Conta
       {letters.length >= MIN_INDEXED_SECTION_COUNT && (
         <AlphabetIndex
           letters={letters}
-          onSelect={(letter) => listRef.current?.scrollToIndex({ index: items.findIndex((item) => item === letter) })}
+          onSelect={(letter) =>
+            listRef.current?.scrollToIndex({ index: items.findIndex((item) => item === letter) })
+          }
         />
       )}
     </View>

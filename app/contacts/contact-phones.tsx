@@ -23,35 +23,71 @@ export function ContactPhones({ contact }: { contact: Contact }) {
     return fullNumber ? { label, number: fullNumber } : [];
   });
 
-  const openConversation = (number: string) => navigation.navigate("Conversation", { number: getNumberKey(number, homeRegion) });
+  const openConversation = (number: string) =>
+    navigation.navigate("Conversation", { number: getNumberKey(number, homeRegion) });
   const openVideo = (number: string) => navigation.navigate("VideoPreview", { number });
   const openVoiceMessage = (number: string) => navigation.navigate("VoiceMessageCompose", { number });
-  const openHistory = (number: string) => navigation.navigate("NumberDetail", { dialString: stripFormatting(number) });
+  const openHistory = (number: string) =>
+    navigation.navigate("NumberDetail", { dialString: stripFormatting(number) });
 
   if (phones.length === 0) {
     return (
       <CardSection>
-        <CardRow icon="add-call" title="Add a number" onPress={() => navigation.navigate("ContactEdit", { contactId: contact.id })} />
+        <CardRow
+          icon="add-call"
+          title="Add a number"
+          onPress={() => navigation.navigate("ContactEdit", { contactId: contact.id })}
+        />
       </CardSection>
     );
   }
   return (
     <>
       <ActionTileRow>
-        <ActionTile icon="call" label="Call" onPress={() => choosePhone({ title: "Call", phones, onChoose: placeCall })} />
-        <ActionTile icon="chat" label="Message" onPress={() => choosePhone({ title: "Message", phones, onChoose: openConversation })} />
+        <ActionTile
+          icon="call"
+          label="Call"
+          onPress={() => choosePhone({ title: "Call", phones, onChoose: placeCall })}
+        />
+        <ActionTile
+          icon="chat"
+          label="Message"
+          onPress={() => choosePhone({ title: "Message", phones, onChoose: openConversation })}
+        />
         {fullPhones.length > 0 && (
-          <>
-            <ActionTile icon="videocam" label="Video" onPress={() => choosePhone({ title: "Video call", phones: fullPhones, onChoose: openVideo })} />
-            <ActionTile icon="mic" label="Voice" onPress={() => choosePhone({ title: "Voice message", phones: fullPhones, onChoose: openVoiceMessage })} />
-          </>
+          <ActionTile
+            icon="videocam"
+            label="Video"
+            onPress={() => choosePhone({ title: "Video call", phones: fullPhones, onChoose: openVideo })}
+          />
         )}
       </ActionTileRow>
       <CardSection title="Phone">
         {phones.map(({ label, number }, index) => (
-          <CardRow key={index} icon="call" tone="success" title={formatNumber(number, homeRegion)} subtitle={label} trailing={null} onPress={() => placeCall(number)} />
+          <CardRow
+            key={index}
+            icon="call"
+            tone="success"
+            title={formatNumber(number, homeRegion)}
+            subtitle={label}
+            trailing={null}
+            onPress={() => placeCall(number)}
+          />
         ))}
-        <CardRow icon="history" title="Calls and recordings" onPress={() => choosePhone({ title: "Calls and recordings", phones, onChoose: openHistory })} />
+        {fullPhones.length > 0 && (
+          <CardRow
+            icon="mic"
+            title="Send a voice message"
+            onPress={() =>
+              choosePhone({ title: "Voice message", phones: fullPhones, onChoose: openVoiceMessage })
+            }
+          />
+        )}
+        <CardRow
+          icon="history"
+          title="Calls and recordings"
+          onPress={() => choosePhone({ title: "Calls and recordings", phones, onChoose: openHistory })}
+        />
       </CardSection>
       {phoneSheet}
     </>

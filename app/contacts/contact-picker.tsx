@@ -21,7 +21,12 @@ export function ContactPicker({ entries, onSelect, onCreate }: ContactPickerProp
   return (
     <AddressBookGate>
       {entries.length === 0 ? (
-        <EmptyState icon="people" title="No contacts yet" message="Save somebody first." action={{ label: "Add a contact", onPress: onCreate }} />
+        <EmptyState
+          icon="people"
+          title="No contacts yet"
+          message="Save somebody first."
+          action={{ label: "Add a contact", onPress: onCreate }}
+        />
       ) : (
         <>
           <SearchField label="Search contacts" value={query} onChange={setQuery} className="mb-1.5" />

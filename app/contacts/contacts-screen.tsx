@@ -24,7 +24,11 @@ function NoContactsState({ isBusiness }: { isBusiness: boolean }) {
     <EmptyState
       icon={isBusiness ? "storefront" : "people"}
       title={isBusiness ? "No businesses yet" : "No contacts yet"}
-      message={isBusiness ? "Keep shops and services here, apart from your friends." : "People you save show up by name when they call."}
+      message={
+        isBusiness
+          ? "Keep shops and services here, apart from your friends."
+          : "People you save show up by name when they call."
+      }
       action={{
         label: isBusiness ? "Add a business" : "Add a contact",
         onPress: () => navigation.navigate("ContactEdit", { isBusiness }),
@@ -49,7 +53,11 @@ export function ContactsScreen() {
 
   const actions = (
     <>
-      <IconButton icon="person-add-alt" label="New contact" onPress={() => navigation.navigate("ContactEdit", { isBusiness: showsBusinesses })} />
+      <IconButton
+        icon="person-add-alt"
+        label="New contact"
+        onPress={() => navigation.navigate("ContactEdit", { isBusiness: showsBusinesses })}
+      />
       <IconButton icon="more-vert" label="More contact options" onPress={() => setIsMenuOpen(true)} />
     </>
   );
@@ -83,9 +91,24 @@ export function ContactsScreen() {
           title="Manage contacts"
           onClose={() => setIsMenuOpen(false)}
           items={[
-            { icon: "dialpad", title: "Speed dial", subtitle: "Hold a key to call", onPress: () => navigation.navigate("SpeedDial") },
-            { icon: "file-download", title: "Import contacts", subtitle: "From a vCard file", onPress: () => navigation.navigate("ContactImport") },
-            index.length > 0 && { icon: "file-upload", title: "Export contacts", subtitle: "As one vCard file", onPress: exportAllContacts },
+            {
+              icon: "dialpad",
+              title: "Speed dial",
+              subtitle: "Hold a key to call",
+              onPress: () => navigation.navigate("SpeedDial"),
+            },
+            {
+              icon: "file-download",
+              title: "Import contacts",
+              subtitle: "From a vCard file",
+              onPress: () => navigation.navigate("ContactImport"),
+            },
+            index.length > 0 && {
+              icon: "file-upload",
+              title: "Export contacts",
+              subtitle: "As one vCard file",
+              onPress: exportAllContacts,
+            },
           ]}
         />
       )}

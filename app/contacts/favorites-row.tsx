@@ -16,7 +16,11 @@ export function FavoritesRow({ favorites, onSelect }: FavoritesRowProps) {
   return (
     <View>
       <SectionTitle title="Favorites" />
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerClassName="gap-1 px-3 pt-1">
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerClassName="gap-1 px-3 pt-1"
+      >
         {favorites.map((contact) => (
           <Pressable
             key={contact.id}

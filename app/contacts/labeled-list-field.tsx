@@ -20,9 +20,17 @@ interface LabeledListFieldProps {
   name: keyof typeof LISTS;
 }
 
-function LabeledRow({ control, name, index, onRemove }: LabeledListFieldProps & { index: number; onRemove(): void }) {
+function LabeledRow({
+  control,
+  name,
+  index,
+  onRemove,
+}: LabeledListFieldProps & { index: number; onRemove(): void }) {
   const { title, labels, keyboardType } = LISTS[name];
-  const { value: label, onChange: setLabel } = useController({ control, name: `${name}.${index}.label` }).field;
+  const { value: label, onChange: setLabel } = useController({
+    control,
+    name: `${name}.${index}.label`,
+  }).field;
   const [initialLabel] = useState(label);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const rowTitle = index === 0 ? title : `${title} ${index + 1}`;
@@ -30,7 +38,14 @@ function LabeledRow({ control, name, index, onRemove }: LabeledListFieldProps & 
   return (
     <View className="flex-row items-start">
       <View className="flex-1">
-        <FormField control={control} name={`${name}.${index}.value`} label={rowTitle} keyboardType={keyboardType} autoCapitalize="none" autoCorrect={false} />
+        <FormField
+          control={control}
+          name={`${name}.${index}.value`}
+          label={rowTitle}
+          keyboardType={keyboardType}
+          autoCapitalize="none"
+          autoCorrect={false}
+        />
         <Pressable
           role="button"
           aria-label={`${rowTitle} label: ${label}`}
@@ -44,7 +59,13 @@ function LabeledRow({ control, name, index, onRemove }: LabeledListFieldProps & 
           <Icon name="arrow-drop-down" size={20} color="primary" />
         </Pressable>
       </View>
-      <IconButton icon="remove-circle-outline" color="muted" label={`Remove ${rowTitle.toLowerCase()}`} onPress={onRemove} className="-mr-3 mt-[26px]" />
+      <IconButton
+        icon="remove-circle-outline"
+        color="muted"
+        label={`Remove ${rowTitle.toLowerCase()}`}
+        onPress={onRemove}
+        className="-mr-3 mt-[26px]"
+      />
       {isMenuOpen && (
         <MenuSheet
           title="Label"
@@ -68,14 +89,22 @@ export function LabeledListField({ control, name }: LabeledListFieldProps) {
   return (
     <View className="gap-3">
       {fields.map((field, index) => (
-        <LabeledRow key={field.id} control={control} name={name} index={index} onRemove={() => remove(index)} />
+        <LabeledRow
+          key={field.id}
+          control={control}
+          name={name}
+          index={index}
+          onRemove={() => remove(index)}
+        />
       ))}
       <Button
         variant="tinted"
         isCompact
         icon="add"
         label={`Add ${title.toLowerCase()}`}
-        onPress={() => append({ label: nextLabel, value: "" }, { focusName: `${name}.${fields.length}.value` })}
+        onPress={() =>
+          append({ label: nextLabel, value: "" }, { focusName: `${name}.${fields.length}.value` })
+        }
         className="self-start"
       />
     </View>

@@ -17,7 +17,9 @@ export function PhotoField({ photoUri, isBusiness, onChange }: PhotoFieldProps) 
   const runAction = useAction();
 
   async function pickPhoto() {
-    const isAllowed = permissions.store.getState().storage === "unavailable" || (await permissions.requestPermission("storage"));
+    const isAllowed =
+      permissions.store.getState().storage === "unavailable" ||
+      (await permissions.requestPermission("storage"));
     if (!isAllowed) throw new UserFacingError("Allow Storage to choose a photo.");
     const image = await services.files.pickImage({ cropToSquare: true });
     if (image) onChange(image.uri);
@@ -25,10 +27,30 @@ export function PhotoField({ photoUri, isBusiness, onChange }: PhotoFieldProps) 
 
   return (
     <View className="items-center gap-1">
-      <Avatar photoUri={photoUri} icon={isBusiness ? "storefront" : "person"} tone="primary" shape={isBusiness ? "square" : "circle"} size={96} />
+      <Avatar
+        photoUri={photoUri}
+        icon={isBusiness ? "storefront" : "person"}
+        tone="primary"
+        shape={isBusiness ? "square" : "circle"}
+        size={96}
+      />
       <View className="flex-row flex-wrap justify-center">
-        <Button variant="plain" isCompact icon="add-a-photo" label={photoUri ? "Change photo" : "Add photo"} onPress={() => runAction(pickPhoto())} />
-        {photoUri && <Button variant="plain" tone="danger" isCompact label="Remove photo" onPress={() => onChange(null)} />}
+        <Button
+          variant="plain"
+          isCompact
+          icon="add-a-photo"
+          label={photoUri ? "Change photo" : "Add photo"}
+          onPress={() => runAction(pickPhoto())}
+        />
+        {photoUri && (
+          <Button
+            variant="plain"
+            tone="danger"
+            isCompact
+            label="Remove photo"
+            onPress={() => onChange(null)}
+          />
+        )}
       </View>
     </View>
   );

@@ -6,7 +6,10 @@ import { useRuntime } from "@/lib/runtime/context";
 
 import { ContactList } from "./contact-list";
 
-interface SearchResultsProps extends Pick<ComponentProps<typeof ContactList>, "entries" | "onSelect" | "onCall"> {
+interface SearchResultsProps extends Pick<
+  ComponentProps<typeof ContactList>,
+  "entries" | "onSelect" | "onCall"
+> {
   query: string;
 }
 
@@ -14,7 +17,13 @@ export function SearchResults({ entries, query, ...rowProps }: SearchResultsProp
   const { homeRegion } = useRuntime().services.config;
   const matches = searchContacts(entries, query, homeRegion);
   if (matches.length === 0) {
-    return <EmptyState icon="person-search" title="No contacts found" message="Try another name, company or number." />;
+    return (
+      <EmptyState
+        icon="person-search"
+        title="No contacts found"
+        message="Try another name, company or number."
+      />
+    );
   }
   return <ContactList entries={matches} hasSections={false} {...rowProps} />;
 }

@@ -23,13 +23,19 @@ export function SpeedDialPickerScreen({ route }: RouteProps<"SpeedDialPicker">) 
       title: name,
       phones,
       onChoose: (number) =>
-        runAction(speedDial.assignKey(digit, number).then(navigation.goBack), { message: `Hold ${digit} to call ${name}` }),
+        runAction(speedDial.assignKey(digit, number).then(navigation.goBack), {
+          message: `Hold ${digit} to call ${name}`,
+        }),
     });
   }
 
   return (
     <Screen title={`Speed dial ${digit}`}>
-      <ContactPicker entries={entries} onSelect={assignContact} onCreate={() => navigation.navigate("ContactEdit", {})} />
+      <ContactPicker
+        entries={entries}
+        onSelect={assignContact}
+        onCreate={() => navigation.navigate("ContactEdit", {})}
+      />
       {phoneSheet}
     </Screen>
   );

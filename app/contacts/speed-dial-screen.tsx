@@ -34,17 +34,42 @@ function SpeedDialRow({ digit }: { digit: string }) {
   return (
     <ListRow
       leading={
-        <View className={cn("h-11 w-11 items-center justify-center rounded-full", number ? "bg-primary" : "border border-border bg-surface")}>
-          <Text variant="title" color={number ? "on-fill" : "foreground"} allowFontScaling={false} className="font-normal">
+        <View
+          className={cn(
+            "h-11 w-11 items-center justify-center rounded-full",
+            number ? "bg-primary" : "border border-border bg-surface",
+          )}
+        >
+          <Text
+            variant="title"
+            color={number ? "on-fill" : "foreground"}
+            allowFontScaling={false}
+            className="font-normal"
+          >
             {digit}
           </Text>
         </View>
       }
-      title={name ?? <Text variant="label" color="primary">Choose a contact</Text>}
+      title={
+        name ?? (
+          <Text variant="label" color="primary">
+            Choose a contact
+          </Text>
+        )
+      }
       subtitle={match && joinDetails(match.phone.label, formattedNumber)}
       accessibilityLabel={`Key ${digit}: ${name ?? "choose a contact"}`}
       onPress={() => navigation.navigate("SpeedDialPicker", { digit })}
-      action={number ? <IconButton icon="close" color="muted" label={`Remove speed dial ${digit}`} onPress={() => clearKey(number)} /> : undefined}
+      action={
+        number ? (
+          <IconButton
+            icon="close"
+            color="muted"
+            label={`Remove speed dial ${digit}`}
+            onPress={() => clearKey(number)}
+          />
+        ) : undefined
+      }
     />
   );
 }

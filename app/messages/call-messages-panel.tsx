@@ -52,12 +52,21 @@ export function CallMessagesPanel({ caller, onClose }: CallMessagesPanelProps) {
   if (!useUnlock(onClose)) return null;
 
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label="Messages" onRequestClose={onClose}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label="Messages"
+      onRequestClose={onClose}
+    >
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         <View className="flex-1 flex-row bg-black/40">
           <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={{ width: BACKDROP_WIDTH }} />
           <Animated.View entering={SlideInRight.duration(200)} style={{ flex: 1 }}>
-            <View className="flex-1 overflow-hidden rounded-l-3xl bg-background" style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}>
+            <View
+              className="flex-1 overflow-hidden rounded-l-3xl bg-background"
+              style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
+            >
               <View className="min-h-[68px] flex-row items-center gap-3 border-b border-border pl-4 pr-2">
                 <CallerAvatar caller={caller} size={40} />
                 <View className="flex-1">
@@ -71,7 +80,12 @@ export function CallMessagesPanel({ caller, onClose }: CallMessagesPanelProps) {
                 <IconButton icon="close" label="Close messages" color="muted" onPress={onClose} />
               </View>
               {number === null ? (
-                <EmptyState icon="speaker-notes-off" tone="muted" title="No number to text" message="This call has no number that can receive messages." />
+                <EmptyState
+                  icon="speaker-notes-off"
+                  tone="muted"
+                  title="No number to text"
+                  message="This call has no number that can receive messages."
+                />
               ) : (
                 <Conversation number={number} />
               )}

@@ -12,7 +12,12 @@ export function ConversationScreen({ route }: RouteProps<"Conversation">) {
   const placeCall = useDialer();
   const { title } = identifyParty({ dialString: number, presentation: "allowed" });
   return (
-    <Screen title={title} actions={<IconButton icon="call" color="primary" label={`Call ${title}`} onPress={() => placeCall(number)} />}>
+    <Screen
+      title={title}
+      actions={
+        <IconButton icon="call" color="primary" label={`Call ${title}`} onPress={() => placeCall(number)} />
+      }
+    >
       <Conversation number={number} />
     </Screen>
   );

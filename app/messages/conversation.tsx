@@ -44,7 +44,8 @@ function MessageHistory({ number }: { number: string }) {
       </Skeleton>
     );
   }
-  if (data.length === 0) return <EmptyState icon="chat" title="No messages yet" message="Write the first one below." />;
+  if (data.length === 0)
+    return <EmptyState icon="chat" title="No messages yet" message="Write the first one below." />;
   return <MessageList messages={data} />;
 }
 
@@ -62,14 +63,31 @@ export function Conversation({ number }: { number: string }) {
 
   function renderContent() {
     if (!capabilities.sendsSms) {
-      return <EmptyState icon="chat" title="Write a message" message="It opens in Messages, ready to send. Your history stays there." />;
+      return (
+        <EmptyState
+          icon="chat"
+          title="Write a message"
+          message="It opens in Messages, ready to send. Your history stays there."
+        />
+      );
     }
     if (!isGranted) {
-      return <PermissionState permission="sms" message="Allow SMS to chat here. Until then, what you write opens in your messaging app." />;
+      return (
+        <PermissionState
+          permission="sms"
+          message="Allow SMS to chat here. Until then, what you write opens in your messaging app."
+        />
+      );
     }
     if (capabilities.readsSms) return <MessageHistory number={number} />;
     if (sentMessages.length > 0) return <MessageList messages={sentMessages} />;
-    return <EmptyState icon="chat" title="Write a message" message="Replies and earlier messages are in your messaging app." />;
+    return (
+      <EmptyState
+        icon="chat"
+        title="Write a message"
+        message="Replies and earlier messages are in your messaging app."
+      />
+    );
   }
 
   return (

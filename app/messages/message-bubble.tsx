@@ -12,7 +12,10 @@ export function MessageBubble({ message, maxLineCount }: { message: SmsMessage; 
     <View
       accessible
       accessibilityHint={isOutgoing ? "Sent" : "Received"}
-      className={cn("max-w-[82%] gap-0.5 rounded-2xl px-3.5 py-2.5", isOutgoing ? "self-end bg-primary" : "self-start border border-border bg-surface")}
+      className={cn(
+        "max-w-[82%] gap-0.5 rounded-2xl px-3.5 py-2.5",
+        isOutgoing ? "self-end bg-primary" : "self-start border border-border bg-surface",
+      )}
     >
       <Text selectable color={isOutgoing ? "on-fill" : "foreground"} numberOfLines={maxLineCount}>
         {message.text}

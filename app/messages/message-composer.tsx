@@ -33,7 +33,9 @@ export function MessageComposer({ number, onSent }: MessageComposerProps) {
 
   return (
     <View className="gap-2 py-2">
-      {send.isError && <Banner icon="error-outline" tone="danger" message="Not sent. Check your signal and try again." />}
+      {send.isError && (
+        <Banner icon="error-outline" tone="danger" message="Not sent. Check your signal and try again." />
+      )}
       <View className="flex-row items-end gap-2 px-4">
         <TextInput
           aria-label="Text message"
@@ -46,7 +48,15 @@ export function MessageComposer({ number, onSent }: MessageComposerProps) {
           onSubmitEditing={() => draft.trim() !== "" && !send.isPending && send.mutate(draft.trim())}
           className="min-h-12 min-w-0 flex-1 rounded-3xl border border-border bg-surface px-4 py-3 text-[15px] text-foreground"
         />
-        <IconButton icon="send" size={20} color="on-fill" label="Send" isDisabled={draft.trim() === "" || send.isPending} onPress={() => send.mutate(draft.trim())} className="bg-primary" />
+        <IconButton
+          icon="send"
+          size={20}
+          color="on-fill"
+          label="Send"
+          isDisabled={draft.trim() === "" || send.isPending}
+          onPress={() => send.mutate(draft.trim())}
+          className="bg-primary"
+        />
       </View>
     </View>
   );

@@ -25,7 +25,15 @@ function MessageHistory({ number }: { number: string }) {
   return (
     <CardSection title="Messages">
       {readsSms && !isGranted && <PermissionRow permission="sms" message="Allow SMS to see messages here" />}
-      {isError && <CardRow icon="refresh" tone="warning" title="Messages didn’t load" subtitle="Try again" onPress={() => refetch()} />}
+      {isError && (
+        <CardRow
+          icon="refresh"
+          tone="warning"
+          title="Messages didn’t load"
+          subtitle="Try again"
+          onPress={() => refetch()}
+        />
+      )}
       {hasMessages && (
         <View className="gap-2 p-3">
           {messages.map((message) => (

@@ -36,25 +36,60 @@ export function QuickRepliesScreen() {
   }
 
   return (
-    <Screen title="Quick replies" footer={<Button icon="add" label="Add a reply" onPress={() => setEditor({ reply: null })} />}>
+    <Screen
+      title="Quick replies"
+      footer={<Button icon="add" label="Add a reply" onPress={() => setEditor({ reply: null })} />}
+    >
       {replies.length === 0 ? (
-        <EmptyState icon="quickreply" title="No quick replies" message="Add one to decline a call with a message." />
+        <EmptyState
+          icon="quickreply"
+          title="No quick replies"
+          message="Add one to decline a call with a message."
+        />
       ) : (
         <ScreenScrollView>
-          <CardSection footer={`Tap Message on a ringing call to send one, or say “decline with ${replies[0]?.text}”.`}>
+          <CardSection
+            footer={`Tap Message on a ringing call to send one, or say “decline with ${replies[0]?.text}”.`}
+          >
             {replies.map((reply, index) => (
               <View key={reply.id} className="flex-row items-center pr-1">
-                <Pressable role="button" aria-label={`Edit ${reply.text}`} onPress={() => setEditor({ reply })} className="min-h-[60px] flex-1 justify-center py-2.5 pl-4 active:opacity-60">
+                <Pressable
+                  role="button"
+                  aria-label={`Edit ${reply.text}`}
+                  onPress={() => setEditor({ reply })}
+                  className="min-h-[60px] flex-1 justify-center py-2.5 pl-4 active:opacity-60"
+                >
                   <Text className="font-medium">{reply.text}</Text>
                 </Pressable>
-                <IconButton icon="arrow-upward" size={20} color="muted" label={`Move up ${reply.text}`} isDisabled={index === 0} onPress={() => moveReply(reply, index - 1)} />
-                <IconButton icon="arrow-downward" size={20} color="muted" label={`Move down ${reply.text}`} isDisabled={index === replies.length - 1} onPress={() => moveReply(reply, index + 1)} />
+                <IconButton
+                  icon="arrow-upward"
+                  size={20}
+                  color="muted"
+                  label={`Move up ${reply.text}`}
+                  isDisabled={index === 0}
+                  onPress={() => moveReply(reply, index - 1)}
+                />
+                <IconButton
+                  icon="arrow-downward"
+                  size={20}
+                  color="muted"
+                  label={`Move down ${reply.text}`}
+                  isDisabled={index === replies.length - 1}
+                  onPress={() => moveReply(reply, index + 1)}
+                />
               </View>
             ))}
           </CardSection>
         </ScreenScrollView>
       )}
-      {editor && <QuickReplyEditor reply={editor.reply} onSave={(text) => saveReply(editor.reply, text)} onDelete={deleteReply} onClose={() => setEditor(null)} />}
+      {editor && (
+        <QuickReplyEditor
+          reply={editor.reply}
+          onSave={(text) => saveReply(editor.reply, text)}
+          onDelete={deleteReply}
+          onClose={() => setEditor(null)}
+        />
+      )}
     </Screen>
   );
 }

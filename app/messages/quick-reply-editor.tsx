@@ -36,11 +36,28 @@ export function QuickReplyEditor({ reply, onSave, onDelete, onClose }: QuickRepl
   );
 
   return (
-    <Sheet title={reply ? "Edit reply" : "New reply"} footer={footer} onClose={isDirty ? () => setIsConfirmingDiscard(true) : onClose}>
+    <Sheet
+      title={reply ? "Edit reply" : "New reply"}
+      footer={footer}
+      onClose={isDirty ? () => setIsConfirmingDiscard(true) : onClose}
+    >
       <View className="px-4">
-        <FormField control={control} name="text" label="Reply" hint={`${text.trim().length} of ${MAX_QUICK_REPLY_LENGTH}`} autoFocus multiline className="min-h-20" />
+        <FormField
+          control={control}
+          name="text"
+          label="Reply"
+          hint={`${text.trim().length} of ${MAX_QUICK_REPLY_LENGTH}`}
+          autoFocus
+          multiline
+          className="min-h-20"
+        />
       </View>
-      {isConfirmingDiscard && <Dialog {...DISCARD_DIALOG} onAnswer={(isConfirmed) => (isConfirmed ? onClose() : setIsConfirmingDiscard(false))} />}
+      {isConfirmingDiscard && (
+        <Dialog
+          {...DISCARD_DIALOG}
+          onAnswer={(isConfirmed) => (isConfirmed ? onClose() : setIsConfirmingDiscard(false))}
+        />
+      )}
     </Sheet>
   );
 }

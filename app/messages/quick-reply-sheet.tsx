@@ -21,7 +21,12 @@ export function QuickReplySheet({ call, onClose }: { call: Call; onClose(): void
           title: text,
           onPress: () => runAction(declineWithReply(runtime, call, text)),
         })),
-        { icon: "edit", tone: "muted", title: "Write your own", onPress: () => runAction(declineAndCompose(runtime, call)) },
+        {
+          icon: "edit",
+          tone: "muted",
+          title: "Write your own",
+          onPress: () => runAction(declineAndCompose(runtime, call)),
+        },
       ]}
     />
   );

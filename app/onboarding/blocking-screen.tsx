@@ -17,7 +17,9 @@ import { OnboardingLayout } from "./onboarding-layout";
 /** Covers the app while a required permission is missing. */
 export function BlockingScreen({ missingNames }: { missingNames: PermissionName[] }) {
   const { permissions, services } = useRuntime();
-  const canPrompt = useStore(permissions.store, (statuses) => missingNames.some((name) => statuses[name] !== "blocked"));
+  const canPrompt = useStore(permissions.store, (statuses) =>
+    missingNames.some((name) => statuses[name] !== "blocked"),
+  );
   const isShortScreen = useIsShortScreen();
   const runAction = useAction();
 
@@ -32,8 +34,17 @@ export function BlockingScreen({ missingNames }: { missingNames: PermissionName[
       }
       footer={
         <>
-          <Button label="Open system settings" onPress={() => runAction(services.permissions.openSystemSettings())} />
-          {canPrompt && <Button variant="plain" label="Ask again" onPress={() => runAction(requestPermissions(permissions, missingNames))} />}
+          <Button
+            label="Open system settings"
+            onPress={() => runAction(services.permissions.openSystemSettings())}
+          />
+          {canPrompt && (
+            <Button
+              variant="plain"
+              label="Ask again"
+              onPress={() => runAction(requestPermissions(permissions, missingNames))}
+            />
+          )}
         </>
       }
     >

@@ -5,7 +5,13 @@ import { useStore } from "zustand";
 
 import { useIsShortScreen } from "@/hooks/use-is-short-screen";
 import { completeOnboarding } from "@/lib/onboarding/complete-onboarding";
-import { getMissingPermissions, isStepNeeded, REQUIRED_PERMISSIONS, STEP_NAMES, type StepName } from "@/lib/onboarding/steps";
+import {
+  getMissingPermissions,
+  isStepNeeded,
+  REQUIRED_PERMISSIONS,
+  STEP_NAMES,
+  type StepName,
+} from "@/lib/onboarding/steps";
 import { runInBackground } from "@/lib/runtime/background";
 import { useRuntime } from "@/lib/runtime/context";
 import { cn } from "@/lib/styles/cn";
@@ -15,9 +21,17 @@ import { OnboardingStep } from "./onboarding-step";
 
 function StepProgress({ stepNumber, stepCount }: { stepNumber: number; stepCount: number }) {
   return (
-    <View accessible role="progressbar" aria-label={`Step ${stepNumber} of ${stepCount}`} className={cn("flex-row gap-1.5 px-6", useIsShortScreen() ? "py-4" : "pb-10 pt-5")}>
+    <View
+      accessible
+      role="progressbar"
+      aria-label={`Step ${stepNumber} of ${stepCount}`}
+      className={cn("flex-row gap-1.5 px-6", useIsShortScreen() ? "py-4" : "pb-10 pt-5")}
+    >
       {Array.from({ length: stepCount }, (_, index) => (
-        <View key={index} className={cn("h-1 flex-1 rounded-full", index < stepNumber ? "bg-primary" : "bg-muted-tint")} />
+        <View
+          key={index}
+          className={cn("h-1 flex-1 rounded-full", index < stepNumber ? "bg-primary" : "bg-muted-tint")}
+        />
       ))}
     </View>
   );
@@ -29,9 +43,12 @@ export function OnboardingGate({ children }: { children: ReactNode }) {
   const { onboarding } = runtime.contacts;
   const { isComplete, answeredSteps } = useStore(onboarding);
   const statuses = useStore(runtime.permissions.store);
-  const isPending = (step: StepName) => !answeredSteps.includes(step) && isStepNeeded(step, statuses, runtime.services.capabilities);
+  const isPending = (step: StepName) =>
+    !answeredSteps.includes(step) && isStepNeeded(step, statuses, runtime.services.capabilities);
   // The progress bar keeps its length when one prompt also grants the permissions of a later step.
-  const [plannedSteps] = useState(() => STEP_NAMES.filter((step) => answeredSteps.includes(step) || isPending(step)));
+  const [plannedSteps] = useState(() =>
+    STEP_NAMES.filter((step) => answeredSteps.includes(step) || isPending(step)),
+  );
 
   const step = isComplete ? undefined : STEP_NAMES.find(isPending);
   const isFinished = !isComplete && step === undefined;
@@ -40,11 +57,14 @@ export function OnboardingGate({ children }: { children: ReactNode }) {
   }, [isFinished, runtime]);
 
   function recordAnswer(answeredStep: StepName) {
-    runInBackground(onboarding.save({ answeredSteps: [...onboarding.getState().answeredSteps, answeredStep] }));
+    runInBackground(
+      onboarding.save({ answeredSteps: [...onboarding.getState().answeredSteps, answeredStep] }),
+    );
   }
 
   const missingNames = getMissingPermissions(statuses, REQUIRED_PERMISSIONS);
-  if (missingNames.length > 0 && (isComplete || answeredSteps.includes("required"))) return <BlockingScreen missingNames={missingNames} />;
+  if (missingNames.length > 0 && (isComplete || answeredSteps.includes("required")))
+    return <BlockingScreen missingNames={missingNames} />;
   if (step === undefined) return children;
   return (
     <View className="flex-1">

@@ -20,7 +20,11 @@ const SHORT_SCREEN_SCALE = 0.64;
 function PictureFrame({ children }: { children: ReactNode }) {
   const scale = useIsShortScreen() ? SHORT_SCREEN_SCALE : 1;
   return (
-    <View aria-hidden className="mx-6 items-center justify-center overflow-hidden rounded-3xl bg-primary-tint" style={{ height: FRAME_HEIGHT * scale }}>
+    <View
+      aria-hidden
+      className="mx-6 items-center justify-center overflow-hidden rounded-3xl bg-primary-tint"
+      style={{ height: FRAME_HEIGHT * scale }}
+    >
       <View className="gap-2.5" style={{ width: PICTURE_WIDTH, transform: [{ scale }] }}>
         {children}
       </View>
@@ -51,7 +55,9 @@ export function OnboardingStep({ step, onAnswered }: { step: StepName; onAnswere
       footer={
         <>
           <Button label={actionLabel} isLoading={request.isPending} onPress={() => request.mutate()} />
-          {names.length > 0 && step !== "required" && <Button variant="plain" label="Not now" onPress={onAnswered} />}
+          {names.length > 0 && step !== "required" && (
+            <Button variant="plain" label="Not now" onPress={onAnswered} />
+          )}
         </>
       }
     >

@@ -13,7 +13,15 @@ export function PermissionStatusRow({ permission }: { permission: PermissionName
   const { icon, name, features } = PERMISSION_TEXTS[permission];
 
   if (isGranted) {
-    return <CardRow icon={icon} tone="success" title={name} subtitle={features} trailing={<Badge tone="success" icon="check" label="On" />} />;
+    return (
+      <CardRow
+        icon={icon}
+        tone="success"
+        title={name}
+        subtitle={features}
+        trailing={<Badge tone="success" icon="check" label="On" />}
+      />
+    );
   }
   const label = status === "blocked" ? "Settings" : "Allow";
   return (
@@ -22,7 +30,15 @@ export function PermissionStatusRow({ permission }: { permission: PermissionName
       tone="warning"
       title={name}
       subtitle={`Off. Limits ${features.charAt(0).toLowerCase()}${features.slice(1)}`}
-      trailing={<Button variant="tinted" isCompact label={label} accessibilityLabel={`${label}: ${name}`} onPress={() => runAction(requestPermission())} />}
+      trailing={
+        <Button
+          variant="tinted"
+          isCompact
+          label={label}
+          accessibilityLabel={`${label}: ${name}`}
+          onPress={() => runAction(requestPermission())}
+        />
+      }
     />
   );
 }

@@ -9,15 +9,39 @@ interface PermissionText {
 }
 
 export const PERMISSION_TEXTS: Record<PermissionName, PermissionText> = {
-  dialerRole: { icon: "verified-user", name: "Default phone app", features: "Caller ID, spam blocking and call screens" },
+  dialerRole: {
+    icon: "verified-user",
+    name: "Default phone app",
+    features: "Caller ID, spam blocking and call screens",
+  },
   phone: { icon: "call", name: "Phone", features: "Making calls and verifying your SIM" },
   contacts: { icon: "people", name: "Contacts", features: "Callers’ names and editing contacts" },
   callLog: { icon: "history", name: "Call log", features: "Showing and deleting recent calls" },
-  notifications: { icon: "notifications", name: "Notifications", features: "Alerts for incoming calls, missed calls and voice messages" },
+  notifications: {
+    icon: "notifications",
+    name: "Notifications",
+    features: "Alerts for incoming calls, missed calls and voice messages",
+  },
   sms: { icon: "chat", name: "SMS", features: "Message history and chat during a call" },
-  location: { icon: "near-me", name: "Location", features: "Distance search, directions, weather and home Wi-Fi calling" },
-  storage: { icon: "folder", name: "Storage", features: "Recordings, themes, photos, voice messages and video calls" },
-  microphone: { icon: "mic", name: "Microphone", features: "Recording, voice commands, voice messages, video and roaming calls" },
+  location: {
+    icon: "near-me",
+    name: "Location",
+    features: "Distance search, directions, weather and home Wi-Fi calling",
+  },
+  storage: {
+    icon: "folder",
+    name: "Storage",
+    features: "Recordings, themes, photos, voice messages and video calls",
+  },
+  microphone: {
+    icon: "mic",
+    name: "Microphone",
+    features: "Recording, voice commands, voice messages, video and roaming calls",
+  },
   camera: { icon: "videocam", name: "Camera", features: "Video calls" },
-  nearbyDevices: { icon: "bluetooth", name: "Nearby devices", features: "Bluetooth headsets in video calls, roaming calls and voice commands" },
+  nearbyDevices: {
+    icon: "bluetooth",
+    name: "Nearby devices",
+    features: "Bluetooth headsets in video calls, roaming calls and voice commands",
+  },
 };

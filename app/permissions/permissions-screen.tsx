@@ -36,7 +36,12 @@ export function PermissionsScreen() {
           );
         })}
         <CardSection footer="Permissions are turned off in system settings.">
-          <CardRow icon="settings" tone="muted" title="Open system settings" onPress={() => runAction(services.permissions.openSystemSettings())} />
+          <CardRow
+            icon="settings"
+            tone="muted"
+            title="Open system settings"
+            onPress={() => runAction(services.permissions.openSystemSettings())}
+          />
         </CardSection>
       </ScreenScrollView>
     </Screen>

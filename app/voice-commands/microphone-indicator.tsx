@@ -20,7 +20,12 @@ export function MicrophoneIndicator({ isListening }: { isListening: boolean }) {
   return (
     <View aria-hidden className="h-28 w-28 items-center justify-center">
       {isListening && <PulsingRing />}
-      <View className={cn("h-[72px] w-[72px] items-center justify-center rounded-full", isListening ? "bg-primary" : "bg-muted-tint")}>
+      <View
+        className={cn(
+          "h-[72px] w-[72px] items-center justify-center rounded-full",
+          isListening ? "bg-primary" : "bg-muted-tint",
+        )}
+      >
         <Icon name={isListening ? "mic" : "mic-off"} size={34} color={isListening ? "on-fill" : "muted"} />
       </View>
     </View>

@@ -37,7 +37,8 @@ function ListeningHint({ call }: { call: Call }) {
     const replies = findSpokenReplies(savedReplies, spokenReply);
     const [reply, otherReply] = replies;
     if (!reply) return setNotice(`That isn’t one of your quick replies. ${hint}`);
-    if (otherReply) return setNotice(`Which one? Say “decline with ${reply.text}” or “decline with ${otherReply.text}”`);
+    if (otherReply)
+      return setNotice(`Which one? Say “decline with ${reply.text}” or “decline with ${otherReply.text}”`);
     runAction(declineWithReply(runtime, call, reply.text));
   }
 
@@ -48,12 +49,18 @@ function ListeningHint({ call }: { call: Call }) {
     else setNotice(`Didn’t catch that. ${hint}`);
   }
 
-  const { status } = useListening({ expectedPhrases: phrases, maxSilenceCount: Infinity, onUtterance: handleUtterance });
+  const { status } = useListening({
+    expectedPhrases: phrases,
+    maxSilenceCount: Infinity,
+    onUtterance: handleUtterance,
+  });
   const text = status === "listening" ? (notice ?? hint) : STATUS_TEXTS[status];
 
   return (
     <View className="min-h-9 flex-row items-center justify-center gap-1.5 px-5" aria-live="polite">
-      {text !== "" && <Icon name={status === "listening" ? "mic" : "mic-off"} size={16} customColor={textColor} />}
+      {text !== "" && (
+        <Icon name={status === "listening" ? "mic" : "mic-off"} size={16} customColor={textColor} />
+      )}
       <CallText variant="detail" numberOfLines={2} className="shrink text-center">
         {text}
       </CallText>

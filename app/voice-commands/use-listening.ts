@@ -4,7 +4,8 @@ import { usePermission } from "@/hooks/use-permission";
 import { useRuntime } from "@/lib/runtime/context";
 import { listenForUtterances } from "@/lib/voice-commands/listen";
 
-export type ListeningStatus = "starting" | "unavailable" | "permissionNeeded" | "listening" | "silent" | "failed";
+export type ListeningStatus =
+  "starting" | "unavailable" | "permissionNeeded" | "listening" | "silent" | "failed";
 
 interface ListeningOptions {
   expectedPhrases: string[];

@@ -27,7 +27,10 @@ const STATUS_TEXTS: Record<ListeningStatus, [title: string, message: string]> = 
   listening: ["Listening…", "Say “call” and a contact’s name."],
   silent: ["Didn’t hear anything", "Move closer to the microphone and try again."],
   failed: ["Couldn’t listen", "Another app may be using the microphone."],
-  permissionNeeded: ["Permission needed", "Allow the microphone to call by voice. What you say stays on this phone."],
+  permissionNeeded: [
+    "Permission needed",
+    "Allow the microphone to call by voice. What you say stays on this phone.",
+  ],
   unavailable: [
     "Not available on this phone",
     "Voice commands need on-device speech recognition in English. Ringwell never sends your voice to a server.",
@@ -50,7 +53,10 @@ export function VoiceDialSheet({ onCall, onClose }: VoiceDialSheetProps) {
     const command = parseCommand(utterance);
     if (command?.type === "call") return findSpokenContacts(contacts, command.name);
     // A name alone answers "Which one?".
-    const matches = findSpokenContacts([...new Set(choices.map(({ contact }) => contact))], normalizePhrase(utterance));
+    const matches = findSpokenContacts(
+      [...new Set(choices.map(({ contact }) => contact))],
+      normalizePhrase(utterance),
+    );
     return matches.length > 0 ? matches : null;
   }
 
@@ -60,7 +66,9 @@ export function VoiceDialSheet({ onCall, onClose }: VoiceDialSheetProps) {
     const [firstMatch, secondMatch] = matches;
     if (firstMatch && !secondMatch) return onCall(firstMatch.phone.number);
     setChoices(matches);
-    setNotice(firstMatch ? null : ["No contact by that name", `Heard “${utterance}”. Try the name as it’s saved.`]);
+    setNotice(
+      firstMatch ? null : ["No contact by that name", `Heard “${utterance}”. Try the name as it’s saved.`],
+    );
   }
 
   const { status, restartListening } = useListening({
@@ -92,7 +100,10 @@ export function VoiceDialSheet({ onCall, onClose }: VoiceDialSheetProps) {
   const [title, message] = (status === "listening" && notice) || STATUS_TEXTS[status];
   const footer =
     (status === "permissionNeeded" && (
-      <Button label={microphone.status === "blocked" ? "Open system settings" : "Allow microphone"} onPress={microphone.requestPermission} />
+      <Button
+        label={microphone.status === "blocked" ? "Open system settings" : "Allow microphone"}
+        onPress={microphone.requestPermission}
+      />
     )) ||
     ((status === "silent" || status === "failed") && <Button label="Try again" onPress={restartListening} />);
 

@@ -44,7 +44,14 @@ export async function seedContacts({ contacts, sms }: Fakes): Promise<void> {
         jobTitle: "Architect",
         emails: [{ label: "Home", value: "maya@example.com" }],
         addresses: [
-          { label: "Home", street: "48 Juniper Lane", city: "San Francisco", region: "CA", postcode: "94110", country: "" },
+          {
+            label: "Home",
+            street: "48 Juniper Lane",
+            city: "San Francisco",
+            region: "CA",
+            postcode: "94110",
+            country: "",
+          },
         ],
       },
     },

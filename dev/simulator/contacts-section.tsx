@@ -15,10 +15,22 @@ export function ContactsSection({ fakes: { speech } }: { fakes: Fakes }) {
   const { isAvailable, isListening } = useStore(speech.store);
   const [phrase, setPhrase] = useState("");
   return (
-    <CardSection title="Voice commands" footer="A phrase is heard while a call rings or the Keypad’s microphone is open.">
-      <ChoiceRow title={isListening ? "Listening" : "Not listening"} values={SAMPLE_PHRASES} onSelect={speech.simulatePhrase} />
+    <CardSection
+      title="Voice commands"
+      footer="A phrase is heard while a call rings or the Keypad’s microphone is open."
+    >
+      <ChoiceRow
+        title={isListening ? "Listening" : "Not listening"}
+        values={SAMPLE_PHRASES}
+        onSelect={speech.simulatePhrase}
+      />
       <View className="p-3">
-        <TextField label="Another phrase (Enter says it)" value={phrase} onChangeText={setPhrase} onSubmitEditing={() => speech.simulatePhrase(phrase)} />
+        <TextField
+          label="Another phrase (Enter says it)"
+          value={phrase}
+          onChangeText={setPhrase}
+          onSubmitEditing={() => speech.simulatePhrase(phrase)}
+        />
       </View>
       <SwitchRow title="On-device recognizer" isOn={isAvailable} onChange={speech.setAvailable} />
     </CardSection>

@@ -32,7 +32,10 @@ export interface ImportContext {
 }
 
 /** A block outranks contacts and the allow list, so somebody else's list must not add those numbers. */
-function findConflict(entry: Exclude<ParsedCell, { type: "problem" }>, context: ImportContext): SkipReason | null {
+function findConflict(
+  entry: Exclude<ParsedCell, { type: "problem" }>,
+  context: ImportContext,
+): SkipReason | null {
   if (entry.type === "prefix") return context.blockedPrefixes.has(entry.value) ? "alreadyBlocked" : null;
   if (context.blockedNumbers.has(entry.value)) return "alreadyBlocked";
   if (context.allowedNumbers.has(entry.value)) return "allowed";

@@ -26,14 +26,18 @@ export function cleanCell(cell = ""): string {
     .trim()
     .replace(/^=?["“](.*)["”]$/, "$1")
     .replace(/^(['’=]|tel:)/i, "")
-    .replace(/^(\+?\d{1,3}(?:[,'’ ]\d{3})+|\+?\d{1,3}(?:,\d{2})+,\d{3}|\+?\d+)(?:[.,]0{1,2})?$/, (_, digits) =>
-      digits.replace(/[^+\d]/g, ""),
+    .replace(
+      /^(\+?\d{1,3}(?:[,'’ ]\d{3})+|\+?\d{1,3}(?:,\d{2})+,\d{3}|\+?\d+)(?:[.,]0{1,2})?$/,
+      (_, digits) => digits.replace(/[^+\d]/g, ""),
     );
 }
 
 /** True for a cleaned cell that is meant as a number, valid or not. */
 export function isNumericCell(cell: string): boolean {
-  return SCIENTIFIC_PATTERN.test(cell) || (/^\P{L}*\d\P{L}*\d\P{L}*\d\P{L}*$/u.test(cell) && !DATE_PATTERN.test(cell));
+  return (
+    SCIENTIFIC_PATTERN.test(cell) ||
+    (/^\P{L}*\d\P{L}*\d\P{L}*\d\P{L}*$/u.test(cell) && !DATE_PATTERN.test(cell))
+  );
 }
 
 /** The digits of a number in scientific notation, or null if the spreadsheet has rounded some away. */
@@ -46,7 +50,11 @@ function parseText(text: string, region: CountryCode): ParsedCell {
   const phoneNumber = /[,;]/.test(text) || DATE_PATTERN.test(text) ? undefined : parseNumber(text, region);
 
   // A spreadsheet drops the plus sign of "+33199001234", and many countries write it as "00".
-  if (/^[\d\s().-]+$/.test(text) && digits.length >= MIN_INTERNATIONAL_DIGIT_COUNT && !phoneNumber?.isValid()) {
+  if (
+    /^[\d\s().-]+$/.test(text) &&
+    digits.length >= MIN_INTERNATIONAL_DIGIT_COUNT &&
+    !phoneNumber?.isValid()
+  ) {
     const internationalNumber = parseNumber(`+${digits.replace(/^00/, "")}`, region);
     if (internationalNumber?.isValid()) {
       return { type: "number", value: internationalNumber.number, isPlusAssumed: !digits.startsWith("00") };

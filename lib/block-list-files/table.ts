@@ -45,7 +45,8 @@ function isNumberCell(cell: string | undefined): boolean {
 function findDelimiter(text: string): string {
   const counts = DELIMITERS.map(
     (delimiter) =>
-      Papa.parse<string[]>(text, { delimiter, preview: SAMPLE_ROW_COUNT }).data.flat().filter(isNumberCell).length,
+      Papa.parse<string[]>(text, { delimiter, preview: SAMPLE_ROW_COUNT }).data.flat().filter(isNumberCell)
+        .length,
   );
   return DELIMITERS[counts.indexOf(Math.max(...counts))] ?? ",";
 }
@@ -75,7 +76,9 @@ function findNumberColumns(rows: TableRow[], header: string[]): NumberColumn[] {
     numberCount: sample.filter(({ cells }) => isNumberCell(cells[index])).length,
   }))
     .filter(({ numberCount }) => numberCount > 0)
-    .sort((left, right) => Number(right.isNamed) - Number(left.isNamed) || right.numberCount - left.numberCount)
+    .sort(
+      (left, right) => Number(right.isNamed) - Number(left.isNamed) || right.numberCount - left.numberCount,
+    )
     .map(({ index, name }) => ({ index, name }));
 }
 
@@ -85,7 +88,9 @@ function splitHeader(rows: TableRow[]): { header: string[]; dataRows: TableRow[]
   const textRows = rows
     .slice(0, Math.max(0, firstNumberIndex))
     .filter(({ cells }) => !cells.map(cleanCell).some(isNumericCell));
-  const namedRows = textRows.filter(({ cells }) => cells.some((cell) => NUMBER_HEADER_PATTERN.test(cell.trim())));
+  const namedRows = textRows.filter(({ cells }) =>
+    cells.some((cell) => NUMBER_HEADER_PATTERN.test(cell.trim())),
+  );
   const headerRow = namedRows.at(-1) ?? textRows.at(-1);
   if (!headerRow) return { header: [], dataRows: rows };
   return { header: headerRow.cells.map(cleanCell), dataRows: rows.slice(rows.indexOf(headerRow) + 1) };
@@ -108,7 +113,9 @@ export function readNumberTable(text: string): NumberTable {
 
   const [firstColumn, ...otherColumns] = findNumberColumns(rows, header);
   if (!firstColumn) {
-    throw new ImportFileError("No phone numbers were found. Use a CSV or text file with one number in each row.");
+    throw new ImportFileError(
+      "No phone numbers were found. Use a CSV or text file with one number in each row.",
+    );
   }
   const countryColumnIndex = COUNTRY_HEADER_PATTERNS.map((pattern) =>
     header.findIndex((name) => pattern.test(name)),

@@ -49,7 +49,9 @@ export function createContactActions({ services, addressBook }: Core, { business
       await contacts.deleteContact(id);
       await addressBook.reloadContacts();
       const { findContact } = addressBook.store.getState();
-      await speedDial.clearNumbers(phones.map(({ number }) => number).filter((number) => !findContact(number)));
+      await speedDial.clearNumbers(
+        phones.map(({ number }) => number).filter((number) => !findContact(number)),
+      );
     },
   };
 }

@@ -20,14 +20,29 @@ export function createFormValues(
   { isBusiness, number = "" }: { isBusiness: boolean; number?: string },
   homeRegion: CountryCode,
 ): ContactFormValues {
-  const isStored = phones.some(({ value }) => getNumberKey(value, homeRegion) === getNumberKey(number, homeRegion));
+  const isStored = phones.some(
+    ({ value }) => getNumberKey(value, homeRegion) === getNumberKey(number, homeRegion),
+  );
   const needsRow = phones.length === 0 || (number !== "" && !isStored);
   const newRow = { label: isBusiness ? "Main" : "Mobile", value: formatNumber(number, homeRegion) };
-  return { isBusiness, givenName, familyName, company, note, emails, photoUri, phones: needsRow ? [...phones, newRow] : phones };
+  return {
+    isBusiness,
+    givenName,
+    familyName,
+    company,
+    note,
+    emails,
+    photoUri,
+    phones: needsRow ? [...phones, newRow] : phones,
+  };
 }
 
 /** A value that another app stored is accepted as it is, so that it never blocks an edit of another field. */
-function createListSchema(storedValues: LabeledValue[], isValid: (value: string) => boolean, message: string) {
+function createListSchema(
+  storedValues: LabeledValue[],
+  isValid: (value: string) => boolean,
+  message: string,
+) {
   const isStored = (value: string) => storedValues.some((stored) => stored.value === value);
   const valueSchema = z
     .string()

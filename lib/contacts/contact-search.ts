@@ -75,6 +75,12 @@ function searchNames(index: ContactEntry[], query: string): ContactEntry[] {
 }
 
 /** Finds a number by any run of its digits, and a name by its words in any order. Names that start with the query come first. */
-export function searchContacts(index: ContactEntry[], query: string, homeRegion: CountryCode): ContactEntry[] {
-  return NUMBER_QUERY_PATTERN.test(query) ? searchNumbers(index, query, homeRegion) : searchNames(index, query);
+export function searchContacts(
+  index: ContactEntry[],
+  query: string,
+  homeRegion: CountryCode,
+): ContactEntry[] {
+  return NUMBER_QUERY_PATTERN.test(query)
+    ? searchNumbers(index, query, homeRegion)
+    : searchNames(index, query);
 }

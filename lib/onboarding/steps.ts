@@ -14,7 +14,13 @@ export const OPTIONAL_PERMISSIONS = [
   "nearbyDevices",
 ] as const satisfies PermissionName[];
 
-export const STEP_NAMES = ["welcome", "dialerRole", "required", "callDirectory", ...OPTIONAL_PERMISSIONS] as const;
+export const STEP_NAMES = [
+  "welcome",
+  "dialerRole",
+  "required",
+  "callDirectory",
+  ...OPTIONAL_PERMISSIONS,
+] as const;
 
 export type StepName = (typeof STEP_NAMES)[number];
 
@@ -32,14 +38,21 @@ export function getStepPermissions(step: StepName): readonly PermissionName[] {
 }
 
 /** False if the step has nothing to ask, because the platform lacks it or it is already granted. */
-export function isStepNeeded(step: StepName, statuses: PermissionStatuses, capabilities: Capabilities): boolean {
+export function isStepNeeded(
+  step: StepName,
+  statuses: PermissionStatuses,
+  capabilities: Capabilities,
+): boolean {
   if (step === "welcome") return true;
   if (step === "callDirectory") return capabilities.hasCallDirectory;
   return getMissingPermissions(statuses, getStepPermissions(step)).length > 0;
 }
 
 /** Shows the system prompts one after another. A permission that is blocked has none, and is left out. */
-export async function requestPermissions(permissions: Permissions, names: readonly PermissionName[]): Promise<void> {
+export async function requestPermissions(
+  permissions: Permissions,
+  names: readonly PermissionName[],
+): Promise<void> {
   for (const name of names) {
     if (permissions.store.getState()[name] !== "blocked") await permissions.requestPermission(name);
   }

@@ -26,7 +26,9 @@ function findByNameAndLabel(contacts: Contact[], spokenName: string): ContactMat
   const [, name, label] = spokenName.match(/^(.+?) (?:at |on )?(mobile|home|work)$/) ?? [];
   if (!name) return [];
   return findByName(contacts, name).flatMap(({ contact }) =>
-    contact.phones.filter((phone) => phone.label.toLowerCase() === label).map((phone) => ({ contact, phone })),
+    contact.phones
+      .filter((phone) => phone.label.toLowerCase() === label)
+      .map((phone) => ({ contact, phone })),
   );
 }
 

@@ -16,15 +16,19 @@ const CONTRACTIONS: [RegExp, string][] = [
 /** The form in which phrases are compared: no case, accents or punctuation, and every contraction applied. */
 export function normalizePhrase(text: string): string {
   const words = splitSearchWords(text.replace(/[.…](?=\p{L}{2})/gu, " ").replace(/&/g, " and "));
-  const phrase = words.map((word) => word.replace(/[^\p{L}\p{M}\p{N}]/gu, "")).filter(Boolean).join(" ");
-  return CONTRACTIONS.reduce((result, [pattern, contraction]) => result.replace(pattern, contraction), phrase);
+  const phrase = words
+    .map((word) => word.replace(/[^\p{L}\p{M}\p{N}]/gu, ""))
+    .filter(Boolean)
+    .join(" ");
+  return CONTRACTIONS.reduce(
+    (result, [pattern, contraction]) => result.replace(pattern, contraction),
+    phrase,
+  );
 }
 
 /** `name` and `reply` are normalized. */
 export type VoiceCommand =
-  | { type: "call"; name: string }
-  | { type: "answer" }
-  | { type: "decline"; reply: string };
+  { type: "call"; name: string } | { type: "answer" } | { type: "decline"; reply: string };
 
 /** Returns null unless the whole utterance is a command, so that a word in passing does nothing. */
 export function parseCommand(utterance: string): VoiceCommand | null {

@@ -27,15 +27,24 @@ function previewText(content: string | Buffer, context = {}) {
 test.each([
   { name: "one number a line", content: "(415) 555-0142\n+1 202 555 0173\n" },
   { name: "one line", content: "4155550142, 2025550173" },
-  { name: "a header and other columns", content: "id,date,phone\n1,2026-01-03,4155550142\n2,2026-02-04,2025550173" },
-  { name: "semicolons under a title", content: "sep=;\r\nSpam, 2026\r\n\r\nName;Tel\r\nA;4155550142\r\nB;2025550173\r\n;\r\n" },
+  {
+    name: "a header and other columns",
+    content: "id,date,phone\n1,2026-01-03,4155550142\n2,2026-02-04,2025550173",
+  },
+  {
+    name: "semicolons under a title",
+    content: "sep=;\r\nSpam, 2026\r\n\r\nName;Tel\r\nA;4155550142\r\nB;2025550173\r\n;\r\n",
+  },
   { name: "UTF-16 with tabs", content: Buffer.from("\uFEFFa\t4155550142\r\nb\t2025550173", "utf16le") },
   { name: "Windows-1252 labels", content: Buffer.from("Café,4155550142\nRené,2025550173", "latin1") },
   { name: "text markers", content: `"=""+14155550142"""\n'2025550173` },
   { name: "number formats", content: '"4,155,550,142"\n2025550173.00' },
   { name: "exact scientific notation", content: "4.155550142E+09\n2.025550173E+09" },
   { name: "direction marks", content: "\u202A+1 (415) 555‑0142\u202C\n\u00A02025550173" },
-  { name: "a timestamp before the named column", content: "time,caller\n1767225600,4155550142\n1767225700,2025550173" },
+  {
+    name: "a timestamp before the named column",
+    content: "time,caller\n1767225600,4155550142\n1767225700,2025550173",
+  },
 ])("reads $name", async ({ content }) => {
   expect(await previewText(content)).toMatchObject({ numbers: NUMBERS, skippedRows: [] });
 });
@@ -48,7 +57,10 @@ test.each(["country_code,number\n33,0199001234", "country,number\nFR,01 99 00 12
 );
 
 test("leaves a foreign number that lost its plus sign for the user to confirm", async () => {
-  expect(await previewText("33199001234")).toMatchObject({ numbers: [], numbersWithoutPlus: ["+33199001234"] });
+  expect(await previewText("33199001234")).toMatchObject({
+    numbers: [],
+    numbersWithoutPlus: ["+33199001234"],
+  });
 });
 
 test.each([
@@ -70,7 +82,10 @@ test.each([
   { context: { allowedNumbers: new Set(NUMBERS) }, expected: "allowed" },
   { context: { isContact: () => true }, expected: "contact" },
 ])("skips a number as $expected", async ({ context, expected }) => {
-  expect(await previewText("4155550142", context)).toMatchObject({ numbers: [], skippedRows: [{ reason: expected }] });
+  expect(await previewText("4155550142", context)).toMatchObject({
+    numbers: [],
+    skippedRows: [{ reason: expected }],
+  });
 });
 
 test.each([
@@ -84,7 +99,9 @@ test.each([
 });
 
 test("no exported cell starts a formula", () => {
-  expect(formatBlockList(NUMBERS, ["+1900"])).toBe(`number\r\n"'+14155550142"\r\n"'+12025550173"\r\n"'+1900*"\r\n`);
+  expect(formatBlockList(NUMBERS, ["+1900"])).toBe(
+    `number\r\n"'+14155550142"\r\n"'+12025550173"\r\n"'+1900*"\r\n`,
+  );
 });
 
 test("an exported list imports again", async () => {
@@ -101,7 +118,9 @@ testWithSampleData.each([
   { name: "fr-community", expected: { rowCount: 23, reasons: ["invalid", "shortCode"] } },
   { name: "example-numbers", expected: { rowCount: 1140, reasons: ["duplicate"] } },
 ])("accounts for every row of the public list $name", async ({ name, expected }) => {
-  const { numbers, numbersWithoutPlus, skippedRows } = await previewFile(readSampleFile(`number-lists/${name}.csv`));
+  const { numbers, numbersWithoutPlus, skippedRows } = await previewFile(
+    readSampleFile(`number-lists/${name}.csv`),
+  );
 
   expect({
     rowCount: numbers.length + numbersWithoutPlus.length + skippedRows.length,

@@ -32,7 +32,9 @@ test("imports a namesake with another number", async () => {
 });
 
 test("names the cause for a file that is not a vCard", async () => {
-  await expect(previewContactImport(createPickedFile("name,phone"), [])).rejects.toThrow("isn’t a contacts file");
+  await expect(previewContactImport(createPickedFile("name,phone"), [])).rejects.toThrow(
+    "isn’t a contacts file",
+  );
 });
 
 test("refuses an oversized file without reading it", async () => {

@@ -122,7 +122,14 @@ describe("writing", () => {
       urls: [{ label: "Other", value: "https://example.com/a,b" }],
       relations: [{ label: "Spouse", value: "Jonah" }],
       addresses: [
-        { label: "Home", street: "1 Pier St", city: "Oakland", region: "CA", postcode: "94607", country: "US" },
+        {
+          label: "Home",
+          street: "1 Pier St",
+          city: "Oakland",
+          region: "CA",
+          postcode: "94607",
+          country: "US",
+        },
       ],
       dates: [
         { label: "Birthday", year: null, month: 2, day: 29 },
@@ -132,7 +139,9 @@ describe("writing", () => {
       isFavorite: true,
     });
 
-    expect(parseFile(formatCard({ record, isBusiness: true }, "AAAA"))).toEqual([{ record, isBusiness: true }]);
+    expect(parseFile(formatCard({ record, isBusiness: true }, "AAAA"))).toEqual([
+      { record, isBusiness: true },
+    ]);
   });
 
   test("any text in a field stays in that field", () => {
@@ -145,7 +154,9 @@ describe("writing", () => {
       fc.property(textArbitrary, (text) => {
         const record = createContactRecord({ givenName: text, familyName: text, company: text, note: text });
 
-        expect(parseFile(formatCard({ record, isBusiness: false }, null))).toEqual([{ record, isBusiness: false }]);
+        expect(parseFile(formatCard({ record, isBusiness: false }, null))).toEqual([
+          { record, isBusiness: false },
+        ]);
       }),
       { seed: 1, numRuns: 300 },
     );

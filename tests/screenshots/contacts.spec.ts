@@ -86,8 +86,18 @@ test("block list import", async ({ openPhone }) => {
   const phone = await openPhone();
   await phone.navigateTo("BlockListImport");
   await captureScreen(phone, "block-list-import");
-  const rows = ["2025550180,2025550190", "2025550181", "2025550180", "4155550142", "2.02555E+09", "33199001234"];
-  await chooseFile(phone, "Choose a file", { name: "spam.csv", content: ["Caller,Call-back", ...rows].join("\n") });
+  const rows = [
+    "2025550180,2025550190",
+    "2025550181",
+    "2025550180",
+    "4155550142",
+    "2.02555E+09",
+    "33199001234",
+  ];
+  await chooseFile(phone, "Choose a file", {
+    name: "spam.csv",
+    content: ["Caller,Call-back", ...rows].join("\n"),
+  });
   await captureScreen(phone, "block-list-import-preview");
   await phone.getByText("Rounded by a spreadsheet").click();
   await captureScreen(phone, "block-list-import-skipped");

@@ -40,10 +40,18 @@ test.each([
   { name: "May", expected: [] },
   { name: "Jonah", expected: [] },
 ])("the spoken name $name means $expected", ({ name, expected }) => {
-  expect(findSpokenContacts(contacts, normalizePhrase(name)).map(({ phone }) => phone.number)).toEqual(expected);
+  expect(findSpokenContacts(contacts, normalizePhrase(name)).map(({ phone }) => phone.number)).toEqual(
+    expected,
+  );
 });
 
-const replies = ["I'm driving", "I'm driving home", "I'm in a meeting", "I'm in class", "Can't talk now. What's up?"];
+const replies = [
+  "I'm driving",
+  "I'm driving home",
+  "I'm in a meeting",
+  "I'm in class",
+  "Can't talk now. What's up?",
+];
 
 test.each([
   { reply: "I am driving", expected: ["I'm driving"] },

@@ -9,7 +9,12 @@ import { PictureBubble, PictureCard, PictureRow, PictureText } from "./parts";
 export function WelcomePicture() {
   return (
     <>
-      <PictureRow avatar={{ name: "Maya Alvarez" }} title="Maya Alvarez" subtitle="In your contacts" className="mr-6" />
+      <PictureRow
+        avatar={{ name: "Maya Alvarez" }}
+        title="Maya Alvarez"
+        subtitle="In your contacts"
+        className="mr-6"
+      />
       <PictureRow
         avatar={{ icon: "gpp-maybe", tone: "danger" }}
         title="Likely scam"
@@ -30,7 +35,9 @@ export function WelcomePicture() {
 
 function CallActionIcon({ isAnswer }: { isAnswer?: boolean }) {
   return (
-    <View className={cn("h-12 w-12 items-center justify-center rounded-full", isAnswer ? "bg-answer" : "bg-end")}>
+    <View
+      className={cn("h-12 w-12 items-center justify-center rounded-full", isAnswer ? "bg-answer" : "bg-end")}
+    >
       <Icon name={isAnswer ? "call" : "call-end"} color="white" />
     </View>
   );
@@ -58,9 +65,24 @@ export function RequiredPicture() {
   const check = <Icon name="check-circle" color="success" />;
   return (
     <>
-      <PictureRow avatar={{ icon: "call", tone: "success" }} title="Phone" subtitle="Make and take calls" trailing={check} />
-      <PictureRow avatar={{ icon: "people", tone: "primary" }} title="Contacts" subtitle="See callers by name" trailing={check} />
-      <PictureRow avatar={{ icon: "history", tone: "warning" }} title="Recent calls" subtitle="Call back in one tap" trailing={check} />
+      <PictureRow
+        avatar={{ icon: "call", tone: "success" }}
+        title="Phone"
+        subtitle="Make and take calls"
+        trailing={check}
+      />
+      <PictureRow
+        avatar={{ icon: "people", tone: "primary" }}
+        title="Contacts"
+        subtitle="See callers by name"
+        trailing={check}
+      />
+      <PictureRow
+        avatar={{ icon: "history", tone: "warning" }}
+        title="Recent calls"
+        subtitle="Call back in one tap"
+        trailing={check}
+      />
     </>
   );
 }
@@ -68,9 +90,24 @@ export function RequiredPicture() {
 export function NotificationsPicture() {
   return (
     <>
-      <PictureRow avatar={{ name: "Jonah Okafor" }} title="Jonah Okafor" subtitle="Incoming call" trailing={<CallActionIcon isAnswer />} />
-      <PictureRow avatar={{ icon: "call-missed", tone: "warning" }} title="Missed call" subtitle="Likely advertising" className="mx-3" />
-      <PictureRow avatar={{ icon: "voicemail", tone: "primary" }} title="Voice message" subtitle="Priya Shah · 0:24" className="mx-6" />
+      <PictureRow
+        avatar={{ name: "Jonah Okafor" }}
+        title="Jonah Okafor"
+        subtitle="Incoming call"
+        trailing={<CallActionIcon isAnswer />}
+      />
+      <PictureRow
+        avatar={{ icon: "call-missed", tone: "warning" }}
+        title="Missed call"
+        subtitle="Likely advertising"
+        className="mx-3"
+      />
+      <PictureRow
+        avatar={{ icon: "voicemail", tone: "primary" }}
+        title="Voice message"
+        subtitle="Priya Shah · 0:24"
+        className="mx-6"
+      />
     </>
   );
 }
@@ -80,7 +117,11 @@ export function MessagesPicture() {
     <>
       <PictureBubble text="Your table is ready at 7." caption="2:14 PM" />
       <PictureBubble text="On my way!" caption="2:15 PM" isOutgoing />
-      <PictureRow avatar={{ icon: "call", tone: "success" }} title="Maya’s Kitchen" subtitle="On a call · 00:42" />
+      <PictureRow
+        avatar={{ icon: "call", tone: "success" }}
+        title="Maya’s Kitchen"
+        subtitle="On a call · 00:42"
+      />
     </>
   );
 }

@@ -37,9 +37,19 @@ export function PictureRow({ avatar, title, subtitle, trailing, className }: Pic
   );
 }
 
-export function PictureBubble({ text, caption, isOutgoing }: { text: string; caption: string; isOutgoing?: boolean }) {
+export function PictureBubble({
+  text,
+  caption,
+  isOutgoing,
+}: {
+  text: string;
+  caption: string;
+  isOutgoing?: boolean;
+}) {
   return (
-    <PictureCard className={cn("px-3.5 py-2.5", isOutgoing ? "self-end border-primary bg-primary" : "self-start")}>
+    <PictureCard
+      className={cn("px-3.5 py-2.5", isOutgoing ? "self-end border-primary bg-primary" : "self-start")}
+    >
       <PictureText color={isOutgoing ? "on-fill" : "foreground"}>{text}</PictureText>
       <PictureText variant="caption" color={isOutgoing ? "on-fill" : "muted"}>
         {caption}
@@ -54,7 +64,11 @@ export function PictureWaveform({ filledCount = BAR_HEIGHTS.length }: { filledCo
   return (
     <View className="h-10 flex-1 flex-row items-center justify-between">
       {BAR_HEIGHTS.map((height, index) => (
-        <View key={index} className={cn("w-1 rounded-full", index < filledCount ? "bg-primary" : "bg-muted-tint")} style={{ height }} />
+        <View
+          key={index}
+          className={cn("w-1 rounded-full", index < filledCount ? "bg-primary" : "bg-muted-tint")}
+          style={{ height }}
+        />
       ))}
     </View>
   );

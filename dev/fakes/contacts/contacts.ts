@@ -36,7 +36,16 @@ function createStoredRecord(id: string, record: ContactRecord): StoredContactRec
 /** `details` holds the fields that a `Contact` lacks. */
 export type SampleContact = Contact & { details?: Partial<ContactRecord> };
 
-function convertToRecord({ id, name, company = "", phones, photoUri, isFavorite, birthday, details }: SampleContact) {
+function convertToRecord({
+  id,
+  name,
+  company = "",
+  phones,
+  photoUri,
+  isFavorite,
+  birthday,
+  details,
+}: SampleContact) {
   const [givenName = "", ...otherNames] = name === company ? [] : name.split(" ");
   const record = createContactRecord({
     givenName,
@@ -75,7 +84,8 @@ export function createFakeContacts() {
       const updated = createStoredRecord(contactId, { ...(await getRecord(contactId)), ...changes });
       store.setState({ records: getRecords().map((record) => (record.id === contactId ? updated : record)) });
     },
-    deleteContact: async (contactId) => store.setState({ records: getRecords().filter(({ id }) => id !== contactId) }),
+    deleteContact: async (contactId) =>
+      store.setState({ records: getRecords().filter(({ id }) => id !== contactId) }),
     async readPhoto(photoUri) {
       const base64 = photoUri.match(/^data:.*?;base64,(.*)$/)?.[1];
       if (!base64) throw new Error(`photoUri must be a base64 data URI, received "${photoUri}"`);

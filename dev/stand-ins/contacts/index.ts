@@ -14,7 +14,8 @@ export function createContactsStandIns({ contacts }: Fakes): Partial<ContactsSer
     contacts: {
       ...contacts,
       createContact: async (record) => contacts.createContact(await embedPhoto(record)),
-      updateContact: async (contactId, changes) => contacts.updateContact(contactId, await embedPhoto(changes)),
+      updateContact: async (contactId, changes) =>
+        contacts.updateContact(contactId, await embedPhoto(changes)),
     },
   };
 }

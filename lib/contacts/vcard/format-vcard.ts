@@ -53,7 +53,11 @@ function createBirthdayProperty(date: LabeledDate): CardProperty {
 function formatProperty(property: CardProperty): string {
   const [name, , , value] = property;
   const definition = { defaultType: "text", ...(Array.isArray(value) && { structuredValue: ";" }) };
-  return ICAL.stringify.property(property, { ...ICAL.design.vcard3, property: { [name]: definition } }, false);
+  return ICAL.stringify.property(
+    property,
+    { ...ICAL.design.vcard3, property: { [name]: definition } },
+    false,
+  );
 }
 
 /** Formats one contact as a vCard 3.0. `photoBase64` is a JPEG. */
@@ -83,7 +87,13 @@ export function formatCard({ record, isBusiness }: Card, photoBase64: string | n
   ];
   const properties = [
     createProperty("fn", getDisplayName(record)),
-    createProperty("n", [record.familyName, record.givenName, record.middleName, record.prefix, record.suffix]),
+    createProperty("n", [
+      record.familyName,
+      record.givenName,
+      record.middleName,
+      record.prefix,
+      record.suffix,
+    ]),
     ...labeledProperties.flatMap(createLabeledProperties),
     ...record.dates.filter(({ label }) => label === BIRTHDAY_LABEL).map(createBirthdayProperty),
     ...optionalProperties.filter(([, , , value]) => String(value) !== ""),

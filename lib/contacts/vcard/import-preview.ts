@@ -43,15 +43,23 @@ function createDuplicateCheck(contacts: Contact[]) {
   }
   return ({ record }: Card) =>
     (contactsByName.get(getNameKey(getDisplayName(record))) ?? []).some(({ phones }) =>
-      record.phones.every(({ value }) => phones.some(({ number }) => getDigitsKey(number) === getDigitsKey(value))),
+      record.phones.every(({ value }) =>
+        phones.some(({ number }) => getDigitsKey(number) === getDigitsKey(value)),
+      ),
     );
 }
 
 /** Sorts the cards of a vCard file into those that an import would add to `contacts` and those it would skip. */
-export async function previewContactImport(file: PickedFile, contacts: Contact[], onProgress?: (fraction: number) => void): Promise<ContactImportPreview> {
+export async function previewContactImport(
+  file: PickedFile,
+  contacts: Contact[],
+  onProgress?: (fraction: number) => void,
+): Promise<ContactImportPreview> {
   const cardLines = splitCards(await readImportFile(file, MAX_FILE_SIZE_MB));
   if (cardLines.length === 0) {
-    throw new ImportFileError("This isn’t a contacts file. Export your contacts as a vCard (.vcf) and choose that.");
+    throw new ImportFileError(
+      "This isn’t a contacts file. Export your contacts as a vCard (.vcf) and choose that.",
+    );
   }
 
   const isDuplicate = createDuplicateCheck(contacts);

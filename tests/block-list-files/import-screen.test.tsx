@@ -1,0 +1,62 @@
+import { screen, userEvent, waitFor } from "@testing-library/react-native";
+
+import { createSampleContact } from "@/dev/sample-data/contacts";
+
+import { createPickedFile } from "../contacts/picked-file";
+import { renderApp } from "../support/render-app";
+
+const getBlockedNumbers = ({ runtime }) => [...runtime.lists.store.getState().blockedNumbers];
+
+async function pressButton(name) {
+  await userEvent.press(await screen.findByRole("button", { name }));
+}
+
+async function previewFile(content) {
+  const contacts = [createSampleContact("Maya Alvarez", "(415) 555-0142")];
+  const phone = await renderApp({ route: "BlockListImport", contacts });
+  phone.files.nextPick.file = createPickedFile(content);
+  await pressButton("Choose a file");
+  return phone;
+}
+
+test("blocks nothing until the preview is confirmed", async () => {
+  const phone = await previewFile("2025550180\n2025550181");
+  expect(await screen.findByText("2 numbers to block")).toBeVisible();
+  expect(getBlockedNumbers(phone)).toEqual([]);
+
+  await pressButton("Block 2 numbers");
+
+  await waitFor(() => expect(getBlockedNumbers(phone)).toEqual(["+12025550180", "+12025550181"]));
+});
+
+test("a reason lists its skipped rows", async () => {
+  await previewFile("2025550180\n4155550142");
+
+  await pressButton(/In your contacts/);
+
+  expect(await screen.findByText("Row 2")).toBeVisible();
+});
+
+test("imports another column", async () => {
+  const phone = await previewFile("Caller,Call-back\n2025550180,2025550190");
+
+  await userEvent.press(await screen.findByRole("radio", { name: "Call-back" }));
+  await pressButton("Block 1 number");
+
+  await waitFor(() => expect(getBlockedNumbers(phone)).toEqual(["+12025550190"]));
+});
+
+test("undo removes what the import added", async () => {
+  const phone = await previewFile("2025550180");
+  await pressButton("Block 1 number");
+
+  await pressButton("Undo");
+
+  await waitFor(() => expect(getBlockedNumbers(phone)).toEqual([]));
+});
+
+test("names the cause for a file without numbers", async () => {
+  await previewFile("name\nMaya");
+
+  expect(await screen.findByText(/No phone numbers were found/)).toBeVisible();
+});
