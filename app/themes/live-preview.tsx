@@ -5,7 +5,7 @@ import type { CallStyle } from "@/components/calls/call-style";
 import { useRuntime } from "@/lib/runtime/context";
 import type { PickedImage } from "@/lib/services/files";
 import { calculateCropRect, type Framing } from "@/lib/themes/crop";
-import { calculateScrimOpacity } from "@/lib/themes/scrim";
+import { calculateScrimOpacities } from "@/lib/themes/scrim";
 import { measurePixels } from "@/lib/themes/theme-image";
 
 import { CropFrame } from "./crop-frame";
@@ -43,7 +43,7 @@ export function LivePreview({ photo, framing, callStyle, onFramingChange }: Live
       frame={{ width: SAMPLE_SIZE.width * scale, height: SAMPLE_SIZE.height * scale }}
       onChange={onFramingChange}
     >
-      <Scrim textColor={callStyle.textColor} opacity={calculateScrimOpacity(pixels, callStyle.textColor)} />
+      <Scrim textColor={callStyle.textColor} opacity={calculateScrimOpacities(pixels, callStyle.textColor).ringingScrimOpacity} />
       <View
         className="pointer-events-none absolute pb-8 pt-12"
         style={{ ...SAMPLE_SIZE, transform: [{ scale }], transformOrigin: "top left" }}

@@ -50,7 +50,7 @@ export function TextColorField({ control }: { control: Control<ThemeFields> }) {
             )}
           >
             <View
-              className="flex-1 items-center justify-center rounded-full border border-[#8080804D]"
+              className="flex-1 items-center justify-center rounded-full border border-[#80808080]"
               style={{ backgroundColor: value }}
             >
               {isSelected && <Icon name="check" size={18} color={isLightColor(value) ? "ink" : "white"} />}

@@ -165,7 +165,7 @@ export function ThemeEditorScreen({ navigation, route }: RouteProps<"ThemeEditor
             control={control}
             name="name"
             label="Name"
-            placeholder="Summer at the lake"
+            placeholder="Name your theme"
             autoCapitalize="sentences"
             enterKeyHint="done"
           />

@@ -60,7 +60,7 @@ export function ThemeTile({ theme, isSelected, isInUse, onPress }: ThemeTileProp
         {name}
         {isInUse && (
           <Text variant="detail" color="success" className="font-normal">
-            {" · In\u00A0use"}
+            {" ·\u00A0In\u00A0use"}
           </Text>
         )}
       </Text>

@@ -8,8 +8,10 @@ import type { RouteProps } from "@/app/navigation/area";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { Chip, ChipRow } from "@/components/ui/chip";
+import { Icon } from "@/components/ui/icon";
 import { IconButton } from "@/components/ui/icon-button";
 import { Screen } from "@/components/ui/screen";
+import { Text } from "@/components/ui/text";
 import { useAction } from "@/hooks/use-action";
 import { ACCOUNT_QUERY_KEY } from "@/lib/api/query-client";
 import { useRuntime } from "@/lib/runtime/context";
@@ -85,13 +87,14 @@ export function ThemesScreen({ navigation, route }: RouteProps<"Themes">) {
         className="flex-1 px-2"
         onPress={() => setIsPreviewOpen(true)}
       />
-      <Button
-        label={isApplied ? "In use" : "Apply"}
-        accessibilityLabel={isApplied ? undefined : `Apply ${selected.name}`}
-        isDisabled={isApplied}
-        className="flex-1 px-2"
-        onPress={applySelected}
-      />
+      {isApplied ? (
+<View className="min-h-[52px] flex-1 flex-row items-center justify-center gap-1.5 rounded-2xl bg-success-tint px-2">
+<Icon name="check" size={20} color="success" />
+<Text variant="label" color="success" className="shrink font-semibold">In use</Text>
+</View>
+) : (
+<Button label="Apply" accessibilityLabel={`Apply ${selected.name}`} className="flex-1 px-2" onPress={applySelected} />
+)}
     </View>
   );
 

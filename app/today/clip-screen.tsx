@@ -28,7 +28,7 @@ export function ClipScreen({ route }: RouteProps<"Clip">) {
       ) : (
         <ScreenScrollView>
           <View className="aspect-video bg-black">
-            <services.ClipView url={url} isPaused={hasCall} onError={() => setHasFailed(true)} />
+            <services.ClipView url={url} isInterrupted={hasCall} onError={() => setHasFailed(true)} />
           </View>
           <View className="gap-1 px-5 pt-4">
             <Text role="heading" variant="title">

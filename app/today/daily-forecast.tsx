@@ -36,15 +36,15 @@ export function DailyForecast({ days, region }: DailyForecastProps) {
         key={date}
         accessible
         aria-label={description}
-        className="min-h-10 flex-row items-center gap-2 px-4"
+        className="min-h-11 flex-row items-center gap-2 px-4"
       >
-        <Text color="white" className="w-14 font-medium" maxFontSizeMultiplier={1.2}>
+        <Text color="white" className="w-12 font-medium" maxFontSizeMultiplier={1.2}>
           {label}
         </Text>
-        <WeatherIcon condition={condition} isDay size={26} />
-        <Text variant="caption" color="white" className="w-9" maxFontSizeMultiplier={1.1}>
-          {chance}
-        </Text>
+        <View className="w-10 items-center">
+<WeatherIcon condition={condition} isDay size={26} />
+{chance && <Text variant="caption" color="white" className="-mt-0.5" maxFontSizeMultiplier={1.1}>{chance}</Text>}
+</View>
         <Text color="white" className="w-9 text-right" maxFontSizeMultiplier={1.2}>
           {low}
         </Text>

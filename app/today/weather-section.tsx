@@ -30,7 +30,7 @@ function LocationRequestCard() {
             See your local weather
           </Text>
           <Text variant="detail" color="muted">
-            Only your approximate area is used, and it isn’t linked to you.
+            Only your approximate area is used, never your exact position.
           </Text>
         </View>
       </View>

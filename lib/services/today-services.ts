@@ -7,7 +7,8 @@ import type { ThemeFileStore } from "./theme-files";
 
 export interface ClipViewProps {
   url: string;
-  isPaused: boolean;
+  /** Pauses the video. It stays paused until the user resumes it. */
+  isInterrupted: boolean;
   onError(): void;
 }
 

@@ -9,7 +9,7 @@ import type { Core } from "@/lib/runtime/core";
 import type { CropRect } from "@/lib/services/image-editor";
 import { loadPersistedStore } from "@/lib/storage/persisted-store";
 
-import { calculateScrimOpacity } from "./scrim";
+import { calculateScrimOpacities } from "./scrim";
 import type { ThemeFields } from "./theme-form";
 import { measurePixels, renderThemeImage } from "./theme-image";
 import { loadThemePictures } from "./theme-pictures";
@@ -65,11 +65,8 @@ export async function loadOwnThemes({ services, api, session, addCleanup }: Core
       : previous && { mediaId: previous.mediaId, uri: photoUri };
     if (!background) throw new RangeError(`crop is required for the new theme ${id}`);
 
-    const scrimOpacity = calculateScrimOpacity(
-      await measurePixels(services.imageEditor, background.uri),
-      fields.textColor,
-    );
-    const body = { ...fields, mediaId: background.mediaId, scrimOpacity };
+    const pixels = await measurePixels(services.imageEditor, background.uri);
+    const body = { ...fields, ...calculateScrimOpacities(pixels, fields.textColor), mediaId: background.mediaId };
     const saved = await readData(api.PUT("/themes/{id}", { params: { path: { id } }, body }));
     await replaceThemes(
       previous ? themes.map((theme) => (theme === previous ? saved : theme)) : [saved, ...themes],

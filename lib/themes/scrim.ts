@@ -2,6 +2,9 @@
 const TARGET_CONTRAST = 5;
 const OPACITY_STEP_COUNT = 50;
 
+/** The fractions of the screen's height between which a ringing call has no text. */
+const TEXT_FREE_BAND = { start: 30 / 64, end: 47 / 64 };
+
 /** Red, green and blue, each from 0 to 255. */
 export type Rgb = [number, number, number];
 
@@ -33,7 +36,7 @@ export function getScrimColor(textColor: string): string {
 }
 
 /** Returns the lowest opacity of `getScrimColor(textColor)` at which the text is readable on all `pixels`. */
-export function calculateScrimOpacity(pixels: Rgb[], textColor: string): number {
+function calculateScrimOpacity(pixels: Rgb[], textColor: string): number {
   const textLuminance = calculateLuminance(parseHexColor(textColor));
   const isLightText = isLightColor(textColor);
   const scrimChannel = isLightText ? 0 : 255;
@@ -50,6 +53,18 @@ export function calculateScrimOpacity(pixels: Rgb[], textColor: string): number 
     while (step < OPACITY_STEP_COUNT && !isReadable(pixel, step / OPACITY_STEP_COUNT)) step += 1;
   }
   return step / OPACITY_STEP_COUNT;
+}
+
+/** The scrims of a picture whose `pixels` are listed row by row. */
+export function calculateScrimOpacities(pixels: Rgb[], textColor: string) {
+  const pixelsUnderText = [
+    ...pixels.slice(0, TEXT_FREE_BAND.start * pixels.length),
+    ...pixels.slice(TEXT_FREE_BAND.end * pixels.length),
+  ];
+  return {
+    scrimOpacity: calculateScrimOpacity(pixels, textColor),
+    ringingScrimOpacity: calculateScrimOpacity(pixelsUnderText, textColor),
+  };
 }
 
 /** Splits decoded RGBA bytes into pixels. */

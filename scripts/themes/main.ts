@@ -5,7 +5,7 @@ import { format, resolveConfig } from "prettier";
 import sharp, { type Sharp } from "sharp";
 
 import { MEASUREMENT_SIZE, THEME_IMAGE_SIZE, THUMBNAIL_SIZE } from "../../lib/themes/image-size";
-import { calculateScrimOpacity, listPixels } from "../../lib/themes/scrim";
+import { calculateScrimOpacities, listPixels } from "../../lib/themes/scrim";
 import { Canvas } from "./canvas";
 import { abstractDrawings } from "./collections/abstract";
 import { cityDrawings } from "./collections/city";
@@ -18,9 +18,6 @@ import type { Drawing } from "./drawing";
 const OUTPUT_DIRECTORY = "assets/themes";
 const CATALOG_PATH = "lib/themes/built-in-themes.generated.ts";
 
-/** The rows of a measurement that hold no text while a call rings. */
-const TEXT_FREE_ROWS = { start: 30, end: 47 };
-
 const COLLECTIONS = {
   Abstract: abstractDrawings,
   Nature: natureDrawings,
@@ -32,14 +29,7 @@ const COLLECTIONS = {
 
 async function measureScrimOpacities(image: Sharp, textColor: string) {
   const pixels = listPixels(await image.clone().resize(MEASUREMENT_SIZE).ensureAlpha().raw().toBuffer());
-  const pixelsUnderText = pixels.filter((_, index) => {
-    const row = Math.floor(index / MEASUREMENT_SIZE.width);
-    return row < TEXT_FREE_ROWS.start || row >= TEXT_FREE_ROWS.end;
-  });
-  return {
-    ringingScrimOpacity: calculateScrimOpacity(pixelsUnderText, textColor),
-    scrimOpacity: calculateScrimOpacity(pixels, textColor),
-  };
+  return calculateScrimOpacities(pixels, textColor);
 }
 
 /** Writes the image and the thumbnail of `drawing`, and returns its catalog entry as source code. */

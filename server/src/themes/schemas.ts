@@ -12,6 +12,7 @@ export const themeInputSchema = z.object({
   textColor: z.string().regex(/^#[0-9A-Fa-f]{6}$/, "must have the form #RRGGBB"),
   buttonStyle: z.enum(buttonStyle.enumValues),
   scrimOpacity: z.number().min(0).max(1).describe("The black or white overlay that keeps textColor readable"),
+  ringingScrimOpacity: z.number().min(0).max(1).describe("The same for a ringing call, which has less text"),
 });
 
 export type ThemeInput = z.infer<typeof themeInputSchema>;

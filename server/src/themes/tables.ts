@@ -21,6 +21,7 @@ export const themes = pgTable(
     textColor: text("text_color").notNull(),
     buttonStyle: buttonStyle("button_style").notNull(),
     scrimOpacity: doublePrecision("scrim_opacity").notNull(),
+    ringingScrimOpacity: doublePrecision("ringing_scrim_opacity").notNull(),
     createdAt: defineTimestamp("created_at").notNull(),
   },
   (table) => [

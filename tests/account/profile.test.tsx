@@ -1,0 +1,77 @@
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+
+import { renderApp } from "../support/render-app";
+import { pressControl } from "../themes/support";
+
+function serveAccount({ api }) {
+  api.setHandler("PATCH /me", api.requireUser((user, { body }) => ({ ...user, ...body })));
+  api.setHandler("DELETE /me", api.requireUser(api.revokeTokens));
+}
+
+async function openProfile() {
+  const phone = await renderApp({ route: "Profile", user: true, prepare: serveAccount });
+  return { ...phone, getUser: () => phone.runtime.session.store.getState().user };
+}
+
+async function typeName(name) {
+  await pressControl("button", /Display name/);
+  fireEvent.changeText(screen.getByLabelText("Display name"), name);
+}
+
+test("saves the display name", async () => {
+  const { getUser } = await openProfile();
+
+  await typeName(" Mina Reyes ");
+  await pressControl("button", "Save");
+
+  await waitFor(() => expect(getUser().displayName).toBe("Mina Reyes"));
+});
+
+test("keeps the typed name when the save fails", async () => {
+  const { api } = await openProfile();
+  api.setReachable(false);
+
+  await typeName("Mina");
+  await pressControl("button", "Save");
+
+  expect(await screen.findByText("Can’t reach Ringwell. Try again.")).toBeVisible();
+  expect(screen.getByDisplayValue("Mina")).toBeVisible();
+});
+
+test("signs out after a confirmation", async () => {
+  const { getUser } = await openProfile();
+
+  await pressControl("button", "Sign out");
+  fireEvent.press(screen.getAllByRole("button", { name: "Sign out" }).at(-1));
+
+  await waitFor(() => expect(getUser()).toBeNull());
+});
+
+test("offers the export in the share sheet", async () => {
+  const { files } = await openProfile();
+
+  await pressControl("button", /Export my data/);
+
+  await waitFor(() => expect(files.sharedFiles).toMatchObject([{ mimeType: "application/zip" }]));
+});
+
+test("signs out once the account is deleted", async () => {
+  const { getUser } = await openProfile();
+
+  await pressControl("button", "Delete account");
+  await pressControl("button", "Delete my account");
+
+  expect(await screen.findByText("Your account is deleted")).toBeVisible();
+  expect(getUser()).toBeNull();
+});
+
+test("stays signed in, and says so, when the deletion fails", async () => {
+  const { api, getUser } = await openProfile();
+  api.setReachable(false);
+
+  await pressControl("button", "Delete account");
+  await pressControl("button", "Delete my account");
+
+  expect(await screen.findByText("Can’t reach Ringwell. Try again.")).toBeVisible();
+  expect(getUser()).not.toBeNull();
+});

@@ -1,0 +1,115 @@
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+
+import { renderApp } from "../support/render-app";
+import { pressControl, serveThemes } from "./support";
+
+async function openEditorWithPhoto() {
+  let themesById;
+  const phone = await renderApp({ route: "Themes", user: true, prepare: (fakes) => void (themesById = serveThemes(fakes)) });
+  await pressControl("button", "Create");
+  await pressControl("button", "Choose a photo");
+  return { ...phone, listStoredThemes: () => [...themesById.values()] };
+}
+
+async function saveAs(name) {
+  fireEvent.changeText(await screen.findByLabelText("Name"), name);
+  await pressControl("button", "Save and apply");
+}
+
+async function createLakeTheme() {
+  const phone = await openEditorWithPhoto();
+  await saveAs("Lake");
+  await screen.findByRole("radio", { name: "Lake, in use" });
+  return phone;
+}
+
+test("asks a guest to sign in", async () => {
+  await renderApp({ route: "ThemeEditor", params: {} });
+
+  expect(screen.getByText("Sign in to continue")).toBeVisible();
+});
+
+test("saves the chosen text color and button style", async () => {
+  const { listStoredThemes } = await openEditorWithPhoto();
+
+  await pressControl("radio", "Navy");
+  await pressControl("radio", "Square");
+  await saveAs("Lake");
+
+  await waitFor(() => expect(listStoredThemes()).toMatchObject([{ textColor: "#0E2148", buttonStyle: "square" }]));
+});
+
+test("darkens a white photo under white text", async () => {
+  const { listStoredThemes } = await createLakeTheme();
+
+  expect(listStoredThemes()[0].ringingScrimOpacity).toBeGreaterThan(0.5);
+});
+
+test.each([
+  { name: " ", expected: "Give your theme a name." },
+  { name: "x".repeat(31), expected: "Use at most 30 characters." },
+])("refuses a name with: $expected", async ({ name, expected }) => {
+  await openEditorWithPhoto();
+
+  await saveAs(name);
+
+  expect(await screen.findByText(expected)).toBeVisible();
+});
+
+test("keeps the draft after a failed save, and saves it on the next try", async () => {
+  const { api, listStoredThemes } = await openEditorWithPhoto();
+  api.setReachable(false);
+  await saveAs("Lake");
+  await screen.findByText("Can’t reach Ringwell. Try again.");
+
+  api.setReachable(true);
+  await pressControl("button", "Save and apply");
+
+  await waitFor(() => expect(listStoredThemes()).toMatchObject([{ name: "Lake" }]));
+});
+
+test("asks before it discards a photo", async () => {
+  await openEditorWithPhoto();
+
+  await pressControl("button", "Back");
+
+  expect(await screen.findByText("Discard changes?")).toBeVisible();
+});
+
+test("renames a theme without uploading its picture again", async () => {
+  const { fileUploader } = await createLakeTheme();
+
+  await pressControl("button", "Edit Lake");
+  await saveAs("Sea");
+
+  expect(await screen.findByRole("radio", { name: "Sea, in use" })).toBeVisible();
+  expect(fileUploader.uploads).toHaveLength(1);
+});
+
+test("returns to the default theme when the applied one is deleted", async () => {
+  await createLakeTheme();
+
+  await pressControl("button", "Edit Lake");
+  await pressControl("button", "Delete theme");
+  await pressControl("button", "Delete");
+
+  expect(await screen.findByRole("radio", { name: "Aurora, in use" })).toBeVisible();
+});
+
+test("removes the user's pictures from the phone on sign-out", async () => {
+  const { runtime, themeFiles } = await createLakeTheme();
+
+  await act(() => runtime.session.signOut());
+
+  await waitFor(async () => expect(await themeFiles.listFiles()).toEqual({}));
+});
+
+test("applies the user's theme again after the next sign-in", async () => {
+  const { runtime } = await createLakeTheme();
+  const credentials = runtime.session.store.getState();
+  await act(() => runtime.session.signOut());
+
+  await act(() => runtime.session.saveCredentials(credentials));
+
+  expect(await screen.findByRole("radio", { name: "Lake, in use" })).toBeVisible();
+});
