@@ -1,41 +1,24 @@
-import { View } from "react-native";
-
 import type { RouteProps } from "@/app/navigation/area";
 import { VerificationReminder } from "@/app/operator/verification-reminder";
-import { Avatar } from "@/components/ui/avatar";
 import { Badge } from "@/components/ui/badge";
-import { Button } from "@/components/ui/button";
 import { CardSection } from "@/components/ui/card";
 import { CardRow } from "@/components/ui/card-row";
 import { Screen, ScreenScrollView } from "@/components/ui/screen";
-import { Text } from "@/components/ui/text";
 import { useUser } from "@/hooks/use-user";
-import { formatNumber } from "@/lib/numbers/phone-number";
-import { useRuntime } from "@/lib/runtime/context";
+import { useCallTheme } from "@/lib/themes/use-call-theme";
 import { useUnheardCount } from "@/lib/voice-messages/use-unheard-count";
 
+import { AccountHeader } from "./account-header";
+
 export function AccountScreen({ navigation }: RouteProps<"Account">) {
-  const { homeRegion } = useRuntime().services.config;
   const user = useUser();
+  const theme = useCallTheme(null);
   const unheardCount = useUnheardCount();
 
   return (
     <Screen title="Account">
       <ScreenScrollView>
-        <View className="items-center gap-0.5 px-5 pb-2">
-          <Avatar name={user?.displayName} tone="primary" size={80} />
-          <Text role="heading" variant="title" className="pt-2.5 text-center">
-            {user ? user.displayName || "Signed in" : "Guest"}
-          </Text>
-          <Text color="muted" className="text-center">
-            {user
-              ? formatNumber(user.authSubject, homeRegion)
-              : "Sign in to share reports and make video calls."}
-          </Text>
-          {!user && (
-            <Button label="Sign in" className="mt-3 px-10" onPress={() => navigation.navigate("SignIn")} />
-          )}
-        </View>
+        <AccountHeader />
         <VerificationReminder />
         <CardSection>
           <CardRow icon="graphic-eq" title="Recordings" onPress={() => navigation.navigate("Recordings")} />
@@ -49,6 +32,7 @@ export function AccountScreen({ navigation }: RouteProps<"Account">) {
             icon="palette"
             tone="warning"
             title="Call themes"
+            value={theme.name}
             onPress={() => navigation.navigate("Themes")}
           />
         </CardSection>

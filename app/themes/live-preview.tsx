@@ -43,7 +43,10 @@ export function LivePreview({ photo, framing, callStyle, onFramingChange }: Live
       frame={{ width: SAMPLE_SIZE.width * scale, height: SAMPLE_SIZE.height * scale }}
       onChange={onFramingChange}
     >
-      <Scrim textColor={callStyle.textColor} opacity={calculateScrimOpacities(pixels, callStyle.textColor).ringingScrimOpacity} />
+      <Scrim
+        textColor={callStyle.textColor}
+        opacity={calculateScrimOpacities(pixels, callStyle.textColor).ringingScrimOpacity}
+      />
       <View
         className="pointer-events-none absolute pb-8 pt-12"
         style={{ ...SAMPLE_SIZE, transform: [{ scale }], transformOrigin: "top left" }}

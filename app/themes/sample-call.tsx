@@ -1,10 +1,25 @@
 import { View } from "react-native";
 
 import { CallButton } from "@/components/calls/call-button";
-import { CallStyleContext, type CallStyle } from "@/components/calls/call-style";
+import { CallStyleContext, useCallStyle, type CallStyle } from "@/components/calls/call-style";
 import { CallText } from "@/components/calls/call-text";
 import { Avatar } from "@/components/ui/avatar";
+import { Icon } from "@/components/ui/icon";
 import type { Contact } from "@/lib/contacts/contact";
+
+const EMBLEM_SIZE = 104;
+
+function AnonymousEmblem() {
+  const { textColor, glass } = useCallStyle();
+  return (
+    <View
+      className="items-center justify-center rounded-full border"
+      style={{ ...glass, width: EMBLEM_SIZE, height: EMBLEM_SIZE }}
+    >
+      <Icon name="person" size={EMBLEM_SIZE / 2} customColor={textColor} />
+    </View>
+  );
+}
 
 function ignorePress(): void {}
 
@@ -16,7 +31,7 @@ export function SampleCall({ callStyle, contact }: { callStyle: CallStyle; conta
         <CallText variant="detail" className="pb-5">
           Incoming call
         </CallText>
-        <Avatar name={contact?.name} photoUri={contact?.photoUri} tone="primary" size={96} />
+        {contact?.photoUri ? <Avatar photoUri={contact.photoUri} size={EMBLEM_SIZE} /> : <AnonymousEmblem />}
         <CallText variant="headline" className="pt-5 text-center" numberOfLines={2}>
           {contact?.name ?? "Caller’s name"}
         </CallText>

@@ -88,13 +88,20 @@ export function ThemesScreen({ navigation, route }: RouteProps<"Themes">) {
         onPress={() => setIsPreviewOpen(true)}
       />
       {isApplied ? (
-<View className="min-h-[52px] flex-1 flex-row items-center justify-center gap-1.5 rounded-2xl bg-success-tint px-2">
-<Icon name="check" size={20} color="success" />
-<Text variant="label" color="success" className="shrink font-semibold">In use</Text>
-</View>
-) : (
-<Button label="Apply" accessibilityLabel={`Apply ${selected.name}`} className="flex-1 px-2" onPress={applySelected} />
-)}
+        <View className="min-h-[52px] flex-1 flex-row items-center justify-center gap-1.5 rounded-2xl bg-success-tint px-2">
+          <Icon name="check" size={20} color="success" />
+          <Text variant="label" color="success" className="shrink font-semibold">
+            In use
+          </Text>
+        </View>
+      ) : (
+        <Button
+          label="Apply"
+          accessibilityLabel={`Apply ${selected.name}`}
+          className="flex-1 px-2"
+          onPress={applySelected}
+        />
+      )}
     </View>
   );
 

@@ -1,4 +1,5 @@
 import { AboutScreen } from "@/app/account/about-screen";
+import { AccountScreen } from "@/app/account/account-screen";
 import { LicensesScreen } from "@/app/account/licenses-screen";
 import { ProfileScreen } from "@/app/account/profile-screen";
 import type { AppArea } from "@/app/navigation/area";
@@ -27,6 +28,7 @@ declare global {
 export const todayArea: AppArea = {
   tab: { name: "Today", icon: "wb-sunny", getComponent: () => TodayScreen },
   screens: {
+    Account: () => AccountScreen,
     Profile: () => ProfileScreen,
     About: () => AboutScreen,
     Licenses: () => LicensesScreen,

@@ -42,9 +42,13 @@ export function DailyForecast({ days, region }: DailyForecastProps) {
           {label}
         </Text>
         <View className="w-10 items-center">
-<WeatherIcon condition={condition} isDay size={26} />
-{chance && <Text variant="caption" color="white" className="-mt-0.5" maxFontSizeMultiplier={1.1}>{chance}</Text>}
-</View>
+          <WeatherIcon condition={condition} isDay size={26} />
+          {chance && (
+            <Text variant="caption" color="white" className="-mt-0.5" maxFontSizeMultiplier={1.1}>
+              {chance}
+            </Text>
+          )}
+        </View>
         <Text color="white" className="w-9 text-right" maxFontSizeMultiplier={1.2}>
           {low}
         </Text>

@@ -44,7 +44,11 @@ export function WeatherIcon({ condition, isDay, size }: WeatherIconProps) {
   return (
     <Svg aria-hidden width={size} height={size} viewBox="0 0 48 48">
       {condition === "clear" && renderSky(isDay)}
-      {condition === "partlyCloudy" && <G transform={isDay ? "translate(16 2) scale(0.66)" : "translate(22 -1) scale(0.56)"}>{renderSky(isDay)}</G>}
+      {condition === "partlyCloudy" && (
+        <G transform={isDay ? "translate(16 2) scale(0.66)" : "translate(22 -1) scale(0.56)"}>
+          {renderSky(isDay)}
+        </G>
+      )}
       {condition !== "clear" && (
         <Path
           d={CLOUD_PATH}

@@ -66,7 +66,11 @@ export async function loadOwnThemes({ services, api, session, addCleanup }: Core
     if (!background) throw new RangeError(`crop is required for the new theme ${id}`);
 
     const pixels = await measurePixels(services.imageEditor, background.uri);
-    const body = { ...fields, ...calculateScrimOpacities(pixels, fields.textColor), mediaId: background.mediaId };
+    const body = {
+      ...fields,
+      ...calculateScrimOpacities(pixels, fields.textColor),
+      mediaId: background.mediaId,
+    };
     const saved = await readData(api.PUT("/themes/{id}", { params: { path: { id } }, body }));
     await replaceThemes(
       previous ? themes.map((theme) => (theme === previous ? saved : theme)) : [saved, ...themes],

@@ -23,7 +23,6 @@ export function useThemes(): CallTheme[] {
     return {
       ...theme,
       collection: OWN_COLLECTION,
-      ringingScrimOpacity: theme.scrimOpacity,
       image,
       thumbnail,
     };

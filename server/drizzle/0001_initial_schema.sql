@@ -162,6 +162,7 @@ CREATE TABLE "themes" (
 	"text_color" text NOT NULL,
 	"button_style" "button_style" NOT NULL,
 	"scrim_opacity" double precision NOT NULL,
+	"ringing_scrim_opacity" double precision NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint

@@ -4,7 +4,10 @@ import { renderApp } from "../support/render-app";
 import { pressControl } from "../themes/support";
 
 function serveAccount({ api }) {
-  api.setHandler("PATCH /me", api.requireUser((user, { body }) => ({ ...user, ...body })));
+  api.setHandler(
+    "PATCH /me",
+    api.requireUser((user, { body }) => ({ ...user, ...body })),
+  );
   api.setHandler("DELETE /me", api.requireUser(api.revokeTokens));
 }
 

@@ -5,7 +5,11 @@ import { pressControl, serveThemes } from "./support";
 
 async function openEditorWithPhoto() {
   let themesById;
-  const phone = await renderApp({ route: "Themes", user: true, prepare: (fakes) => void (themesById = serveThemes(fakes)) });
+  const phone = await renderApp({
+    route: "Themes",
+    user: true,
+    prepare: (fakes) => void (themesById = serveThemes(fakes)),
+  });
   await pressControl("button", "Create");
   await pressControl("button", "Choose a photo");
   return { ...phone, listStoredThemes: () => [...themesById.values()] };
@@ -36,7 +40,9 @@ test("saves the chosen text color and button style", async () => {
   await pressControl("radio", "Square");
   await saveAs("Lake");
 
-  await waitFor(() => expect(listStoredThemes()).toMatchObject([{ textColor: "#0E2148", buttonStyle: "square" }]));
+  await waitFor(() =>
+    expect(listStoredThemes()).toMatchObject([{ textColor: "#0E2148", buttonStyle: "square" }]),
+  );
 });
 
 test("darkens a white photo under white text", async () => {

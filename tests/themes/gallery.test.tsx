@@ -54,7 +54,9 @@ test("Reset returns a contact to the applied theme", async () => {
 });
 
 test("a spam warning replaces the theme", async () => {
-  const { ringFrom } = await applyBlossom({ prepare: ({ api }) => api.addReports("+12025550173", "scam", 3) });
+  const { ringFrom } = await applyBlossom({
+    prepare: ({ api }) => api.addReports("+12025550173", "scam", 3),
+  });
 
   await ringFrom("+12025550173");
 

@@ -9,7 +9,9 @@ import { TEXT_COLORS } from "@/lib/themes/theme-form";
 /** Written from WCAG 2.2, apart from the code under test. */
 function calculateContrast(...colors) {
   const [darker, lighter] = colors
-    .map((color) => color.map((channel) => (channel <= 10 ? channel / 3294.6 : ((channel + 14.025) / 269.025) ** 2.4)))
+    .map((color) =>
+      color.map((channel) => (channel <= 10 ? channel / 3294.6 : ((channel + 14.025) / 269.025) ** 2.4)),
+    )
     .map(([red, green, blue]) => 0.2126 * red + 0.7152 * green + 0.0722 * blue)
     .sort((first, second) => first - second);
   return (lighter + 0.05) / (darker + 0.05);
@@ -17,7 +19,9 @@ function calculateContrast(...colors) {
 
 function findLowestContrast(pixels, textColor, opacity) {
   const [scrimChannel] = parseHexColor(getScrimColor(textColor));
-  const coveredPixels = pixels.map((pixel) => pixel.map((channel) => channel * (1 - opacity) + scrimChannel * opacity));
+  const coveredPixels = pixels.map((pixel) =>
+    pixel.map((channel) => channel * (1 - opacity) + scrimChannel * opacity),
+  );
   return Math.min(...coveredPixels.map((pixel) => calculateContrast(pixel, parseHexColor(textColor))));
 }
 
@@ -43,11 +47,18 @@ test("a bright spot in the middle dims a call only once it is answered", () => {
   expect(calculateScrimOpacities(rows, "#FFFFFF")).toEqual({ ringingScrimOpacity: 0, scrimOpacity: 0.58 });
 });
 
-test.each(BUILT_IN_THEMES)("the text of $name reaches 4.5:1 everywhere", async ({ id, textColor, scrimOpacity }) => {
-  const bytes = await sharp(`assets/themes/${id}.webp`).resize(MEASUREMENT_SIZE).ensureAlpha().raw().toBuffer();
+test.each(BUILT_IN_THEMES)(
+  "the text of $name reaches 4.5:1 everywhere",
+  async ({ id, textColor, scrimOpacity }) => {
+    const bytes = await sharp(`assets/themes/${id}.webp`)
+      .resize(MEASUREMENT_SIZE)
+      .ensureAlpha()
+      .raw()
+      .toBuffer();
 
-  expect(findLowestContrast(listPixels(bytes), textColor, scrimOpacity)).toBeGreaterThanOrEqual(4.5);
-});
+    expect(findLowestContrast(listPixels(bytes), textColor, scrimOpacity)).toBeGreaterThanOrEqual(4.5);
+  },
+);
 
 test("there are at least 36 built-in themes", () => {
   expect(new Set(BUILT_IN_THEMES.map(({ id }) => id)).size).toBeGreaterThanOrEqual(36);

@@ -4,7 +4,10 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 export function serveThemes({ api, files }) {
   const themesById = new Map();
   files.nextPick.image = { uri: "file:///photo.jpg", width: 4000, height: 3000 };
-  api.setHandler("GET /themes", api.requireUser(() => ({ items: [...themesById.values()], nextCursor: null })));
+  api.setHandler(
+    "GET /themes",
+    api.requireUser(() => ({ items: [...themesById.values()], nextCursor: null })),
+  );
   api.setHandler("DELETE /themes/{id}", ({ params }) => void themesById.delete(params.id));
   api.setHandler("GET /media/{id}", () => new Response(new Uint8Array([1])));
   api.setHandler(

@@ -16,15 +16,27 @@ async function openToday(options = {}) {
 }
 
 function saveCall({ runtime }, fields) {
-  const call = createCall({ id: `${Math.random()}`, transport: "cellular", direction: "in", dialString: NUMBER, state: "ended", ...fields });
-  return act(() => runtime.callLog.saveCall(call, { contactId: null, reputation: fields.reputation ?? null }));
+  const call = createCall({
+    id: `${Math.random()}`,
+    transport: "cellular",
+    direction: "in",
+    dialString: NUMBER,
+    state: "ended",
+    ...fields,
+  });
+  return act(() =>
+    runtime.callLog.saveCall(call, { contactId: null, reputation: fields.reputation ?? null }),
+  );
 }
 
 describe("weather", () => {
   test("is requested for a coarse position", async () => {
     const { api } = await openToday();
 
-    expect(api.requests.find(({ target }) => target === "GET /today").query).toEqual({ lat: "37.8", lon: "-122.4" });
+    expect(api.requests.find(({ target }) => target === "GET /today").query).toEqual({
+      lat: "37.8",
+      lon: "-122.4",
+    });
   });
 
   test("appears once the user allows location from its card", async () => {
@@ -66,7 +78,10 @@ describe("without the server", () => {
   });
 
   test("a first visit shows an error, and loads when the network returns", async () => {
-    const { network } = await renderApp({ tab: "Today", prepare: (phone) => (serveToday(phone), phone.network.setNetworkType("none")) });
+    const { network } = await renderApp({
+      tab: "Today",
+      prepare: (phone) => (serveToday(phone), phone.network.setNetworkType("none")),
+    });
     await screen.findByText("Can’t reach Ringwell");
 
     await act(async () => network.setNetworkType("wifi"));
