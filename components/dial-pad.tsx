@@ -5,6 +5,7 @@ import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { playKeyHaptic } from "@/lib/device/haptics";
 
+const MIN_COLUMN_WIDTH = 64;
 const KEY_ROWS = ["123", "456", "789", "*0#"];
 const KEY_CAPTIONS: Record<string, string> = {
   2: "ABC",
@@ -34,7 +35,7 @@ export function DialPadRow({ keySize, children }: { keySize: number; children: R
   return (
     <View className="flex-row items-center justify-center gap-6">
       {children.map((child, index) => (
-        <View key={index} className="items-center" style={{ width: keySize }}>
+        <View key={index} className="items-center" style={{ width: Math.max(MIN_COLUMN_WIDTH, keySize) }}>
           {child}
         </View>
       ))}

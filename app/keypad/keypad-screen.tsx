@@ -21,7 +21,7 @@ import { ProtectionBadge } from "./protection-badge";
 const MAX_KEY_SIZE = 76;
 const MIN_KEY_SIZE = 48;
 /** The window's height that the header, the tab bar, the display and one match take. */
-const RESERVED_HEIGHT = 290;
+const RESERVED_HEIGHT = 260;
 /** Four rows of keys and the call row, with their gaps. */
 const PAD_HEIGHT_IN_KEYS = 5.7;
 

@@ -2,7 +2,6 @@ import { View } from "react-native";
 
 import { CallerMark, CallerRow } from "@/components/caller-row";
 import { SwipeToDelete } from "@/components/swipe-to-delete";
-import { Avatar } from "@/components/ui/avatar";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import type { CallGroup } from "@/lib/call-log/grouping";
@@ -82,7 +81,7 @@ export function RecentsRow({
     <SwipeToDelete itemKey={group.key} onDelete={() => onDelete(group)}>
       <CallerRow
         caller={caller}
-        {...(isSelected && { leading: <Avatar icon="check" tone="primary" /> })}
+        {...(isSelected && { leading: <Icon name="check-circle" size={44} color="primary" /> })}
         {...(!canCall && { action: <View className="w-12" /> })}
         titleSuffix={
           <>

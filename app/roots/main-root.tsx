@@ -14,6 +14,7 @@ import { ReturnToCallBar } from "@/app/calls/return-to-call-bar";
 import type { RouteParams } from "@/app/navigation/area";
 import { Navigator } from "@/app/navigation/navigator";
 import { OnboardingGate } from "@/app/onboarding/onboarding-gate";
+import { RecordingAlerts } from "@/app/recordings/recording-alerts";
 import { usePalette } from "@/hooks/use-palette";
 import { useRuntime } from "@/lib/runtime/context";
 
@@ -45,6 +46,7 @@ function MainNavigation({ navigationRef: givenRef }: Pick<MainRootProps, "naviga
       documentTitle={{ enabled: false }}
     >
       <Navigator />
+      {isReady && <RecordingAlerts />}
     </NavigationContainer>
   );
 }

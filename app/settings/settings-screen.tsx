@@ -1,6 +1,7 @@
 import { useStore } from "zustand";
 
 import type { RouteProps } from "@/app/navigation/area";
+import { BackgroundCallsSection } from "@/app/operator/background-calls-section";
 import { RecordingSettingsSection } from "@/app/recordings/recording-settings-section";
 import { ThresholdRow } from "@/components/threshold-row";
 import { Badge } from "@/components/ui/badge";
@@ -59,6 +60,7 @@ export function SettingsScreen({ navigation }: RouteProps<"Settings">) {
             onPress={() => navigation.navigate("SpeedDial")}
           />
         </CardSection>
+        <BackgroundCallsSection />
         <CardSection title="This phone">
           <CardRow
             icon="lock"

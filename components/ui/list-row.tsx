@@ -48,7 +48,7 @@ export function ListRow({
       >
         {leading}
         <View className="flex-1 gap-0.5">
-          <View className="flex-row items-center gap-1.5">
+          <View className="flex-row flex-wrap items-center gap-x-1.5">
             <Text variant="label" numberOfLines={1} className="shrink">
               {title}
             </Text>

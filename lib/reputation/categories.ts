@@ -20,7 +20,7 @@ export const SPAM_CATEGORY_DETAILS: Record<SpamCategory, CategoryDetails> = {
     label: "Scam",
     warning: "Likely scam",
     topic: "scams",
-    description: "Fraud, threats or pretending to be someone else",
+    description: "Fraud, threats or impersonation",
     icon: "gpp-maybe",
     tone: "danger",
   },
