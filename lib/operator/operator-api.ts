@@ -7,16 +7,16 @@ import { ACCOUNT_QUERY_KEY } from "@/lib/api/query-client";
 import { runInBackground } from "@/lib/runtime/background";
 import type { Core } from "@/lib/runtime/core";
 import { renewSession } from "@/lib/session/renew";
+import { SIGN_IN_ERROR_MESSAGES } from "@/lib/session/sign-in-form";
 
 export const MOBILE_DATA_MESSAGE = "Turn on mobile data to verify";
 
 const MESSAGES_BY_CODE = {
-  invalid_code: "That code is wrong or has expired.",
+  ...SIGN_IN_ERROR_MESSAGES,
   mobile_data_required: MOBILE_DATA_MESSAGE,
   not_subscriber: "This number isn’t on our network, so operator services aren’t available for it.",
   operator_not_configured: "Operator services aren’t available in this version of Ringwell.",
   operator_unavailable: "Your operator isn’t answering right now. Try again in a few minutes.",
-  sms_unavailable: "We couldn’t send the text. Try again in a few minutes.",
 };
 
 export function getOperatorErrorMessage(error: unknown): string {

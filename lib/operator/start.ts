@@ -60,6 +60,7 @@ export async function startOperator(core: OperatorSources) {
     backgroundCalls,
     wifiCalling: wifiCalling.store,
     sipStatus: connection.store,
+    getPeerConnection: sip.getPeerConnection,
     retryRegistration: connection.refreshRegistration,
     selectTransport: wifiCalling.selectTransport,
   };

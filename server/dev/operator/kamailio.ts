@@ -3,26 +3,32 @@ import { randomBytes } from "node:crypto";
 import { once } from "node:events";
 import { mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
-import { join } from "node:path";
+import { join, resolve } from "node:path";
 import { setTimeout } from "node:timers/promises";
-import { fileURLToPath } from "node:url";
 
 import getPort from "get-port";
 
-const CONFIG_PATH = fileURLToPath(new URL("kamailio.cfg", import.meta.url));
+const CONFIG_PATH = "dev/operator/kamailio.cfg";
 const HOST = "127.0.0.1";
 const DOMAIN = "sip.ringwell.test";
 const POLL_INTERVAL_MS = 100;
 
 /** Starts Kamailio from PATH on a free loopback port. `environment` holds the server's settings for it. */
-export async function startKamailio() {
+export async function startKamailio(serverDirectory: string) {
   const address = `${HOST}:${await getPort({ host: HOST })}`;
   const secret = randomBytes(24).toString("hex");
   const runtimeDirectory = await mkdtemp(join(tmpdir(), "ringwell-kamailio-"));
   const definitions = [`LISTEN_ADDRESS=tcp:${address}`, `SIP_DOMAIN="${DOMAIN}"`, `SIP_SECRET="${secret}"`];
   const child = spawn(
     "kamailio",
-    ["-DD", "-f", CONFIG_PATH, "-Y", runtimeDirectory, ...definitions.flatMap((text) => ["-A", text])],
+    [
+      "-DD",
+      "-f",
+      resolve(serverDirectory, CONFIG_PATH),
+      "-Y",
+      runtimeDirectory,
+      ...definitions.flatMap((text) => ["-A", text]),
+    ],
     { stdio: ["ignore", "ignore", "pipe"] },
   );
   let errorOutput = "";

@@ -7,7 +7,7 @@ import { registerWithGateway } from "../operator/sip-register";
 import { startTestServer } from "../support/test-server";
 
 let kamailio;
-beforeAll(async () => void (kamailio = await startKamailio()));
+beforeAll(async () => void (kamailio = await startKamailio(".")));
 afterAll(() => kamailio.stop());
 
 async function issueCredentials(issueTime = new Date()) {
