@@ -62,5 +62,5 @@ export async function startTestPhone({
     return launchRuntime();
   }
 
-  return { ...fakes, fakes, api, runtime, restartRuntime };
+  return { ...fakes, fakes, api, connection, runtime, restartRuntime };
 }

@@ -1,0 +1,44 @@
+import { screen } from "@testing-library/react-native";
+
+import { DEV_CODE } from "@/dev/logins";
+
+import { pressButton, typeText } from "../support/interactions";
+import { renderApp } from "../support/render-app";
+
+async function requestCode(number, options = {}) {
+  const app = await renderApp({ route: "SignIn", ...options });
+  await typeText("Mobile number", number);
+  await pressButton("Send code");
+  return app;
+}
+
+test("signs in with the texted code, and keeps the session across a restart", async () => {
+  const { restartRuntime } = await requestCode("(415) 555-0188");
+  await typeText("Six-digit code", DEV_CODE);
+
+  await pressButton("Verify");
+  await screen.findByText("You’re signed in.");
+
+  expect((await restartRuntime()).session.store.getState().user.authSubject).toBe("+14155550188");
+});
+
+test("explains a wrong code", async () => {
+  await requestCode("(415) 555-0188");
+  await typeText("Six-digit code", "000000");
+
+  await pressButton("Verify");
+
+  expect(await screen.findByText("That code is wrong or has expired.")).toBeVisible();
+});
+
+test("asks for a full number", async () => {
+  await requestCode("555-0188");
+
+  expect(await screen.findByText("Enter the full number, with its area code.")).toBeVisible();
+});
+
+test("says Try again when the server is down", async () => {
+  await requestCode("(415) 555-0188", { prepare: ({ api }) => api.setReachable(false) });
+
+  expect(await screen.findByText("Can’t reach Ringwell. Try again.")).toBeVisible();
+});
