@@ -1,4 +1,5 @@
-import { useState } from "react";
+import { useIsFocused } from "@react-navigation/native";
+import { useEffect, useState } from "react";
 
 import { VerificationReminder } from "@/app/operator/verification-reminder";
 import { TabScreen } from "@/components/tab-screen";
@@ -9,6 +10,8 @@ import { ListSkeleton } from "@/components/ui/skeleton";
 import { useNow } from "@/hooks/use-now";
 import { groupEntries, type CallGroup } from "@/lib/call-log/grouping";
 import { useRecents, type RecentsFilter } from "@/lib/call-log/queries";
+import { runInBackground } from "@/lib/runtime/background";
+import { useRuntime } from "@/lib/runtime/context";
 
 import { RecentsEmptyState } from "./recents-empty-state";
 import { SearchHeader, SelectionHeader, VoiceMessagesButton } from "./recents-headers";
@@ -26,6 +29,8 @@ const FILTERS: { filter: RecentsFilter; label: string }[] = [
 ];
 
 export function RecentsScreen() {
+  const { system } = useRuntime();
+  const isFocused = useIsFocused();
   const [filter, setFilter] = useState<RecentsFilter>("all");
   const [searchInput, setSearchInput] = useState<string | null>(null);
   const [selectedKeys, setSelectedKeys] = useState(NO_SELECTION);
@@ -36,6 +41,10 @@ export function RecentsScreen() {
   const recents = useRecents(filter, searchText);
   const items = groupEntries(recents.data?.pages.flat() ?? []);
   const selectedGroups = items.filter((item): item is CallGroup => selectedKeys.has(item.key));
+
+  useEffect(() => {
+    if (isFocused) runInBackground(system.clearMissedCalls());
+  }, [isFocused, system]);
 
   function toggleSelection({ key }: CallGroup) {
     setSelectedKeys(

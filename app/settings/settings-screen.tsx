@@ -2,6 +2,7 @@ import { useStore } from "zustand";
 
 import type { RouteProps } from "@/app/navigation/area";
 import { BackgroundCallsSection } from "@/app/operator/background-calls-section";
+import { useMissingPermissionCount } from "@/app/permissions/use-missing-permission-count";
 import { RecordingSettingsSection } from "@/app/recordings/recording-settings-section";
 import { ThresholdRow } from "@/components/threshold-row";
 import { Badge } from "@/components/ui/badge";
@@ -14,14 +15,10 @@ import { useRuntime } from "@/lib/runtime/context";
 import { formatCount } from "@/lib/text/format";
 
 export function SettingsScreen({ navigation }: RouteProps<"Settings">) {
-  const { lists, permissions, services } = useRuntime();
+  const { lists, services } = useRuntime();
   const user = useUser();
   const blockedCount = useStore(lists.store, (state) => state.blockedNumbers.size);
-  const missingPermissionCount = useStore(
-    permissions.store,
-    (statuses) =>
-      Object.values(statuses).filter((status) => status !== "granted" && status !== "unavailable").length,
-  );
+  const missingPermissionCount = useMissingPermissionCount();
 
   return (
     <Screen title="Settings">

@@ -18,7 +18,9 @@ interface CallPillProps {
 
 /** A translucent label or secondary action on a call screen. */
 export function CallPill({ icon, label, onPress }: CallPillProps) {
-  const { textColor, glass } = useCallStyle();
+  const { textColor, inverseColor, glass } = useCallStyle();
+  // Pills lie on the part of a theme's picture that has no scrim, so they bring their own.
+  const style = { ...glass, backgroundColor: `${inverseColor}A6` };
   const content = (
     <>
       <Icon name={icon} size={onPress ? 20 : 16} customColor={textColor} />
@@ -29,7 +31,7 @@ export function CallPill({ icon, label, onPress }: CallPillProps) {
   );
   if (!onPress) {
     return (
-      <View className={cn(PILL_CLASSES, "max-w-full px-3.5 py-1.5")} style={glass}>
+      <View className={cn(PILL_CLASSES, "max-w-full px-3.5 py-1.5")} style={style}>
         {content}
       </View>
     );
@@ -40,7 +42,7 @@ export function CallPill({ icon, label, onPress }: CallPillProps) {
       aria-label={label}
       onPress={onPress}
       className={cn(PILL_CLASSES, "min-h-12 px-4 active:opacity-60")}
-      style={glass}
+      style={style}
     >
       {content}
     </Pressable>
