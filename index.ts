@@ -14,10 +14,11 @@ import { createTodayAdapters } from "@/adapters/today";
 import { createVideoAdapters } from "@/adapters/video";
 import { CallRoot } from "@/app/roots/call-root";
 import { MainRoot } from "@/app/roots/main-root";
+import { SingleWindowRoot } from "@/app/roots/single-window-root";
 import { runInBackground } from "@/lib/runtime/background";
 import { createRuntimeLoader } from "@/lib/runtime/runtime-loader";
 
-const getRuntime = createRuntimeLoader({
+const services = {
   ...createCommonAdapters(),
   ...createSystemAdapters(),
   ...createContactsAdapters(),
@@ -26,11 +27,17 @@ const getRuntime = createRuntimeLoader({
   ...createVideoAdapters(),
   ...createOperatorAdapters(),
   ...createTodayAdapters(),
-});
+};
+const getRuntime = createRuntimeLoader(services);
+const { overlay } = services.callPresenter;
 
 // A headless task starts JavaScript without mounting a root, so the runtime starts here.
 runInBackground(getRuntime());
 
 // Metro inlines imports, so each root's code is loaded only when that root first renders.
-registerRootComponent(() => createElement(MainRoot, { getRuntime }));
+registerRootComponent(() =>
+  overlay
+    ? createElement(SingleWindowRoot, { getRuntime, overlay })
+    : createElement(MainRoot, { getRuntime }),
+);
 AppRegistry.registerComponent("RingwellCall", () => () => createElement(CallRoot, { getRuntime }));

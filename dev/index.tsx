@@ -5,11 +5,11 @@ import { registerRootComponent } from "expo";
 
 import { network } from "@/adapters/common/network";
 import type { RouteParams } from "@/app/navigation/area";
+import { SingleWindowRoot } from "@/app/roots/single-window-root";
 
 import { createFakes } from "./fakes/fakes";
 import { launchDevRuntime } from "./launch";
 import { devOptions } from "./options";
-import { PhoneRoots } from "./simulator/phone-roots";
 import { Simulator } from "./simulator/simulator";
 
 const fakes = createFakes(network);
@@ -23,7 +23,13 @@ void pendingRuntime.then((runtime) =>
 );
 
 function DevApp() {
-  const phone = <PhoneRoots fakes={fakes} getRuntime={getRuntime} navigationRef={navigationRef} />;
+  const phone = (
+    <SingleWindowRoot
+      overlay={fakes.callPresenter.store}
+      getRuntime={getRuntime}
+      navigationRef={navigationRef}
+    />
+  );
   return devOptions.showsSimulator ? <Simulator fakes={fakes}>{phone}</Simulator> : phone;
 }
 

@@ -1,5 +1,6 @@
 import { useConfirm } from "@/components/ui/dialog";
 import { UserFacingError } from "@/lib/api/error-message";
+import { placeEmergencyCall } from "@/lib/calls/emergency";
 import { isEmergencyNumber, stripFormatting, toE164 } from "@/lib/numbers/phone-number";
 import { SPAM_CATEGORY_DETAILS } from "@/lib/reputation/categories";
 import { useRuntime } from "@/lib/runtime/context";
@@ -9,7 +10,8 @@ import { useIdentifyCaller } from "./use-caller";
 
 /** Returns the function that every call button uses to place a voice call. */
 export function useDialer() {
-  const { services, calls, callLog, reputations, permissions, operator } = useRuntime();
+  const runtime = useRuntime();
+  const { services, calls, callLog, reputations, permissions, operator } = runtime;
   const identifyParty = useIdentifyCaller();
   const confirm = useConfirm();
   const runAction = useAction();
@@ -30,7 +32,7 @@ export function useDialer() {
   }
 
   async function placeCall(dialString: string): Promise<void> {
-    if (isEmergencyNumber(dialString)) return services.telephony.placeCall(dialString);
+    if (isEmergencyNumber(dialString)) return placeEmergencyCall(runtime, dialString);
     if (!(await confirmIfFlagged(dialString))) return;
 
     const transport = await operator.selectTransport(dialString);

@@ -4,7 +4,10 @@ import { statSync } from "node:fs";
 import { exportPhoneBundles } from "./export-bundles";
 
 for (const { platform, bundlePath, sourcePaths } of exportPhoneBundles()) {
-  assert(sourcePaths.includes("/app/roots/main-root.tsx"), `The ${platform} source map must list paths from the repository's root`);
+  assert(
+    sourcePaths.includes("/app/roots/main-root.tsx"),
+    `The ${platform} source map must list paths from the repository's root`,
+  );
   const forbiddenPaths = sourcePaths.filter((sourcePath) => /^\/(dev|server|tests)\//.test(sourcePath));
   assert.deepEqual(forbiddenPaths, [], `The ${platform} bundle must hold no file of dev/, server/ or tests/`);
 

@@ -1,7 +1,8 @@
 import { createContext, use, useState, type ReactNode } from "react";
-import { Modal, ScrollView, View } from "react-native";
+import { ScrollView, View } from "react-native";
 
 import { Button } from "./button";
+import { Overlay } from "./overlay";
 import { Text } from "./text";
 
 export interface DialogOptions {
@@ -27,13 +28,7 @@ export function Dialog({
   onAnswer,
 }: DialogProps) {
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={() => onAnswer(false)}
-    >
+    <Overlay label={title} onBack={() => onAnswer(false)}>
       <View className="flex-1 items-center justify-center bg-black/50 px-6 py-12">
         <View className="w-full max-w-[340px] shrink gap-2 rounded-3xl bg-surface p-5">
           <ScrollView className="grow-0" contentContainerClassName="gap-2 pb-3">
@@ -50,7 +45,7 @@ export function Dialog({
           {cancelLabel && <Button label={cancelLabel} variant="plain" onPress={() => onAnswer(false)} />}
         </View>
       </View>
-    </Modal>
+    </Overlay>
   );
 }
 

@@ -1,9 +1,10 @@
 import type { ReactNode } from "react";
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from "react-native";
+import { KeyboardAvoidingView, Pressable, ScrollView, View } from "react-native";
 import Animated, { FadeInDown } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { IconButton } from "./icon-button";
+import { Overlay } from "./overlay";
 import { Text } from "./text";
 
 interface SheetProps {
@@ -20,13 +21,7 @@ interface SheetProps {
 export function Sheet({ title, subtitle, onClose, children, footer }: SheetProps) {
   const insets = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Overlay label={title} onBack={onClose}>
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         <View className="flex-1 justify-end bg-black/50" style={{ paddingTop: insets.top + 16 }}>
           <Pressable accessible={false} tabIndex={-1} onPress={onClose} className="absolute inset-0" />
@@ -56,6 +51,6 @@ export function Sheet({ title, subtitle, onClose, children, footer }: SheetProps
           </Animated.View>
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </Overlay>
   );
 }

@@ -1,5 +1,5 @@
 import type { CallChange } from "@/lib/calls/call-manager";
-import { isEmergencyNumber, toE164 } from "@/lib/numbers/phone-number";
+import { toE164 } from "@/lib/numbers/phone-number";
 import { runInBackground } from "@/lib/runtime/background";
 import type { Core } from "@/lib/runtime/core";
 import type { Unsubscribe } from "@/lib/services/subscription";
@@ -17,7 +17,7 @@ function shouldLogChange({ call, previous }: CallChange): boolean {
 
 /** Writes each call to the log when it starts, so that a crash loses no entry, and again at each change of state. */
 export function startCallLogger(core: Core): Unsubscribe {
-  const { calls, callLog, addressBook, reputations, screeningSettings, services } = core;
+  const { calls, callLog, addressBook, reputations, services } = core;
   return calls.onCallChange((change) => {
     if (!shouldLogChange(change)) return;
     const { call } = change;
@@ -25,9 +25,5 @@ export function startCallLogger(core: Core): Unsubscribe {
     const contactId = addressBook.store.getState().findContact(call.dialString)?.contact.id ?? null;
     const reputation = call.screening?.reputation ?? (number ? reputations.getCached(number) : null);
     runInBackground(callLog.saveCall(call, { contactId, reputation }));
-
-    if (call.direction === "out" && isEmergencyNumber(call.dialString)) {
-      runInBackground(screeningSettings.save({ lastEmergencyCallAt: Date.now() }));
-    }
   });
 }

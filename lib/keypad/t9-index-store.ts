@@ -15,7 +15,9 @@ export function createT9IndexStore(addressBook: AddressBook) {
     if (contacts === addressBook.store.getState().contacts) store.setState({ index: entries.flat() });
   }
 
-  addressBook.store.subscribe(({ contacts }, previous) => contacts !== previous.contacts && buildIndex(contacts));
+  addressBook.store.subscribe(
+    ({ contacts }, previous) => contacts !== previous.contacts && buildIndex(contacts),
+  );
   void buildIndex(addressBook.store.getState().contacts);
   return store;
 }

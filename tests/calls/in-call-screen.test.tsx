@@ -52,7 +52,12 @@ test("shows the audio route that the system reports", async () => {
   const { telephony, callId } = await answerCallFrom(MAYA);
   await pressControl("switch", "Speaker");
 
-  await act(async () => telephony.simulateCallUpdate(callId, { audioRoute: "bluetooth", availableAudioRoutes: ["earpiece", "speaker", "bluetooth"] }));
+  await act(async () =>
+    telephony.simulateCallUpdate(callId, {
+      audioRoute: "bluetooth",
+      availableAudioRoutes: ["earpiece", "speaker", "bluetooth"],
+    }),
+  );
   await pressButton("Bluetooth");
 
   expect(screen.getByRole("radio", { name: "Bluetooth" })).toBeChecked();
@@ -121,7 +126,10 @@ test("continues the call after Back, with a bar that returns to it", async () =>
 });
 
 test("opens on a call that was answered before JavaScript started", async () => {
-  await renderApp({ contacts, prepare: ({ telephony }) => telephony.answerCall(telephony.simulateIncomingCall(MAYA)) });
+  await renderApp({
+    contacts,
+    prepare: ({ telephony }) => telephony.answerCall(telephony.simulateIncomingCall(MAYA)),
+  });
 
   expect(await screen.findByRole("button", { name: "End call" })).toBeVisible();
 });
@@ -150,7 +158,9 @@ test("looks up only the base number of a dial string with a pause and a wait", a
 
   await dialLink(app, "2025550143,123;456%23");
 
-  expect(listRequests(app.api, "GET /reputation/+").map(({ target }) => target)).toEqual(["GET /reputation/+12025550143"]);
+  expect(listRequests(app.api, "GET /reputation/+").map(({ target }) => target)).toEqual([
+    "GET /reputation/+12025550143",
+  ]);
 });
 
 test("asks before it sends the digits after a wait", async () => {
@@ -170,7 +180,9 @@ test("reports an unknown number with one tap after a short call", async () => {
 
   await pressButton("Yes, report");
 
-  await waitFor(() => expect(runtime.outbox.store.getState().rows).toMatchObject([{ number: "+12025550143" }]));
+  await waitFor(() =>
+    expect(runtime.outbox.store.getState().rows).toMatchObject([{ number: "+12025550143" }]),
+  );
 });
 
 test("does not ask about spam after a call from a contact", async () => {

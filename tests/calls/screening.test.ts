@@ -1,12 +1,15 @@
 import { waitFor } from "@testing-library/react-native";
 
 import { createSampleContact } from "@/dev/sample-data/contacts";
+import { placeEmergencyCall } from "@/lib/calls/emergency";
 
 import { createLogEntry, insertLogEntries, readLogEntries } from "../support/call-log";
 import { startTestPhone } from "../support/test-phone";
 
 const NUMBER = "+12025550143";
-const BLOCK_SCAMS = { categoryActions: { scam: "block", ads: "warn", loan: "warn", survey: "warn", other: "warn" } };
+const BLOCK_SCAMS = {
+  categoryActions: { scam: "block", ads: "warn", loan: "warn", survey: "warn", other: "warn" },
+};
 
 /** Rings the phone, and returns the decision that the call manager publishes. */
 function screenCallFrom({ runtime, telephony }, dialString) {
@@ -24,7 +27,9 @@ test("rejects a blocked number without showing it, and logs it as rejected", asy
 
   await waitFor(() => expect(phone.telephony.store.getState().calls).toEqual([]));
   expect(phone.callPresenter.store.getState().isCallScreenVisible).toBe(false);
-  expect(await readLogEntries(phone.runtime)).toMatchObject([{ direction: "rejected", screeningReason: "blockList" }]);
+  expect(await readLogEntries(phone.runtime)).toMatchObject([
+    { direction: "rejected", screeningReason: "blockList" },
+  ]);
 });
 
 test("keeps the block list across a restart", async () => {
@@ -33,7 +38,10 @@ test("keeps the block list across a restart", async () => {
 
   const runtime = await phone.restartRuntime();
 
-  expect(await screenCallFrom({ ...phone, runtime }, NUMBER)).toEqual({ action: "block", reason: "blockList" });
+  expect(await screenCallFrom({ ...phone, runtime }, NUMBER)).toEqual({
+    action: "block",
+    reason: "blockList",
+  });
 });
 
 test("silences the ringer for a silenced call", async () => {
@@ -57,7 +65,10 @@ test("waits for the lookup when a category is set to block", async () => {
 test("lets the call ring when the lookup does not answer in time", async () => {
   const phone = await startTestPhone();
   await phone.runtime.screeningSettings.save(BLOCK_SCAMS);
-  phone.api.setHandler("GET /reputation/{number}", () => new Promise((resolve) => setTimeout(resolve, 2_000)));
+  phone.api.setHandler(
+    "GET /reputation/{number}",
+    () => new Promise((resolve) => setTimeout(resolve, 2_000)),
+  );
 
   expect(await screenCallFrom(phone, NUMBER)).toEqual({ action: "allow", reason: "noRule" });
 });
@@ -65,7 +76,7 @@ test("lets the call ring when the lookup does not answer in time", async () => {
 test("suspends blocking after an emergency call", async () => {
   const phone = await startTestPhone();
   await phone.runtime.screeningSettings.save({ hiddenAction: "block" });
-  await phone.telephony.placeCall("911");
+  await placeEmergencyCall(phone.runtime, "911");
   phone.telephony.simulateRemoteHangUp();
 
   expect(await screenCallFrom(phone, "")).toEqual({ action: "allow", reason: "emergencyCallback" });
@@ -77,7 +88,9 @@ test.each([
 ])("a repeat call after $secondsAgo seconds gets $expected", async ({ secondsAgo, expected }) => {
   const phone = await startTestPhone();
   await phone.runtime.screeningSettings.save({ notInContactsAction: "block", allowsRepeatCalls: true });
-  await insertLogEntries(phone.runtime, [createLogEntry({ direction: "rejected", startedAt: Date.now() - secondsAgo * 1_000 })]);
+  await insertLogEntries(phone.runtime, [
+    createLogEntry({ direction: "rejected", startedAt: Date.now() - secondsAgo * 1_000 }),
+  ]);
 
   expect(await screenCallFrom(phone, NUMBER)).toMatchObject({ action: expected });
 });
@@ -89,7 +102,9 @@ test.each([
   { dialString: "+14155550177", expected: "contact" },
   { dialString: "+442025550143", expected: "noRule" },
 ])("matches a call from $dialString as $expected", async ({ dialString, expected }) => {
-  const phone = await startTestPhone({ contacts: [createSampleContact("Maya", "(202) 555-0143", "415 555 0177")] });
+  const phone = await startTestPhone({
+    contacts: [createSampleContact("Maya", "(202) 555-0143", "415 555 0177")],
+  });
 
   expect(await screenCallFrom(phone, dialString)).toMatchObject({ reason: expected });
 });

@@ -13,7 +13,11 @@ let mostReportedNumber;
 
 test.beforeAll(async () => {
   const complaintsPath = path.resolve(SAMPLE_DATA_DIRECTORY, "complaints/us-complaints.csv");
-  const rows = readFileSync(complaintsPath, "utf8").trim().split("\n").slice(1).map((line) => line.split(","));
+  const rows = readFileSync(complaintsPath, "utf8")
+    .trim()
+    .split("\n")
+    .slice(1)
+    .map((line) => line.split(","));
   const decemberRows = rows.filter(([, , , date]) => date.startsWith("2026-12"));
   [[mostReportedNumber]] = decemberRows.sort((first, second) => second[2] - first[2]);
 
@@ -32,7 +36,9 @@ test("a number from a real complaint list shows the warning online", async ({ op
   await expect(phone.page.getByRole("heading", { name: /^Likely/ })).toBeVisible();
 });
 
-test("a number from a real complaint list shows the warning offline, after a restart", async ({ openPhone }) => {
+test("a number from a real complaint list shows the warning offline, after a restart", async ({
+  openPhone,
+}) => {
   const phone = await openPhone({ apiUrl: server.url });
   await phone.evaluateOnPhone(({ runtime }) => runtime.offlineList.refreshList());
   await phone.setNetworkType("none");

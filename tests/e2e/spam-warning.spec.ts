@@ -17,7 +17,10 @@ async function reportAsScam(phone, number) {
   await phone.ringFrom(number);
   await phone.pressButton("Decline");
   await phone.openTab("Recents");
-  await phone.page.getByRole("button", { name: /Declined/ }).first().click();
+  await phone.page
+    .getByRole("button", { name: /Declined/ })
+    .first()
+    .click();
   await phone.pressButton("Report");
   await phone.page.getByRole("radio", { name: /^Scam/ }).click();
   await phone.pressButton("Send report");
@@ -36,7 +39,10 @@ async function fetchScore(request, number) {
   return (await response.json()).score;
 }
 
-test("three users report a number, and its next call shows the scam warning on another phone", async ({ openPhone, request }) => {
+test("three users report a number, and its next call shows the scam warning on another phone", async ({
+  openPhone,
+  request,
+}) => {
   const number = createTestNumber();
   const recipient = await openPhone();
   for (const expectedScore of [30, 52, 70]) {
@@ -60,7 +66,14 @@ test("a saved contact with a score over 90 shows no warning", async ({ openPhone
   await phone.evaluateOnPhone(({ runtime }) => runtime.offlineList.refreshList());
   await phone.navigateTo("ContactEdit", { number, name: "Rosa Lind" });
   await phone.pressButton("Save");
-  await expect.poll(() => phone.evaluateOnPhone(({ runtime }, dialString) => Boolean(runtime.addressBook.store.getState().findContact(dialString)), number)).toBe(true);
+  await expect
+    .poll(() =>
+      phone.evaluateOnPhone(
+        ({ runtime }, dialString) => Boolean(runtime.addressBook.store.getState().findContact(dialString)),
+        number,
+      ),
+    )
+    .toBe(true);
 
   await phone.ringFrom(number);
 
@@ -108,4 +121,16 @@ test("a swiped-away call stays deleted after a restart", async ({ openPhone }) =
 
   await expect(phone.getByText("Scam 86").first()).toBeVisible();
   await expect(phone.getByText("Private number")).toHaveCount(0);
+});
+
+test("a call rings over an open sheet, which keeps its note", async ({ openPhone }) => {
+  const phone = await openPhone();
+  await phone.navigateTo("NumberDetail", { dialString: createTestNumber() });
+  await phone.pressButton("Report");
+  await phone.page.getByLabel("Note (optional)").fill("Asked for my PIN");
+
+  await phone.ringFrom(createTestNumber());
+  await phone.pressButton("Decline");
+
+  await expect(phone.page.getByLabel("Note (optional)")).toHaveValue("Asked for my PIN");
 });

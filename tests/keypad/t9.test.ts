@@ -5,7 +5,9 @@ import { createT9Index, searchT9Index } from "@/lib/keypad/t9";
 
 function searchNames(contacts, input, limit = 5) {
   const { digits, nationalDigits } = parseKeypadQuery(input, "US");
-  return searchT9Index(createT9Index(contacts), digits, nationalDigits, limit).map(({ contact }) => contact.name);
+  return searchT9Index(createT9Index(contacts), digits, nationalDigits, limit).map(
+    ({ contact }) => contact.name,
+  );
 }
 
 test.each([
@@ -28,7 +30,11 @@ test("does not match from the middle of a word", () => {
 });
 
 test("ranks first names before later words and numbers", () => {
-  const contacts = [createSampleContact("Bob", "(629) 555-0100"), createSampleContact("Ann May", "1"), createSampleContact("Maya", "1")];
+  const contacts = [
+    createSampleContact("Bob", "(629) 555-0100"),
+    createSampleContact("Ann May", "1"),
+    createSampleContact("Maya", "1"),
+  ];
 
   expect(searchNames(contacts, "629")).toEqual(["Maya", "Ann May", "Bob"]);
 });

@@ -31,7 +31,11 @@ test("sends a report with its category and note", async () => {
 
   await sendReport("Scam");
 
-  await waitFor(() => expect(listRequests(api, "POST /reports")).toMatchObject([{ body: { number: NUMBER, category: "scam", note: "Asked for my PIN" } }]));
+  await waitFor(() =>
+    expect(listRequests(api, "POST /reports")).toMatchObject([
+      { body: { number: NUMBER, category: "scam", note: "Asked for my PIN" } },
+    ]),
+  );
 });
 
 test("labels the number at once after a guest's report", async () => {
@@ -95,12 +99,16 @@ test("stops warning and queues a dispute after Not spam", async () => {
   await pressButton("Not spam?");
 
   expect(await screen.findByText("You trust this number")).toBeVisible();
-  await waitFor(() => expect(runtime.outbox.store.getState().rows).toMatchObject([{ request: { kind: "dispute" } }]));
+  await waitFor(() =>
+    expect(runtime.outbox.store.getState().rows).toMatchObject([{ request: { kind: "dispute" } }]),
+  );
 });
 
 test("offers Always allow for a call that a rule stopped", async () => {
   const { runtime } = await renderDetail();
-  await insertLogEntries(runtime, [createLogEntry({ direction: "rejected", screeningAction: "block", screeningReason: "international" })]);
+  await insertLogEntries(runtime, [
+    createLogEntry({ direction: "rejected", screeningAction: "block", screeningReason: "international" }),
+  ]);
 
   await pressButton("Always allow");
 

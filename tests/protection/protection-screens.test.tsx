@@ -23,7 +23,10 @@ async function blockPrefix(prefix) {
 }
 
 test("applies the action chosen for a category", async () => {
-  const { navigateTo } = await renderApp({ route: "SpamProtection", prepare: ({ api }) => api.addReports(NUMBER, "ads", 3) });
+  const { navigateTo } = await renderApp({
+    route: "SpamProtection",
+    prepare: ({ api }) => api.addReports(NUMBER, "ads", 3),
+  });
   await pressButton(/^Ads/);
   await pressControl("radio", /^Silence/);
 
@@ -42,7 +45,10 @@ test("blocks numbers under a prefix typed in national form", async () => {
 });
 
 test("lets a contact under a blocked prefix ring", async () => {
-  const { navigateTo } = await renderApp({ route: "BlockList", contacts: [createSampleContact("Maya", NUMBER)] });
+  const { navigateTo } = await renderApp({
+    route: "BlockList",
+    contacts: [createSampleContact("Maya", NUMBER)],
+  });
   await blockPrefix("202");
 
   await checkNumber(navigateTo, NUMBER);
@@ -83,7 +89,11 @@ test("counts stopped calls by week", async () => {
 });
 
 test("lists a report that is still in the outbox", async () => {
-  const { runtime } = await renderApp({ route: "MyReports", user: true, prepare: ({ api }) => api.setReachable(false) });
+  const { runtime } = await renderApp({
+    route: "MyReports",
+    user: true,
+    prepare: ({ api }) => api.setReachable(false),
+  });
 
   await act(() => runtime.reports.reportNumber({ number: NUMBER, category: "loan", note: "" }));
 
@@ -91,8 +101,16 @@ test("lists a report that is still in the outbox", async () => {
 });
 
 test("withdraws a report that was made on another phone", async () => {
-  const serverReport = { id: "1", number: NUMBER, category: "scam", note: null, status: "active", createdAt: new Date().toISOString() };
-  const prepare = ({ api }) => api.setHandler("GET /reports", () => ({ items: [serverReport], nextCursor: null }));
+  const serverReport = {
+    id: "1",
+    number: NUMBER,
+    category: "scam",
+    note: null,
+    status: "active",
+    createdAt: new Date().toISOString(),
+  };
+  const prepare = ({ api }) =>
+    api.setHandler("GET /reports", () => ({ items: [serverReport], nextCursor: null }));
   const { api } = await renderApp({ route: "MyReports", user: true, prepare });
 
   await pressButton("Withdraw report on (202) 555-0143");

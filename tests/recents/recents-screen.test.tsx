@@ -16,14 +16,20 @@ const contacts = [createSampleContact("Maya Álvarez", "(510) 555-0100", "(415) 
 async function renderRecents(columnSets, options = {}) {
   const app = await renderApp({ contacts, ...options });
   const startTime = new Date().setHours(12, 0, 0, 0);
-  const entries = columnSets.map((columns, index) => createLogEntry({ startedAt: startTime - index * 1_000, ...columns }));
+  const entries = columnSets.map((columns, index) =>
+    createLogEntry({ startedAt: startTime - index * 1_000, ...columns }),
+  );
   await insertLogEntries(app.runtime, entries);
   await app.navigateTo("Tabs", { screen: "Recents" });
   return { ...app, entries };
 }
 
 function swipeRow(entry, translationX) {
-  const events = [{ state: State.BEGAN }, { state: State.ACTIVE, translationX }, { state: State.END, translationX }];
+  const events = [
+    { state: State.BEGAN },
+    { state: State.ACTIVE, translationX },
+    { state: State.END, translationX },
+  ];
   return act(async () => fireGestureHandler(getByGestureTestId(`swipe-${entry.id}`), events));
 }
 
@@ -34,14 +40,21 @@ test("groups repeated calls under the contact's name", async () => {
 });
 
 test("starts a new group on another day", async () => {
-  await renderRecents([{ dialString: MAYA }, { dialString: MAYA, startedAt: subDays(Date.now(), 1).getTime() }]);
+  await renderRecents([
+    { dialString: MAYA },
+    { dialString: MAYA, startedAt: subDays(Date.now(), 1).getTime() },
+  ]);
 
   expect(await screen.findAllByText("Maya Álvarez")).toHaveLength(2);
   expect(screen.getByText("Yesterday")).toBeVisible();
 });
 
 test("never groups hidden callers or offers to call them back", async () => {
-  await renderRecents([{ dialString: "" }, { dialString: "-1" }, { dialString: "", presentation: "restricted" }]);
+  await renderRecents([
+    { dialString: "" },
+    { dialString: "-1" },
+    { dialString: "", presentation: "restricted" },
+  ]);
 
   expect(await screen.findAllByText("Private number")).toHaveLength(3);
   expect(screen.queryByRole("button", { name: "Call Private number" })).toBeNull();
@@ -55,8 +68,14 @@ test("shows the stored score as a badge, without a lookup", async () => {
 });
 
 test.each([
-  { columns: { direction: "rejected", screeningAction: "block", screeningReason: "blockedPrefix" }, expected: "Blocked · Blocked prefix" },
-  { columns: { direction: "missed", screeningAction: "silence", screeningReason: "notInContacts" }, expected: "Silenced · Not in your contacts" },
+  {
+    columns: { direction: "rejected", screeningAction: "block", screeningReason: "blockedPrefix" },
+    expected: "Blocked · Blocked prefix",
+  },
+  {
+    columns: { direction: "missed", screeningAction: "silence", screeningReason: "notInContacts" },
+    expected: "Silenced · Not in your contacts",
+  },
 ])("names the rule of a stopped call: $expected", async ({ columns, expected }) => {
   await renderRecents([columns]);
 
@@ -64,8 +83,13 @@ test.each([
 });
 
 test("shows the SIM of a call, and nothing for a removed SIM", async () => {
-  const sims = [{ id: "sim-1", label: "Personal" }, { id: "sim-2", label: "Work" }];
-  await renderRecents([{ simId: "sim-2" }, { dialString: MAYA, simId: "removed" }], { prepare: ({ telephony }) => telephony.store.setState({ sims }) });
+  const sims = [
+    { id: "sim-1", label: "Personal" },
+    { id: "sim-2", label: "Work" },
+  ];
+  await renderRecents([{ simId: "sim-2" }, { dialString: MAYA, simId: "removed" }], {
+    prepare: ({ telephony }) => telephony.store.setState({ sims }),
+  });
 
   expect(await screen.findByText("Incoming · Work")).toBeVisible();
   expect(screen.getByText("Mobile")).toBeVisible();
@@ -85,7 +109,12 @@ test.each([
 });
 
 test.each(["alvarez", "(415) 555", "+1415"])("finds %s beyond the first page", async (searchText) => {
-  await renderRecents([...Array(200).fill({}), { dialString: MAYA }].map((columns, index) => ({ direction: index % 2 ? "in" : "missed", ...columns })));
+  await renderRecents(
+    [...Array(200).fill({}), { dialString: MAYA }].map((columns, index) => ({
+      direction: index % 2 ? "in" : "missed",
+      ...columns,
+    })),
+  );
   await pressButton("Search calls");
 
   await typeText("Search calls", searchText);

@@ -52,7 +52,9 @@ describe.each(Object.keys(FAULTS))("with %s", (faultName) => {
   test("the phone dials", async () => {
     const { runtime } = await startFaultyPhone();
 
-    await runtime.calls.getTransport(await runtime.operator.selectTransport(OTHER_NUMBER)).placeCall(OTHER_NUMBER);
+    await runtime.calls
+      .getTransport(await runtime.operator.selectTransport(OTHER_NUMBER))
+      .placeCall(OTHER_NUMBER);
 
     expect(runtime.calls.store.getState().calls).toMatchObject([{ state: "dialing" }]);
   });
@@ -68,7 +70,8 @@ describe.each(Object.keys(FAULTS))("with %s", (faultName) => {
 
 test("keeps the valid settings when one stored setting is invalid", async () => {
   const { runtime } = await startTestPhone({
-    prepare: ({ storage }) => storage.setItem("screening-settings", '{"spamThreshold":"high","hiddenAction":"block"}'),
+    prepare: ({ storage }) =>
+      storage.setItem("screening-settings", '{"spamThreshold":"high","hiddenAction":"block"}'),
   });
 
   expect(runtime.screeningSettings.getState()).toMatchObject({ spamThreshold: 60, hiddenAction: "block" });

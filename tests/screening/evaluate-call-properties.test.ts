@@ -14,7 +14,9 @@ const createSetArbitrary = (values) => fc.subarray(values).map((subset) => new S
 
 const rules = fc.record({
   spamThreshold: fc.integer({ min: 10, max: 100 }),
-  categoryActions: fc.record(Object.fromEntries(CATEGORIES.map((name) => [name, fc.constantFrom("warn", "silence", "block")]))),
+  categoryActions: fc.record(
+    Object.fromEntries(CATEGORIES.map((name) => [name, fc.constantFrom("warn", "silence", "block")])),
+  ),
   hiddenAction: ruleAction,
   internationalAction: ruleAction,
   notInContactsAction: ruleAction,

@@ -18,7 +18,10 @@ test("clears the session when the server refuses the token", async () => {
 
 test("keeps the session when a captive portal answers 401", async () => {
   const { runtime, api } = await startTestPhone({ user: true });
-  api.setHandler("GET /me", () => new Response("<html>", { status: 401, headers: { "Content-Type": "text/html" } }));
+  api.setHandler(
+    "GET /me",
+    () => new Response("<html>", { status: 401, headers: { "Content-Type": "text/html" } }),
+  );
 
   await expect(runtime.api.GET("/me")).rejects.toThrow("Received status 401");
 

@@ -1,7 +1,7 @@
 import { createNavigationContainerRef } from "@react-navigation/native";
 import { act, render } from "@testing-library/react-native";
 
-import { PhoneRoots } from "@/dev/simulator/phone-roots";
+import { SingleWindowRoot } from "@/app/roots/single-window-root";
 
 import { startTestPhone } from "./test-phone";
 
@@ -12,7 +12,11 @@ export async function renderApp({ tab = null, route = null, params = undefined, 
   const navigateTo = (name, routeParams?) => act(async () => navigationRef.navigate(name, routeParams));
 
   render(
-    <PhoneRoots fakes={phone.fakes} getRuntime={async () => phone.runtime} navigationRef={navigationRef} />,
+    <SingleWindowRoot
+      overlay={phone.callPresenter.store}
+      getRuntime={async () => phone.runtime}
+      navigationRef={navigationRef}
+    />,
   );
   await act(async () => {});
   if (tab) await navigateTo("Tabs", { screen: tab });

@@ -11,6 +11,11 @@ const now = new Date(process.env.CURRENT_TIME);
 
 await createMigratedDatabase(config.databaseUrl);
 const dependencies = { ...(await createDevDependencies(config)), getCurrentTime: () => now };
-await importComplaints(dependencies.database, { path: process.env.COMPLAINTS_PATH, homeRegion: config.homeRegion, now, reporter: createImportReporter() });
+await importComplaints(dependencies.database, {
+  path: process.env.COMPLAINTS_PATH,
+  homeRegion: config.homeRegion,
+  now,
+  reporter: createImportReporter(),
+});
 const server = await startServer(dependencies);
 console.log(`Complaint server listening on ${server.url}`);
