@@ -3,9 +3,9 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { createSampleContact } from "@/dev/sample-data/contacts";
 
 import { renderApp } from "../support/render-app";
+import { pressButton, pressSwitch, waitSeconds } from "./controls";
 import {
   addTranscriptionRoutes,
-  advanceSeconds,
   connectCall,
   installFakeClock,
   MAYA_NUMBER,
@@ -14,8 +14,6 @@ import {
 
 installFakeClock();
 
-const pressButton = async (name) => fireEvent.press(await screen.findByRole("button", { name }));
-const waitSeconds = (seconds) => act(() => advanceSeconds(seconds));
 
 async function openRecording({ user = true, transcription = {} } = {}) {
   const phone = await renderApp({ user, contacts: [createSampleContact("Maya Alvarez", MAYA_NUMBER)] });
@@ -68,7 +66,6 @@ describe("the player", () => {
 
     await pressButton("Speed 1×");
     await pressButton("Play recording");
-    await waitSeconds(0);
 
     expect(audioPlayer.output).toMatchObject({ isPlaying: true, speed: 1.5 });
   });
@@ -78,7 +75,6 @@ describe("the player", () => {
 
     await pressButton("Forward 10 seconds");
     await pressButton("Play recording");
-    await waitSeconds(0);
 
     expect(audioPlayer.output).toMatchObject({ isPlaying: true, positionSec: 10 });
   });
@@ -86,7 +82,6 @@ describe("the player", () => {
   test("pauses when the phone rings", async () => {
     const { audioPlayer, ringFrom } = await openRecording();
     await pressButton("Play recording");
-    await waitSeconds(0);
 
     await ringFrom(MAYA_NUMBER);
 
@@ -96,7 +91,6 @@ describe("the player", () => {
   test("stops when the user leaves", async () => {
     const { audioPlayer } = await openRecording();
     await pressButton("Play recording");
-    await waitSeconds(0);
 
     await pressButton("Back");
 
@@ -107,7 +101,6 @@ describe("the player", () => {
     const { files } = await openRecording();
 
     await pressButton("Share recording");
-    await waitSeconds(0);
 
     expect(files.sharedFiles).toEqual([
       { mimeType: "audio/wav", uri: expect.stringMatching(/Call-[\d-]+\.wav$/) },
@@ -170,7 +163,6 @@ describe("the transcript", () => {
     const { audioPlayer } = await openTranscript();
 
     await pressButton(/See you on Thursday/);
-    await waitSeconds(0);
 
     expect(audioPlayer.output).toMatchObject({ isPlaying: true, positionSec: 2 });
   });
@@ -188,7 +180,7 @@ describe("during a call", () => {
     await act(() => connectCall(phone));
     return phone;
   }
-  const pressRecord = async () => fireEvent.press(await screen.findByRole("switch", { name: "Record" }));
+  const pressRecord = () => pressSwitch("Record");
 
   test("shows the indicator while recording", async () => {
     await startCall();
@@ -223,7 +215,7 @@ describe("during a call", () => {
   test("shows the unsupported-handset notice only once", async () => {
     const { cellularCapture, runtime } = await startCall();
     cellularCapture.store.setState({ handsetType: "silent" });
-    await runtime.recordings.settings.save({ hasSeenConsentNotice: true });
+    await act(() => runtime.recordings.settings.save({ hasSeenConsentNotice: true }));
     await pressRecord();
     await waitSeconds(7);
     await pressButton("OK");
@@ -237,7 +229,6 @@ describe("during a call", () => {
 });
 
 describe("Settings", () => {
-  const pressSwitch = async (name) => fireEvent.press(await screen.findByRole("switch", { name }));
 
   test("turns on auto-record after the consent notice", async () => {
     await renderApp({ route: "Settings" });

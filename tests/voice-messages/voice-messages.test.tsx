@@ -2,15 +2,14 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { createProblem } from "@/dev/fakes/api/fake-server";
 
-import { advanceSeconds, installFakeClock, MAYA_NUMBER } from "../recordings/support";
+import { installFakeClock, MAYA_NUMBER } from "../recordings/support";
 import { renderApp } from "../support/render-app";
+import { pressButton, waitSeconds } from "../recordings/controls";
 
 const MAYA_TITLE = "(415) 555-0142";
 
 installFakeClock();
 
-const pressButton = async (name) => fireEvent.press(await screen.findByRole("button", { name }));
-const waitSeconds = (seconds) => act(() => advanceSeconds(seconds));
 
 function createMessage(id = "message-1") {
   return {
@@ -64,7 +63,6 @@ function renderCompose(options = {}) {
 
 async function recordSeconds(seconds) {
   await pressButton("Start recording");
-  await waitSeconds(0);
   await waitSeconds(seconds);
 }
 
@@ -90,7 +88,7 @@ describe("the inbox", () => {
   test("keeps a message unheard when its download fails", async () => {
     const { api } = await renderWithInbox({ messages: [createMessage()] });
     await screen.findByText("New");
-    api.setReachable(false);
+    act(() => api.setReachable(false));
 
     await pressButton(`Play message from ${MAYA_TITLE}`);
 
