@@ -2,8 +2,20 @@ import { useFocusEffect } from "@react-navigation/native";
 import { useCallback } from "react";
 import { useStore } from "zustand";
 
-import type { PlaybackState } from "@/lib/media/playback";
+import type { PlayableAudio, PlaybackState } from "@/lib/media/playback";
 import { useRuntime } from "@/lib/runtime/context";
+
+import { useAction } from "./use-action";
+
+/** Returns the function that starts a recording or a voice message. It pauses Today's music first. */
+export function usePlayAudio() {
+  const { recordings, today } = useRuntime();
+  const runAction = useAction();
+  return function playAudio(audio: PlayableAudio): void {
+    today.music.pausePlayback();
+    runAction(recordings.playback.playAudio(audio));
+  };
+}
 
 /** `paused` unless `audioId` is the selected audio. */
 export function usePlaybackState(audioId: string): PlaybackState["state"] {

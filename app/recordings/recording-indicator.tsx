@@ -14,7 +14,7 @@ import { useCallRecordingState } from "./use-call-recording-state";
 
 const INTERRUPTION_LABELS: Record<CaptureInterruption, string> = {
   silenced: "Not recording: no call audio",
-  storageFull: "Recording stopped: storage is full",
+  storageFull: "Not recording: storage is full",
   failed: "Recording stopped",
 };
 

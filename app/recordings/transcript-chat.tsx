@@ -7,7 +7,7 @@ import { Banner } from "@/components/ui/banner";
 import { IconButton } from "@/components/ui/icon-button";
 import { SearchField } from "@/components/ui/search-field";
 import { Text } from "@/components/ui/text";
-import { useAction } from "@/hooks/use-action";
+import { usePlayAudio } from "@/hooks/use-playback";
 import type { PlayableAudio } from "@/lib/media/playback";
 import { useRuntime } from "@/lib/runtime/context";
 import { findMatches } from "@/lib/transcripts/search";
@@ -56,7 +56,7 @@ interface TranscriptChatProps {
 
 export function TranscriptChat({ audio, segments, otherName, initialQuery }: TranscriptChatProps) {
   const { playback } = useRuntime().recordings;
-  const runAction = useAction();
+  const playAudio = usePlayAudio();
   const listRef = useRef<FlashListRef<TranscriptSegment>>(null);
   const [isListLoaded, setIsListLoaded] = useState(false);
   const [{ query, matchIndex }, setSearch] = useState({ query: initialQuery, matchIndex: 0 });
@@ -75,7 +75,7 @@ export function TranscriptChat({ audio, segments, otherName, initialQuery }: Tra
 
   function playFrom({ startMs }: TranscriptSegment) {
     playback.seekAudio(audio, startMs / 1000);
-    runAction(playback.playAudio(audio));
+    playAudio(audio);
   }
 
   const stepper = (

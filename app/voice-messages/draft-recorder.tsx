@@ -8,6 +8,7 @@ import { Text } from "@/components/ui/text";
 import { useAction } from "@/hooks/use-action";
 import { usePalette } from "@/hooks/use-palette";
 import { playActionHaptic } from "@/lib/device/haptics";
+import { useRuntime } from "@/lib/runtime/context";
 import { cn } from "@/lib/styles/cn";
 import { formatTimer } from "@/lib/text/format";
 import { MAX_VOICE_MESSAGE_SEC, type Draft } from "@/lib/voice-messages/draft";
@@ -33,6 +34,7 @@ function ProgressRing({ progress }: { progress: number }) {
 /** The timer, the level meter and the button that starts and stops `draft`. */
 export function DraftRecorder({ draft }: { draft: Draft }) {
   const { phase, durationSec, levels } = useStore(draft.store);
+  const { music } = useRuntime().today;
   const runAction = useAction();
   const isRecording = phase === "recording" || phase === "stopping";
   const remainingSec = Math.ceil(MAX_VOICE_MESSAGE_SEC - durationSec);
@@ -46,6 +48,7 @@ export function DraftRecorder({ draft }: { draft: Draft }) {
 
   function handlePress() {
     playActionHaptic();
+    music.pausePlayback();
     runAction(isRecording ? draft.stopRecording() : draft.startRecording());
   }
 

@@ -1,9 +1,8 @@
 import { ActivityIndicator, Pressable } from "react-native";
 
 import { Icon } from "@/components/ui/icon";
-import { useAction } from "@/hooks/use-action";
 import { usePalette } from "@/hooks/use-palette";
-import { usePlaybackState } from "@/hooks/use-playback";
+import { usePlayAudio, usePlaybackState } from "@/hooks/use-playback";
 import type { PlayableAudio } from "@/lib/media/playback";
 import { useRuntime } from "@/lib/runtime/context";
 import { cn } from "@/lib/styles/cn";
@@ -29,7 +28,7 @@ export function PlayButton({
 }: PlayButtonProps) {
   const { playback } = useRuntime().recordings;
   const palette = usePalette();
-  const runAction = useAction();
+  const playAudio = usePlayAudio();
   const state = usePlaybackState(audio.id);
   const isActive = state === "playing" || state === "loading";
   const isFilled = isActive || !isTinted;
@@ -37,7 +36,7 @@ export function PlayButton({
   function handlePress() {
     if (isActive) return playback.pauseAudio();
     onPlay?.();
-    runAction(playback.playAudio(audio));
+    playAudio(audio);
   }
 
   return (

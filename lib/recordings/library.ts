@@ -1,8 +1,7 @@
 import { format } from "date-fns";
 import { and, desc, eq, type SQL } from "drizzle-orm";
 
-import type { Call } from "@/lib/calls/call";
-import { isHiddenParty } from "@/lib/calls/call";
+import { isHiddenParty, type Call } from "@/lib/calls/call";
 import { toE164 } from "@/lib/numbers/phone-number";
 import type { Core } from "@/lib/runtime/core";
 import type { CaptureInterruption } from "@/lib/services/call-audio-capture";
@@ -19,6 +18,10 @@ const MIN_SILENCE_SEC = 2;
 
 /** `silent` and `empty` captures are discarded. */
 export type CaptureOutcome = "saved" | "silent" | "empty";
+
+function getSharedFileName({ createdAt }: Recording): string {
+  return `Call-${format(createdAt, "yyyy-MM-dd-HHmmss")}.wav`;
+}
 
 /** Keeps the rows, the files and the call log's links to them consistent. */
 export function createLibrary({ database, queryClient, callLog, services }: Core) {
@@ -61,6 +64,7 @@ export function createLibrary({ database, queryClient, callLog, services }: Core
   /** The file goes first: after a crash between the two steps, the user can still see and delete the row. */
   async function deleteRecording(recording: Recording): Promise<void> {
     await audioFiles.deleteFile(getFileUri(recording));
+    await audioFiles.deleteFile(audioFiles.getUri("temporary", getSharedFileName(recording)));
     const deletedRows = await database.delete(recordings).where(eq(recordings.id, recording.id)).returning();
     await linkLogEntry(recording.callLogId);
     invalidateQueries();
@@ -124,8 +128,8 @@ export function createLibrary({ database, queryClient, callLog, services }: Core
     },
 
     async shareRecording(recording: Recording): Promise<void> {
-      const fileName = `Call-${format(recording.createdAt, "yyyy-MM-dd-HHmmss")}.wav`;
-      await files.shareFile(await audioFiles.copyForSharing(getFileUri(recording), fileName), "audio/wav");
+      const copyUri = await audioFiles.copyForSharing(getFileUri(recording), getSharedFileName(recording));
+      await files.shareFile(copyUri, "audio/wav");
     },
   };
 }

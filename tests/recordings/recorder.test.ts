@@ -186,3 +186,14 @@ test("unlinks the log entry of a deleted recording", async () => {
 
   expect((await readLogEntry(phone)).recordingId).toBeNull();
 });
+
+test("deletes a recording's shared copy with it", async () => {
+  const phone = await startTestPhone();
+  const { library } = phone.runtime.recordings;
+  const recording = await recordCall(phone);
+  await library.shareRecording(recording);
+
+  await library.deleteRecording(recording);
+
+  expect(phone.audioFiles.bytesByUri.size).toBe(0);
+});

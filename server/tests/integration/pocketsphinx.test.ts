@@ -1,11 +1,10 @@
-import { execFileSync } from "node:child_process";
 import { readFile } from "node:fs/promises";
 import { join } from "node:path";
 
 import { expect, test } from "vitest";
 
-import { runInTemporaryDirectory } from "../../src/media/temporary-directory";
 import { createTranscriptsGateways } from "../../src/transcripts/gateways";
+import { renderAudio } from "../media/ffmpeg";
 import { startMediaServer } from "../media/support";
 import { transcribeThroughApi } from "../transcripts/support";
 
@@ -18,14 +17,6 @@ function startServer() {
       ...process.env,
     }),
   );
-}
-
-/** Returns the file that ffmpeg writes for `ffmpegArguments`. */
-function renderAudio(fileName, ffmpegArguments) {
-  return runInTemporaryDirectory((directory) => {
-    execFileSync("ffmpeg", ["-loglevel", "error", ...ffmpegArguments, fileName], { cwd: directory });
-    return readFile(join(directory, fileName));
-  });
 }
 
 function synthesizeSpeech(text) {
