@@ -4,16 +4,9 @@ import { createSampleContact } from "@/dev/sample-data/contacts";
 
 import { renderApp } from "../support/render-app";
 import { pressButton, pressSwitch, waitSeconds } from "./controls";
-import {
-  addTranscriptionRoutes,
-  connectCall,
-  installFakeClock,
-  MAYA_NUMBER,
-  recordCall,
-} from "./support";
+import { addTranscriptionRoutes, connectCall, installFakeClock, MAYA_NUMBER, recordCall } from "./support";
 
 installFakeClock();
-
 
 async function openRecording({ user = true, transcription = {} } = {}) {
   const phone = await renderApp({ user, contacts: [createSampleContact("Maya Alvarez", MAYA_NUMBER)] });
@@ -229,7 +222,6 @@ describe("during a call", () => {
 });
 
 describe("Settings", () => {
-
   test("turns on auto-record after the consent notice", async () => {
     await renderApp({ route: "Settings" });
 

@@ -10,7 +10,6 @@ const MAYA_TITLE = "(415) 555-0142";
 
 installFakeClock();
 
-
 function createMessage(id = "message-1") {
   return {
     id,
@@ -51,7 +50,7 @@ async function renderWithInbox({ messages = [], isRegistered = true, ...options 
 
   async function receiveMessage() {
     messages.push(createMessage("new-message"));
-    phone.simulatePush({ type: "voice-message.received", data: messages.at(-1) });
+    act(() => phone.simulatePush({ type: "voice-message.received", data: messages.at(-1) }));
     await waitSeconds(1);
   }
   return { ...phone, sentBodies, receiveMessage };
