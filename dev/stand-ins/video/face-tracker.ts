@@ -1,3 +1,5 @@
+import type * as MediaPipe from "@mediapipe/face_detection";
+
 import { NO_EYES, type Eyes } from "./effects-renderer";
 
 /** Filled by publish-face-model.js when Metro starts. */
@@ -5,9 +7,18 @@ const ASSETS_PATH = "/face-detection/";
 /** The model's input is 128 pixels square, so a larger copy of the frame would add nothing. */
 const DETECTION_SIZE = 256;
 
+/** The package is a classic script that defines this global. */
+declare const FaceDetection: typeof MediaPipe.FaceDetection;
+
+function loadScript(src: string): Promise<unknown> {
+  return new Promise((onload, onerror) => {
+    document.head.append(Object.assign(document.createElement("script"), { src, onload, onerror }));
+  });
+}
+
 /** Finds the eyes with the model that the Android module runs. */
 export async function loadFaceTracker() {
-  const { FaceDetection } = await import("@mediapipe/face_detection");
+  await loadScript(`${ASSETS_PATH}face_detection.js`);
   const detector = new FaceDetection({ locateFile: (fileName) => ASSETS_PATH + fileName });
   const canvas = document.createElement("canvas");
   const context = canvas.getContext("2d", { willReadFrequently: true })!;
