@@ -1,10 +1,12 @@
 import { View } from "react-native";
 import { useStore } from "zustand";
 
+import { HeldCallCard } from "@/app/calls/held-call-card";
 import { CallPill } from "@/components/calls/call-pill";
 import type { IconName } from "@/constants/icons";
 import { useAction } from "@/hooks/use-action";
 import type { Call } from "@/lib/calls/call";
+import { listTopLevelCalls } from "@/lib/calls/selectors";
 import { useRuntime } from "@/lib/runtime/context";
 
 interface Notice {
@@ -14,10 +16,11 @@ interface Notice {
   onPress?(): void;
 }
 
-/** Explains whatever is wrong with the sound or the picture. */
+/** Explains whatever is wrong with the sound or the picture, and shows a call that waits on hold. */
 export function VideoNotices({ call }: { call: Call }) {
   const { calls, video } = useRuntime();
   const { remoteStatus, sendQuality, hasCamera, hasMicrophone } = useStore(video.store);
+  const heldCall = listTopLevelCalls(useStore(calls.store).calls).find(({ id }) => id !== call.id);
   const runAction = useAction();
   const isActive = call.state === "active";
   const resumeCall = () => runAction(calls.getTransport("video").resumeCall(call.id));
@@ -44,6 +47,11 @@ export function VideoNotices({ call }: { call: Call }) {
             <CallPill icon={icon} label={label} onPress={onPress} />
           </View>
         ))}
+      {heldCall && (
+        <View className="self-stretch rounded-2xl bg-ink/85">
+          <HeldCallCard call={heldCall} foregroundCall={call} />
+        </View>
+      )}
     </View>
   );
 }

@@ -89,6 +89,18 @@ test("pauses the video call when a cellular call is answered", async () => {
   expect(camera.state.stream.getTracks()).toEqual([{ kind: "video", enabled: false }]);
 });
 
+test("swaps back to a cellular call that is on hold", async () => {
+  const { ringFrom, runtime, telephony } = await renderConnectedCall();
+  const cellularCallId = await ringFrom("+12025550190");
+  await act(() => telephony.answerCall(cellularCallId));
+  await pressControl("button", "Swap");
+  await screen.findByLabelText(REMOTE_VIDEO_LABEL);
+
+  await pressControl("button", "Swap");
+
+  await waitFor(() => expect(runtime.calls.store.getState().calls.map(({ state }) => state)).toEqual(["held", "active"]));
+});
+
 test("rejects a blocked caller without ringing, and logs the call", async () => {
   const { api, callPresenter, receiveInvite, runtime } = await renderVideoApp();
   await act(() => runtime.lists.addNumbers("blocked", [NUMBER]));
