@@ -49,7 +49,7 @@ export function CameraPreview({ number, spam }: { number: string; spam: SpamLabe
   return (
     <View className="flex-1 gap-3 pb-3">
       {spam && <SpamBanner spam={spam} />}
-      <View className="mx-4 flex-1 overflow-hidden rounded-3xl bg-ink">
+      <View className="mx-4 flex-1 overflow-hidden rounded-3xl border border-border bg-ink">
         <View className="flex-1 justify-center">
           {stream ? (
             <LocalVideo />

@@ -20,10 +20,11 @@ import { VideoControls } from "./video-controls";
 import { VideoNotices } from "./video-notices";
 import { CornerPicture, MainPicture } from "./video-stage";
 
-const BACKDROP_COLORS = [PALETTES.dark["primary-tint"], FIXED_COLORS.ink] as const;
+const INK = FIXED_COLORS.ink;
+const BACKDROP_COLORS = [PALETTES.dark["primary-tint"], INK] as const;
 /** Keeps the header readable over a white picture. */
-const SCRIM_COLORS = [`${FIXED_COLORS.ink}CC`, `${FIXED_COLORS.ink}99`, `${FIXED_COLORS.ink}00`] as const;
-const SCRIM_HEIGHT = 132;
+const SCRIM_COLORS = [`${INK}BF`, `${INK}A6`, `${INK}59`, `${INK}1A`, `${INK}00`] as const;
+const SCRIM_HEIGHT = 200;
 const RAIL_BUTTON_LAYOUT = { size: 48, hidesLabel: true };
 
 export function VideoCallScreen({ call, caller }: { call: Call; caller: Caller }) {
@@ -61,10 +62,10 @@ export function VideoCallScreen({ call, caller }: { call: Call; caller: Caller }
       >
         <VideoCallHeader call={call} caller={caller} />
         <View className="flex-1 flex-row items-start justify-between">
-          <View className="gap-1 rounded-full bg-ink/70 p-1">
-            <AudioRouteButton {...RAIL_BUTTON_LAYOUT} call={call} />
-            <RecordButton {...RAIL_BUTTON_LAYOUT} call={call} />
-          </View>
+          <View className="gap-3">
+<View className="rounded-full bg-ink/70"><AudioRouteButton {...RAIL_BUTTON_LAYOUT} call={call} /></View>
+{isConnected && <View className="rounded-full bg-ink/70"><RecordButton {...RAIL_BUTTON_LAYOUT} call={call} /></View>}
+</View>
           {isSendingVideo && isConnected && (
             <CornerPicture
               call={call}

@@ -6,7 +6,7 @@ import { joinDetails } from "@/lib/text/format";
 import type { VideoState } from "./video-state";
 
 const UNANSWERED_TEXTS: Partial<Record<EndReason, string>> = {
-  declined: "They can’t take a video call right now.",
+  declined: "They can’t talk right now.",
   busy: "They’re on another call, and will see that you called.",
   noAnswer: "They’ll see that you called.",
 };

@@ -71,6 +71,12 @@ test("connected video call", async ({ openPhone }) => {
   await chooseItem(caller, "None");
   await pressSwitch(caller, "Effects");
 
+  await caller.evaluateOnPhone(({ runtime: { calls, recordings, video } }) => {
+    video.store.setState({ sendQuality: "weak" });
+    recordings.recorder.startRecording(calls.store.getState().calls[0].id);
+  });
+  await captureWithText(caller, /^Recording \d/, "video-call-recording");
+
   await pressSwitch(callee, "Camera off");
   await pressSwitch(callee, "Mute");
   await expect(getRemoteVideo(caller)).toBeHidden();
@@ -80,4 +86,8 @@ test("connected video call", async ({ openPhone }) => {
     calls.getTransport("video").holdCall(calls.store.getState().calls[0].id),
   );
   await captureWithText(callee, "Resume call", "video-call-paused");
+
+  await caller.page.close();
+  await callee.pressButton("Resume call");
+  await captureWithText(callee, "Reconnecting…", "video-call-reconnecting");
 });

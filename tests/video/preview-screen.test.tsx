@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { AR_ITEMS } from "@/lib/video/effects/ar-items";
 
@@ -66,7 +66,7 @@ test("keeps the beauty level after a restart", async () => {
 
   fireEvent(await screen.findByLabelText("Beauty level"), "valueChange", 60);
 
-  expect((await restartRuntime()).video.effects.beautyStore.getState().level).toBe(60);
+  expect((await act(restartRuntime)).video.effects.beautyStore.getState().level).toBe(60);
 });
 
 test("closes the camera and drops the AR item when the user goes back", async () => {

@@ -5,7 +5,10 @@ import { createSampleContact } from "@/dev/sample-data/contacts";
 import { renderApp } from "../support/render-app";
 import { createServerCall, ICE_CONFIGURATION, NUMBER } from "./transport-harness";
 
-export const pressControl = async (role, name) => fireEvent.press(await screen.findByRole(role, { name }));
+export async function pressControl(role, name) {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => fireEvent.press(control));
+}
 
 /** The app of a signed-in user, whose contact Maya has `NUMBER`, on a server that accepts video calls. */
 export async function renderVideoApp({ isRegistered = true, prepare = (_phone) => {}, ...options } = {}) {

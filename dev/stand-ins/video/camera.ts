@@ -43,9 +43,12 @@ export function createBrowserCamera(
 
       async function forwardFrames(sourceReader: ReadableStreamDefaultReader<VideoFrame>): Promise<void> {
         for (let result = await sourceReader.read(); !result.done; result = await sourceReader.read()) {
+          const startTime = performance.now();
           const frame = await applyEffects(result.value);
           if (track.readyState === "live") await writer.write(frame);
           frame.close();
+          // Without a GPU the effects block this thread, so the user interface gets an equal share of it.
+          await new Promise((resolve) => setTimeout(resolve, performance.now() - startTime));
         }
       }
 
