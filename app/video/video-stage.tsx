@@ -1,7 +1,7 @@
 import { Pressable, View } from "react-native";
 import { useStore } from "zustand";
 
-import { CallerAvatar } from "@/components/caller-avatar";
+import { CallerEmblem } from "@/app/calls/caller-emblem";
 import { CallText } from "@/components/calls/call-text";
 import { useIsShortScreen } from "@/hooks/use-is-short-screen";
 import type { Caller } from "@/lib/callers/caller";
@@ -42,7 +42,7 @@ function RemotePicture({ call, caller, isOverlay }: Omit<PictureProps, "side"> &
   const largeAvatarSize = isShortScreen ? 88 : 120;
   return (
     <View className="flex-1 items-center justify-center gap-4 px-6">
-      <CallerAvatar caller={caller} size={isOverlay ? 52 : largeAvatarSize} />
+      <CallerEmblem caller={caller} size={isOverlay ? 52 : largeAvatarSize} />
       {!isOverlay && reason && (
         <CallText variant="label" className="text-center">
           {reason}

@@ -85,7 +85,7 @@ export function createVideoTransport({ generateUuid, isBusy, ...dependencies }: 
 
     const status = serverCalls.find(({ id }) => id === session?.serverId)?.status;
     if (status === "active") session?.handleAnswered();
-    if (status === undefined || status === "missed") session?.finishCall("hung_up");
+    if (status === undefined || status === "missed") session?.finishCall("no_answer");
     serverCalls
       .filter((call) => call.direction === "incoming" && call.status !== "active")
       .forEach(handleInvite);
