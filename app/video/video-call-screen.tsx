@@ -63,9 +63,15 @@ export function VideoCallScreen({ call, caller }: { call: Call; caller: Caller }
         <VideoCallHeader call={call} caller={caller} />
         <View className="flex-1 flex-row items-start justify-between">
           <View className="gap-3">
-<View className="rounded-full bg-ink/70"><AudioRouteButton {...RAIL_BUTTON_LAYOUT} call={call} /></View>
-{isConnected && <View className="rounded-full bg-ink/70"><RecordButton {...RAIL_BUTTON_LAYOUT} call={call} /></View>}
-</View>
+            <View className="rounded-full bg-ink/70">
+              <AudioRouteButton {...RAIL_BUTTON_LAYOUT} call={call} />
+            </View>
+            {isConnected && (
+              <View className="rounded-full bg-ink/70">
+                <RecordButton {...RAIL_BUTTON_LAYOUT} call={call} />
+              </View>
+            )}
+          </View>
           {isSendingVideo && isConnected && (
             <CornerPicture
               call={call}

@@ -98,7 +98,9 @@ test("swaps back to a cellular call that is on hold", async () => {
 
   await pressControl("button", "Swap");
 
-  await waitFor(() => expect(runtime.calls.store.getState().calls.map(({ state }) => state)).toEqual(["held", "active"]));
+  await waitFor(() =>
+    expect(runtime.calls.store.getState().calls.map(({ state }) => state)).toEqual(["held", "active"]),
+  );
 });
 
 test("rejects a blocked caller without ringing, and logs the call", async () => {

@@ -2,7 +2,7 @@ import { createStore } from "zustand";
 
 import { CAPTURE_FORMAT, type CameraFacing } from "@/lib/services/camera";
 
-import { drawFace, PORTRAITS, type FacePose, type Portrait } from "./drawn-face";
+import { createFacePainter, PORTRAITS, type FacePose, type Portrait } from "./drawn-face";
 
 /** Software rendering and encoding of 720p cannot keep up with a phone's 30 frames per second. */
 const DRAWN_FRAME_RATE = 12;
@@ -31,15 +31,12 @@ function getSwayingPose(centerX: number): FacePose {
 
 /** Draws portrait frames, as an upright phone delivers them. */
 export function openDrawnSource(portrait: Portrait, getCenterX: () => number): FrameSource {
-  const canvas = new OffscreenCanvas(CAPTURE_FORMAT.height, CAPTURE_FORMAT.width);
-  const context = canvas.getContext("2d", { alpha: false, willReadFrequently: true })!;
+  const drawFrame = createFacePainter(CAPTURE_FORMAT.height, CAPTURE_FORMAT.width, portrait);
   let timer: ReturnType<typeof setInterval>;
   return new ReadableStream({
     start(controller) {
       function enqueueFrame(): void {
-        if (!controller.desiredSize) return;
-        drawFace(context, portrait, getSwayingPose(getCenterX()));
-        controller.enqueue(new VideoFrame(canvas, { timestamp: 1_000 * performance.now() }));
+        if (controller.desiredSize) controller.enqueue(drawFrame(getSwayingPose(getCenterX())));
       }
       enqueueFrame();
       timer = setInterval(enqueueFrame, 1_000 / DRAWN_FRAME_RATE);
@@ -50,7 +47,8 @@ export function openDrawnSource(portrait: Portrait, getCenterX: () => number): F
 
 async function openWebcamSource(facingMode: CameraFacing): Promise<FrameSource> {
   const stream = await navigator.mediaDevices.getUserMedia({ video: { ...CAPTURE_FORMAT, facingMode } });
-  const track = stream.getVideoTracks()[0]!;
+  const [track] = stream.getVideoTracks();
+  if (!track) throw new Error("getUserMedia returned a stream without a video track");
   const { readable, writable } = new TransformStream<VideoFrame, VideoFrame>();
   new MediaStreamTrackProcessor({ track }).readable.pipeTo(writable).catch(() => track.stop());
   return readable;

@@ -38,11 +38,11 @@ export const PORTRAITS = {
 } satisfies Record<string, Portrait>;
 
 /** The eye distance as a fraction of the frame's width. */
-export const EYE_DISTANCE_FRACTION = 0.19;
+const EYE_DISTANCE_FRACTION = 0.19;
 
 const FRECKLE_COUNT = 70;
 
-type Context = CanvasRenderingContext2D | OffscreenCanvasRenderingContext2D;
+type Context = OffscreenCanvasRenderingContext2D;
 
 function fillPath(context: Context, color: string | CanvasGradient, pathData: string): void {
   context.fillStyle = color;
@@ -103,7 +103,7 @@ function drawPerson(context: Context, portrait: Portrait): void {
 }
 
 /** Fills the canvas with a picture that a face detector takes for a face. */
-export function drawFace(context: Context, portrait: Portrait, pose: FacePose): void {
+function drawFace(context: Context, portrait: Portrait, pose: FacePose): void {
   const { width, height } = context.canvas;
   const wall = context.createLinearGradient(0, 0, 0, height);
   portrait.wall.forEach((color, index) => wall.addColorStop(index, color));
@@ -117,4 +117,15 @@ export function drawFace(context: Context, portrait: Portrait, pose: FacePose): 
   context.scale(scale, scale);
   drawPerson(context, portrait);
   context.restore();
+}
+
+/** Returns a function that draws `portrait` in a pose, as a new frame of `width` by `height` pixels. */
+export function createFacePainter(width: number, height: number, portrait: Portrait) {
+  const canvas = new OffscreenCanvas(width, height);
+  const context = canvas.getContext("2d", { alpha: false, willReadFrequently: true });
+  if (!context) throw new Error("The browser provides no 2D canvas");
+  return (pose: FacePose): VideoFrame => {
+    drawFace(context, portrait, pose);
+    return new VideoFrame(canvas, { timestamp: 1_000 * performance.now() });
+  };
 }

@@ -15,7 +15,8 @@ function createProgram(gl: WebGLRenderingContext, fragmentShader: string): WebGL
     [gl.FRAGMENT_SHADER, fragmentShader],
   ] as const;
   for (const [type, source] of sources) {
-    const shader = gl.createShader(type)!;
+    const shader = gl.createShader(type);
+    if (!shader) throw new Error("The WebGL context is lost");
     gl.shaderSource(shader, source);
     gl.compileShader(shader);
     gl.attachShader(program, shader);

@@ -21,7 +21,8 @@ export async function loadFaceTracker() {
   await loadScript(`${ASSETS_PATH}face_detection.js`);
   const detector = new FaceDetection({ locateFile: (fileName) => ASSETS_PATH + fileName });
   const canvas = document.createElement("canvas");
-  const context = canvas.getContext("2d", { willReadFrequently: true })!;
+  const context = canvas.getContext("2d", { willReadFrequently: true });
+  if (!context) throw new Error("The browser provides no 2D canvas");
   let eyes = NO_EYES;
 
   detector.setOptions({ model: "short", minDetectionConfidence: 0.5 });
