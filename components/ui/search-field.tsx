@@ -1,7 +1,6 @@
 import type { ReactNode } from "react";
 import { TextInput, View } from "react-native";
 
-import { usePalette } from "@/hooks/use-palette";
 import { cn } from "@/lib/styles/cn";
 
 import { Icon } from "./icon";
@@ -21,7 +20,7 @@ interface SearchFieldProps {
 }
 
 export function SearchField({ label, value, onChange, autoFocus, trailing, className }: SearchFieldProps) {
-  const palette = usePalette();
+  
   return (
     <View
       className={cn(
@@ -34,7 +33,7 @@ export function SearchField({ label, value, onChange, autoFocus, trailing, class
         role="searchbox"
         aria-label={label}
         placeholder={label}
-        placeholderTextColor={palette.muted}
+        
         value={value}
         onChangeText={onChange}
         autoFocus={autoFocus}
@@ -42,7 +41,7 @@ export function SearchField({ label, value, onChange, autoFocus, trailing, class
         autoCapitalize="none"
         enterKeyHint="search"
         maxLength={MAX_QUERY_LENGTH}
-        className="min-h-12 min-w-0 flex-1 px-3 text-[15px] text-foreground"
+        className="min-h-12 min-w-0 flex-1 px-3 text-[15px] text-foreground placeholder:text-muted"
       />
       {trailing ??
         (value !== "" && (

@@ -2,7 +2,6 @@ import { useState, type Ref } from "react";
 import { useController, type Control, type FieldPathByValue, type FieldValues } from "react-hook-form";
 import { TextInput, View, type TextInputProps } from "react-native";
 
-import { usePalette } from "@/hooks/use-palette";
 import { cn } from "@/lib/styles/cn";
 
 import { Text } from "./text";
@@ -15,7 +14,7 @@ interface TextFieldProps extends TextInputProps {
 }
 
 export function TextField({ label, error, hint, className, onBlur, onFocus, ...inputProps }: TextFieldProps) {
-  const palette = usePalette();
+  
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View className="gap-1.5">
@@ -24,7 +23,7 @@ export function TextField({ label, error, hint, className, onBlur, onFocus, ...i
       </Text>
       <TextInput
         aria-label={label}
-        placeholderTextColor={palette.muted}
+        
         textAlignVertical={inputProps.multiline ? "top" : "center"}
         onFocus={(event) => {
           setIsFocused(true);
@@ -35,7 +34,7 @@ export function TextField({ label, error, hint, className, onBlur, onFocus, ...i
           onBlur?.(event);
         }}
         className={cn(
-          "min-h-[52px] rounded-xl border border-border bg-surface px-4 py-3 text-[17px] text-foreground",
+          "min-h-[52px] rounded-xl border border-border bg-surface px-4 py-3 text-[17px] text-foreground placeholder:text-muted",
           isFocused && "border-primary",
           error && "border-danger",
           className,

@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 /** Waits for the control, presses it, and lets the work that it starts settle. */
 export async function pressControl(role, name) {
   const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
+  await act(async () => void fireEvent.press(control));
 }
 
 export function pressButton(name) {

@@ -1,4 +1,5 @@
-import { configure } from "@testing-library/react-native";
+import { notifyManager } from "@tanstack/react-query";
+import { act, configure } from "@testing-library/react-native";
 import { setUpTests } from "react-native-reanimated";
 
 // The test renderer has no layout, so FlashList and the safe area get a phone's measurements.
@@ -27,4 +28,5 @@ jest.mock("@exodus/bytes/encoding-lite.js", () => {
 });
 
 setUpTests();
+notifyManager.setNotifyFunction((notify) => act(notify));
 configure({ asyncUtilTimeout: 15_000 });
