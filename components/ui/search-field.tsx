@@ -20,7 +20,6 @@ interface SearchFieldProps {
 }
 
 export function SearchField({ label, value, onChange, autoFocus, trailing, className }: SearchFieldProps) {
-  
   return (
     <View
       className={cn(
@@ -33,7 +32,7 @@ export function SearchField({ label, value, onChange, autoFocus, trailing, class
         role="searchbox"
         aria-label={label}
         placeholder={label}
-        
+
         value={value}
         onChangeText={onChange}
         autoFocus={autoFocus}

@@ -14,7 +14,6 @@ interface TextFieldProps extends TextInputProps {
 }
 
 export function TextField({ label, error, hint, className, onBlur, onFocus, ...inputProps }: TextFieldProps) {
-  
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View className="gap-1.5">
@@ -23,7 +22,7 @@ export function TextField({ label, error, hint, className, onBlur, onFocus, ...i
       </Text>
       <TextInput
         aria-label={label}
-        
+
         textAlignVertical={inputProps.multiline ? "top" : "center"}
         onFocus={(event) => {
           setIsFocused(true);
