@@ -10,7 +10,7 @@ import { MapPin } from "./map-pin";
 import { TileLayer } from "./tile-layer";
 
 /** Turns light tiles dark and keeps their hues. */
-const NIGHT_FILTER = "invert(0.88) hue-rotate(180deg) brightness(1.15)";
+const NIGHT_FILTER = "invert(0.88) hue-rotate(180deg) saturate(0.6) brightness(1.15)";
 
 function createMapGesture({
   size,

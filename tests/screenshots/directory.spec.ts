@@ -101,3 +101,13 @@ test("moderation", async ({ openPhone }) => {
   await phone.page.getByRole("button", { name: "Undo" }).first().click();
   await captureScreen(phone, "moderation-decision");
 });
+
+test("the directory on other screens", async ({ openPhone }) => {
+  const phone = await openPhone();
+  await phone.evaluateOnPhone(({ runtime }) => runtime.keypad.openKeypad("669555019"));
+  await expect(phone.getByText(/^Directory · /).first()).toBeVisible();
+  await captureScreen(phone, "keypad-businesses");
+  await phone.navigateTo("NumberDetail", { dialString: "+16695550190" });
+  await expect(phone.getByText("Possibly spoofed")).toBeVisible();
+  await captureScreen(phone, "number-detail-business");
+});
