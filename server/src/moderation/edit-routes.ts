@@ -1,4 +1,4 @@
-import { and, desc, eq, sql, type SQL } from "drizzle-orm";
+import { and, desc, eq, gte, sql, type SQL } from "drizzle-orm";
 import { z } from "zod";
 
 import type { QueryExecutor } from "../database/connection";
@@ -90,8 +90,9 @@ export const listEditsRoute = defineRoute(
   },
   ({ database }) =>
     async ({ query, user }) => {
-      const isAfterCursor = buildCursorCondition(directoryEdits, "<", query.cursor);
-      return createPage(await readEdits(database, and(eq(directoryEdits.authorId, user.id), isAfterCursor)));
+      const isFromCurrentHolder = gte(directoryEdits.createdAt, user.numberHeldSince);
+const isAfterCursor = buildCursorCondition(directoryEdits, "<", query.cursor);
+      return createPage(await readEdits(database, and(eq(directoryEdits.authorId, user.id), isFromCurrentHolder, isAfterCursor)));
     },
 );
 

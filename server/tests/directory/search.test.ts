@@ -50,7 +50,8 @@ describe("matching", () => {
     { q: "(628) 555", expected: ["Bright Smiles"] },
     { q: "+1 628 555 0188", expected: ["Bright Smiles"] },
     { q: "555-0188", expected: ["Bright Smiles"] },
-    { q: "1000", expected: ["1000 Cranes"] },
+    { q: "011", expected: [] },
+{ q: "1000", expected: ["1000 Cranes"] },
     { q: "%", expected: ["100% Juice"] },
     { q: "100%", expected: ["100% Juice"] },
     { q: "_", expected: ["Snake_Case Books"] },
@@ -165,4 +166,10 @@ test.each([
   const { guest } = await startDirectoryServer();
 
   expect((await guest.get(`/businesses?${queryText}`)).status).toBe(400);
+});
+
+test.each(["lat=1e-320&lon=1e-320", "lat=89.99999999&lon=1e-320", "lat=90&lon=180"])("sorts by distance from the extreme position %s", async (position) => {
+  const { guest } = await startDirectoryServer(["Harbor Dental"]);
+
+  expect((await guest.get(`/businesses?sort=distance&${position}`)).body.items).toHaveLength(1);
 });

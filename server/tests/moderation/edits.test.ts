@@ -3,7 +3,9 @@ import { randomUUID } from "node:crypto";
 import { eq } from "drizzle-orm";
 import { expect, test } from "vitest";
 
+import { signInUser } from "../../src/auth/sign-in";
 import { users } from "../../src/auth/tables";
+import { signToken } from "../../src/auth/tokens";
 import { NEW_LISTING, startModerationServer } from "./support";
 
 test("applies a change when the third user proposes it, however each spells it", async () => {
@@ -174,4 +176,17 @@ test("drops a deleted account's edit from the queue", async () => {
   await database.delete(users).where(eq(users.id, author.id));
 
   expect(await readQueue()).toEqual([]);
+});
+
+test("hides the edits of a recycled number's earlier holder", async () => {
+  const { proposeEdit, createUser, advanceTime, dependencies } = await startModerationServer();
+  const author = await createUser();
+  await proposeEdit({ address: "2 Pine Street" }, { author });
+  advanceTime({ days: 91 });
+
+  const newHolder = await signInUser(dependencies, author.authSubject);
+
+  const token = await signToken(newHolder, dependencies);
+  const { body } = await author.client.get("/directory-edits").auth(token, { type: "bearer" });
+  expect(body.items).toEqual([]);
 });
