@@ -11,7 +11,10 @@ export async function searchDirectory({ page }, text) {
 export async function openBusiness(phone, name) {
   await phone.openTab("Directory");
   await searchDirectory(phone, name);
-  await phone.page.getByRole("button", { name: `${name}, ` }).first().click();
+  await phone.page
+    .getByRole("button", { name: `${name}, ` })
+    .first()
+    .click();
   await expect(phone.page.getByRole("heading", { name })).toBeVisible();
 }
 

@@ -11,27 +11,39 @@ import { expect, test } from "../support/browser/fixtures";
 const { SAMPLE_DATA_DIRECTORY } = process.env;
 
 function runServerScript(name, scriptArguments, environment = {}) {
-  return promisify(execFile)("npm", ["run", name, "--", ...scriptArguments], { cwd: "server", env: { ...process.env, ...environment } });
+  return promisify(execFile)("npm", ["run", name, "--", ...scriptArguments], {
+    cwd: "server",
+    env: { ...process.env, ...environment },
+  });
 }
 
 /** The name of a restaurant from the extract, a short walk from the simulated phone. */
 async function findImportedRestaurant(apiUrl) {
-  const response = await fetch(`${apiUrl}/businesses?category=restaurant&sort=distance&lat=37.7936&lon=-122.3965&limit=50`);
+  const response = await fetch(
+    `${apiUrl}/businesses?category=restaurant&sort=distance&lat=37.7936&lon=-122.3965&limit=50`,
+  );
   const { items } = await response.json();
   return items.find((business) => business.isFromOpenStreetMap && business.distanceM > 300).name;
 }
 
-test("a real extract imports, routes and displays through the documented commands", async ({ openPhone }, testInfo) => {
+test("a real extract imports, routes and displays through the documented commands", async ({
+  openPhone,
+}, testInfo) => {
   test.skip(!SAMPLE_DATA_DIRECTORY, "SAMPLE_DATA_DIRECTORY is not set");
   const extractPath = join(SAMPLE_DATA_DIRECTORY, "osm/sf-downtown.osm.pbf");
   const graphDirectory = await mkdtemp(join(tmpdir(), "ringwell-graph-"));
   await runServerScript("build:routing-graph", [extractPath, graphDirectory]);
   const server = await startApiServer({
-    environment: { ROUTING_GRAPH_DIRECTORY: graphDirectory, MAP_TILES_PATH: join(SAMPLE_DATA_DIRECTORY, "osm/sf-downtown-tiles") },
+    environment: {
+      ROUTING_GRAPH_DIRECTORY: graphDirectory,
+      MAP_TILES_PATH: join(SAMPLE_DATA_DIRECTORY, "osm/sf-downtown-tiles"),
+    },
   });
 
   try {
-    const { stdout } = await runServerScript("import:businesses", [extractPath], { DATABASE_URL: server.databaseUrl });
+    const { stdout } = await runServerScript("import:businesses", [extractPath], {
+      DATABASE_URL: server.databaseUrl,
+    });
     const phone = await openPhone({ apiUrl: server.url });
     await openBusiness(phone, await findImportedRestaurant(server.url));
     await phone.pressButton("Directions");

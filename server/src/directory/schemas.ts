@@ -7,8 +7,11 @@ import type { Business } from "./tables";
 
 export const OSM_SOURCE_PREFIX = "osm:";
 
-export const latSchema = z.number().min(-90).max(90);
-export const lonSchema = z.number().min(-180).max(180);
+/** Seven decimals are about 1 cm. A far smaller angle would underflow in PostgreSQL's arithmetic. */
+const roundDegrees = (degrees: number) => Number(degrees.toFixed(7));
+
+export const latSchema = z.number().min(-90).max(90).overwrite(roundDegrees);
+export const lonSchema = z.number().min(-180).max(180).overwrite(roundDegrees);
 
 /** A decimal number in a URL or a file. `z.coerce.number()` would read an empty value as 0. */
 export const decimalTextSchema = z

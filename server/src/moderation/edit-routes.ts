@@ -91,8 +91,13 @@ export const listEditsRoute = defineRoute(
   ({ database }) =>
     async ({ query, user }) => {
       const isFromCurrentHolder = gte(directoryEdits.createdAt, user.numberHeldSince);
-const isAfterCursor = buildCursorCondition(directoryEdits, "<", query.cursor);
-      return createPage(await readEdits(database, and(eq(directoryEdits.authorId, user.id), isFromCurrentHolder, isAfterCursor)));
+      const isAfterCursor = buildCursorCondition(directoryEdits, "<", query.cursor);
+      return createPage(
+        await readEdits(
+          database,
+          and(eq(directoryEdits.authorId, user.id), isFromCurrentHolder, isAfterCursor),
+        ),
+      );
     },
 );
 

@@ -51,7 +51,7 @@ describe("matching", () => {
     { q: "+1 628 555 0188", expected: ["Bright Smiles"] },
     { q: "555-0188", expected: ["Bright Smiles"] },
     { q: "011", expected: [] },
-{ q: "1000", expected: ["1000 Cranes"] },
+    { q: "1000", expected: ["1000 Cranes"] },
     { q: "%", expected: ["100% Juice"] },
     { q: "100%", expected: ["100% Juice"] },
     { q: "_", expected: ["Snake_Case Books"] },
@@ -168,8 +168,11 @@ test.each([
   expect((await guest.get(`/businesses?${queryText}`)).status).toBe(400);
 });
 
-test.each(["lat=1e-320&lon=1e-320", "lat=89.99999999&lon=1e-320", "lat=90&lon=180"])("sorts by distance from the extreme position %s", async (position) => {
-  const { guest } = await startDirectoryServer(["Harbor Dental"]);
+test.each(["lat=1e-320&lon=1e-320", "lat=89.99999999&lon=1e-320", "lat=90&lon=180"])(
+  "sorts by distance from the extreme position %s",
+  async (position) => {
+    const { guest } = await startDirectoryServer(["Harbor Dental"]);
 
-  expect((await guest.get(`/businesses?sort=distance&${position}`)).body.items).toHaveLength(1);
-});
+    expect((await guest.get(`/businesses?sort=distance&${position}`)).body.items).toHaveLength(1);
+  },
+);
