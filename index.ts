@@ -35,9 +35,15 @@ const { overlay } = services.callPresenter;
 runInBackground(getRuntime());
 
 // Metro inlines imports, so each root's code is loaded only when that root first renders.
-registerRootComponent(() =>
-  overlay
+function MainApp() {
+  return overlay
     ? createElement(SingleWindowRoot, { getRuntime, overlay })
-    : createElement(MainRoot, { getRuntime }),
-);
-AppRegistry.registerComponent("RingwellCall", () => () => createElement(CallRoot, { getRuntime }));
+    : createElement(MainRoot, { getRuntime });
+}
+
+function CallApp() {
+  return createElement(CallRoot, { getRuntime });
+}
+
+registerRootComponent(MainApp);
+AppRegistry.registerComponent("RingwellCall", () => CallApp);

@@ -21,7 +21,7 @@ export function ScoreRing({ score, tone }: { score: number; tone: Tone }) {
       aria-label={`Spam score ${score} of 100`}
       className="h-16 w-16 items-center justify-center"
     >
-      <View className="absolute -rotate-90">
+      <View className="absolute" style={{ transform: [{ rotate: "-90deg" }] }}>
         <Svg width={SIZE} height={SIZE}>
           <Circle {...circle} stroke={palette[`${tone}-tint`]} />
           {score > 0 && (

@@ -47,7 +47,7 @@ export function CallHeading({ call, caller, showsEmblem }: CallHeadingProps) {
         >
           {getCallTitle(call, caller)}
         </CallText>
-        <CallText variant="label" className="font-normal" style={{ fontVariant: ["tabular-nums"] }}>
+        <CallText variant="label" className="font-normal" hasTabularDigits>
           {lineLabel && `${lineLabel} · `}
           <CallStatus call={call} />
         </CallText>

@@ -32,7 +32,7 @@ export function ReturnToCallBar() {
       <Text color="on-fill" className="flex-1 font-semibold" numberOfLines={1} maxFontSizeMultiplier={1.3}>
         {title}
       </Text>
-      <Text color="on-fill" style={{ fontVariant: ["tabular-nums"] }} maxFontSizeMultiplier={1.3}>
+      <Text color="on-fill" hasTabularDigits maxFontSizeMultiplier={1.3}>
         <CallStatus call={call} />
       </Text>
       <Icon name="chevron-right" size={20} color="on-fill" />

@@ -1,4 +1,4 @@
-import { subDays } from "date-fns";
+import { subDays } from "date-fns/subDays";
 import { View } from "react-native";
 
 import { Avatar } from "@/components/ui/avatar";

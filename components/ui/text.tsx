@@ -1,4 +1,9 @@
-import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
+import {
+  StyleSheet,
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from "react-native";
 
 import { cn } from "@/lib/styles/cn";
 
@@ -23,11 +28,29 @@ const COLOR_CLASSES = {
   "on-fill": "text-on-fill",
 };
 
+const TABULAR_DIGITS: TextStyle = { fontVariant: ["tabular-nums"] };
+
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof VARIANT_CLASSES;
   color?: keyof typeof COLOR_CLASSES;
+  /** For timers and counters, whose width must not change. The `tabular-nums` class has no effect on a phone. */
+  hasTabularDigits?: boolean;
 }
 
-export function Text({ variant = "body", color = "foreground", className, ...props }: TextProps) {
-  return <NativeText className={cn(VARIANT_CLASSES[variant], COLOR_CLASSES[color], className)} {...props} />;
+export function Text({
+  variant = "body",
+  color = "foreground",
+  hasTabularDigits,
+  className,
+  style,
+  ...props
+}: TextProps) {
+  const textStyle = hasTabularDigits ? StyleSheet.flatten([TABULAR_DIGITS, style]) : style;
+  return (
+    <NativeText
+      className={cn(VARIANT_CLASSES[variant], COLOR_CLASSES[color], className)}
+      style={textStyle}
+      {...props}
+    />
+  );
 }
