@@ -45,7 +45,7 @@ function LoadedListSection({ callDirectory }: { callDirectory: CallDirectory }) 
     <View>
       <SectionTitle title="Numbers on this iPhone" />
       <Card className="flex-row">
-        <CountTile icon="report" tone="warning" count={loadedList.labelCount} label="Labelled" />
+        <CountTile icon="report" tone="warning" count={loadedList.labelCount} label="Labeled" />
         <View className="w-px bg-border" />
         <CountTile icon="block" tone="danger" count={loadedList.blockCount} label="Blocked" />
       </Card>

@@ -11,14 +11,11 @@ import { coalesceRuns } from "./coalesce-runs";
 import {
   createEntries,
   formatEntries,
-  listCandidateNumbers,
-  type DirectoryEntry,
   type DirectoryFacts,
 } from "./directory-entries";
 
 export const STATUS_TIMEOUT_MS = 5_000;
 const RELOAD_TIMEOUT_MS = 60_000;
-const CHUNK_SIZE = 2_000;
 const MAX_OUTGOING_CALL_COUNT = 1_000;
 
 export type CallDirectoryStatusName = "checking" | "enabled" | "disabled" | "timedOut" | "failed";
@@ -53,17 +50,6 @@ async function readFacts({
   };
 }
 
-/** Yields between chunks, so that a long block list does not stall the screen. */
-async function prepareEntries(facts: DirectoryFacts): Promise<DirectoryEntry[]> {
-  const numbers = listCandidateNumbers(facts);
-  const entries: DirectoryEntry[] = [];
-  for (let index = 0; index < numbers.length; index += CHUNK_SIZE) {
-    if (index > 0) await new Promise((resolve) => setTimeout(resolve, 0));
-    entries.push(...createEntries(numbers.slice(index, index + CHUNK_SIZE), facts));
-  }
-  return entries;
-}
-
 /** Keeps the extension's list current, and follows whether the user has turned the extension on. */
 export function startCallDirectory(core: Core, service: CallDirectoryService) {
   const store = createStore<CallDirectoryState>(() => ({ status: "checking", loadedList: null }));
@@ -71,7 +57,7 @@ export function startCallDirectory(core: Core, service: CallDirectoryService) {
   let loadedText: string | null = null;
 
   async function loadList(): Promise<CallDirectoryStatusName> {
-    const entries = await prepareEntries(await readFacts(core));
+    const entries = await createEntries(await readFacts(core));
     const text = formatEntries(entries);
     // The system reads the file when the user turns the extension on, so it is written first.
     if (text !== writtenText) await service.writeEntries(text);

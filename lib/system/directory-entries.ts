@@ -1,5 +1,6 @@
 import type { ReputationSummary } from "@/lib/api/types";
 import { SPAM_CATEGORY_DETAILS } from "@/lib/reputation/categories";
+import { mapInChunks } from "@/lib/runtime/chunks";
 import { evaluateCall, getSpamFlag, type ScreeningRules } from "@/lib/screening/evaluate-call";
 
 /** The extension takes whole numbers with a country code, so no short codes. */
@@ -16,7 +17,7 @@ export interface DirectoryFacts {
 }
 
 /** `label` is null for a number to block. `digits` is the E.164 number as an integer. */
-export interface DirectoryEntry {
+interface DirectoryEntry {
   digits: number;
   label: string | null;
 }
@@ -26,32 +27,35 @@ function selectListRules(rules: ScreeningRules): ScreeningRules {
   return { ...rules, blockedPrefixes: new Set(), internationalAction: "allow", notInContactsAction: "allow" };
 }
 
-export function listCandidateNumbers({ rules, reputationsByNumber }: DirectoryFacts): string[] {
-  return [...new Set([...rules.blockedNumbers, ...rules.ownReports.keys(), ...reputationsByNumber.keys()])];
+/** Decides in advance what `evaluateCall` would. iOS cannot silence a call, so such a number gets its label. */
+function createEntry(number: string, facts: DirectoryFacts): DirectoryEntry | null {
+  if (!E164_PATTERN.test(number) || facts.isContact?.(number)) return null;
+  const context = {
+    number,
+    isContact: false,
+    isInternational: false,
+    reputation: facts.reputationsByNumber.get(number) ?? null,
+    lastOutgoingCallAt: facts.lastOutgoingCallTimes.get(number) ?? null,
+    lastIncomingCallAt: null,
+    lastEmergencyCallAt: facts.lastEmergencyCallAt,
+    now: facts.now,
+  };
+  const { action, reason } = evaluateCall(facts.rules, context);
+  // Without the contacts, any reported number could be one, so only the user's own choices are blocked.
+  const isBlocked = action === "block" && (facts.isContact !== null || reason !== "spamScore");
+  if (isBlocked) return { digits: Number(number), label: null };
+  const flag = getSpamFlag(facts.rules, context);
+  return flag && { digits: Number(number), label: SPAM_CATEGORY_DETAILS[flag.category].warning };
 }
 
-/** Decides in advance what `evaluateCall` would for each of `numbers`. iOS cannot silence a call, so it labels it. */
-export function createEntries(numbers: string[], facts: DirectoryFacts): DirectoryEntry[] {
-  const rules = selectListRules(facts.rules);
-  return numbers.flatMap((number) => {
-    if (!E164_PATTERN.test(number) || facts.isContact?.(number)) return [];
-    const context = {
-      number,
-      isContact: false,
-      isInternational: false,
-      reputation: facts.reputationsByNumber.get(number) ?? null,
-      lastOutgoingCallAt: facts.lastOutgoingCallTimes.get(number) ?? null,
-      lastIncomingCallAt: null,
-      lastEmergencyCallAt: facts.lastEmergencyCallAt,
-      now: facts.now,
-    };
-    const { action, reason } = evaluateCall(rules, context);
-    // Without the contacts, any reported number could be one, so only the user's own choices are blocked.
-    const isBlocked = action === "block" && (facts.isContact !== null || reason !== "spamScore");
-    if (isBlocked) return { digits: Number(number), label: null };
-    const flag = getSpamFlag(rules, context);
-    return flag ? { digits: Number(number), label: SPAM_CATEGORY_DETAILS[flag.category].warning } : [];
-  });
+/** At most one entry for each blocked, reported or cached number. */
+export async function createEntries(facts: DirectoryFacts): Promise<DirectoryEntry[]> {
+  const { rules, reputationsByNumber } = facts;
+  const listFacts = { ...facts, rules: selectListRules(rules) };
+  const otherNumbers = new Set([...rules.ownReports.keys(), ...reputationsByNumber.keys()]);
+  const numbers = [...rules.blockedNumbers, ...[...otherNumbers].filter((number) => !rules.blockedNumbers.has(number))];
+  const entries = await mapInChunks(numbers, (number) => createEntry(number, listFacts));
+  return entries.filter((entry) => entry !== null);
 }
 
 /** One line a number, in the ascending order that CallKit requires: the digits and, unless blocked, a tab and the label. */

@@ -104,7 +104,7 @@ describe("the list", () => {
     await waitFor(() => expect(extension.history.loadedTexts.at(-1)).toBe(SCAM_LINE));
   });
 
-  test("holds every number of a list that spans several chunks", async () => {
+  test("holds every number of a long block list", async () => {
     const { runtime, readLoadedText, getState } = await startWithScamNumber();
 
     await runtime.lists.addNumbers(

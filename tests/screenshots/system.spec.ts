@@ -1,0 +1,23 @@
+import { expect, test } from "../support/browser/fixtures";
+import { captureScreen } from "../support/browser/screenshots";
+
+const STATES = [
+  { behavior: "disabled", title: "Caller ID is off" },
+  { behavior: "failing", title: "The list didn’t load" },
+  { behavior: "enabled", title: "Caller ID is on" },
+  { behavior: "unresponsive", title: "Your iPhone didn’t answer" },
+];
+
+test("call directory", async ({ openPhone }) => {
+  const phone = await openPhone({ platform: "ios" });
+  await phone.navigateTo("CallDirectory");
+
+  for (const { behavior, title } of STATES) {
+    await phone.evaluateOnPhone(({ fakes }, newBehavior) => {
+      fakes.callDirectoryExtension.store.setState({ behavior: newBehavior });
+      fakes.device.simulateResume();
+    }, behavior);
+    await expect(phone.getByText(title)).toBeVisible({ timeout: 20_000 });
+    await captureScreen(phone, `call-directory-${behavior}`);
+  }
+});
