@@ -8,11 +8,7 @@ import type { Core } from "@/lib/runtime/core";
 import type { CallDirectoryService } from "@/lib/services/call-directory";
 
 import { coalesceRuns } from "./coalesce-runs";
-import {
-  createEntries,
-  formatEntries,
-  type DirectoryFacts,
-} from "./directory-entries";
+import { createEntries, formatEntries, type DirectoryFacts } from "./directory-entries";
 
 export const STATUS_TIMEOUT_MS = 5_000;
 const RELOAD_TIMEOUT_MS = 60_000;

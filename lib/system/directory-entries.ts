@@ -53,7 +53,10 @@ export async function createEntries(facts: DirectoryFacts): Promise<DirectoryEnt
   const { rules, reputationsByNumber } = facts;
   const listFacts = { ...facts, rules: selectListRules(rules) };
   const otherNumbers = new Set([...rules.ownReports.keys(), ...reputationsByNumber.keys()]);
-  const numbers = [...rules.blockedNumbers, ...[...otherNumbers].filter((number) => !rules.blockedNumbers.has(number))];
+  const numbers = [
+    ...rules.blockedNumbers,
+    ...[...otherNumbers].filter((number) => !rules.blockedNumbers.has(number)),
+  ];
   const entries = await mapInChunks(numbers, (number) => createEntry(number, listFacts));
   return entries.filter((entry) => entry !== null);
 }

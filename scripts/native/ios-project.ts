@@ -8,6 +8,7 @@ import { IOSConfig } from "expo/config-plugins";
 const APP_NAME = "Ringwell";
 const EXTENSION_NAME = "CallDirectory";
 const APP_GROUPS_KEY = "com.apple.security.application-groups";
+const WIFI_INFO_KEY = "com.apple.developer.networking.wifi-info";
 const REQUIRED_USAGE_DESCRIPTIONS = [
   "NSCameraUsageDescription",
   "NSContactsUsageDescription",
@@ -42,6 +43,11 @@ function checkAppPlist(projectDirectory: string): void {
     "Info.plist must permit one background task",
   );
   assert(info.LSApplicationQueriesSchemes.includes("tel"), "LSApplicationQueriesSchemes lacks tel");
+}
+
+function checkWifiEntitlement(projectDirectory: string): void {
+  const entitlements = readPlist(projectDirectory, `${APP_NAME}/${APP_NAME}.entitlements`);
+  assert(entitlements[WIFI_INFO_KEY] === true, `The app's entitlements lack ${WIFI_INFO_KEY}`);
 }
 
 function checkAppGroup(projectDirectory: string): void {
@@ -112,4 +118,5 @@ export function checkIosProject(projectDirectory: string): void {
   checkAppGroup(projectDirectory);
   checkExtensionTarget(projectDirectory);
   checkAppPlist(projectDirectory);
+  checkWifiEntitlement(projectDirectory);
 }

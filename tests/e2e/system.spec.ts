@@ -4,14 +4,20 @@ const NUMBER = "+16465550187";
 const FORMATTED_NUMBER = "(646) 555-0187";
 
 function setExtensionBehavior(phone, behavior) {
-  return phone.evaluateOnPhone(({ fakes }, value) => fakes.callDirectoryExtension.store.setState({ behavior: value }), behavior);
+  return phone.evaluateOnPhone(
+    ({ fakes }, value) => fakes.callDirectoryExtension.store.setState({ behavior: value }),
+    behavior,
+  );
 }
 
 test("Recents follows the system's log", async ({ openPhone }) => {
   const phone = await openPhone({ hasSampleData: false });
   await phone.openTab("Recents");
 
-  await phone.evaluateOnPhone(({ fakes }, dialString) => fakes.systemCallLog.addRows([{ dialString, startedAt: Date.now() }]), NUMBER);
+  await phone.evaluateOnPhone(
+    ({ fakes }, dialString) => fakes.systemCallLog.addRows([{ dialString, startedAt: Date.now() }]),
+    NUMBER,
+  );
   await expect(phone.getByText(FORMATTED_NUMBER)).toBeVisible();
 
   await phone.evaluateOnPhone(({ fakes }) => fakes.systemCallLog.deleteRows([1]));
@@ -38,7 +44,9 @@ test("on iOS, the user turns caller ID on in Settings", async ({ openPhone }) =>
   await phone.evaluateOnPhone(({ fakes }) => fakes.device.simulateResume());
 
   await expect(phone.getByText("Caller ID is on")).toBeVisible();
-  const { settingsOpenCount, loadedTexts } = await phone.evaluateOnPhone(({ fakes }) => fakes.callDirectoryExtension.history);
+  const { settingsOpenCount, loadedTexts } = await phone.evaluateOnPhone(
+    ({ fakes }) => fakes.callDirectoryExtension.history,
+  );
   expect(settingsOpenCount).toBe(1);
   expect(loadedTexts.at(-1)).toContain("\tLikely scam");
 });
