@@ -71,7 +71,7 @@ function BeautySlider() {
           onChange={effects.setBeautyLevel}
         />
       </View>
-      <CallText aria-hidden className="min-w-8 text-right font-semibold tabular-nums">
+      <CallText aria-hidden className="min-w-8 text-right font-semibold" hasTabularDigits>
         {level}
       </CallText>
     </View>

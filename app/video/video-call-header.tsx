@@ -35,7 +35,7 @@ export function VideoCallHeader({ call, caller }: { call: Call; caller: Caller }
         <CallText role="heading" variant="label" className="font-semibold" numberOfLines={1}>
           {caller.title}
         </CallText>
-        <CallText variant="detail" className="tabular-nums" numberOfLines={1}>
+        <CallText variant="detail" hasTabularDigits numberOfLines={1}>
           {describeProgress(call, state, now)}
         </CallText>
       </View>

@@ -123,3 +123,15 @@ test("an unregistered number is offered a normal call", async ({ openPhone }) =>
 
   await expect(phone.page.getByRole("button", { name: "Make a normal call" })).toBeVisible();
 });
+
+test("the simulator's sample user calls the phone", async ({ openPhone }) => {
+  const phone = await openSignedInPhone(openPhone, { showsSimulator: true });
+  await phone.pressButton("Open simulator");
+  await phone.pressButton("Sign Maya in");
+  await phone.pressButton("Maya calls");
+  await phone.pressButton("Close simulator");
+
+  await phone.pressButton("Answer");
+
+  await expect(phone.page.getByLabel("Video of Maya Alvarez")).toBeVisible();
+});

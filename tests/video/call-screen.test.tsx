@@ -2,8 +2,9 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { QUALITY_CHECK_INTERVAL_MS } from "@/lib/video/send-quality";
 
+import { pressControl } from "../support/interactions";
 import { NUMBER } from "./transport-harness";
-import { pressControl, renderConnectedCall, renderVideoApp } from "./video-app";
+import { renderConnectedCall, renderVideoApp } from "./video-app";
 
 const REMOTE_VIDEO_LABEL = "Video of Maya Alvarez";
 

@@ -2,8 +2,9 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { AR_ITEMS } from "@/lib/video/effects/ar-items";
 
+import { pressControl } from "../support/interactions";
 import { NUMBER } from "./transport-harness";
-import { pressControl, renderVideoApp } from "./video-app";
+import { renderVideoApp } from "./video-app";
 
 const renderPreview = (options = {}) =>
   renderVideoApp({ route: "VideoPreview", params: { number: NUMBER }, ...options });

@@ -1,14 +1,10 @@
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, waitFor } from "@testing-library/react-native";
 
 import { createSampleContact } from "@/dev/sample-data/contacts";
 
+import { pressControl } from "../support/interactions";
 import { renderApp } from "../support/render-app";
 import { createServerCall, ICE_CONFIGURATION, NUMBER } from "./transport-harness";
-
-export async function pressControl(role, name) {
-  const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
-}
 
 /** The app of a signed-in user, whose contact Maya has `NUMBER`, on a server that accepts video calls. */
 export async function renderVideoApp({ isRegistered = true, prepare = (_phone) => {}, ...options } = {}) {
