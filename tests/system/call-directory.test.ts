@@ -2,6 +2,7 @@ import { waitFor } from "@testing-library/react-native";
 import fc from "fast-check";
 
 import { createSampleContact } from "@/dev/sample-data/contacts";
+import { placeEmergencyCall } from "@/lib/calls/emergency";
 import { STATUS_TIMEOUT_MS } from "@/lib/system/call-directory";
 import { formatEntries } from "@/lib/system/directory-entries";
 
@@ -89,7 +90,7 @@ describe("the list", () => {
     const { runtime, readLoadedText } = await startWithScamNumber();
     await runtime.lists.addNumbers("blockedNumbers", [NUMBER]);
 
-    await runtime.services.telephony.placeCall("911");
+    await placeEmergencyCall(runtime, "911");
 
     expect(await readLoadedText()).toBe(SCAM_LINE);
   });
