@@ -9,8 +9,8 @@ import { CardRow } from "@/components/ui/card-row";
 import { Skeleton, SkeletonBlock } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import { FILL_CLASSES } from "@/components/ui/tone-classes";
+import { ConnectionError } from "@/lib/api/errors";
 import type { Schemas } from "@/lib/api/types";
-import { getOperatorErrorMessage } from "@/lib/operator/operator-api";
 import { formatPrice, formatUsage, measureUsage } from "@/lib/operator/plan-text";
 import { formatDay, formatDayAndTime } from "@/lib/text/format";
 
@@ -70,7 +70,11 @@ export function RatePlanSection({ query }: { query: UseQueryResult<Schemas["Rate
             icon="cloud-off"
             tone="warning"
             title="Your plan didn’t load"
-            subtitle={getOperatorErrorMessage(query.error)}
+            subtitle={
+              query.error instanceof ConnectionError
+                ? "Check your connection"
+                : "Your operator isn’t answering"
+            }
             trailing={<Button label="Try again" variant="plain" isCompact onPress={() => query.refetch()} />}
           />
         ) : (
@@ -85,9 +89,11 @@ export function RatePlanSection({ query }: { query: UseQueryResult<Schemas["Rate
       title="Your plan"
       footer={query.isError ? `Last updated ${formatDayAndTime(query.dataUpdatedAt)}` : undefined}
     >
-      <View className="gap-0.5 p-4">
-        <Text variant="title">{plan.name}</Text>
-        <Text color="muted">
+      <View className="gap-0.5 bg-primary px-4 py-5">
+        <Text variant="title" color="on-fill">
+          {plan.name}
+        </Text>
+        <Text color="on-fill">
           {formatPrice(plan.monthlyPrice)} a month · Renews {formatDay(parseISO(plan.renewsOn))}
         </Text>
       </View>

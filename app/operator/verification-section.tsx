@@ -33,7 +33,7 @@ export function VerificationSection({ status }: { status: VerifiedStatus }) {
           icon="schedule"
           tone="warning"
           title={`Verification expires ${formatRemainingDays(status.remainingDays)}`}
-          subtitle="Renew it on mobile data to keep calling over Wi-Fi"
+          subtitle="Renew it on mobile data to keep these services"
         />
         <View className="gap-2 px-4 pb-4 pt-1">
           {verification.isError && <VerificationError error={verification.error} />}

@@ -14,7 +14,7 @@ function describeRoaming(hasFreeDomesticCalls: boolean | undefined): string {
   if (hasFreeDomesticCalls === undefined) return "Call over Wi-Fi while you’re abroad";
   return hasFreeDomesticCalls
     ? "Abroad on Wi-Fi, calls home are free and unlimited on your plan"
-    : "Abroad on Wi-Fi, calls home aren’t free on your plan. Its usual rates apply";
+    : "Abroad on Wi-Fi, calls home aren’t free on your plan";
 }
 
 /** `hasFreeDomesticCalls` is undefined until the plan has loaded. */

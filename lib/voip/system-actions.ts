@@ -2,7 +2,7 @@ import type { Call } from "@/lib/calls/call";
 import type { CallTransport } from "@/lib/services/call-transport";
 import type { SystemCallAction } from "@/lib/services/voip-platform";
 
-/** The system also echoes changes that the app made, so an action that does not fit the call's state is ignored. */
+/** An action can cross a change that the app made, so one that does not fit the call's state is ignored. */
 export async function performSystemAction(action: SystemCallAction, call: Call, transport: CallTransport) {
   const { id, state } = call;
   switch (action.type) {

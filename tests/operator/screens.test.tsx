@@ -74,6 +74,16 @@ describe("verification", () => {
     expect(await screen.findByText(expected)).toBeVisible();
   });
 
+  test("clears the refusal once the phone is on mobile data", async () => {
+    const { network } = await openServices(true);
+    await pressButton("Text me a code");
+    await screen.findByText("Turn on mobile data to verify");
+
+    await act(async () => network.setNetworkType("cellular"));
+
+    await waitFor(() => expect(screen.queryByText("Turn on mobile data to verify")).toBeNull());
+  });
+
   test("explains a wrong code", async () => {
     await openOnMobileData();
 
@@ -157,5 +167,23 @@ describe("a subscriber's services", () => {
     await pressButton("Allow");
 
     await waitFor(() => expect(screen.queryByText("Calls may not ring")).toBeNull());
+  });
+});
+
+describe("the reminder on the account screen", () => {
+  test("opens Operator services", async () => {
+    await renderApp({ route: "Account", user: createSubscriber(9), prepare: addOperatorRoutes });
+
+    await pressButton("Verify");
+
+    expect(await screen.findByRole("button", { name: "Verify again" })).toBeVisible();
+  });
+
+  test("can be dismissed", async () => {
+    await renderApp({ route: "Account", user: createSubscriber(9) });
+
+    await pressButton("Dismiss reminder");
+
+    expect(screen.queryByText(/verification expires/)).toBeNull();
   });
 });
