@@ -8,7 +8,7 @@ export async function verifySubscriber(phone) {
   await phone.pressButton("Text me a code");
   await phone.page.getByLabel("Verification code").fill(DEV_CODE);
   await phone.pressButton("Verify");
-  await expect(phone.getByText("Roaming calls")).toBeVisible();
+  await expect(phone.getByText("Roaming calls", { exact: true })).toBeVisible();
   await phone.setNetworkType("wifi");
 }
 
