@@ -8,7 +8,6 @@ import { withDirectory } from "./plugins/with-directory";
 import { withOperator } from "./plugins/with-operator";
 import { withRecordings } from "./plugins/with-recordings";
 import { withSystem } from "./plugins/with-system";
-import { withToday } from "./plugins/with-today";
 import { withVideo } from "./plugins/with-video";
 
 const APPLICATION_ID = "app.ringwell.phone";
@@ -59,15 +58,7 @@ const config: ExpoConfig = {
   ],
 };
 
-const areaPlugins = [
-  withSystem,
-  withContacts,
-  withDirectory,
-  withRecordings,
-  withVideo,
-  withOperator,
-  withToday,
-];
+const areaPlugins = [withSystem, withContacts, withDirectory, withRecordings, withVideo, withOperator];
 
 export default function createConfig({ projectRoot }: ConfigContext): ExpoConfig {
   // A plugin that is named by its package resolves from `_internal.projectRoot`.

@@ -1,6 +1,7 @@
 import { FlashList } from "@shopify/flash-list";
 import type { ReactElement } from "react";
 
+import { SwipeToDeleteList } from "@/components/swipe-to-delete";
 import { SectionTitle } from "@/components/ui/card";
 import { useIdentifyCaller } from "@/hooks/use-caller";
 import { getSimLabel, useSims } from "@/hooks/use-sims";
@@ -45,18 +46,20 @@ export function RecentsList({
   }
 
   return (
-    <FlashList
-      data={items}
-      renderItem={renderItem}
-      keyExtractor={(item) => item.key}
-      getItemType={(item) => item.type}
-      ListHeaderComponent={header}
-      onEndReached={onEndReached}
-      onEndReachedThreshold={1}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      // A new call must appear at the top, not above the visible rows.
-      maintainVisibleContentPosition={{ disabled: true }}
-    />
+    <SwipeToDeleteList>
+      <FlashList
+        data={items}
+        renderItem={renderItem}
+        keyExtractor={(item) => item.key}
+        getItemType={(item) => item.type}
+        ListHeaderComponent={header}
+        onEndReached={onEndReached}
+        onEndReachedThreshold={1}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        // A new call must appear at the top, not above the visible rows.
+        maintainVisibleContentPosition={{ disabled: true }}
+      />
+    </SwipeToDeleteList>
   );
 }

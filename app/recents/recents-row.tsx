@@ -1,7 +1,7 @@
 import { View } from "react-native";
 
 import { CallerMark, CallerRow } from "@/components/caller-row";
-import { SwipeToDelete } from "@/components/swipe-to-delete";
+import { SwipeableRow } from "@/components/swipe-to-delete";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import type { CallGroup } from "@/lib/call-log/grouping";
@@ -78,7 +78,7 @@ export function RecentsRow({
   ];
 
   return (
-    <SwipeToDelete itemKey={group.key} onDelete={() => onDelete(group)}>
+    <SwipeableRow itemKey={group.key} onDelete={() => onDelete(group)}>
       <CallerRow
         caller={caller}
         {...(isSelected && { leading: <Icon name="check-circle" size={44} color="primary" /> })}
@@ -106,6 +106,6 @@ export function RecentsRow({
         onLongPress={() => onSelect(group)}
         onCall={() => onCall(group, caller)}
       />
-    </SwipeToDelete>
+    </SwipeableRow>
   );
 }

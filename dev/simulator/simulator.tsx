@@ -14,7 +14,6 @@ import { DirectorySection } from "./directory-section";
 import { OperatorSection } from "./operator-section";
 import { RecordingsSection } from "./recordings-section";
 import { SystemSection } from "./system-section";
-import { TodaySection } from "./today-section";
 import { VideoSection } from "./video-section";
 
 /** Fits the phone in the centre, where its sheets open, and the panel beside it. */
@@ -38,7 +37,7 @@ function SimulatorPanel({ fakes, onClose }: { fakes: Fakes; onClose?(): void }) 
         <RecordingsSection fakes={fakes} />
         <VideoSection fakes={fakes} />
         <OperatorSection fakes={fakes} />
-        <TodaySection fakes={fakes} />
+
         <PermissionsSection fakes={fakes} />
       </ScrollView>
     </View>

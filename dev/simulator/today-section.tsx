@@ -1,5 +1,0 @@
-import type { Fakes } from "@/dev/fakes/fakes";
-
-export function TodaySection(_props: { fakes: Fakes }) {
-  return null;
-}
