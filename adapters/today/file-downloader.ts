@@ -10,4 +10,8 @@ export const fileDownloader: FileDownloader = {
     });
     return file.uri;
   },
+  async deleteDownload(fileName) {
+    const file = new File(Paths.cache, fileName);
+    if (file.exists) file.delete();
+  },
 };

@@ -2,9 +2,11 @@ import { z } from "zod";
 
 import { readData } from "@/lib/api/client";
 import { UserFacingError } from "@/lib/api/error-message";
+import { runInBackground } from "@/lib/runtime/background";
 import type { Core } from "@/lib/runtime/core";
 
 const MAX_DISPLAY_NAME_LENGTH = 50;
+const EXPORT_FILE_NAME = "ringwell-data.zip";
 
 export const profileSchema = z.object({
   displayName: z
@@ -26,11 +28,20 @@ export async function exportAccountData({ services, api, session }: Core): Promi
   await api.GET("/me");
   const headers = { Authorization: `Bearer ${session.store.getState().token}` };
   const uri = await services.fileDownloader
-    .downloadFile(`${services.config.apiUrl}/me/export`, headers, "ringwell-data.zip")
+    .downloadFile(`${services.config.apiUrl}/me/export`, headers, EXPORT_FILE_NAME)
     .catch((error: unknown) => {
       throw new UserFacingError("Your data couldn’t be downloaded. Try again later.", { cause: error });
     });
   await services.files.shareFile(uri, "application/zip");
+}
+
+/** The app that receives a shared export can read it later, so the file stays until the user signs out. */
+export function startExportCleanup({ services, session, addCleanup }: Core): void {
+  addCleanup(
+    session.store.subscribe(({ user }) => {
+      if (!user) runInBackground(services.fileDownloader.deleteDownload(EXPORT_FILE_NAME));
+    }),
+  );
 }
 
 export async function deleteAccount({ api, session }: Core): Promise<void> {

@@ -45,8 +45,9 @@ export function createMusic({ services, calls, addCleanup }: Core) {
 
   function handleStatus(status: PlaybackStatus): void {
     if (status.state === "finished") return playNextTrack();
-    // A failed player goes on reporting that it is paused, which would hide the failure.
-    if (store.getState().state === "failed") return;
+    // A failed player goes on reporting that it is paused, and a paused one that it is buffering.
+    const { state } = store.getState();
+    if (state === "failed" || (state === "paused" && status.state === "loading")) return;
     store.setState(status);
     if (hasCall()) pausePlayback();
   }
@@ -64,12 +65,18 @@ export function createMusic({ services, calls, addCleanup }: Core) {
     playTracks(store.getState().nextTracks);
   }
 
+  function resumePlayback(): void {
+    if (!playback || hasCall()) return;
+    store.setState({ state: "loading" });
+    playback.play();
+  }
+
   /** Pauses, resumes, or loads a failed track again. */
   function togglePlayback(): void {
     const { track, nextTracks, state } = store.getState();
     if (isPlaybackActive(state)) pausePlayback();
     else if (state === "failed" && track) playTracks([track, ...nextTracks]);
-    else if (!hasCall()) playback?.play();
+    else resumePlayback();
   }
 
   function seekTo(positionSec: number): void {

@@ -1,3 +1,4 @@
+import { startExportCleanup } from "@/lib/account/account";
 import type { Core } from "@/lib/runtime/core";
 import { loadOwnThemes } from "@/lib/themes/own-themes";
 import { loadThemeSelection } from "@/lib/themes/selection";
@@ -11,5 +12,6 @@ export async function startToday(core: Core) {
     loadOwnThemes(core),
     loadThemeSelection(core.services.storage),
   ]);
+  startExportCleanup(core);
   return { cards, ownThemes, themeSelection, music: createMusic(core) };
 }

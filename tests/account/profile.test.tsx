@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { renderApp } from "../support/render-app";
 import { pressControl } from "../themes/support";
@@ -56,6 +56,16 @@ test("offers the export in the share sheet", async () => {
   await pressControl("button", /Export my data/);
 
   await waitFor(() => expect(files.sharedFiles).toMatchObject([{ mimeType: "application/zip" }]));
+});
+
+test("removes the export from the phone on sign-out", async () => {
+  const { fileDownloader, runtime } = await openProfile();
+  await pressControl("button", /Export my data/);
+  await waitFor(() => expect(fileDownloader.fileNames.size).toBe(1));
+
+  await act(() => runtime.session.signOut());
+
+  expect(fileDownloader.fileNames.size).toBe(0);
 });
 
 test("signs out once the account is deleted", async () => {

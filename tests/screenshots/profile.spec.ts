@@ -9,6 +9,9 @@ test("profile", async ({ openPhone }) => {
   await captureScreen(phone, "profile-name");
   await phone.pressButton("Save");
   await captureScreen(phone, "profile");
+  await phone.navigateTo("Account");
+  await captureScreen(phone, "account-named");
+  await phone.pressButton("Back");
   await phone.pressButton("Delete account");
   await captureScreen(phone, "profile-deletion");
 });

@@ -42,6 +42,9 @@ test("today with rain and reminders", async ({ openPhone }) => {
     const birthday = { month: new Date().getMonth() + 1, day: new Date().getDate() };
     fakes.contacts.setContacts([{ ...contact, birthday }, ...others]);
   });
+  const callId = await phone.ringFrom("+14155550144");
+  await phone.evaluateOnPhone(({ fakes }, id) => fakes.telephony.simulateRemoteHangUp(id), callId);
+  await expect(phone.page.getByRole("button", { name: "Call Priya Shah" })).toBeVisible();
   await expect(phone.getByText("Birthday today").first()).toBeVisible();
   await captureScreen(phone, "today-reminders");
 });

@@ -4,13 +4,8 @@ import { musicPlayer } from "@/adapters/today/music-player";
 import type { Fakes } from "@/dev/fakes/fakes";
 import type { TodayServices } from "@/lib/services/today-services";
 
+import { createBrowserFileDownloader } from "./file-downloader";
 import { browserThemeFiles } from "./theme-files";
-
-async function downloadFile(url: string, headers: Record<string, string>): Promise<string> {
-  const response = await fetch(url, { headers });
-  if (!response.ok) throw new Error(`Expected a 2xx status, received ${response.status}`);
-  return URL.createObjectURL(await response.blob());
-}
 
 /** expo-image-manipulator, expo-audio and expo-video run in a browser; expo-file-system does not. */
 export function createTodayStandIns(_fakes: Fakes): Partial<TodayServices> {
@@ -19,6 +14,6 @@ export function createTodayStandIns(_fakes: Fakes): Partial<TodayServices> {
     musicPlayer,
     ClipView,
     themeFiles: browserThemeFiles,
-    fileDownloader: { downloadFile },
+    fileDownloader: createBrowserFileDownloader(),
   };
 }
