@@ -22,5 +22,5 @@ export function serveThemes({ api, files }) {
 
 export async function pressControl(role, name) {
   const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
+  await act(async () => void fireEvent.press(control));
 }

@@ -4,6 +4,7 @@ import { createSampleContact } from "@/dev/sample-data/contacts";
 import { createCall } from "@/lib/calls/call";
 
 import { renderApp } from "../support/render-app";
+import { pressControl } from "../themes/support";
 import { serveToday } from "./sample-today";
 
 const HEADLINE = "Late <b>ferries</b>";
@@ -95,7 +96,7 @@ describe("reminders", () => {
     const phone = await openToday({ contacts: [createSampleContact("Maya Alvarez", NUMBER)] });
     await saveCall(phone, { endReason: "missed" });
 
-    await act(async () => fireEvent.press(await screen.findByRole("button", { name: "Call Maya Alvarez" })));
+    await pressControl("button", "Call Maya Alvarez");
 
     expect(await phone.telephony.getCalls()).toMatchObject([{ direction: "out", dialString: NUMBER }]);
   });
