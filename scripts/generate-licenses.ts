@@ -1,8 +1,8 @@
 // Lists the licence of each direct dependency, and of each package whose code is in a phone bundle.
-import { execFileSync } from "node:child_process";
-import { mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from "node:fs";
-import { tmpdir } from "node:os";
+import { readdirSync, readFileSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
+
+import { exportPhoneBundles } from "./export-bundles";
 
 const OUTPUT_PATH = "lib/account/licenses.generated.json";
 
@@ -11,17 +11,9 @@ function readJson(path: string) {
 }
 
 function listBundledPackageDirectories(): string[] {
-  const outputDirectory = mkdtempSync(join(tmpdir(), "ringwell-licenses-"));
-  try {
-    const flags = "--platform android --platform ios --no-bytecode --no-minify --source-maps".split(" ");
-    execFileSync("npx", ["expo", "export", ...flags, "--output-dir", outputDirectory], { stdio: "inherit" });
-    return readdirSync(outputDirectory, { recursive: true, encoding: "utf8" })
-      .filter((path) => path.endsWith(".map"))
-      .flatMap((path): string[] => readJson(join(outputDirectory, path)).sources)
-      .flatMap((source) => source.match(/(node_modules\/(@[^/]+\/)?[^/.][^/]*\/)+/)?.[0] ?? []);
-  } finally {
-    rmSync(outputDirectory, { recursive: true });
-  }
+  return exportPhoneBundles()
+    .flatMap((bundle) => bundle.sourcePaths)
+    .flatMap((source) => source.match(/(node_modules\/(@[^/]+\/)?[^/.][^/]*\/)+/)?.[0] ?? []);
 }
 
 function describePackage(directory: string) {

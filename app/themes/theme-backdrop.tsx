@@ -8,6 +8,9 @@ import { getScrimColor, isLightColor } from "@/lib/themes/scrim";
 
 import { Scrim } from "./scrim";
 
+/** Keeps the picture's details from competing with the controls that cover it. */
+const IN_CALL_BLUR_RADIUS = 14;
+
 /** Fills the screen with the theme's picture. */
 export function ThemeBackdrop({ theme, isRinging }: { theme: CallTheme; isRinging: boolean }) {
   // On a short screen, the text of a ringing call reaches the middle too.
@@ -22,6 +25,7 @@ export function ThemeBackdrop({ theme, isRinging }: { theme: CallTheme; isRingin
       <Image
         testID="theme-image"
         source={theme.image}
+        blurRadius={isRinging ? 0 : IN_CALL_BLUR_RADIUS}
         cachePolicy="memory"
         priority="high"
         style={StyleSheet.absoluteFill}

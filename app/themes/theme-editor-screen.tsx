@@ -27,7 +27,18 @@ export function ThemeEditorScreen({ route }: RouteProps<"ThemeEditor">) {
   const user = useUser();
   const confirm = useConfirm();
   const runAction = useAction();
-  const { isNew, photo, choosePhoto, framing, setFraming, control, callStyle, saving, submitDraft, deletion } = useThemeEditor(route.params);
+  const {
+    isNew,
+    photo,
+    choosePhoto,
+    framing,
+    setFraming,
+    control,
+    callStyle,
+    saving,
+    submitDraft,
+    deletion,
+  } = useThemeEditor(route.params);
 
   async function confirmDeletion() {
     const message = "It will be removed from all your phones. This can’t be undone.";
@@ -82,11 +93,7 @@ export function ThemeEditorScreen({ route }: RouteProps<"ThemeEditor">) {
               message={getErrorMessage(saving.error, ERROR_MESSAGES)}
             />
           )}
-          <Button
-            label="Save and apply"
-            isLoading={saving.isPending}
-            onPress={submitDraft}
-          />
+          <Button label="Save and apply" isLoading={saving.isPending} onPress={submitDraft} />
         </>
       }
     >
@@ -94,12 +101,7 @@ export function ThemeEditorScreen({ route }: RouteProps<"ThemeEditor">) {
         <Text variant="detail" color="muted" className="px-4 pb-2 text-center">
           Drag to move. Pinch to zoom.
         </Text>
-        <LivePreview
-          photo={photo}
-          framing={framing}
-          callStyle={callStyle}
-          onFramingChange={setFraming}
-        />
+        <LivePreview photo={photo} framing={framing} callStyle={callStyle} onFramingChange={setFraming} />
         <View className="gap-3 px-4">
           <TextColorField control={control} />
           <ButtonStyleField control={control} />

@@ -1,9 +1,10 @@
-import { Modal, Pressable, View } from "react-native";
+import { Pressable, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { CallStyleContext, useCallStyle } from "@/components/calls/call-style";
 import { CallText } from "@/components/calls/call-text";
 import { Icon } from "@/components/ui/icon";
+import { Overlay } from "@/components/ui/overlay";
 import type { IconName } from "@/constants/icons";
 import type { Contact } from "@/lib/contacts/contact";
 import type { CallTheme } from "@/lib/themes/call-theme";
@@ -55,14 +56,7 @@ interface ThemePreviewProps {
 export function ThemePreview({ theme, contact, onStep, onApply, onClose }: ThemePreviewProps) {
   const insets = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label="Theme preview"
-      onRequestClose={onClose}
-    >
+    <Overlay label="Theme preview" onBack={onClose}>
       <CallStyleContext value={theme}>
         <ThemeBackdrop theme={theme} isRinging />
         <View
@@ -89,6 +83,6 @@ export function ThemePreview({ theme, contact, onStep, onApply, onClose }: Theme
           </View>
         </View>
       </CallStyleContext>
-    </Modal>
+    </Overlay>
   );
 }

@@ -48,7 +48,7 @@ export function PlayerSheet({ track, onClose }: { track: Track; onClose(): void 
         />
         <View className="-mt-2 flex-row justify-between">
           {[shownSec, durationSec].map((timeSec, index) => (
-            <Text key={index} variant="caption" color="muted" className="tabular-nums">
+            <Text key={index} variant="caption" color="muted" hasTabularDigits>
               {formatTimer(timeSec)}
             </Text>
           ))}

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useQuery } from "@tanstack/react-query";
-import { startOfDay, subDays } from "date-fns";
+import { startOfDay } from "date-fns/startOfDay";
+import { subDays } from "date-fns/subDays";
 import { gte } from "drizzle-orm";
 import { useStore } from "zustand";
 

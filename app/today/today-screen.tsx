@@ -1,4 +1,4 @@
-import { isToday } from "date-fns";
+import { isToday } from "date-fns/isToday";
 import { useState } from "react";
 import { RefreshControl, View } from "react-native";
 import { useStore } from "zustand";

@@ -6,7 +6,7 @@ import { MEASUREMENT_SIZE, THEME_IMAGE_SIZE, THUMBNAIL_SIZE } from "./image-size
 import { listPixels, type Rgb } from "./scrim";
 
 /** 2 MB, by the stricter of its two definitions. */
-export const MAX_IMAGE_BYTES = 2_000_000;
+const MAX_IMAGE_BYTES = 2_000_000;
 
 /** Photos fit at the first quality. The others are for pictures that are mostly noise. */
 const QUALITIES = [0.88, 0.7, 0.5, 0.3];

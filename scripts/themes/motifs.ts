@@ -16,7 +16,7 @@ export function drawGlow(
 }
 
 export function drawStars(canvas: Canvas, count: number, maxY: number) {
-  for (const _ of createRange(count)) {
+  for (let index = 0; index < count; index += 1) {
     const y = canvas.getRandom(0, maxY);
     const opacity = canvas.getRandom(0.25, 0.95) * (1 - (y / maxY) ** 3);
     canvas.drawCircle([canvas.getRandom(0, WIDTH), y], 0.3 + canvas.getRandom() ** 6 * 0.8, {

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
+import { pressButton } from "../support/interactions";
 import { renderApp } from "../support/render-app";
-import { pressControl } from "../themes/support";
 
 function serveAccount({ api }) {
   api.setHandler(
@@ -17,7 +17,7 @@ async function openProfile() {
 }
 
 async function typeName(name) {
-  await pressControl("button", /Display name/);
+  await pressButton(/Display name/);
   fireEvent.changeText(screen.getByLabelText("Display name"), name);
 }
 
@@ -25,7 +25,7 @@ test("saves the display name", async () => {
   const { getUser } = await openProfile();
 
   await typeName(" Mina Reyes ");
-  await pressControl("button", "Save");
+  await pressButton("Save");
 
   await waitFor(() => expect(getUser().displayName).toBe("Mina Reyes"));
 });
@@ -35,7 +35,7 @@ test("keeps the typed name when the save fails", async () => {
   api.setReachable(false);
 
   await typeName("Mina");
-  await pressControl("button", "Save");
+  await pressButton("Save");
 
   expect(await screen.findByText("Can’t reach Ringwell. Try again.")).toBeVisible();
   expect(screen.getByDisplayValue("Mina")).toBeVisible();
@@ -44,7 +44,7 @@ test("keeps the typed name when the save fails", async () => {
 test("signs out after a confirmation", async () => {
   const { getUser } = await openProfile();
 
-  await pressControl("button", "Sign out");
+  await pressButton("Sign out");
   fireEvent.press(screen.getAllByRole("button", { name: "Sign out" }).at(-1));
 
   await waitFor(() => expect(getUser()).toBeNull());
@@ -53,14 +53,14 @@ test("signs out after a confirmation", async () => {
 test("offers the export in the share sheet", async () => {
   const { files } = await openProfile();
 
-  await pressControl("button", /Export my data/);
+  await pressButton(/Export my data/);
 
   await waitFor(() => expect(files.sharedFiles).toMatchObject([{ mimeType: "application/zip" }]));
 });
 
 test("removes the export from the phone on sign-out", async () => {
   const { fileDownloader, runtime } = await openProfile();
-  await pressControl("button", /Export my data/);
+  await pressButton(/Export my data/);
   await waitFor(() => expect(fileDownloader.fileNames.size).toBe(1));
 
   await act(() => runtime.session.signOut());
@@ -71,8 +71,8 @@ test("removes the export from the phone on sign-out", async () => {
 test("signs out once the account is deleted", async () => {
   const { getUser } = await openProfile();
 
-  await pressControl("button", "Delete account");
-  await pressControl("button", "Delete my account");
+  await pressButton("Delete account");
+  await pressButton("Delete my account");
 
   expect(await screen.findByText("Your account is deleted")).toBeVisible();
   expect(getUser()).toBeNull();
@@ -82,8 +82,8 @@ test("stays signed in, and says so, when the deletion fails", async () => {
   const { api, getUser } = await openProfile();
   api.setReachable(false);
 
-  await pressControl("button", "Delete account");
-  await pressControl("button", "Delete my account");
+  await pressButton("Delete account");
+  await pressButton("Delete my account");
 
   expect(await screen.findByText("Can’t reach Ringwell. Try again.")).toBeVisible();
   expect(getUser()).not.toBeNull();

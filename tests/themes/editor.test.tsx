@@ -1,7 +1,8 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
+import { pressButton, pressControl } from "../support/interactions";
 import { renderApp } from "../support/render-app";
-import { pressControl, serveThemes } from "./support";
+import { serveThemes } from "./support";
 
 async function openEditorWithPhoto() {
   let themesById;
@@ -10,14 +11,14 @@ async function openEditorWithPhoto() {
     user: true,
     prepare: (fakes) => void (themesById = serveThemes(fakes)),
   });
-  await pressControl("button", "Create");
-  await pressControl("button", "Choose a photo");
+  await pressButton("Create");
+  await pressButton("Choose a photo");
   return { ...phone, listStoredThemes: () => [...themesById.values()] };
 }
 
 async function saveAs(name) {
   fireEvent.changeText(await screen.findByLabelText("Name"), name);
-  await pressControl("button", "Save and apply");
+  await pressButton("Save and apply");
 }
 
 async function createLakeTheme() {
@@ -69,7 +70,7 @@ test("keeps the draft after a failed save, and saves it on the next try", async 
   await screen.findByText("Can’t reach Ringwell. Try again.");
 
   api.setReachable(true);
-  await pressControl("button", "Save and apply");
+  await pressButton("Save and apply");
 
   await waitFor(() => expect(listStoredThemes()).toMatchObject([{ name: "Lake" }]));
 });
@@ -77,7 +78,7 @@ test("keeps the draft after a failed save, and saves it on the next try", async 
 test("asks before it discards a photo", async () => {
   await openEditorWithPhoto();
 
-  await pressControl("button", "Back");
+  await pressButton("Back");
 
   expect(await screen.findByText("Discard changes?")).toBeVisible();
 });
@@ -85,7 +86,7 @@ test("asks before it discards a photo", async () => {
 test("renames a theme without uploading its picture again", async () => {
   const { fileUploader } = await createLakeTheme();
 
-  await pressControl("button", "Edit Lake");
+  await pressButton("Edit Lake");
   await saveAs("Sea");
 
   expect(await screen.findByRole("radio", { name: "Sea, in use" })).toBeVisible();
@@ -95,9 +96,9 @@ test("renames a theme without uploading its picture again", async () => {
 test("returns to the default theme when the applied one is deleted", async () => {
   await createLakeTheme();
 
-  await pressControl("button", "Edit Lake");
-  await pressControl("button", "Delete theme");
-  await pressControl("button", "Delete");
+  await pressButton("Edit Lake");
+  await pressButton("Delete theme");
+  await pressButton("Delete");
 
   expect(await screen.findByRole("radio", { name: "Aurora, in use" })).toBeVisible();
 });

@@ -1,9 +1,9 @@
-import { screen } from "@testing-library/react-native";
+import { act, fireEvent, screen, within } from "@testing-library/react-native";
 
 import { createSampleContact } from "@/dev/sample-data/contacts";
 
+import { pressButton, pressControl } from "../support/interactions";
 import { renderApp } from "../support/render-app";
-import { pressControl } from "./support";
 
 const contact = createSampleContact("Maya Alvarez", "+14155550142");
 const BLOSSOM_TEXT = { color: "#3B1024" };
@@ -13,7 +13,7 @@ async function applyBlossom(options = {}) {
   const phone = await renderApp({ route: "Themes", contacts: [contact], ...options });
   await pressControl("radio", "Daylight");
   await pressControl("radio", "Blossom");
-  await pressControl("button", "Apply Blossom");
+  await pressButton("Apply Blossom");
   return phone;
 }
 
@@ -47,7 +47,7 @@ test.each([
 test("Reset returns a contact to the applied theme", async () => {
   const { ringFrom } = await applyBlossom({ params: { contactId: contact.id } });
 
-  await pressControl("button", "Reset");
+  await pressButton("Reset");
   await ringFrom("+14155550142");
 
   expect(await screen.findByText("Answer")).toHaveStyle(WHITE_TEXT);
@@ -66,9 +66,9 @@ test("a spam warning replaces the theme", async () => {
 test("the preview steps to the next theme and applies it", async () => {
   await renderApp({ route: "Themes" });
 
-  await pressControl("button", "Preview");
-  await pressControl("button", "Next theme");
-  await pressControl("button", "Apply");
+  await pressButton("Preview");
+  await pressButton("Next theme");
+  await act(async () => fireEvent.press(within(screen.getByLabelText("Theme preview")).getByText("Apply")));
 
   expect(await screen.findByRole("radio", { name: "Ember, in use" })).toBeVisible();
 });

@@ -1,5 +1,3 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
-
 /** Adds the theme routes to the fake API, and gives the picker a photo. The result holds the stored themes. */
 export function serveThemes({ api, files }) {
   const themesById = new Map();
@@ -18,9 +16,4 @@ export function serveThemes({ api, files }) {
     }),
   );
   return themesById;
-}
-
-export async function pressControl(role, name) {
-  const control = await screen.findByRole(role, { name });
-  await act(async () => void fireEvent.press(control));
 }

@@ -3,8 +3,8 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { createSampleContact } from "@/dev/sample-data/contacts";
 import { createCall } from "@/lib/calls/call";
 
+import { pressButton } from "../support/interactions";
 import { renderApp } from "../support/render-app";
-import { pressControl } from "../themes/support";
 import { serveToday } from "./sample-today";
 
 const HEADLINE = "Late <b>ferries</b>";
@@ -96,7 +96,7 @@ describe("reminders", () => {
     const phone = await openToday({ contacts: [createSampleContact("Maya Alvarez", NUMBER)] });
     await saveCall(phone, { endReason: "missed" });
 
-    await pressControl("button", "Call Maya Alvarez");
+    await pressButton("Call Maya Alvarez");
 
     expect(await phone.telephony.getCalls()).toMatchObject([{ direction: "out", dialString: NUMBER }]);
   });

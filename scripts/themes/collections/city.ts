@@ -85,7 +85,7 @@ function drawLanterns(canvas: Canvas) {
       },
     );
   };
-  for (const _ of createRange(90)) {
+  for (let index = 0; index < 90; index += 1) {
     const y = 500 - 490 * canvas.getRandom() ** 1.5;
     drawLantern(canvas.getRandom(0, WIDTH), y, canvas.getRandom(0.1, 0.32), 0.25 + y / 900);
   }
@@ -139,7 +139,7 @@ function drawRain(canvas: Canvas) {
     [22, 12, 0.8, 0.5],
   ] as const) {
     canvas.drawGroup({ filter: canvas.createBlur(blurRadius) }, () => {
-      for (const _ of createRange(count)) {
+      for (let index = 0; index < count; index += 1) {
         const center: Point = [
           canvas.getRandom(0, WIDTH),
           388 + canvas.getRandom(-1, 1) * canvas.getRandom(1, 4.4) * (radius + 6),
@@ -154,7 +154,7 @@ function drawRain(canvas: Canvas) {
     });
   }
   const fill = canvas.createGradient(["#02060EB3", "#7FA8C933 0.55", "#E6F4FFB3"]);
-  for (const _ of createRange(260)) {
+  for (let index = 0; index < 260; index += 1) {
     const [x, y, radius] = [
       canvas.getRandom(0, WIDTH),
       canvas.getRandom(0, 640),

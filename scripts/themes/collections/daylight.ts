@@ -42,7 +42,7 @@ function drawBlossom(canvas: Canvas) {
     );
     drawFlower(canvas, [x, y], canvas.getRandom(0.75, 1.15), "#FFDCE7");
   }
-  for (const _ of createRange(46)) {
+  for (let index = 0; index < 46; index += 1) {
     drawLeaf(
       canvas,
       [canvas.getRandom(0, WIDTH), canvas.getRandom(20, 640)],

@@ -169,7 +169,7 @@ function drawSummit(canvas: Canvas) {
   canvas.drawRect(0, 430, WIDTH, 210, {
     fill: canvas.createGradient(["#1A246040", "#121A4CB3 0.35", "#080E2C"]),
   });
-  for (const _ of createRange(22)) {
+  for (let index = 0; index < 22; index += 1) {
     const center: Point = [canvas.getRandom(0, WIDTH), canvas.getRandom(431, 500)];
     canvas.drawEllipse(center, canvas.getRandom(10, 40), 0.35, { fill: "#FFD9D2", opacity: 0.25 });
   }
@@ -179,7 +179,7 @@ function drawFireflies(canvas: Canvas) {
   canvas.fillBackground(["#04131F", "#082E38 0.4", "#14584C 0.72", "#06201F"]);
   drawGlow(canvas, [180, 430], 220, "#5FAE5A", 0.35, 0.6);
   for (const [layer, color] of ["#0E4540", "#082C2B", "#03161A"].entries()) {
-    for (const _ of createRange(90)) {
+    for (let index = 0; index < 90; index += 1) {
       const x = canvas.getRandom(-20, WIDTH + 20);
       const tipY = canvas.getRandom(400, 520) + layer * 40 - Math.abs(x - 180) * 0.45;
       const lean = canvas.getRandom(-46, 46);
@@ -188,7 +188,7 @@ function drawFireflies(canvas: Canvas) {
         color,
       );
     }
-    for (const _ of createRange(20)) {
+    for (let index = 0; index < 20; index += 1) {
       const center: Point = [
         canvas.getRandom(10, 350),
         390 + canvas.getRandom(-1, 1) * canvas.getRandom(20, 150),

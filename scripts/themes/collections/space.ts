@@ -140,7 +140,7 @@ function drawNebula(canvas: Canvas) {
 function drawStarTrails(canvas: Canvas) {
   const pole: Point = [250, 330];
   canvas.fillBackground(["#060B26", "#122259 0.5", "#5A3F86 0.72", "#E08A6A 0.8"]);
-  for (const _ of createRange(520)) {
+  for (let index = 0; index < 520; index += 1) {
     const radius = 4 + 440 * canvas.getRandom() ** 0.8;
     const startAngle = canvas.getRandom(0, 2 * Math.PI);
     const path = formatPath(

@@ -30,14 +30,15 @@ function synthesizeTrack(rootNote: number, notesPerSec: number): Float32Array {
   const noteCount = (SAMPLE_TRACK_DURATION_SEC - NOTE_DURATION_SEC) * notesPerSec;
   for (let noteIndex = 0; noteIndex < noteCount; noteIndex += 1) {
     const startSec = noteIndex / notesPerSec;
-    const chord = CHORDS[Math.floor(startSec / CHORD_DURATION_SEC) % CHORDS.length]!;
-    const frequency = 440 * 2 ** ((rootNote + chord[noteIndex % chord.length]! - 69) / 12);
+    const chord = CHORDS[Math.floor(startSec / CHORD_DURATION_SEC) % CHORDS.length] ?? [];
+    const frequency = 440 * 2 ** ((rootNote + (chord[noteIndex % chord.length] ?? 0) - 69) / 12);
     for (let offset = 0; offset < NOTE_DURATION_SEC * SAMPLE_RATE; offset += 1) {
       const timeSec = offset / SAMPLE_RATE;
       const phase = 2 * Math.PI * frequency * timeSec;
       const envelope = Math.min(timeSec * 100, 1) * Math.exp(-3 * timeSec);
-      samples[Math.floor(startSec * SAMPLE_RATE) + offset]! +=
-        0.25 * envelope * Math.sin(phase + envelope * Math.sin(2 * phase));
+      const index = Math.floor(startSec * SAMPLE_RATE) + offset;
+      samples[index] =
+        (samples[index] ?? 0) + 0.25 * envelope * Math.sin(phase + envelope * Math.sin(2 * phase));
     }
   }
   return samples;
