@@ -51,7 +51,7 @@ export class VideoSession {
     return this.link?.connection;
   }
 
-  async dial(): Promise<void> {
+  async dialCall(): Promise<void> {
     const { signalling, store } = this.dependencies;
     this.isStarting = true;
     this.updateCall({});
@@ -73,13 +73,13 @@ export class VideoSession {
     }
   }
 
-  ring(timeoutMs: number): void {
+  startRinging(timeoutMs: number): void {
     this.updateCall({});
     this.dependencies.signalling.confirmRinging(this.serverId);
     this.startTimeout(timeoutMs, "no_answer");
   }
 
-  async answer(): Promise<void> {
+  async answerCall(): Promise<void> {
     if (this.call.state !== "ringing") return;
     this.markAnswered();
     const [configuration] = await Promise.all([
@@ -106,7 +106,7 @@ export class VideoSession {
   }
 
   /** Repeats what the other side may have missed while the socket was down. */
-  resynchronize(): void {
+  resendState(): void {
     this.link?.recoverConnection();
     this.applyMediaStatus();
   }

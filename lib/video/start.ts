@@ -13,7 +13,7 @@ export async function startVideo(core: Core) {
   const { webRtc } = services;
   const effects = await loadEffects(services.storage, services.camera);
   const camera = createSharedCamera(services.camera, effects);
-  const { transport, handleEvent, synchronize, endCurrentCall, ...controls } = createVideoTransport({
+  const { transport, handleEvent, synchronizeCalls, endCurrentCall, ...controls } = createVideoTransport({
     webRtc,
     signalling: createSignalling(api, events),
     openLocalMedia: () => openLocalMedia({ webRtc, camera, permissions }),
@@ -26,7 +26,7 @@ export async function startVideo(core: Core) {
     await calls.registerTransport("video", withSystemAudio(transport, services.voipPlatform)),
     push.onMessage((message) => message.type === "video.invite" && handleEvent(message)),
     events.onAnyEvent((event) => event.type !== "video.invite" && handleEvent(event)),
-    events.onEvent("authenticated", () => runInBackground(synchronize())),
+    events.onEvent("authenticated", () => runInBackground(synchronizeCalls())),
     session.store.subscribe(({ user }, previous) => user?.id !== previous.user?.id && endCurrentCall()),
   );
   return { ...controls, effects, camera };

@@ -65,7 +65,7 @@ export function createVideoTransport({ generateUuid, isBusy, ...dependencies }: 
       return signalling.endCall(invite.id, "busy");
     }
     lastSession = new VideoSession(sessionDependencies, createVideoCall("in", invite.number), invite.id);
-    lastSession.ring(invite.ringTimeoutMs);
+    lastSession.startRinging(invite.ringTimeoutMs);
   }
 
   function handleEvent({ type, data }: ServerEvent): void {
@@ -77,9 +77,9 @@ export function createVideoTransport({ generateUuid, isBusy, ...dependencies }: 
   }
 
   /** Catches up on the events that were sent while the socket was down. */
-  async function synchronize(): Promise<void> {
+  async function synchronizeCalls(): Promise<void> {
     const session = getSession()?.isStarting ? null : getSession();
-    session?.resynchronize();
+    session?.resendState();
     signalling.resendEnds();
     const serverCalls = await signalling.listCalls();
 
@@ -97,12 +97,13 @@ export function createVideoTransport({ generateUuid, isBusy, ...dependencies }: 
     /** `number` is in E.164 form. */
     async placeCall(number) {
       const session = getSession();
-      if (session?.call.state === "ringing" && session.call.dialString === number) return session.answer();
+      if (session?.call.state === "ringing" && session.call.dialString === number)
+        return session.answerCall();
       if (session) throw new Error(`Video call ${session.call.id} is still in progress`);
       lastSession = new VideoSession(sessionDependencies, createVideoCall("out", number), generateUuid());
-      runInBackground(lastSession.dial());
+      runInBackground(lastSession.dialCall());
     },
-    answerCall: async (callId) => findByCallId(callId)?.answer(),
+    answerCall: async (callId) => findByCallId(callId)?.answerCall(),
     declineCall: async (callId) => findByCallId(callId)?.endCall("declined"),
     async hangUpCall(callId) {
       const session = findByCallId(callId);
@@ -119,7 +120,7 @@ export function createVideoTransport({ generateUuid, isBusy, ...dependencies }: 
     transport,
     store,
     handleEvent,
-    synchronize,
+    synchronizeCalls,
     setCameraOn: (isCameraOn: boolean) => getSession()?.setCameraOn(isCameraOn),
     endCurrentCall: () => getSession()?.endCall("hung_up"),
     getPeerConnection: (callId: string) => findByCallId(callId)?.peerConnection,

@@ -143,8 +143,8 @@ describe("after the socket reconnects", () => {
     const missedCall = createServerCall({ status: "missed" });
     phone.signalling.listCalls.mockResolvedValue([missedCall]);
 
-    await phone.synchronize();
-    await phone.synchronize();
+    await phone.synchronizeCalls();
+    await phone.synchronizeCalls();
 
     expect(phone.reports).toMatchObject([
       { endReason: "missed", startedAt: Date.parse(missedCall.createdAt) },
@@ -155,7 +155,7 @@ describe("after the socket reconnects", () => {
     const phone = await createPhone();
     phone.signalling.listCalls.mockResolvedValue([createServerCall()]);
 
-    await phone.synchronize();
+    await phone.synchronizeCalls();
 
     expect(phone.getCall().state).toBe("ringing");
   });
@@ -165,7 +165,7 @@ describe("after the socket reconnects", () => {
     await phone.transport.declineCall(phone.getCall().id);
     phone.signalling.listCalls.mockResolvedValue([createServerCall({ status: "ringing" })]);
 
-    await phone.synchronize();
+    await phone.synchronizeCalls();
 
     expect(phone.getCall().endReason).toBe("declined");
   });
@@ -173,7 +173,7 @@ describe("after the socket reconnects", () => {
   test("a call that the server no longer has is ended", async () => {
     const phone = await createAnsweredPhone();
 
-    await phone.synchronize();
+    await phone.synchronizeCalls();
 
     expect(phone.getCall().state).toBe("ended");
   });

@@ -76,7 +76,7 @@ export async function startSamplePeer(apiUrl: string) {
     if (state === "ringing") setTimeout(() => runInBackground(respondToCall(id)), RESPONSE_DELAY_MS);
   });
   events.onAnyEvent(peer.handleEvent);
-  events.onEvent("authenticated", () => runInBackground(peer.synchronize()));
+  events.onEvent("authenticated", () => runInBackground(peer.synchronizeCalls()));
   events.connect();
   return peer;
 }
