@@ -1,5 +1,5 @@
 import type { UseQueryResult } from "@tanstack/react-query";
-import { parseISO } from "date-fns";
+import { parseISO } from "date-fns/parseISO";
 import { View } from "react-native";
 
 import { Badge } from "@/components/ui/badge";

@@ -22,7 +22,7 @@ export function createWhereabouts({ services, permissions }: Core, settings: Sto
 
   return {
     store,
-    async refresh(): Promise<void> {
+    async refreshWhereabouts(): Promise<void> {
       const currentRefresh = ++refreshNumber;
       const [mobileRegion, homeFacts] = await Promise.all([
         services.networkIdentity.getMobileRegion(),

@@ -46,7 +46,7 @@ export function startWifiCalling(core: Core, { settings, connection, hasSipCalls
   }
 
   function refreshConditions(): void {
-    runInBackground(whereabouts.refresh());
+    runInBackground(whereabouts.refreshWhereabouts());
   }
 
   /** Also follows a move between two Wi-Fi networks, after which the old socket is dead. */

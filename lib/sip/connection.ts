@@ -13,7 +13,7 @@ import { createEmitter } from "@/lib/services/subscription";
 const CHECK_INTERVAL_MS = 60_000;
 const REGISTRATION_TIMEOUT_MS = 8_000;
 
-export type SipStatus = "off" | "connecting" | "registered" | "failed";
+type SipStatus = "off" | "connecting" | "registered" | "failed";
 
 /** Keeps a user agent registered while it is enabled, and renews its credentials halfway through their lifetime. */
 export function createSipConnection(sip: SipService, fetchCredentials: () => Promise<SipCredentials>) {
@@ -33,7 +33,7 @@ export function createSipConnection(sip: SipService, fetchCredentials: () => Pro
     store.setState({ status: registration === "registered" ? "registered" : "failed" });
   }
 
-  async function register(): Promise<void> {
+  async function registerUserAgent(): Promise<void> {
     const currentAttempt = ++attemptNumber;
     if (getStatus() !== "registered") store.setState({ status: "connecting" });
 
@@ -54,14 +54,14 @@ export function createSipConnection(sip: SipService, fetchCredentials: () => Pro
   }
 
   function refreshRegistration(): void {
-    if (getStatus() !== "off") runInBackground(register());
+    if (getStatus() !== "off") runInBackground(registerUserAgent());
   }
 
   function waitUntilSettled(): Promise<void> {
     return new Promise((resolve) => {
-      const timer = setTimeout(finish, REGISTRATION_TIMEOUT_MS);
-      const unsubscribe = store.subscribe(({ status }) => status !== "connecting" && finish());
-      function finish(): void {
+      const timer = setTimeout(stopWaiting, REGISTRATION_TIMEOUT_MS);
+      const unsubscribe = store.subscribe(({ status }) => status !== "connecting" && stopWaiting());
+      function stopWaiting(): void {
         clearTimeout(timer);
         unsubscribe();
         resolve();
@@ -78,7 +78,7 @@ export function createSipConnection(sip: SipService, fetchCredentials: () => Pro
       checkTimer = setInterval(() => {
         if (getStatus() !== "registered" || Date.now() >= renewalTime) refreshRegistration();
       }, CHECK_INTERVAL_MS);
-      runInBackground(register());
+      runInBackground(registerUserAgent());
     },
     disconnect(): void {
       attemptNumber += 1;

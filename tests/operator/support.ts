@@ -43,7 +43,7 @@ export async function startWifiPhone(options = {}) {
   await waitForStatus("registered");
 
   /** Places a call, and returns its ID and its session once the INVITE is out. */
-  async function dial(dialString = REMOTE_NUMBER) {
+  async function dialNumber(dialString = REMOTE_NUMBER) {
     const sessionCount = sip.store.getState().sessions.length;
     await transport.placeCall(dialString);
     await waitFor(() => expect(sip.store.getState().sessions).toHaveLength(sessionCount + 1));
@@ -55,16 +55,16 @@ export async function startWifiPhone(options = {}) {
     transport,
     getCalls,
     waitForStatus,
-    dial,
+    dialNumber,
     getSystemCalls: () => phone.voipPlatform.store.getState().calls,
     getEndReason: () => runtime.calls.store.getState().endedCall?.endReason,
     async connectCall(dialString?) {
-      const call = await dial(dialString);
+      const call = await dialNumber(dialString);
       call.session.simulateEvent({ type: "accepted" });
       return call;
     },
     /** Delivers an INVITE, and returns the call's ID and its session once it rings. */
-    async ring(fromUser = REMOTE_NUMBER) {
+    async ringPhone(fromUser = REMOTE_NUMBER) {
       const session = sip.simulateIncomingCall(fromUser);
       await waitFor(() => expect(getCalls().at(-1)?.state).toBe("ringing"));
       return { id: getCalls().at(-1).id, session };

@@ -10,11 +10,11 @@ import { REMOTE_NUMBER, startWifiPhone } from "./support";
 
 describe("the system's view of a call", () => {
   test("has the contact's name and the ringtone", async () => {
-    const { ring, getSystemCalls } = await startWifiPhone({
+    const { ringPhone, getSystemCalls } = await startWifiPhone({
       contacts: [createSampleContact("Maya Alvarez", REMOTE_NUMBER)],
     });
 
-    await ring();
+    await ringPhone();
 
     expect(getSystemCalls()).toMatchObject([
       { title: "Maya Alvarez", subtitle: "Wi-Fi call", tone: "ringtone" },
@@ -22,36 +22,36 @@ describe("the system's view of a call", () => {
   });
 
   test("gains a spam warning when the lookup answers", async () => {
-    const { ring, api, getSystemCalls } = await startWifiPhone();
+    const { ringPhone, api, getSystemCalls } = await startWifiPhone();
     api.addReports(REMOTE_NUMBER, "scam", 3);
 
-    await ring();
+    await ringPhone();
 
     await waitFor(() => expect(getSystemCalls()[0].title).toBe("Likely scam · (202) 555-0143"));
   });
 
   test("causes no lookup of a contact's number", async () => {
-    const { ring, api } = await startWifiPhone({
+    const { ringPhone, api } = await startWifiPhone({
       contacts: [createSampleContact("Maya Alvarez", REMOTE_NUMBER)],
     });
 
-    await ring();
+    await ringPhone();
 
     expect(api.requests.filter(({ target }) => target.includes(REMOTE_NUMBER))).toEqual([]);
   });
 
   test("has the call-waiting tone during another call", async () => {
-    const { connectCall, ring, getSystemCalls } = await startWifiPhone();
+    const { connectCall, ringPhone, getSystemCalls } = await startWifiPhone();
     await connectCall();
 
-    await ring("+12025550190");
+    await ringPhone("+12025550190");
 
     expect(getSystemCalls().at(-1).tone).toBe("callWaiting");
   });
 
   test("has ringback until the network sends audio", async () => {
-    const { dial, getSystemCalls } = await startWifiPhone();
-    const { session } = await dial();
+    const { dialNumber, getSystemCalls } = await startWifiPhone();
+    const { session } = await dialNumber();
     expect(getSystemCalls()[0].tone).toBe("ringback");
 
     session.simulateEvent({ type: "remoteAudio", stream: {} });
@@ -60,8 +60,8 @@ describe("the system's view of a call", () => {
   });
 
   test("ends as missed when the caller gives up", async () => {
-    const { ring, voipPlatform } = await startWifiPhone();
-    const { session } = await ring();
+    const { ringPhone, voipPlatform } = await startWifiPhone();
+    const { session } = await ringPhone();
 
     session.simulateEvent({ type: "ended", endedBy: "remote" });
 
@@ -80,8 +80,8 @@ describe("the system's view of a call", () => {
 
 describe("an action from the system", () => {
   test("answers a ringing call", async () => {
-    const { ring, voipPlatform, getSystemCalls } = await startWifiPhone();
-    const { id } = await ring();
+    const { ringPhone, voipPlatform, getSystemCalls } = await startWifiPhone();
+    const { id } = await ringPhone();
 
     voipPlatform.simulateAction({ callId: id, type: "answer" });
 
@@ -103,8 +103,8 @@ describe("an action from the system", () => {
   });
 
   test("ends a dialing call that must give up the audio", async () => {
-    const { dial, voipPlatform, getEndReason } = await startWifiPhone();
-    const { id } = await dial();
+    const { dialNumber, voipPlatform, getEndReason } = await startWifiPhone();
+    const { id } = await dialNumber();
 
     voipPlatform.simulateAction({ callId: id, type: "hold" });
 

@@ -4,9 +4,9 @@ import { REMOTE_NUMBER, startWifiPhone } from "./support";
 
 describe("an outgoing call", () => {
   test("goes to the E.164 form of the dialed number", async () => {
-    const { dial } = await startWifiPhone();
+    const { dialNumber } = await startWifiPhone();
 
-    expect((await dial("2025550143")).session.remoteUser).toBe(REMOTE_NUMBER);
+    expect((await dialNumber("2025550143")).session.remoteUser).toBe(REMOTE_NUMBER);
   });
 
   test("sends the digits after a pause once it connects", async () => {
@@ -16,8 +16,8 @@ describe("an outgoing call", () => {
   });
 
   test("stays muted when it was muted before the answer", async () => {
-    const { dial, transport } = await startWifiPhone();
-    const { id, session } = await dial();
+    const { dialNumber, transport } = await startWifiPhone();
+    const { id, session } = await dialNumber();
 
     await transport.setMuted(id, true);
     session.simulateEvent({ type: "accepted" });
@@ -59,8 +59,8 @@ describe("an outgoing call", () => {
 
 describe("an incoming call", () => {
   test("connects when it is answered", async () => {
-    const { ring, transport, getCalls } = await startWifiPhone();
-    const { id } = await ring();
+    const { ringPhone, transport, getCalls } = await startWifiPhone();
+    const { id } = await ringPhone();
 
     await transport.answerCall(id);
 
@@ -79,8 +79,8 @@ describe("an incoming call", () => {
   });
 
   test("gets a busy signal while another call rings, and is logged as missed", async () => {
-    const { ring, sip, runtime } = await startWifiPhone();
-    await ring();
+    const { ringPhone, sip, runtime } = await startWifiPhone();
+    await ringPhone();
 
     const session = sip.simulateIncomingCall("+12025550190");
 
@@ -93,9 +93,9 @@ describe("an incoming call", () => {
   });
 
   test("holds the first call when it is answered as a second one", async () => {
-    const { connectCall, ring, transport, getCalls } = await startWifiPhone();
+    const { connectCall, ringPhone, transport, getCalls } = await startWifiPhone();
     const first = await connectCall();
-    const second = await ring("+12025550190");
+    const second = await ringPhone("+12025550190");
 
     await transport.answerCall(second.id);
 

@@ -35,7 +35,7 @@ function createFakeSession(remoteUser: string) {
   return { ...session, remoteUser, requests, simulateEvent: events.emit };
 }
 
-export type FakeSipSession = ReturnType<typeof createFakeSession>;
+type FakeSipSession = ReturnType<typeof createFakeSession>;
 
 /** A SIP gateway in memory. Outgoing calls ring until a session's `simulateEvent` answers or ends them. */
 export function createFakeSip() {
@@ -60,7 +60,7 @@ export function createFakeSip() {
     return session;
   }
 
-  function register(credentials: SipCredentials): void {
+  function recordRegistration(credentials: SipCredentials): void {
     store.setState(({ registrationCount }) => ({ credentials, registrationCount: registrationCount + 1 }));
     void Promise.resolve().then(() => currentListener?.onRegistration(store.getState().registrationResult));
   }
@@ -68,9 +68,9 @@ export function createFakeSip() {
   const service: SipService = {
     startUserAgent(credentials, listener) {
       currentListener = listener;
-      register(credentials);
+      recordRegistration(credentials);
       return {
-        register,
+        register: recordRegistration,
         placeCall: addSession,
         stop() {
           currentListener = null;
