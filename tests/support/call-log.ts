@@ -1,5 +1,3 @@
-import { act } from "@testing-library/react-native";
-
 import { generateFakeUuid } from "@/dev/fakes/common/device";
 import { callLogEntries } from "@/lib/call-log/tables";
 import { toE164 } from "@/lib/numbers/phone-number";
@@ -24,7 +22,7 @@ export async function insertLogEntries({ database, callLog }, entries) {
   for (let start = 0; start < entries.length; start += ROWS_PER_INSERT) {
     await database.insert(callLogEntries).values(entries.slice(start, start + ROWS_PER_INSERT));
   }
-  await act(async () => callLog.invalidateQueries());
+  callLog.invalidateQueries();
 }
 
 export function readLogEntries({ callLog }) {

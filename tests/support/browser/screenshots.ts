@@ -28,6 +28,8 @@ async function listAccessibilityFaults(page) {
 export async function captureScreen({ page }, name) {
   for (const viewport of VIEWPORTS) {
     await page.setViewportSize(viewport);
+    // Chromium drops the colour scheme's change event if a render that the resize caused reads the new value first.
+    await page.waitForTimeout(LAYOUT_DELAY_MS);
     for (const colorScheme of COLOR_SCHEMES) {
       await page.emulateMedia({ colorScheme });
       await page.waitForTimeout(LAYOUT_DELAY_MS);
