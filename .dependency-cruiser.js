@@ -35,7 +35,7 @@ module.exports = {
   ],
   options: {
     doNotFollow: { path: "node_modules" },
-    exclude: { path: "(^|/)(\\.cache|\\.expo)/" },
+    exclude: { path: "(^|/)(\\.cache|\\.expo|dev/public)/" },
     tsConfig: { fileName: "tsconfig.json" },
     tsPreCompilationDeps: true,
     enhancedResolveOptions: {

@@ -5,6 +5,7 @@ const globals = require("globals");
 module.exports = defineConfig([
   globalIgnores([
     "**/dist",
+    "dev/public",
     "**/.cache",
     "**/.expo",
     "android",

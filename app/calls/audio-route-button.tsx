@@ -15,7 +15,7 @@ const ROUTE_DETAILS: Record<AudioRoute, { label: string; icon: IconName }> = {
 };
 
 /** A speaker toggle, or a list when there are more than two routes. It shows the route that the system reports. */
-export function AudioRouteButton({ call }: { call: Call }) {
+export function AudioRouteButton({ call, ...layout }: { call: Call; size?: number; hidesLabel?: boolean }) {
   const transport = useRuntime().calls.getTransport(call.transport);
   const runAction = useAction();
   const [isListOpen, setIsListOpen] = useState(false);
@@ -27,6 +27,7 @@ export function AudioRouteButton({ call }: { call: Call }) {
     const otherRoute = availableAudioRoutes.find((route) => route !== "speaker") ?? "speaker";
     return (
       <CallButton
+        {...layout}
         {...ROUTE_DETAILS.speaker}
         isOn={isSpeaker}
         onPress={() => selectRoute(isSpeaker ? otherRoute : "speaker")}
@@ -35,7 +36,7 @@ export function AudioRouteButton({ call }: { call: Call }) {
   }
   return (
     <>
-      <CallButton {...ROUTE_DETAILS[audioRoute]} onPress={() => setIsListOpen(true)} />
+      <CallButton {...layout} {...ROUTE_DETAILS[audioRoute]} onPress={() => setIsListOpen(true)} />
       {isListOpen && (
         <MenuSheet
           title="Play audio through"

@@ -1,9 +1,9 @@
-import { useEffect, type ReactNode } from "react";
+import { useEffect } from "react";
 import { View } from "react-native";
 
+import { VideoRetryCard } from "@/app/video/video-retry-card";
 import { CallPill } from "@/components/calls/call-pill";
-import { useCallStyle } from "@/components/calls/call-style";
-import { CallText } from "@/components/calls/call-text";
+import { FollowUpCard } from "@/components/calls/follow-up-card";
 import { useAction } from "@/hooks/use-action";
 import { useIsShortScreen } from "@/hooks/use-is-short-screen";
 import type { Caller } from "@/lib/callers/caller";
@@ -19,26 +19,8 @@ const DISMISS_DELAYS_MS: Record<FollowUp, number> = {
   showStatus: 2_000,
   askIfSpam: 10_000,
   retryOnCellular: 30_000,
+  retryVideo: 15_000,
 };
-
-interface FollowUpCardProps {
-  title: string;
-  message: string;
-  children: ReactNode;
-}
-
-function FollowUpCard({ title, message, children }: FollowUpCardProps) {
-  const { glass } = useCallStyle();
-  return (
-    <View className="items-center gap-1 self-stretch rounded-3xl border p-5" style={glass}>
-      <CallText role="heading" variant="title" className="text-center">
-        {title}
-      </CallText>
-      <CallText className="text-center">{message}</CallText>
-      <View className="flex-row flex-wrap justify-center gap-2 pt-3">{children}</View>
-    </View>
-  );
-}
 
 export function EndedScreen({ call, caller }: { call: Call; caller: Caller }) {
   const { calls, reports, services } = useRuntime();
@@ -81,6 +63,7 @@ export function EndedScreen({ call, caller }: { call: Call; caller: Caller }) {
           <CallPill icon="close" label="Close" onPress={calls.dismissEndedCall} />
         </FollowUpCard>
       )}
+      {followUp === "retryVideo" && <VideoRetryCard call={call} />}
     </CallFrame>
   );
 }

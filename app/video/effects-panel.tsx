@@ -65,6 +65,7 @@ function BeautySlider() {
       <View className="flex-1 pl-1">
         <Slider
           label="Beauty level"
+          isOnDark
           value={level}
           min={0}
           max={MAX_BEAUTY_LEVEL}

@@ -8,14 +8,17 @@ interface SliderProps {
   min: number;
   max: number;
   step?: number;
+  /** Set on a background that is dark in both colour schemes. */
+  isOnDark?: boolean;
   /** Called while the thumb moves. */
   onChange(value: number): void;
   /** Called when the thumb is released. */
   onCommit?(value: number): void;
 }
 
-export function Slider({ label, value, min, max, step = 1, onChange, onCommit }: SliderProps) {
+export function Slider({ label, value, min, max, step = 1, isOnDark, onChange, onCommit }: SliderProps) {
   const palette = usePalette();
+  const fillColor = isOnDark ? palette.white : palette.primary;
   return (
     <NativeSlider
       aria-label={label}
@@ -27,9 +30,9 @@ export function Slider({ label, value, min, max, step = 1, onChange, onCommit }:
       tapToSeek
       onValueChange={onChange}
       onSlidingComplete={onCommit}
-      minimumTrackTintColor={palette.primary}
-      maximumTrackTintColor={palette["muted-tint"]}
-      thumbTintColor={palette.primary}
+      minimumTrackTintColor={fillColor}
+      maximumTrackTintColor={isOnDark ? `${palette.white}59` : palette["muted-tint"]}
+      thumbTintColor={fillColor}
       style={{ height: 48 }}
     />
   );

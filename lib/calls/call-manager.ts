@@ -50,7 +50,7 @@ export function createCallManager(
   /** Each transport holds its own calls; this covers, for example, a video call when a cellular call is answered. */
   function holdOtherTransports(call: Call): void {
     for (const other of store.getState().calls) {
-      if (other.transport !== call.transport && other.state === "active") {
+      if (other.transport !== call.transport && ["active", "reconnecting"].includes(other.state)) {
         runInBackground(getTransport(other.transport).holdCall(other.id));
       }
     }

@@ -4,13 +4,14 @@ import { getDurationSec, type Call } from "./call";
 
 const MAX_SUSPICIOUS_DURATION_SEC = 30;
 
-export type FollowUp = "retryOnCellular" | "askIfSpam" | "showStatus" | "none";
+export type FollowUp = "retryOnCellular" | "retryVideo" | "askIfSpam" | "showStatus" | "none";
 
 /** What the call screen does once `call` has ended. */
 export function getFollowUp(call: Call, caller: Caller): FollowUp {
   if (call.direction === "out") {
     if (call.transport === "sip" && call.endReason === "failed") return "retryOnCellular";
-    return call.endReason === "cancelled" ? "none" : "showStatus";
+    if (call.endReason === "cancelled") return "none";
+    return call.transport === "video" && call.endReason !== "completed" ? "retryVideo" : "showStatus";
   }
   if (call.connectedAt === null) return "none";
   const isUnknownNumber = caller.number !== null && !caller.contactMatch && !caller.business?.verified;

@@ -24,6 +24,13 @@ export async function createCredentials(number = createTestNumber(), apiUrl = pr
   return response.json();
 }
 
+/** Chromium's software renderer and MediaPipe log their WebGL status at the warning level. */
+function isAppWarning(message) {
+  return (
+    message.type() === "warning" && !/GPU stall due to ReadPixels|gl_context\w*\.cc/.test(message.text())
+  );
+}
+
 function createPhone(page, credentials) {
   /** Runs `callback({ fakes, runtime, navigationRef }, argument)` in the page. */
   async function evaluateOnPhone(callback, argument?) {
@@ -90,7 +97,7 @@ export const test = baseTest.extend({
       contexts.push(context);
       const page = await context.newPage();
       page.on("pageerror", (error) => problems.push(error.stack));
-      page.on("console", (message) => message.type() === "warning" && problems.push(message.text()));
+      page.on("console", (message) => isAppWarning(message) && problems.push(message.text()));
 
       await page.addInitScript((devOptions) => (globalThis.ringwellOptions = devOptions), options);
       await preparePage(page);
