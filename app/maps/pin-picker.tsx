@@ -1,10 +1,11 @@
 import { useInfiniteQuery } from "@tanstack/react-query";
 import { useState } from "react";
-import { Modal, View } from "react-native";
+import { View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Button } from "@/components/ui/button";
+import { Overlay } from "@/components/ui/overlay";
 import { Text } from "@/components/ui/text";
 import { getSearchQueryOptions } from "@/lib/directory/businesses";
 import { useRuntime } from "@/lib/runtime/context";
@@ -38,7 +39,7 @@ export function PinPicker({ initialPosition, onPick, onClose }: PinPickerProps) 
   const position = pickedPosition ?? knownPosition;
 
   return (
-    <Modal statusBarTranslucent navigationBarTranslucent aria-label="Place the pin" onRequestClose={onClose}>
+    <Overlay label="Place the pin" onBack={onClose}>
       <GestureHandlerRootView>
         <MapView
           label="Map with a pin in the middle"
@@ -68,6 +69,6 @@ export function PinPicker({ initialPosition, onPick, onClose }: PinPickerProps) 
           />
         </View>
       </GestureHandlerRootView>
-    </Modal>
+    </Overlay>
   );
 }

@@ -1,7 +1,7 @@
 import type { Position } from "@/lib/services/location";
 import type { MapCamera, MapInfo, MapSize, TileAddress } from "@/lib/services/maps";
 
-export const TILE_SIZE = 256;
+const TILE_SIZE = 256;
 const MAX_LAT = 85;
 /** The most detailed tiles stay readable when they are enlarged this much. */
 const MAX_OVERZOOM_LEVELS = 1;

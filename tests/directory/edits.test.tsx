@@ -2,7 +2,8 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { createProblem } from "@/dev/fakes/api/fake-server";
 
-import { createPage, DENTIST, pressButton, renderDirectory } from "./support";
+import { pressButton } from "../support/interactions";
+import { createPage, DENTIST, renderDirectory } from "./support";
 
 const EDIT = {
   id: "edit-id",
@@ -60,6 +61,7 @@ test("sends a new listing with its category and pin", async () => {
   await pressButton("Category: Choose a category");
   fireEvent.press(screen.getByRole("radio", { name: "Café" }));
   await pressButton("Location: Place the pin");
+  await waitFor(() => expect(screen.getByRole("button", { name: "Use this spot" })).toBeEnabled());
   await pressButton("Use this spot");
   await pressButton("Send suggestion");
 

@@ -1,5 +1,4 @@
 import { encode } from "@googlemaps/polyline-codec";
-import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { renderApp } from "../support/render-app";
 
@@ -67,10 +66,4 @@ export async function renderDirectory({ handlers = {}, prepare = (_phone) => {},
     ...phone,
     listRequests: (target) => phone.api.requests.filter((request) => request.target === target),
   };
-}
-
-/** Presses the button once it is there and enabled, and lets the work that it starts settle. */
-export async function pressButton(name) {
-  const button = await screen.findByRole("button", { name, disabled: false });
-  await act(async () => void fireEvent.press(button));
 }

@@ -2,7 +2,8 @@ import { fireEvent, screen } from "@testing-library/react-native";
 
 import { createProblem } from "@/dev/fakes/api/fake-server";
 
-import { createPage, DENTIST, pressButton, renderDirectory } from "../directory/support";
+import { pressButton } from "../support/interactions";
+import { createPage, DENTIST, renderDirectory } from "../directory/support";
 
 const EDIT_ITEM = {
   id: "item-id",
