@@ -11,6 +11,9 @@ import { Scrim } from "./scrim";
 /** Keeps the picture's details from competing with the controls that cover it. */
 const IN_CALL_BLUR_RADIUS = 14;
 
+/** A blur fades the edges of the picture, so they are moved off the screen. */
+const BLURRED_IMAGE_STYLE = { position: "absolute", inset: -2 * IN_CALL_BLUR_RADIUS } as const;
+
 /** Fills the screen with the theme's picture. */
 export function ThemeBackdrop({ theme, isRinging }: { theme: CallTheme; isRinging: boolean }) {
   // On a short screen, the text of a ringing call reaches the middle too.
@@ -18,7 +21,7 @@ export function ThemeBackdrop({ theme, isRinging }: { theme: CallTheme; isRingin
   return (
     <View
       aria-hidden
-      className="absolute inset-0"
+      className="absolute inset-0 overflow-hidden"
       style={{ backgroundColor: getScrimColor(theme.textColor) }}
     >
       <StatusBar style={isLightColor(theme.textColor) ? "light" : "dark"} />
@@ -28,7 +31,7 @@ export function ThemeBackdrop({ theme, isRinging }: { theme: CallTheme; isRingin
         blurRadius={isRinging ? 0 : IN_CALL_BLUR_RADIUS}
         cachePolicy="memory"
         priority="high"
-        style={StyleSheet.absoluteFill}
+        style={isRinging ? StyleSheet.absoluteFill : BLURRED_IMAGE_STYLE}
       />
       <Scrim
         textColor={theme.textColor}

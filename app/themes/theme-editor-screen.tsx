@@ -109,7 +109,6 @@ export function ThemeEditorScreen({ route }: RouteProps<"ThemeEditor">) {
             control={control}
             name="name"
             label="Name"
-            placeholder="Name your theme"
             autoCapitalize="sentences"
             enterKeyHint="done"
           />
