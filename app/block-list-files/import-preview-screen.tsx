@@ -20,7 +20,7 @@ export const IMPORT_TITLE = "Import block list";
 const REASON_TEXTS: Record<SkipReason, ReasonText> = {
   missing: { title: "No number in the row" },
   invalid: { title: "Not a full phone number", subtitle: "Too short, too long or not a number" },
-  shortCode: { title: "Short code", subtitle: "Only full numbers can be blocked" },
+  homeCountry: { title: "Prefix too short", subtitle: "It would block every number in your country" },
   emergency: { title: "Emergency number", subtitle: "Never blocked" },
   rounded: { title: "Rounded by a spreadsheet", subtitle: "Format the column as text and save again" },
   duplicate: { title: "Repeated in the file" },

@@ -35,7 +35,7 @@ function MessageHistory({ number }: { number: string }) {
         />
       )}
       {hasMessages && (
-        <View className="gap-2 p-3">
+        <View className="gap-2 bg-background p-3">
           {messages.map((message) => (
             <MessageBubble key={message.id} message={message} maxLineCount={PREVIEW_LINE_COUNT} />
           ))}

@@ -15,10 +15,10 @@ import { STEP_CONTENTS } from "./step-contents";
 
 const PICTURE_WIDTH = 284;
 const FRAME_HEIGHT = 296;
-const SHORT_SCREEN_SCALE = 0.64;
+const COMPACT_SCALE = 0.64;
 
-function PictureFrame({ children }: { children: ReactNode }) {
-  const scale = useIsShortScreen() ? SHORT_SCREEN_SCALE : 1;
+function PictureFrame({ isCompact, children }: { isCompact: boolean; children: ReactNode }) {
+  const scale = isCompact ? COMPACT_SCALE : 1;
   return (
     <View
       aria-hidden
@@ -36,6 +36,8 @@ export function OnboardingStep({ step, onAnswered }: { step: StepName; onAnswere
   const { permissions } = useRuntime();
   const showToast = useToast();
   const { Picture, title, message, actionLabel } = STEP_CONTENTS[step];
+  const isShortScreen = useIsShortScreen();
+  const isCallDirectory = step === "callDirectory";
   const names = getStepPermissions(step);
   const request = useMutation({
     mutationFn: () => requestPermissions(permissions, names),
@@ -48,20 +50,23 @@ export function OnboardingStep({ step, onAnswered }: { step: StepName; onAnswere
       title={title}
       message={message}
       picture={
-        <PictureFrame>
-          <Picture />
-        </PictureFrame>
+        // The call directory's instructions need the picture's room.
+        !(isCallDirectory && isShortScreen) && (
+          <PictureFrame isCompact={isShortScreen || isCallDirectory}>
+            <Picture />
+          </PictureFrame>
+        )
       }
       footer={
         <>
-          <Button label={actionLabel} isLoading={request.isPending} onPress={() => request.mutate()} />
+          <Button variant={isCallDirectory ? "tinted" : "filled"} label={actionLabel} isLoading={request.isPending} onPress={() => request.mutate()} />
           {names.length > 0 && step !== "required" && (
             <Button variant="plain" label="Not now" onPress={onAnswered} />
           )}
         </>
       }
     >
-      {step === "callDirectory" && <CallDirectoryStatus />}
+      {isCallDirectory && <View className="px-2 pt-2"><CallDirectoryStatus /></View>}
     </OnboardingLayout>
   );
 }

@@ -36,7 +36,7 @@ function ListeningHint({ call }: { call: Call }) {
     if (isHidden) return setNotice("A hidden number can’t get a message");
     const replies = findSpokenReplies(savedReplies, spokenReply);
     const [reply, otherReply] = replies;
-    if (!reply) return setNotice(`That isn’t one of your quick replies. ${hint}`);
+    if (!reply) return setNotice(`That isn’t one of your quick replies\n${hint}`);
     if (otherReply)
       return setNotice(`Which one? Say “decline with ${reply.text}” or “decline with ${otherReply.text}”`);
     runAction(declineWithReply(runtime, call, reply.text));
@@ -46,7 +46,7 @@ function ListeningHint({ call }: { call: Call }) {
     const command = parseCommand(utterance);
     if (command?.type === "answer") runAction(runtime.calls.getTransport(call.transport).answerCall(call.id));
     else if (command?.type === "decline") declineWithSpokenReply(command.reply);
-    else setNotice(`Didn’t catch that. ${hint}`);
+    else setNotice(`Didn’t catch that\n${hint}`);
   }
 
   const { status } = useListening({
@@ -57,13 +57,12 @@ function ListeningHint({ call }: { call: Call }) {
   const text = status === "listening" ? (notice ?? hint) : STATUS_TEXTS[status];
 
   return (
-    <View className="min-h-9 flex-row items-center justify-center gap-1.5 px-5" aria-live="polite">
+    <View className="min-h-9 justify-center px-2" aria-live="polite">
       {text !== "" && (
-        <Icon name={status === "listening" ? "mic" : "mic-off"} size={16} customColor={textColor} />
+        <CallText variant="detail" numberOfLines={3} className="text-center">
+          <Icon name={status === "listening" ? "mic" : "mic-off"} size={13} customColor={textColor} /> {text}
+        </CallText>
       )}
-      <CallText variant="detail" numberOfLines={2} className="shrink text-center">
-        {text}
-      </CallText>
     </View>
   );
 }

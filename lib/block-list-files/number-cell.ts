@@ -1,17 +1,18 @@
 import { isSupportedCountry, type CountryCode } from "libphonenumber-js";
 
 import { isEmergencyNumber, parseNumber } from "@/lib/numbers/phone-number";
+import { createEntryFormSchema } from "@/lib/screening/block-entry";
 
 export const PREFIX_WILDCARD = "*";
+export const SHORT_CODE_PATTERN = /^\d{3,6}$/;
 
 const DATE_PATTERN = /^(\d{4}[-/.]\d{1,2}[-/.]\d{1,2}|\d{1,2}[-/.]\d{1,2}[-/.](19|20)\d{2})$/;
 const SCIENTIFIC_PATTERN = /^(\d)(?:[.,](\d+))?E\+?(\d{1,2})$/i;
 const PREFIX_PATTERN = /^\+[1-9]\d{0,13}\*$/;
 /** A shorter string of digits is more likely a national number with a typo than an international one. */
 const MIN_INTERNATIONAL_DIGIT_COUNT = 11;
-const MAX_SHORT_CODE_LENGTH = 6;
 
-export type CellProblem = "missing" | "invalid" | "shortCode" | "emergency" | "rounded";
+export type CellProblem = "missing" | "invalid" | "homeCountry" | "emergency" | "rounded";
 
 export type ParsedCell =
   | { type: "number"; value: string; isPlusAssumed: boolean }
@@ -62,14 +63,20 @@ function parseText(text: string, region: CountryCode): ParsedCell {
   }
   if (phoneNumber) return { type: "number", value: phoneNumber.number, isPlusAssumed: false };
   if (text === digits && isEmergencyNumber(text)) return { type: "problem", problem: "emergency" };
-  const isShortCode = text === digits && digits.length > 2 && digits.length <= MAX_SHORT_CODE_LENGTH;
-  return { type: "problem", problem: isShortCode ? "shortCode" : "invalid" };
+  if (SHORT_CODE_PATTERN.test(text)) return { type: "number", value: text, isPlusAssumed: false };
+  return { type: "problem", problem: "invalid" };
+}
+
+/** The form for a typed prefix refuses only one well-formed kind: a prefix that covers the whole home country. */
+function parsePrefix(prefix: string, homeRegion: CountryCode): ParsedCell {
+  const { success } = createEntryFormSchema("prefix", homeRegion).safeParse({ entry: prefix });
+  return success ? { type: "prefix", value: prefix } : { type: "problem", problem: "homeCountry" };
 }
 
 /** `country` is the row's calling code, such as "33", its region, such as "FR", or empty. Both cells are cleaned. */
 export function parseNumberCell(cell: string, country: string, homeRegion: CountryCode): ParsedCell {
   if (cell === "") return { type: "problem", problem: "missing" };
-  if (PREFIX_PATTERN.test(cell)) return { type: "prefix", value: cell.slice(0, -PREFIX_WILDCARD.length) };
+  if (PREFIX_PATTERN.test(cell)) return parsePrefix(cell.slice(0, -PREFIX_WILDCARD.length), homeRegion);
 
   const scientificMatch = cell.match(SCIENTIFIC_PATTERN);
   const text = scientificMatch ? expandScientific(scientificMatch) : cell;

@@ -3,7 +3,7 @@ import Papa from "papaparse";
 import { formatCount } from "@/lib/text/format";
 import { ImportFileError } from "@/lib/text/import-file";
 
-import { cleanCell, isNumericCell } from "./number-cell";
+import { cleanCell, isNumericCell, SHORT_CODE_PATTERN } from "./number-cell";
 
 export const MAX_ROW_COUNT = 100_000;
 
@@ -66,14 +66,14 @@ function parseRows(fileText: string): TableRow[] {
     .filter(({ cells }) => cells.some((cell) => cell.trim() !== "") && !/^\s*#\s/.test(cells[0] ?? ""));
 }
 
-function findNumberColumns(rows: TableRow[], header: string[]): NumberColumn[] {
+function findColumns(rows: TableRow[], header: string[], isMatch: (cell?: string) => boolean): NumberColumn[] {
   const sample = rows.slice(0, SAMPLE_ROW_COUNT);
   const columnCount = Math.max(0, ...sample.map(({ cells }) => cells.length));
   return Array.from({ length: columnCount }, (_, index) => ({
     index,
     name: header[index] || `Column ${index + 1}`,
     isNamed: NUMBER_HEADER_PATTERN.test(header[index] ?? ""),
-    numberCount: sample.filter(({ cells }) => isNumberCell(cells[index])).length,
+    numberCount: sample.filter(({ cells }) => isMatch(cells[index])).length,
   }))
     .filter(({ numberCount }) => numberCount > 0)
     .sort(
@@ -82,11 +82,20 @@ function findNumberColumns(rows: TableRow[], header: string[]): NumberColumn[] {
     .map(({ index, name }) => ({ index, name }));
 }
 
+/** A short code looks like any count or ID, so it identifies only a column whose header names numbers. */
+function findNumberColumns(rows: TableRow[], header: string[]): NumberColumn[] {
+  const columns = findColumns(rows, header, isNumberCell);
+  if (columns.length > 0) return columns;
+  return findColumns(rows, header, (cell) => SHORT_CODE_PATTERN.test(cleanCell(cell))).filter(({ name }) =>
+    NUMBER_HEADER_PATTERN.test(name),
+  );
+}
+
 /** The header is the last row without a numeric cell before the first phone number. Rows above it are titles. */
 function splitHeader(rows: TableRow[]): { header: string[]; dataRows: TableRow[] } {
   const firstNumberIndex = rows.findIndex(({ cells }) => cells.some(isNumberCell));
   const textRows = rows
-    .slice(0, Math.max(0, firstNumberIndex))
+    .slice(0, firstNumberIndex === -1 ? SAMPLE_ROW_COUNT : firstNumberIndex)
     .filter(({ cells }) => !cells.map(cleanCell).some(isNumericCell));
   const namedRows = textRows.filter(({ cells }) =>
     cells.some((cell) => NUMBER_HEADER_PATTERN.test(cell.trim())),

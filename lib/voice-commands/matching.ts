@@ -9,9 +9,8 @@ function isSpokenName(name: string, spokenName: string): boolean {
   const words = normalizePhrase(name).split(" ");
   if (spokenName.split(" ").every((word) => words.includes(word))) return true;
   const spokenLetters = spokenName.replace(/ /g, "");
-  return words.some((_, start) =>
-    words.some((_, end) => words.slice(start, end + 1).join("") === spokenLetters),
-  );
+  if (!words.join("").includes(spokenLetters)) return false;
+  return words.some((_, start) => words.some((_, end) => words.slice(start, end + 1).join("") === spokenLetters));
 }
 
 function findByName(contacts: Contact[], spokenName: string): ContactMatch[] {
