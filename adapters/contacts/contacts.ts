@@ -14,7 +14,7 @@ import {
   readDates,
   type NativeDetails,
 } from "./native-record";
-import { savePhoto } from "./photos";
+import { createPhotoVersions, savePhoto } from "./photos";
 import { readAllDetails, readDetails, RECORD_FIELDS, SUMMARY_FIELDS } from "./read-details";
 import { writeFavorite } from "./stored-favorites";
 
@@ -45,8 +45,13 @@ function convertToContact(details: NativeDetails): Contact {
 
 export function createContactService(): ContactService {
   const changes = createEmitter();
+  const photoVersions = createPhotoVersions();
   let isObserving = false;
   let changeTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function addPhotoVersion<Item extends { id: string; photoUri: string | null }>(item: Item): Item {
+    return { ...item, photoUri: photoVersions.addVersion(item.id, item.photoUri) };
+  }
 
   /** Android refuses an observer without the permission, so this runs after the first successful read. */
   function observeChanges(): void {
@@ -64,9 +69,9 @@ export function createContactService(): ContactService {
     async getContacts() {
       const contacts = await readAllDetails(SUMMARY_FIELDS, { requiresDates: false });
       observeChanges();
-      return contacts.map(convertToContact);
+      return contacts.map(convertToContact).map(addPhotoVersion);
     },
-    getRecord: async (contactId) => convertFromNative(await readDetails(contactId)),
+    getRecord: async (contactId) => addPhotoVersion(convertFromNative(await readDetails(contactId))),
     getAllRecords: async () =>
       (await readAllDetails(RECORD_FIELDS, { requiresDates: true })).map(convertFromNative),
     async createContact(record) {
@@ -82,6 +87,7 @@ export function createContactService(): ContactService {
       if (isFavorite !== undefined && !isAndroid) await writeFavorite(contactId, isFavorite);
       // `update` would delete every field that it is not given, those of other apps included.
       if (Object.keys(patch).length > 0) await new NativeContact(contactId).patch(patch);
+      if (photoUri !== undefined) await photoVersions.recordChange(contactId);
     },
     deleteContact: (contactId) => new NativeContact(contactId).delete(),
     readPhoto: async (photoUri) => (await savePhoto(photoUri, { base64: true })).base64 ?? "",

@@ -1,3 +1,4 @@
+import { Image } from "expo-image";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 
 /** Android's largest contact photo. A camera photo would also exceed the size limit of a provider transaction. */
@@ -15,4 +16,19 @@ export async function savePhoto(uri: string, { base64 = false } = {}) {
     original.release();
     resized.release();
   }
+}
+
+/** A contact's photo URI stays the same when its photo changes, so views would keep showing the cached one. */
+export function createPhotoVersions() {
+  const changeTimes = new Map<string, number>();
+  return {
+    async recordChange(contactId: string): Promise<void> {
+      changeTimes.set(contactId, Date.now());
+      await Image.clearDiskCache();
+    },
+    addVersion(contactId: string, uri: string | null): string | null {
+      const changeTime = changeTimes.get(contactId);
+      return uri && changeTime ? `${uri}?version=${changeTime}` : uri;
+    },
+  };
 }

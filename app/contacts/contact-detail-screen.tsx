@@ -38,8 +38,9 @@ function ContactDetail({ contact }: { contact: Contact }) {
       confirmLabel: "Delete",
       isDestructive: true,
     });
-    if (isConfirmed)
-      runAction(contacts.deleteContact(contact).then(navigation.goBack), { message: "Contact deleted" });
+    if (!isConfirmed) return;
+    navigation.goBack();
+    runAction(contacts.deleteContact(contact), { message: "Contact deleted" });
   }
 
   const actions = (

@@ -3,13 +3,10 @@ import { screen, userEvent, waitFor } from "@testing-library/react-native";
 import { createSampleContact } from "@/dev/sample-data/contacts";
 
 import { createPickedFile } from "../contacts/picked-file";
+import { pressButton } from "../support/actions";
 import { renderApp } from "../support/render-app";
 
 const getBlockedNumbers = ({ runtime }) => [...runtime.lists.store.getState().blockedNumbers];
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole("button", { name }));
-}
 
 async function previewFile(content) {
   const contacts = [createSampleContact("Maya Alvarez", "(415) 555-0142")];

@@ -2,20 +2,13 @@ import { act, fireEvent, screen, userEvent, waitFor } from "@testing-library/rea
 
 import { createSampleBusiness, createSampleContact } from "@/dev/sample-data/contacts";
 
+import { fillField, pressButton } from "../support/actions";
 import { renderApp } from "../support/render-app";
 import { createPickedFile } from "./picked-file";
 
 const maya = createSampleContact("Maya Alvarez", "(415) 555-0142");
 const jonah = createSampleContact("Jonah Okafor", "(415) 555-0143", "(650) 555-0143");
 const vet = createSampleBusiness("Bayview Vet", "(707) 555-0150");
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole("button", { name }));
-}
-
-async function fillField(label, text) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-}
 
 function openContact(route, contact) {
   return renderApp({ contacts: [contact], route, params: { contactId: contact.id } });

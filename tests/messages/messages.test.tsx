@@ -1,17 +1,14 @@
-import { act, fireEvent, screen, userEvent } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import { IOS_CAPABILITIES } from "@/lib/services/capabilities";
 
+import { fillField, pressButton } from "../support/actions";
 import { renderApp } from "../support/render-app";
 
 const NUMBER = "+14155550142";
 
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole("button", { name }));
-}
-
 async function sendText(text) {
-  fireEvent.changeText(await screen.findByLabelText("Text message"), text);
+  await fillField("Text message", text);
   await pressButton("Send");
 }
 
@@ -122,7 +119,7 @@ describe("during a call", () => {
   test("a draft outlives the panel", async () => {
     await startCall();
     await pressButton("Messages");
-    fireEvent.changeText(await screen.findByLabelText("Text message"), "The address is");
+    await fillField("Text message", "The address is");
 
     await pressButton("Close messages");
     await pressButton("Messages");
@@ -150,7 +147,7 @@ describe("quick replies", () => {
     const phone = await renderApp({ route: "QuickReplies" });
 
     await pressButton("Add a reply");
-    fireEvent.changeText(screen.getByLabelText("Reply"), "x".repeat(70));
+    await fillField("Reply", "x".repeat(70));
     await pressButton("Save");
 
     expect(getTexts(await act(phone.restartRuntime)).at(-1)).toBe("x".repeat(70));
@@ -160,7 +157,7 @@ describe("quick replies", () => {
     const { runtime } = await renderApp({ route: "QuickReplies" });
 
     await pressButton("Edit I'm driving");
-    fireEvent.changeText(screen.getByLabelText("Reply"), "x".repeat(71));
+    await fillField("Reply", "x".repeat(71));
     await pressButton("Save");
 
     expect(await screen.findByText("Use at most 70 characters")).toBeVisible();

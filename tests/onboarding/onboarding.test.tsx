@@ -1,13 +1,10 @@
-import { act, screen, userEvent } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import { createUniformStatuses } from "@/dev/fakes/system/permissions";
 import { IOS_CAPABILITIES } from "@/lib/services/capabilities";
 
+import { pressButton } from "../support/actions";
 import { renderApp } from "../support/render-app";
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole("button", { name }));
-}
 
 /** A fresh install on which only `names` are left to ask for, past the welcome step. */
 async function startOnboarding(names, options = {}) {
