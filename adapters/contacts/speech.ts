@@ -65,7 +65,7 @@ export function createSpeechService(): SpeechService {
 
   return {
     isAvailable,
-    listen: (options) =>
+    captureUtterance: (options) =>
       enqueue(async () => {
         locale ??= await findOnDeviceLocale();
         if (!locale) throw new Error("No on-device recognizer supports English");

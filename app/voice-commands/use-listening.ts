@@ -27,7 +27,7 @@ export function useListening({ expectedPhrases, maxSilenceCount, onUtterance }: 
     const { signal } = controller;
     const reportStatus = (newStatus: ListeningStatus) => signal.aborted || setStatus(newStatus);
 
-    async function listen(): Promise<ListeningStatus> {
+    async function runListening(): Promise<ListeningStatus> {
       if (!(await speech.isAvailable())) return "unavailable";
       if (!isGranted) return "permissionNeeded";
       reportStatus("listening");
@@ -40,7 +40,7 @@ export function useListening({ expectedPhrases, maxSilenceCount, onUtterance }: 
       return "silent";
     }
 
-    listen().then(reportStatus, () => reportStatus("failed"));
+    runListening().then(reportStatus, () => reportStatus("failed"));
     return () => controller.abort();
   }, [speech, isGranted, maxSilenceCount, attemptCount]);
 

@@ -9,5 +9,5 @@ export interface SpeechService {
   /** False if the device has no on-device recognizer for English. */
   isAvailable(): Promise<boolean>;
   /** Resolves to one utterance, or to null after silence or an abort. Rejects if the recognizer fails. */
-  listen(options: ListenOptions): Promise<string | null>;
+  captureUtterance(options: ListenOptions): Promise<string | null>;
 }

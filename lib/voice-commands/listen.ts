@@ -16,7 +16,7 @@ export async function listenForUtterances(
 ): Promise<void> {
   let silenceCount = 0;
   while (!options.signal.aborted) {
-    const utterance = await speech.listen(options);
+    const utterance = await speech.captureUtterance(options);
     silenceCount = utterance === null ? silenceCount + 1 : 0;
     if (options.signal.aborted || silenceCount >= maxSilenceCount) return;
     if (utterance === null) await new Promise((resolve) => setTimeout(resolve, RESTART_DELAY_MS));

@@ -30,11 +30,11 @@ describe("Number Detail", () => {
   const route = { route: "NumberDetail", params: { dialString: NUMBER } };
 
   test("shows only the messages of its number", async () => {
-    function prepare({ sms }) {
+    function addMessages({ sms }) {
       sms.addMessage(NUMBER, "in", "See you at 7");
       sms.addMessage("+14155550143", "in", "Other thread");
     }
-    await renderApp({ ...route, prepare });
+    await renderApp({ ...route, prepare: addMessages });
 
     expect(await screen.findByText("See you at 7")).toBeVisible();
     expect(screen.queryByText("Other thread")).toBeNull();

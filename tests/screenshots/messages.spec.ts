@@ -55,3 +55,15 @@ test("calling by voice", async ({ openPhone }) => {
   await phone.pressButton("Call by voice");
   await captureScreen(phone, "voice-unavailable");
 });
+
+test("calling by voice without the microphone", async ({ openPhone }) => {
+  const phone = await openPhone({ permissions: { microphone: "denied" } });
+  await phone.pressButton("Call by voice");
+  await captureScreen(phone, "voice-permission");
+});
+
+test("conversation on iOS", async ({ openPhone }) => {
+  const phone = await openPhone({ platform: "ios" });
+  await phone.navigateTo("Conversation", { number: MAYA_NUMBER });
+  await captureScreen(phone, "conversation-ios");
+});

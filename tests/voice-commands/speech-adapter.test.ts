@@ -36,12 +36,12 @@ test.each([
   { name: "below Android 13", device: { apiLevel: 32 } },
   { name: "without an installed English model", device: { installedLocales: ["fr-FR"] } },
 ])("never starts the recognizer $name", async ({ device }) => {
-  await expect(createService(device).listen(createOptions())).rejects.toThrow("No on-device recognizer");
+  await expect(createService(device).captureUtterance(createOptions())).rejects.toThrow("No on-device recognizer");
   expect(recognizer.start).not.toHaveBeenCalled();
 });
 
 test("requires on-device recognition, and resolves to the final transcript", async () => {
-  const pendingUtterance = createService().listen(createOptions());
+  const pendingUtterance = createService().captureUtterance(createOptions());
   await waitFor(() =>
     expect(recognizer.start).toHaveBeenCalledWith(expect.objectContaining({ requiresOnDeviceRecognition: true })),
   );
@@ -55,10 +55,10 @@ test("requires on-device recognition, and resolves to the final transcript", asy
 test("the end of an aborted session does not end the next one", async () => {
   const service = createService();
   const controller = new AbortController();
-  const abortedUtterance = service.listen(createOptions(controller));
+  const abortedUtterance = service.captureUtterance(createOptions(controller));
   await waitFor(() => expect(recognizer.start).toHaveBeenCalledTimes(1));
   controller.abort();
-  const nextUtterance = service.listen(createOptions());
+  const nextUtterance = service.captureUtterance(createOptions());
 
   recognizer.emit("end", null);
   await waitFor(() => expect(recognizer.start).toHaveBeenCalledTimes(2));

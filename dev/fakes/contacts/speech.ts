@@ -9,7 +9,7 @@ export function createFakeSpeech() {
 
   const service: SpeechService = {
     isAvailable: async () => store.getState().isAvailable,
-    listen: ({ signal }) =>
+    captureUtterance: ({ signal }) =>
       new Promise((resolve, reject) => {
         if (signal.aborted) return resolve(null);
         const abort = () => finishSession(null);
