@@ -18,7 +18,7 @@ function unfoldLines(text: string): string[] {
   for (const line of text.split(/\r*\n|\r/)) {
     const parts = properties.at(-1) ?? [];
     const firstPart = parts[0] ?? "";
-    const lastPart = parts.at(-1) ?? "";
+    const lastPart = parts.at(-1)?.trimEnd() ?? "";
     if (lastPart.endsWith("=") && QUOTED_PRINTABLE_PATTERN.test(firstPart) && !/^END:/i.test(line)) {
       parts.splice(-1, 1, lastPart.slice(0, -1), line);
       continue;
