@@ -46,7 +46,7 @@ export function MessageComposer({ number, onSent }: MessageComposerProps) {
           submitBehavior="submit"
           enterKeyHint="send"
           onSubmitEditing={() => draft.trim() !== "" && !send.isPending && send.mutate(draft.trim())}
-          className="min-h-12 min-w-0 flex-1 rounded-3xl border border-border bg-surface px-4 py-3 text-[15px] text-foreground"
+          className="min-h-12 min-w-0 flex-1 rounded-3xl border border-border bg-surface px-4 py-3 text-[15px] text-foreground placeholder:text-muted"
         />
         <IconButton
           icon="send"

@@ -59,14 +59,23 @@ export function OnboardingStep({ step, onAnswered }: { step: StepName; onAnswere
       }
       footer={
         <>
-          <Button variant={isCallDirectory ? "tinted" : "filled"} label={actionLabel} isLoading={request.isPending} onPress={() => request.mutate()} />
+          <Button
+            variant={isCallDirectory ? "tinted" : "filled"}
+            label={actionLabel}
+            isLoading={request.isPending}
+            onPress={() => request.mutate()}
+          />
           {names.length > 0 && step !== "required" && (
             <Button variant="plain" label="Not now" onPress={onAnswered} />
           )}
         </>
       }
     >
-      {isCallDirectory && <View className="px-2 pt-2"><CallDirectoryStatus /></View>}
+      {isCallDirectory && (
+        <View className="px-2 pt-2">
+          <CallDirectoryStatus />
+        </View>
+      )}
     </OnboardingLayout>
   );
 }

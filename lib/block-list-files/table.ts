@@ -66,7 +66,11 @@ function parseRows(fileText: string): TableRow[] {
     .filter(({ cells }) => cells.some((cell) => cell.trim() !== "") && !/^\s*#\s/.test(cells[0] ?? ""));
 }
 
-function findColumns(rows: TableRow[], header: string[], isMatch: (cell?: string) => boolean): NumberColumn[] {
+function findColumns(
+  rows: TableRow[],
+  header: string[],
+  isMatch: (cell?: string) => boolean,
+): NumberColumn[] {
   const sample = rows.slice(0, SAMPLE_ROW_COUNT);
   const columnCount = Math.max(0, ...sample.map(({ cells }) => cells.length));
   return Array.from({ length: columnCount }, (_, index) => ({

@@ -6,7 +6,7 @@ import { normalizeForSearch } from "@/lib/text/normalize";
 import type { Contact } from "./contact";
 
 /** The section of names that do not start with a letter. */
-export const OTHER_SECTION = "#";
+const OTHER_SECTION = "#";
 
 const NUMBER_QUERY_PATTERN = /^[\d\s()+.-]*\d[\d\s()+.-]*$/;
 

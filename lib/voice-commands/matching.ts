@@ -10,7 +10,9 @@ function isSpokenName(name: string, spokenName: string): boolean {
   if (spokenName.split(" ").every((word) => words.includes(word))) return true;
   const spokenLetters = spokenName.replace(/ /g, "");
   if (!words.join("").includes(spokenLetters)) return false;
-  return words.some((_, start) => words.some((_, end) => words.slice(start, end + 1).join("") === spokenLetters));
+  return words.some((_, start) =>
+    words.some((_, end) => words.slice(start, end + 1).join("") === spokenLetters),
+  );
 }
 
 function findByName(contacts: Contact[], spokenName: string): ContactMatch[] {

@@ -3,7 +3,7 @@ import { screen, userEvent, waitFor } from "@testing-library/react-native";
 import { createSampleContact } from "@/dev/sample-data/contacts";
 
 import { createPickedFile } from "../contacts/picked-file";
-import { pressButton } from "../support/actions";
+import { pressButton } from "../support/interactions";
 import { renderApp } from "../support/render-app";
 
 const getBlockedNumbers = ({ runtime }) => [...runtime.lists.store.getState().blockedNumbers];

@@ -2,7 +2,7 @@ import { act, fireEvent, screen, userEvent, waitFor } from "@testing-library/rea
 
 import { createSampleBusiness, createSampleContact } from "@/dev/sample-data/contacts";
 
-import { fillField, pressButton } from "../support/actions";
+import { pressButton, typeText } from "../support/interactions";
 import { renderApp } from "../support/render-app";
 import { createPickedFile } from "./picked-file";
 
@@ -28,7 +28,7 @@ describe("list", () => {
   test("search covers businesses too", async () => {
     await renderApp({ contacts: [maya, vet], tab: "Contacts" });
 
-    await fillField("Search contacts", "vet");
+    await typeText("Search contacts", "vet");
 
     expect(await screen.findByText(vet.name)).toBeVisible();
     expect(screen.queryByText(maya.name)).toBeNull();
@@ -39,7 +39,7 @@ describe("list", () => {
     await renderApp({ contacts, tab: "Contacts" });
     expect((await screen.findAllByText(/^Person/)).length).toBeLessThan(50);
 
-    await fillField("Search contacts", "person 4999");
+    await typeText("Search contacts", "person 4999");
 
     expect(await screen.findByText("Person 4999")).toBeVisible();
   });
@@ -120,10 +120,10 @@ describe("form", () => {
     phone.files.nextPick.image = { uri: "file:///photo.jpg", width: 800, height: 800 };
 
     await pressButton("Add photo");
-    await fillField("First name", " Ada ");
-    await fillField("Phone", "415 555 0170");
+    await typeText("First name", " Ada ");
+    await typeText("Phone", "415 555 0170");
     await pressButton("Add phone");
-    await fillField("Phone 2", "415 555 0171");
+    await typeText("Phone 2", "415 555 0171");
     await pressButton("Save");
 
     expect(await screen.findByRole("heading", { name: "Ada" })).toBeVisible();
@@ -147,7 +147,7 @@ describe("form", () => {
     const phone = await openContact("ContactEdit", { ...maya, birthday: { month: 3, day: 22 }, details });
     const recordBefore = await phone.contacts.getRecord(maya.id);
 
-    await fillField("Last name", "Chen");
+    await typeText("Last name", "Chen");
     await pressButton("Save");
 
     expect(await phone.contacts.getRecord(maya.id)).toEqual({ ...recordBefore, familyName: "Chen" });
@@ -185,7 +185,7 @@ describe("form", () => {
     const phone = await renderApp({ route: "ContactEdit", params: {} });
     jest.spyOn(phone.contacts, "createContact").mockRejectedValue(new Error("read-only"));
 
-    await fillField("First name", "Ada");
+    await typeText("First name", "Ada");
     await pressButton("Save");
 
     expect(await screen.findByText(/couldn’t save this contact/)).toBeVisible();
@@ -195,7 +195,7 @@ describe("form", () => {
   test("asks before discarding changes", async () => {
     await openContact("ContactEdit", maya);
 
-    await fillField("First name", "Maia");
+    await typeText("First name", "Maia");
     await pressButton("Back");
 
     expect(await screen.findByText("Discard changes?")).toBeVisible();

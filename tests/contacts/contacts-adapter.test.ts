@@ -26,7 +26,9 @@ const details = {
 beforeEach(() => {
   jest.clearAllMocks();
   Contact.prototype.getDetails.mockResolvedValue(details);
-  Contact.prototype.getDates.mockResolvedValue([{ id: "12", label: "birthday", date: { month: 3, day: 22 } }]);
+  Contact.prototype.getDates.mockResolvedValue([
+    { id: "12", label: "birthday", date: { month: 3, day: 22 } },
+  ]);
   Contact.getAllDetails.mockImplementation(async (fields) => {
     if (fields.includes("DATES")) throw new Error("Invalid date format");
     return [details];
@@ -34,11 +36,15 @@ beforeEach(() => {
 });
 
 test("a malformed date on the phone does not hide the contacts", async () => {
-  expect(await createContactService().getContacts()).toMatchObject([{ name: "Maya Alvarez", birthday: null }]);
+  expect(await createContactService().getContacts()).toMatchObject([
+    { name: "Maya Alvarez", birthday: null },
+  ]);
 });
 
 test("a malformed date on the phone does not drop other contacts' dates from an export", async () => {
-  expect(await createContactService().getAllRecords()).toMatchObject([{ dates: [{ label: "Birthday", day: 22 }] }]);
+  expect(await createContactService().getAllRecords()).toMatchObject([
+    { dates: [{ label: "Birthday", day: 22 }] },
+  ]);
 });
 
 test("lists a number once when another app has copied it", async () => {

@@ -2,13 +2,13 @@ import { act, screen } from "@testing-library/react-native";
 
 import { IOS_CAPABILITIES } from "@/lib/services/capabilities";
 
-import { fillField, pressButton } from "../support/actions";
+import { pressButton, typeText } from "../support/interactions";
 import { renderApp } from "../support/render-app";
 
 const NUMBER = "+14155550142";
 
 async function sendText(text) {
-  await fillField("Text message", text);
+  await typeText("Text message", text);
   await pressButton("Send");
 }
 
@@ -119,7 +119,7 @@ describe("during a call", () => {
   test("a draft outlives the panel", async () => {
     await startCall();
     await pressButton("Messages");
-    await fillField("Text message", "The address is");
+    await typeText("Text message", "The address is");
 
     await pressButton("Close messages");
     await pressButton("Messages");
@@ -147,7 +147,7 @@ describe("quick replies", () => {
     const phone = await renderApp({ route: "QuickReplies" });
 
     await pressButton("Add a reply");
-    await fillField("Reply", "x".repeat(70));
+    await typeText("Reply", "x".repeat(70));
     await pressButton("Save");
 
     expect(getTexts(await act(phone.restartRuntime)).at(-1)).toBe("x".repeat(70));
@@ -157,7 +157,7 @@ describe("quick replies", () => {
     const { runtime } = await renderApp({ route: "QuickReplies" });
 
     await pressButton("Edit I'm driving");
-    await fillField("Reply", "x".repeat(71));
+    await typeText("Reply", "x".repeat(71));
     await pressButton("Save");
 
     expect(await screen.findByText("Use at most 70 characters")).toBeVisible();

@@ -3,7 +3,7 @@ import { act, screen } from "@testing-library/react-native";
 import { createUniformStatuses } from "@/dev/fakes/system/permissions";
 import { IOS_CAPABILITIES } from "@/lib/services/capabilities";
 
-import { pressButton } from "../support/actions";
+import { pressButton } from "../support/interactions";
 import { renderApp } from "../support/render-app";
 
 /** A fresh install on which only `names` are left to ask for, past the welcome step. */

@@ -36,14 +36,18 @@ test.each([
   { name: "below Android 13", device: { apiLevel: 32 } },
   { name: "without an installed English model", device: { installedLocales: ["fr-FR"] } },
 ])("never starts the recognizer $name", async ({ device }) => {
-  await expect(createService(device).captureUtterance(createOptions())).rejects.toThrow("No on-device recognizer");
+  await expect(createService(device).captureUtterance(createOptions())).rejects.toThrow(
+    "No on-device recognizer",
+  );
   expect(recognizer.start).not.toHaveBeenCalled();
 });
 
 test("requires on-device recognition, and resolves to the final transcript", async () => {
   const pendingUtterance = createService().captureUtterance(createOptions());
   await waitFor(() =>
-    expect(recognizer.start).toHaveBeenCalledWith(expect.objectContaining({ requiresOnDeviceRecognition: true })),
+    expect(recognizer.start).toHaveBeenCalledWith(
+      expect.objectContaining({ requiresOnDeviceRecognition: true }),
+    ),
   );
 
   recognizer.emit("result", { isFinal: true, results: [{ transcript: "answer" }] });

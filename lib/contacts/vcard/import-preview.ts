@@ -9,7 +9,7 @@ import { splitCards } from "./content-lines";
 import { parseCard, type CardProblem } from "./parse-vcard";
 import type { Card } from "./read-card";
 
-export const MAX_FILE_SIZE_MB = 50;
+const MAX_FILE_SIZE_MB = 50;
 
 /** Enough digits to tell numbers apart, and few enough to leave out any country or trunk prefix. */
 const COMPARED_DIGIT_COUNT = 8;

@@ -1,9 +1,0 @@
-import { fireEvent, screen, userEvent } from "@testing-library/react-native";
-
-export async function pressButton(name) {
-  await userEvent.press(await screen.findByRole("button", { name }));
-}
-
-export async function fillField(label, text) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-}
