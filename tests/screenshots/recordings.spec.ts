@@ -113,3 +113,35 @@ test("a new voice message", async ({ openPhone }) => {
   await phone.pressButton("Send");
   await captureWithText(phone, /Can’t reach Ringwell/, "voice-message-failed");
 });
+
+test("recording without the microphone permission", async ({ openPhone }) => {
+  const phone = await openPhone({ signedInAs: true, permissions: { microphone: "denied" } });
+  await phone.navigateTo("VoiceMessageCompose", { number: "+14155550171" });
+  await captureWithText(phone, /to record voice messages/, "voice-message-permission");
+  await phone.navigateTo("Settings");
+  await phone.getByText(/Emergency calls are never recorded/).scrollIntoViewIfNeeded();
+  await captureWithText(phone, "Allow Microphone to record calls", "settings-recording-permission");
+
+  await phone.ringFrom("+14155550142");
+  await phone.pressButton("Answer");
+  await phone.page.getByRole("switch", { name: "Record", exact: true }).click();
+  await captureWithText(phone, "Not now", "call-recording-permission");
+  await phone.page.getByRole("dialog").getByRole("button", { name: "Allow" }).click();
+  await captureWithText(phone, "Before you record", "call-recording-consent");
+});
+
+test("without transcripts or a connection", async ({ openPhone }) => {
+  const phone = await openPhone({ signedInAs: true, ...WITH_CLOCK });
+  await phone.page.route("**/recordings/transcribe", (route) => route.fulfill({ json: { isAvailable: false } }));
+  await recordCall(phone, 20);
+  await phone.navigateTo("NumberDetail", { dialString: "+14155550142" });
+  const recordingRow = phone.page.getByRole("button", { name: /^Today, [\d:]+\s[AP]M \d+ sec$/ });
+  await recordingRow.scrollIntoViewIfNeeded();
+  await captureScreen(phone, "number-detail-recordings");
+  await recordingRow.click();
+  await captureWithText(phone, "Transcripts are unavailable", "recording-unavailable");
+
+  await phone.setNetworkType("none");
+  await phone.navigateTo("VoiceMessages");
+  await captureWithText(phone, "Can’t reach Ringwell", "voice-messages-offline");
+});
