@@ -53,7 +53,7 @@ function Recipient({ caller }: { caller: Caller }) {
 }
 
 /** What the screen shows when no message can be recorded for `caller`, or `null`. */
-function useObstacle(caller: Caller, hasDraft: boolean) {
+function useUnavailableState(caller: Caller, hasDraft: boolean) {
   const { calls, recordings } = useRuntime();
   const user = useUser();
   const placeCall = useDialer();
@@ -98,7 +98,7 @@ export function ComposeScreen({ route: { params }, navigation }: RouteProps<"Voi
   const draft = useDraft();
   const fileUri = useStore(draft.store, (state) => state.fileUri);
   const hasDraft = useStore(draft.store, ({ phase }) => phase !== "empty" && phase !== "failed");
-  const obstacle = useObstacle(caller, hasDraft);
+  const unavailableState = useUnavailableState(caller, hasDraft);
   const [uploadFraction, setUploadFraction] = useState(0);
   const sending = useMutation({
     mutationFn: (uri: string) =>
@@ -117,7 +117,7 @@ export function ComposeScreen({ route: { params }, navigation }: RouteProps<"Voi
     runInBackground(draft.discardDraft());
   }
 
-  if (obstacle) return <Screen title={TITLE}>{obstacle}</Screen>;
+  if (unavailableState) return <Screen title={TITLE}>{unavailableState}</Screen>;
   const footer = fileUri && (
     <>
       {sending.error && (

@@ -15,7 +15,7 @@ export const HANDSET_TYPES = ["operator", "microphone", "silent"] as const;
 
 interface RunningCapture {
   callId: string;
-  stop(): Promise<void>;
+  closeFile(): Promise<void>;
   onInterrupted(interruption: CaptureInterruption): void;
 }
 
@@ -32,7 +32,7 @@ export function createFakeCellularCapture(initialFiles: AudioFileStore) {
     const capture = running;
     if (capture?.callId !== callId) return;
     running = null;
-    await capture.stop();
+    await capture.closeFile();
   }
 
   async function simulateInterruption(interruption: CaptureInterruption): Promise<void> {
@@ -62,12 +62,12 @@ export function createFakeCellularCapture(initialFiles: AudioFileStore) {
         void simulateInterruption("silenced");
     }, WRITE_INTERVAL_MS);
 
-    function stop(): Promise<void> {
+    function closeFile(): Promise<void> {
       clearInterval(timer);
       writeElapsedFrames();
       return writer.waitForWrites();
     }
-    running = { callId, stop, onInterrupted };
+    running = { callId, closeFile, onInterrupted };
   };
 
   return { store, startCapture, stopCapture, simulateInterruption };
