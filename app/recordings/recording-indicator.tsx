@@ -31,7 +31,8 @@ function RecordingTimer({ startedAt }: { startedAt: number }) {
       <Text
         variant="detail"
         color="danger"
-        className="font-semibold tabular-nums"
+        className="font-semibold"
+        hasTabularDigits
         maxFontSizeMultiplier={1.3}
       >
         Recording {formatTimer((now - startedAt) / 1000)}

@@ -59,7 +59,8 @@ export function DraftRecorder({ draft }: { draft: Draft }) {
           role="timer"
           variant="display"
           color={isRecording ? "foreground" : "muted"}
-          className="text-center tabular-nums"
+          className="text-center"
+          hasTabularDigits
         >
           {formatTimer(durationSec)}
         </Text>

@@ -79,7 +79,7 @@ export function SeekBar({ audio, levels, caption }: SeekBarProps) {
         </View>
       </View>
       <View className="flex-row gap-2">
-        <Text variant="caption" color="muted" className="tabular-nums">
+        <Text variant="caption" color="muted" hasTabularDigits>
           {formatTimer(positionSec)}
         </Text>
         <Text
@@ -90,7 +90,7 @@ export function SeekBar({ audio, levels, caption }: SeekBarProps) {
         >
           {hasFailed ? "Can’t be played" : caption}
         </Text>
-        <Text variant="caption" color="muted" className="tabular-nums">
+        <Text variant="caption" color="muted" hasTabularDigits>
           {formatTimer(audio.durationSec)}
         </Text>
       </View>

@@ -1,4 +1,4 @@
-import { format } from "date-fns";
+import { format } from "date-fns/format";
 import { and, desc, eq, type SQL } from "drizzle-orm";
 
 import { isHiddenParty, type Call } from "@/lib/calls/call";

@@ -18,10 +18,21 @@ function ignoreMissingFile(error: DOMException): null {
   return null;
 }
 
+/** Opening is slow, and a waveform reads one file hundreds of times. */
+const openedFiles = new Map<string, Blob>();
+
 async function openFile(uri: string): Promise<Blob> {
+  const openedFile = openedFiles.get(uri);
+  if (openedFile) return openedFile;
   const { directory, fileName } = await locateFile(uri);
   const handle = await directory.getFileHandle(fileName).catch(ignoreMissingFile);
-  return handle ? handle.getFile() : new Blob();
+  const file = handle ? await handle.getFile() : new Blob();
+  openedFiles.set(uri, file);
+  return file;
+}
+
+function enqueueChange(changeFiles: () => Promise<void>): Promise<void> {
+  return enqueue(() => changeFiles().finally(() => openedFiles.clear()));
 }
 
 /** Also reads the `blob:` and `data:` URIs that other stand-ins create. */
@@ -33,12 +44,10 @@ export async function readBlob(uri: string): Promise<Blob> {
 export const browserAudioFiles: AudioFileStore = {
   getUri: (directory, fileName) => `${URI_SCHEME}${directory}/${fileName}`,
   getSizeBytes: async (uri) => (await readBlob(uri)).size,
-  readBytes: (uri, offset, length) =>
-    enqueue(
-      async () => new Uint8Array(await (await openFile(uri)).slice(offset, offset + length).arrayBuffer()),
-    ),
+  readBytes: async (uri, offset, length) =>
+    new Uint8Array(await (await readBlob(uri)).slice(offset, offset + length).arrayBuffer()),
   writeBytes: (uri, offset, bytes) =>
-    enqueue(async () => {
+    enqueueChange(async () => {
       const { directory, fileName } = await locateFile(uri);
       const handle = await directory.getFileHandle(fileName, { create: true });
       const output = await handle.createWritable({ keepExistingData: true });
@@ -46,12 +55,12 @@ export const browserAudioFiles: AudioFileStore = {
       await output.close();
     }),
   deleteFile: (uri) =>
-    enqueue(async () => {
+    enqueueChange(async () => {
       const { directory, fileName } = await locateFile(uri);
       await directory.removeEntry(fileName).catch(ignoreMissingFile);
     }),
   deleteTemporaryFiles: () =>
-    enqueue(async () => {
+    enqueueChange(async () => {
       const root = await navigator.storage.getDirectory();
       await root.removeEntry("temporary", { recursive: true }).catch(ignoreMissingFile);
     }),
