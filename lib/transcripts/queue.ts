@@ -12,10 +12,10 @@ import type { Core } from "@/lib/runtime/core";
 
 import { createTranscriptionSteps, type StepResult } from "./transcription-steps";
 
-export const POLL_INTERVAL_MS = 2_000;
+const POLL_INTERVAL_MS = 2_000;
 
 /** One delay for each of the three retries. */
-export const RETRY_DELAYS_MS = [5_000, 20_000, 60_000];
+const RETRY_DELAYS_MS = [5_000, 20_000, 60_000];
 
 const NO_REQUEST = {
   transcriptStatus: "none",

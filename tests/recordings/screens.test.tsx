@@ -2,9 +2,16 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { createSampleContact } from "@/dev/sample-data/contacts";
 
+import { pressButton, pressControl } from "../support/interactions";
 import { renderApp } from "../support/render-app";
-import { pressButton, pressSwitch, waitSeconds } from "./controls";
-import { addTranscriptionRoutes, connectCall, installFakeClock, MAYA_NUMBER, recordCall } from "./support";
+import {
+  addTranscriptionRoutes,
+  connectCall,
+  installFakeClock,
+  MAYA_NUMBER,
+  recordCall,
+  waitSeconds,
+} from "./support";
 
 installFakeClock();
 
@@ -173,7 +180,7 @@ describe("during a call", () => {
     await act(() => connectCall(phone));
     return phone;
   }
-  const pressRecord = () => pressSwitch("Record");
+  const pressRecord = () => pressControl("switch", "Record");
 
   test("shows the indicator while recording", async () => {
     await startCall();
@@ -225,7 +232,7 @@ describe("Settings", () => {
   test("turns on auto-record after the consent notice", async () => {
     await renderApp({ route: "Settings" });
 
-    await pressSwitch("Record all calls");
+    await pressControl("switch", "Record all calls");
     await pressButton("I understand");
 
     expect(await screen.findByRole("switch", { name: "Record all calls", checked: true })).toBeVisible();
@@ -234,7 +241,7 @@ describe("Settings", () => {
   test("leaves automatic transcripts off when the user declines the upload", async () => {
     await renderApp({ route: "Settings", user: true });
 
-    await pressSwitch("Automatic transcripts");
+    await pressControl("switch", "Automatic transcripts");
     await pressButton("Cancel");
 
     expect(screen.getByRole("switch", { name: "Automatic transcripts" })).not.toBeChecked();

@@ -1,3 +1,5 @@
+import { act } from "@testing-library/react-native";
+
 export const MAYA_NUMBER = "+14155550142";
 
 export const SEGMENTS = [
@@ -13,6 +15,11 @@ export function installFakeClock() {
 
 export function advanceSeconds(seconds) {
   return jest.advanceTimersByTimeAsync(seconds * 1000);
+}
+
+/** `advanceSeconds` for a rendered app. */
+export function waitSeconds(seconds) {
+  return act(() => advanceSeconds(seconds));
 }
 
 /** Rings the phone, answers, and returns the call's ID. */

@@ -132,7 +132,9 @@ test("recording without the microphone permission", async ({ openPhone }) => {
 
 test("without transcripts or a connection", async ({ openPhone }) => {
   const phone = await openPhone({ signedInAs: true, ...WITH_CLOCK });
-  await phone.page.route("**/recordings/transcribe", (route) => route.fulfill({ json: { isAvailable: false } }));
+  await phone.page.route("**/recordings/transcribe", (route) =>
+    route.fulfill({ json: { isAvailable: false } }),
+  );
   await recordCall(phone, 20);
   await phone.navigateTo("NumberDetail", { dialString: "+14155550142" });
   const recordingRow = phone.page.getByRole("button", { name: /^Today, [\d:]+\s[AP]M \d+ sec$/ });

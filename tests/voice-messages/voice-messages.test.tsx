@@ -2,9 +2,9 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { createProblem } from "@/dev/fakes/api/fake-server";
 
-import { installFakeClock, MAYA_NUMBER } from "../recordings/support";
+import { installFakeClock, MAYA_NUMBER, waitSeconds } from "../recordings/support";
+import { pressButton } from "../support/interactions";
 import { renderApp } from "../support/render-app";
-import { pressButton, waitSeconds } from "../recordings/controls";
 
 const MAYA_TITLE = "(415) 555-0142";
 
