@@ -1,6 +1,6 @@
 import { Image } from "expo-image";
 
-import { clamp, listVisibleTiles } from "@/lib/maps/projection";
+import { clampValue, listVisibleTiles } from "@/lib/maps/projection";
 import { useRuntime } from "@/lib/runtime/context";
 import type { MapSurfaceProps } from "@/lib/services/maps";
 
@@ -16,7 +16,7 @@ export function TileLayer({
   tileServer,
 }: Pick<MapSurfaceProps, "camera" | "size" | "tileServer">) {
   const { tileBundle } = useRuntime().services.maps;
-  const z = clamp(Math.floor(camera.zoom + NEXT_LEVEL_MARGIN), tileServer.minZoom, tileServer.maxZoom);
+  const z = clampValue(Math.floor(camera.zoom + NEXT_LEVEL_MARGIN), tileServer.minZoom, tileServer.maxZoom);
   const bundledZ = Math.min(z, tileBundle?.maxZoom ?? -Infinity);
 
   const bundledTiles = (

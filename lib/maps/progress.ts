@@ -1,7 +1,7 @@
 import type { Position } from "@/lib/services/location";
 
 import { measureDistanceM, measureOffset } from "./distance";
-import { clamp } from "./projection";
+import { clampValue } from "./projection";
 import type { Route, RouteStep } from "./route";
 
 /** Wider than a phone's usual position error between buildings. */
@@ -28,7 +28,7 @@ function snapToSegment(position: Position, start: Position, end: Position): Posi
   const offset = measureOffset(start, position);
   const squaredLength = segment.x ** 2 + segment.y ** 2;
   const fraction =
-    squaredLength && clamp((offset.x * segment.x + offset.y * segment.y) / squaredLength, 0, 1);
+    squaredLength && clampValue((offset.x * segment.x + offset.y * segment.y) / squaredLength, 0, 1);
   return {
     lat: start.lat + (end.lat - start.lat) * fraction,
     lon: start.lon + (end.lon - start.lon) * fraction,

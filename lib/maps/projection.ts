@@ -33,10 +33,10 @@ function projectPosition({ lat, lon }: Position, zoom: number): Point {
 function unprojectPoint({ x, y }: Point, zoom: number): Position {
   const worldSize = TILE_SIZE * 2 ** zoom;
   const lat = Math.atan(Math.sinh(Math.PI * (1 - (2 * y) / worldSize))) / RADIANS_PER_DEGREE;
-  return { lat: clamp(lat, -MAX_LAT, MAX_LAT), lon: clamp((x / worldSize) * 360 - 180, -180, 180) };
+  return { lat: clampValue(lat, -MAX_LAT, MAX_LAT), lon: clampValue((x / worldSize) * 360 - 180, -180, 180) };
 }
 
-export function clamp(value: number, min: number, max: number): number {
+export function clampValue(value: number, min: number, max: number): number {
   return Math.min(max, Math.max(min, value));
 }
 
@@ -59,7 +59,7 @@ export function zoomCamera(
   range: ZoomRange,
   offset = { x: 0, y: 0 },
 ): MapCamera {
-  const zoom = clamp(camera.zoom + levelCount, range.minZoom, range.maxZoom + MAX_OVERZOOM_LEVELS);
+  const zoom = clampValue(camera.zoom + levelCount, range.minZoom, range.maxZoom + MAX_OVERZOOM_LEVELS);
   const { center } = panCamera(camera, { x: -offset.x, y: -offset.y });
   return panCamera({ center, zoom }, offset);
 }
