@@ -16,7 +16,17 @@ module.exports = {
     path.join(__dirname, directory, "**/*.{ts,tsx}"),
   ),
   presets: [require("nativewind/preset")],
-  theme: { extend: { colors: { ...schemeColors, ...FIXED_COLORS }, fontSize: FONT_SIZES } },
+  theme: {
+    extend: {
+      colors: {
+        ...schemeColors,
+        ...FIXED_COLORS,
+        // Tailwind's base styles colour placeholders with gray-400.
+        gray: { 400: schemeColors.muted },
+      },
+      fontSize: FONT_SIZES,
+    },
+  },
   plugins: [
     ({ addBase }) =>
       addBase({
