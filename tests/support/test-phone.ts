@@ -16,7 +16,7 @@ afterEach(() => {
 
 /**
  * Starts the runtime on fakes, a fake API and an empty database. The result has each fake by name.
- * `user` is `true` or a user's fields; `prepare` receives `{ api, ...fakes }` before the runtime starts.
+ * `user` is `true` or a user's fields; `prepare` receives `{ api, connection, ...fakes }` before the runtime starts.
  */
 export async function startTestPhone({
   contacts = [],
@@ -40,7 +40,7 @@ export async function startTestPhone({
       "session",
       JSON.stringify(api.createCredentials(user === true ? {} : user)),
     );
-  await prepare({ api, ...fakes });
+  await prepare({ api, connection, ...fakes });
 
   async function launchRuntime() {
     const runtime = await startRuntime(services);
