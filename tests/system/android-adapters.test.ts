@@ -3,6 +3,7 @@ import { AppState } from "react-native";
 import { createActivityPresenter } from "@/adapters/system/android/call-presenter";
 import { createAndroidPermissions } from "@/adapters/system/android/permissions";
 import { createAndroidCallLog } from "@/adapters/system/android/system-call-log";
+import { createAndroidTelephony } from "@/adapters/system/android/telephony";
 
 import sampleCall from "./cellular-call-sample.json";
 
@@ -101,3 +102,57 @@ test.each([
     expect(telecom.showCallScreen).toHaveBeenCalledTimes(expectedCount);
   },
 );
+
+describe("declining with a reply", () => {
+  const REPLY = "In a meeting";
+
+  function createRingingTelecom(fields) {
+    return createTelecom({
+      isDeviceLocked: async () => true,
+      getCalls: async () => [sampleCall],
+      declineCall: jest.fn(),
+      sendSms: jest.fn(),
+      ...fields,
+    });
+  }
+
+  const declineWithReply = (telecom) => createAndroidTelephony(telecom).declineCall(sampleCall.id, REPLY);
+
+  test("Telecom sends the reply on an unlocked phone", async () => {
+    const telecom = createRingingTelecom({ isDeviceLocked: async () => false });
+
+    await declineWithReply(telecom);
+
+    expect(telecom.declineCall).toHaveBeenCalledWith(sampleCall.id, REPLY);
+  });
+
+  test("the app sends the reply from the call's SIM on a locked phone", async () => {
+    const telecom = createRingingTelecom({ grantedNames: ["SEND_SMS"] });
+
+    await declineWithReply(telecom);
+
+    expect(telecom.declineCall).toHaveBeenCalledWith(sampleCall.id, null);
+    expect(telecom.sendSms).toHaveBeenCalledWith(sampleCall.dialString, REPLY, sampleCall.simId);
+  });
+
+  test("without SEND_SMS, Telecom sends the reply after unlock", async () => {
+    const telecom = createRingingTelecom({ requestUnlock: async () => true });
+
+    await declineWithReply(telecom);
+
+    expect(telecom.declineCall).toHaveBeenCalledWith(sampleCall.id, REPLY);
+  });
+
+  test("the call keeps ringing if the user cancels the unlock", async () => {
+    const telecom = createRingingTelecom({ requestUnlock: async () => false });
+
+    await expect(declineWithReply(telecom)).rejects.toThrow("Unlock your phone to reply.");
+    expect(telecom.declineCall).not.toHaveBeenCalled();
+  });
+
+  test("a call that ends during the unlock is an error", async () => {
+    const telecom = createRingingTelecom({ requestUnlock: async () => true, getCalls: async () => [] });
+
+    await expect(declineWithReply(telecom)).rejects.toThrow("The call ended before your reply was sent.");
+  });
+});

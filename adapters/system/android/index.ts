@@ -14,7 +14,7 @@ function createAndroidSms(telecom: TelecomModule): SmsService {
   const { homeRegion } = readAppConfig();
   return {
     getMessages: (number, limit) => telecom.getSmsMessages(number, homeRegion, limit),
-    sendMessage: (number, text) => telecom.sendSms(number, text),
+    sendMessage: (number, text) => telecom.sendSms(number, text, null),
     openComposer,
     subscribe(listener) {
       const subscription = telecom.addListener("onSmsChange", listener);

@@ -1,5 +1,20 @@
+import { UserFacingError } from "@/lib/api/error-message";
 import type { TelephonyService } from "@/lib/services/telephony";
 import type { TelecomModule } from "@/modules/telecom";
+
+/** Telecom can drop a reply without an error while the phone is locked, so the app then sends it or asks for unlock. */
+async function declineWithText(telecom: TelecomModule, callId: string, text: string): Promise<void> {
+  if (!(await telecom.isDeviceLocked())) return telecom.declineCall(callId, text);
+
+  const { granted } = await telecom.getPermissions(["android.permission.SEND_SMS"]);
+  if (!granted && !(await telecom.requestUnlock())) throw new UserFacingError("Unlock your phone to reply.");
+  const call = (await telecom.getCalls()).find(({ id }) => id === callId);
+  if (!call) throw new UserFacingError("The call ended before your reply was sent.");
+  if (!granted) return telecom.declineCall(callId, text);
+
+  await telecom.declineCall(callId, null);
+  await telecom.sendSms(call.dialString, text, call.simId);
+}
 
 /** Android has one ringer, one microphone and one audio route for all calls, so those commands take no call ID. */
 export function createAndroidTelephony(telecom: TelecomModule): TelephonyService {
@@ -14,7 +29,8 @@ export function createAndroidTelephony(telecom: TelecomModule): TelephonyService
     getSims: () => telecom.getSims(),
     selectSim: (callId, simId) => telecom.selectSim(callId, simId),
     answerCall: (callId) => telecom.answerCall(callId),
-    declineCall: (callId, replyText) => telecom.declineCall(callId, replyText || null),
+    declineCall: (callId, replyText) =>
+      replyText ? declineWithText(telecom, callId, replyText) : telecom.declineCall(callId, null),
     silenceCall: () => telecom.silenceRinger(),
     hangUpCall: (callId) => telecom.hangUpCall(callId),
     holdCall: (callId) => telecom.holdCall(callId),
