@@ -11,10 +11,11 @@ import { createFakes } from "./fakes/fakes";
 import { launchDevRuntime } from "./launch";
 import { devOptions } from "./options";
 import { Simulator } from "./simulator/simulator";
+import { acquireTabLock, TabLockGate } from "./tab-lock";
 
 const fakes = createFakes(network);
 const navigationRef = createNavigationContainerRef<RouteParams>();
-const pendingRuntime = launchDevRuntime(fakes);
+const pendingRuntime = acquireTabLock().then(() => launchDevRuntime(fakes));
 const getRuntime = () => pendingRuntime;
 
 // Browser tests, and the browser's console, drive the simulated phone through this object.
@@ -24,11 +25,13 @@ void pendingRuntime.then((runtime) =>
 
 function DevApp() {
   const phone = (
-    <SingleWindowRoot
-      overlay={fakes.callPresenter.store}
-      getRuntime={getRuntime}
-      navigationRef={navigationRef}
-    />
+    <TabLockGate>
+      <SingleWindowRoot
+        overlay={fakes.callPresenter.store}
+        getRuntime={getRuntime}
+        navigationRef={navigationRef}
+      />
+    </TabLockGate>
   );
   return devOptions.showsSimulator ? <Simulator fakes={fakes}>{phone}</Simulator> : phone;
 }

@@ -99,7 +99,7 @@ export const test = baseTest.extend({
       page.on("pageerror", (error) => problems.push(error.stack));
       page.on("console", (message) => isAppWarning(message) && problems.push(message.text()));
 
-      await page.addInitScript((devOptions) => (globalThis.ringwellOptions = devOptions), options);
+      await context.addInitScript((devOptions) => (globalThis.ringwellOptions = devOptions), options);
       await preparePage(page);
       await page.goto(process.env.TEST_APP_URL);
       const credentials =
