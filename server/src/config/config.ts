@@ -29,9 +29,9 @@ const serverSettingsSchema = databaseSettingsSchema.extend({
   METRICS_HOST: z.string().default("127.0.0.1").describe("the address to serve metrics on"),
   METRICS_PORT: portSchema.optional().describe("a TCP port number other than PORT"),
   DATABASE_POOL_SIZE: countSchema
-    .min(2)
+    .min(3)
     .default(DEFAULT_POOL_SIZE)
-    .describe("a connection count of at least 2"),
+    .describe("a connection count of at least 3"),
   TRUSTED_PROXY_COUNT: z.coerce
     .number()
     .int()

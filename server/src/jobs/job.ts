@@ -9,6 +9,8 @@ export interface Job {
   name: string;
   /** A five-field cron expression in UTC, for a job that runs on a schedule. */
   schedule?: string;
+  /** A job that can take hours. Such jobs have their own workers, so that they delay no other job. */
+  isLongRunning?: boolean;
   run(dependencies: Dependencies, payload: unknown, helpers: JobHelpers): Promise<void>;
 }
 

@@ -7,7 +7,7 @@ import { isDatabaseAvailable, type Database } from "../database/connection";
 import type { Dependencies } from "../dependencies";
 import type { Job } from "./job";
 
-const WORKER_CONCURRENCY = 3;
+export const WORKER_CONCURRENCY = 3;
 const DATABASE_RETRY_DELAY_MS = 1_000;
 
 async function waitForDatabase(database: Database, signal: AbortSignal): Promise<void> {
@@ -38,8 +38,8 @@ export function createWorkerOptions(dependencies: Dependencies, jobs: Job[]): Ru
   };
 }
 
-/** Runs queued and scheduled jobs. With several instances, each job runs on one of them. */
-export async function startWorker(dependencies: Dependencies, jobs: Job[]): Promise<Runner> {
+/** A runner keeps one connection of the pool, to listen for new jobs. */
+async function startRunner(dependencies: Dependencies, jobs: Job[]): Promise<Runner> {
   const cronItems = jobs.flatMap(({ name, schedule }) => (schedule ? [{ task: name, match: schedule }] : []));
   const events = new EventEmitter();
   // graphile-worker never recovers from a failure of its first poll, so the start fails with it.
@@ -57,4 +57,19 @@ export async function startWorker(dependencies: Dependencies, jobs: Job[]): Prom
   });
   const [runner] = await Promise.all([startingRunner, firstPoll]);
   return runner;
+}
+
+/** Runs queued and scheduled jobs. With several instances, each job runs on one of them. */
+export async function startWorker(
+  dependencies: Dependencies,
+  jobs: Job[],
+): Promise<Pick<Runner, "promise" | "stop">> {
+  const jobGroups = [jobs.filter((job) => !job.isLongRunning), jobs.filter((job) => job.isLongRunning)];
+  const runners = await Promise.all(
+    jobGroups.filter((group) => group.length > 0).map((group) => startRunner(dependencies, group)),
+  );
+  return {
+    promise: Promise.race(runners.map(({ promise }) => promise)),
+    stop: async () => void (await Promise.allSettled(runners.map((runner) => runner.stop()))),
+  };
 }

@@ -35,6 +35,7 @@ async function transcribeMedia(
 
 export const transcribeRecordingJob: Job = {
   name: "transcribe_recording",
+  isLongRunning: true,
   async run(dependencies, payload, { abortSignal }) {
     const { database, logger } = dependencies;
     const isThisTranscription = eq(transcriptions.id, payloadSchema.parse(payload).transcriptionId);
