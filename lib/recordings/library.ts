@@ -121,10 +121,14 @@ export function createLibrary({ database, queryClient, callLog, services }: Core
         .get();
     },
 
-    /** Saves the audio of the captures that were running when the app last ended. */
+    /** Saves the audio of the captures that were running when the app last ended. One that fails waits for the next start. */
     async recoverRecordings(): Promise<void> {
       const unfinished = await database.select().from(recordings).where(eq(recordings.isCapturing, true));
-      for (const recording of unfinished) await finishRecording(recording, "failed");
+      for (const recording of unfinished) {
+        await finishRecording(recording, "failed").catch((error: unknown) =>
+          console.warn("Recording recovery failed", error),
+        );
+      }
     },
 
     async shareRecording(recording: Recording): Promise<void> {

@@ -64,8 +64,12 @@ export function startRecorder(core: Core, library: Library, settings: RecordingS
   ) {
     store.setState({ running: null });
     if (interruption && getState(call.id)) setCallState(call.id, interruption);
-    await capture.stopCapture(call.id);
-    const outcome = await library.finishRecording(recording, interruption);
+    // The samples that reached the file are kept, also when the capture fails to close it.
+    const finalInterruption = await capture.stopCapture(call.id).then(
+      () => interruption,
+      () => interruption ?? "failed",
+    );
+    const outcome = await library.finishRecording(recording, finalInterruption);
     if (call.transport === "cellular" && outcome !== "empty") {
       await settings.save({ isHandsetUnsupported: outcome === "silent" || interruption === "silenced" });
     }

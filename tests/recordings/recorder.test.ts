@@ -1,4 +1,5 @@
 import { callLogEntries } from "@/lib/call-log/tables";
+import { recordings } from "@/lib/recordings/tables";
 
 import { startTestPhone } from "../support/test-phone";
 import { advanceSeconds, connectCall, endCall, installFakeClock, MAYA_NUMBER, recordCall } from "./support";
@@ -152,6 +153,34 @@ test("recovers a playable file after a crash", async () => {
   const [file] = phone.audioFiles.bytesByUri.values();
   expect(await listRecordings({ runtime })).toMatchObject([{ durationSec: 4, interruption: "failed" }]);
   expect(new DataView(file.buffer).getUint32(40, true)).toBe(file.length - 44);
+});
+
+test("recovers the other recordings when one file is unreadable", async () => {
+  const phone = await startTestPhone();
+  const warning = jest.spyOn(console, "warn").mockImplementation(() => {});
+  await recordCall(phone);
+  await recordCall(phone, { dialString: JONAH_NUMBER });
+  await phone.runtime.database.update(recordings).set({ isCapturing: true });
+  jest.spyOn(phone.audioFiles, "readBytes").mockRejectedValueOnce(new Error("The file is unreadable"));
+
+  const runtime = await phone.restartRuntime();
+  await advanceSeconds(0);
+
+  expect(await listRecordings({ runtime })).toHaveLength(1);
+  warning.mockRestore();
+});
+
+test("keeps the audio of a capture that fails to stop", async () => {
+  const phone = await startAutoRecordingPhone();
+  const { stopCapture } = phone.cellularCapture;
+  jest.spyOn(phone.cellularCapture, "stopCapture").mockImplementation(async (callId) => {
+    await stopCapture(callId);
+    throw new Error("The file cannot be closed");
+  });
+
+  await completeCall(phone, 4);
+
+  expect(await listRecordings(phone)).toMatchObject([{ durationSec: 4, interruption: "failed" }]);
 });
 
 test("reports a capture that cannot start", async () => {
