@@ -1,8 +1,13 @@
+import pTimeout from "p-timeout";
+
 import type { Call } from "@/lib/calls/call";
 import type { SipMedia, SipSession, SipSessionEvent, SipTermination, SipUserAgent } from "@/lib/services/sip";
 import type { WebRtcService } from "@/lib/services/web-rtc";
 
 import { getEndReason } from "./end-reason";
+
+/** Dialing and answering wait for the TURN credentials, so a slow API must not hold them up for long. */
+const ICE_CONFIGURATION_TIMEOUT_MS = 2_000;
 
 export interface SipCallDependencies {
   webRtc: WebRtcService;
@@ -83,14 +88,19 @@ export class SipCall {
   }
 
   private async openMedia(): Promise<SipMedia> {
-    const { webRtc, fetchIceConfiguration } = this.dependencies;
     const [microphone, iceConfiguration] = await Promise.all([
-      webRtc.openMicrophone(),
+      this.openMicrophone(),
       // The gateway has a public address, so most networks need no TURN server.
-      fetchIceConfiguration().catch(() => ({})),
+      pTimeout(this.dependencies.fetchIceConfiguration(), ICE_CONFIGURATION_TIMEOUT_MS).catch(() => ({})),
     ]);
-    this.addCleanup(() => webRtc.releaseStream(microphone));
     return { microphone, iceConfiguration };
+  }
+
+  private async openMicrophone(): Promise<MediaStream> {
+    const { webRtc } = this.dependencies;
+    const microphone = await webRtc.openMicrophone();
+    this.addCleanup(() => webRtc.releaseStream(microphone));
+    return microphone;
   }
 
   private attachSession(session: SipSession): void {

@@ -36,6 +36,17 @@ describe("an outgoing call", () => {
     expect(sip.store.getState().sessions).toEqual([]);
   });
 
+  test("frees the microphone when it is cancelled while the API does not respond", async () => {
+    const { transport, getCalls, api, webRtc } = await startWifiPhone();
+    api.setHandler("GET /operator/ice-configuration", () => new Promise(() => {}));
+    await transport.placeCall(REMOTE_NUMBER);
+    await waitFor(() => expect(webRtc.openStreams.size).toBe(1));
+
+    await transport.hangUpCall(getCalls()[0].id);
+
+    expect(webRtc.openStreams.size).toBe(0);
+  });
+
   test("fails when the gateway refuses the registration", async () => {
     const { transport, getEndReason, sip, runtime, waitForStatus } = await startWifiPhone();
     sip.store.setState({ registrationResult: "refused" });
@@ -65,6 +76,16 @@ describe("an incoming call", () => {
     await transport.answerCall(id);
 
     expect(getCalls()).toMatchObject([{ transport: "sip", state: "active", dialString: REMOTE_NUMBER }]);
+  });
+
+  test("connects without TURN when the API does not respond", async () => {
+    const { ringPhone, transport, getCalls, api } = await startWifiPhone();
+    api.setHandler("GET /operator/ice-configuration", () => new Promise(() => {}));
+    const { id } = await ringPhone();
+
+    await transport.answerCall(id);
+
+    expect(getCalls()).toMatchObject([{ state: "active" }]);
   });
 
   test("from a blocked number is declined without reaching the system", async () => {
