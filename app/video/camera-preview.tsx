@@ -1,4 +1,4 @@
-import { useNavigation } from "@react-navigation/native";
+import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 import { ActivityIndicator, View } from "react-native";
 import { useStore } from "zustand";
@@ -27,7 +27,12 @@ export function CameraPreview({ number, spam }: { number: string; spam: SpamLabe
   const runAction = useAction();
   const { stream, hasFailed } = useStore(video.camera.store);
   const [attemptCount, setAttemptCount] = useState(0);
-  useEffect(() => video.camera.acquireLease().release, [video, attemptCount]);
+  // The preview stays mounted under a screen that opens over it.
+  const isFocused = useIsFocused();
+  useEffect(
+    () => (isFocused ? video.camera.acquireLease().release : undefined),
+    [video, isFocused, attemptCount],
+  );
 
   function startCall() {
     runAction(calls.getTransport("video").placeCall(number));

@@ -1,7 +1,7 @@
 import type { Schemas } from "@/lib/api/types";
 
 export type Signal = Schemas["VideoSignal"];
-export type NegotiationSignal = Exclude<Signal, { kind: "media" }>;
+export type NegotiationSignal = Exclude<Signal, { kind: "media" | "media_request" }>;
 
 interface NegotiatorOptions {
   sendSignal(signal: Signal): void;

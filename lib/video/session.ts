@@ -6,7 +6,7 @@ import type { WebRtcService } from "@/lib/services/web-rtc";
 import { toEndReason, type VideoEndReason } from "./end-reason";
 import type { LocalMedia } from "./local-media";
 import { createMediaLink, type MediaLink } from "./media-link";
-import type { Signal } from "./negotiator";
+import type { NegotiationSignal, Signal } from "./negotiator";
 import type { Signalling } from "./signalling";
 import { INITIAL_VIDEO_STATE, type VideoState } from "./video-state";
 
@@ -28,7 +28,7 @@ export interface SessionDependencies {
 export class VideoSession {
   private localMedia: LocalMedia | null = null;
   private link: MediaLink | null = null;
-  private earlySignals: Signal[] = [];
+  private earlySignals: NegotiationSignal[] = [];
   private timer: ReturnType<typeof setTimeout> | undefined;
   private isConnected = false;
   private isHeld = false;
@@ -101,14 +101,17 @@ export class VideoSession {
 
   handleSignal(signal: Signal): void {
     if (signal.kind === "media") this.dependencies.store.setState({ remoteStatus: signal });
+    else if (signal.kind === "media_request") this.applyMediaStatus();
     else if (this.link) this.link.handleSignal(signal);
     else this.earlySignals.push(signal);
   }
 
-  /** Repeats what the other side may have missed while the socket was down. */
-  resendState(): void {
+  /** Exchanges again what either side may have missed while the socket was down. */
+  synchronizeState(): void {
     this.link?.recoverConnection();
     this.applyMediaStatus();
+    if (this.call.connectedAt !== null)
+      this.dependencies.signalling.sendSignal(this.serverId, { kind: "media_request" });
   }
 
   setMuted(isMuted: boolean): void {

@@ -57,8 +57,9 @@ export function createVideoTransport({ generateUuid, isBusy, ...dependencies }: 
       if (isNew) reportMissedCall(invite);
       return signalling.endCall(invite.id, "no_answer");
     }
-    // If this phone is calling the same number, the server joins the two calls.
-    if (!isNew || (session?.isStarting && session.call.dialString === invite.number)) return;
+    // If this phone calls the same number, the server joins the two calls. The invite can precede or follow its response.
+    const isJoining = session?.isStarting && session.call.dialString === invite.number;
+    if (!isNew || isJoining || lastSession?.serverId === invite.id) return;
 
     if (session || isBusy()) {
       reportMissedCall(invite);
@@ -79,7 +80,7 @@ export function createVideoTransport({ generateUuid, isBusy, ...dependencies }: 
   /** Catches up on the events that were sent while the socket was down. */
   async function synchronizeCalls(): Promise<void> {
     const session = getSession()?.isStarting ? null : getSession();
-    session?.resendState();
+    session?.synchronizeState();
     signalling.resendEnds();
     const serverCalls = await signalling.listCalls();
 

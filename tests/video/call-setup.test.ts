@@ -94,6 +94,19 @@ describe("an outgoing call", () => {
       expect.objectContaining({ kind: "offer" }),
     );
   });
+
+  test("keeps a joined call when its invite arrives after the server's response", async () => {
+    const phone = await createPhone();
+    const call = createServerCall({ status: "active" });
+    phone.signalling.startCall.mockResolvedValue({ call, iceConfiguration: ICE_CONFIGURATION });
+    await phone.transport.placeCall(NUMBER);
+    await advanceTime();
+
+    await phone.receiveEvent("video.invite", createServerCall());
+
+    expect(phone.signalling.endCall).not.toHaveBeenCalled();
+    expect(phone.getCall().state).toBe("reconnecting");
+  });
 });
 
 describe("an incoming call", () => {

@@ -2,7 +2,12 @@ import { RECOVERY_INTERVAL_MS } from "@/lib/video/media-link";
 import { QUALITY_CHECK_INTERVAL_MS } from "@/lib/video/send-quality";
 import { CONNECT_TIMEOUT_MS } from "@/lib/video/session";
 
-import { advanceTime, createAnsweredPhone, createConnectedPhone } from "./transport-harness";
+import {
+  advanceTime,
+  createAnsweredPhone,
+  createConnectedPhone,
+  createServerCall,
+} from "./transport-harness";
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
@@ -101,6 +106,25 @@ describe("recovery", () => {
     await advanceTime(CONNECT_TIMEOUT_MS);
 
     expect(phone.getCall()).toMatchObject({ state: "active", connectedAt });
+  });
+
+  test("asks for the other side's media status after the socket reconnects", async () => {
+    const phone = await createConnectedPhone();
+    phone.signalling.listCalls.mockResolvedValue([createServerCall({ status: "active" })]);
+
+    await phone.synchronizeCalls();
+
+    expect(phone.listSignals("media_request")).toHaveLength(1);
+  });
+
+  test("repeats its media status on request", async () => {
+    const phone = await createConnectedPhone();
+    await phone.transport.holdCall(phone.callId);
+    phone.signalling.sendSignal.mockClear();
+
+    await phone.receiveSignal({ kind: "media_request" });
+
+    expect(phone.listSignals("media")).toMatchObject([{ isHeld: true }]);
   });
 
   test("fails when the route stays lost", async () => {

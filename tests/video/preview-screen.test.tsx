@@ -79,6 +79,15 @@ test("closes the camera and drops the AR item when the user goes back", async ()
   await waitFor(() => expect(camera.state).toMatchObject({ stream: null, itemTexture: null }));
 });
 
+test("closes the camera when another screen opens over the preview", async () => {
+  const { camera, navigateTo } = await renderPreview();
+  await screen.findByLabelText("Your video");
+
+  await navigateTo("Recordings");
+
+  await waitFor(() => expect(camera.state.stream).toBeNull());
+});
+
 test("hands the open camera over to the call", async () => {
   const { camera } = await renderPreview();
   await screen.findByLabelText("Your video");

@@ -10,6 +10,9 @@ import { videoCalls, type VideoCall } from "./tables";
 
 type CallSelector = { id: string } | { callerId: string };
 
+/** The reasons with which a phone ends a call that it has not answered. */
+const REFUSAL_REASONS: EndReason[] = ["declined", "busy", "no_answer"];
+
 /** Marks the selected unanswered call to `callee` as active. Of two concurrent attempts, one gets the call. */
 async function activateCall(executor: QueryExecutor, selector: CallSelector, callee: User, now: Date) {
   const isSelected =
@@ -68,6 +71,8 @@ export function endCall(database: Database, id: string, user: User, reason: EndR
       .where(and(isCall, matchParticipant(user.id)))
       .for("update");
     if (!call) return;
+    // Another phone of the callee has taken the call.
+    if (call.status === "active" && user.id === call.calleeId && REFUSAL_REASONS.includes(reason)) return;
 
     const isUndelivered = user.id === call.callerId && ["calling", "missed"].includes(call.status);
     if (isUndelivered) await transaction.update(videoCalls).set({ status: "missed" }).where(isCall);

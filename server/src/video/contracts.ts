@@ -43,6 +43,7 @@ const signalSchema = z
       isCameraOn: z.boolean(),
       isHeld: z.boolean(),
     }),
+    z.object({ kind: z.literal("media_request") }).describe("Asks the other side to repeat its media signal"),
   ])
   .meta({ id: "VideoSignal" });
 

@@ -112,6 +112,17 @@ test.each(["declined", "busy"])("tells the caller that the call ended as %s", as
   expect(await callerSocket.takeEvent("video.ended")).toEqual({ callId, reason });
 });
 
+test.each(["declined", "busy", "no_answer"])(
+  "keeps an answered call when another phone of the callee reports %s",
+  async (reason) => {
+    const { caller, callee, callId } = await startActiveCall();
+
+    await requestEnd(callee, callId, reason).expect(204);
+
+    expect(await listCalls(caller)).toMatchObject([{ id: callId, status: "active" }]);
+  },
+);
+
 test("keeps no record of a finished call", async () => {
   const { server, caller, callId } = await startActiveCall();
 
