@@ -6,8 +6,8 @@ export async function sendRow(api: ApiClient, { request, number, idempotencyKey,
   switch (request.kind) {
     case "report": {
       const { category, note } = request;
-      const body = { number, category, note, idempotencyKey, createdAt: new Date(createdAt).toISOString() };
-      return api.POST("/reports", { body });
+      const times = { createdAt: new Date(createdAt).toISOString(), sentAt: new Date().toISOString() };
+      return api.POST("/reports", { body: { number, category, note, idempotencyKey, ...times } });
     }
     case "withdrawal":
       return api.DELETE("/reports/{number}", { params: { path: { number } } });

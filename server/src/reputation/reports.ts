@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import { min } from "date-fns";
+import { clamp } from "date-fns";
 import { and, eq, inArray, or } from "drizzle-orm";
 
 import { hashWithSecret } from "../auth/keyed-hash";
@@ -21,14 +21,22 @@ interface ReportInput {
   note?: string | null;
   idempotencyKey?: string;
   createdAt?: Date;
+  sentAt?: Date;
+}
+
+/** When the report was made, on the server's clock. A client's clock can be wrong, so only the report's age counts. */
+function getCreationTime({ createdAt, sentAt }: ReportInput, now: Date): Date {
+  const ageMs = createdAt ? (sentAt ?? now).getTime() - createdAt.getTime() : 0;
+  return clamp(now.getTime() - ageMs, { start: 0, end: now });
 }
 
 /** Stores the report unless it is a retry or predates the reporter's last change. Returns the stored report. */
 export async function submitReport(
   { config, database, getCurrentTime }: Dependencies,
   reporter: User,
-  { number, category, note, idempotencyKey = randomUUID(), createdAt: claimedTime }: ReportInput,
+  input: ReportInput,
 ): Promise<SpamReport> {
+  const { number, category, note, idempotencyKey = randomUUID() } = input;
   if (number === reporter.authSubject) {
     throw new ProblemError(400, "own_number", "number must not be the reporter's own number");
   }
@@ -44,7 +52,7 @@ export async function submitReport(
       .for("no key update");
     await lockNumbers(transaction, [number]);
     const now = getCurrentTime();
-    const createdAt = min([claimedTime ?? now, now]);
+    const createdAt = getCreationTime(input, now);
     const isFirstAttempt = await recordSubmission(transaction, {
       submitterHash,
       idempotencyKey,

@@ -49,6 +49,9 @@ export const createReportRoute = defineRoute(
       createdAt: timestampInputSchema
         .optional()
         .describe("When the user made the report; a future time counts as now"),
+      sentAt: timestampInputSchema
+        .optional()
+        .describe("The client's clock when it sent the request, by whose error createdAt is corrected"),
     }),
     status: 201,
     response: z.object({ report: spamReportSchema, reputation: reputationSchema }),

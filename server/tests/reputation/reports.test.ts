@@ -121,6 +121,23 @@ describe("a report from the outbox", () => {
     expect((await getReputation(server)).score).toBe(20);
   });
 
+  test("is dated by its age when the client's clock is slow", async () => {
+    const { user, now } = await startServerWithUser();
+    const sentAt = subDays(now, 400);
+
+    const { body } = await postReport(user, { createdAt: subHours(sentAt, 1), sentAt });
+
+    expect(body.report.createdAt).toBe(subHours(now, 1).toISOString());
+  });
+
+  test("is never dated before 1970", async () => {
+    const { user } = await startServerWithUser();
+
+    const { body } = await postReport(user, { createdAt: new Date(0), sentAt: "9999-01-01T00:00:00Z" });
+
+    expect(body.report.createdAt).toBe(new Date(0).toISOString());
+  });
+
   test("is never dated in the future", async () => {
     const { user, now } = await startServerWithUser();
 
