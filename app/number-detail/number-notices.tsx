@@ -7,6 +7,7 @@ import { useUser } from "@/hooks/use-user";
 import { getOutcome, getStoppingRule } from "@/lib/call-log/outcome";
 import type { CallLogEntry } from "@/lib/call-log/tables";
 import type { Caller } from "@/lib/callers/caller";
+import { listRowsOfUser } from "@/lib/outbox/rows";
 import { useRuntime } from "@/lib/runtime/context";
 
 /** Says that the number is blocked, that a rule stopped its last call, or that the user's report is unsent. */
@@ -22,7 +23,7 @@ export function NumberNotices({
   const user = useUser();
   const { isBlocked, isAllowed, allowNumber } = useNumberLists(caller.dialString);
   const hasUnsentReport = useStore(outbox.store, ({ rows }) =>
-    rows.some((row) => row.number === caller.number && row.request.kind === "report"),
+    listRowsOfUser(rows, user?.id ?? null).some((row) => row.number === caller.number && row.request.kind === "report"),
   );
 
   const allowAction = { label: "Always allow", onPress: allowNumber };

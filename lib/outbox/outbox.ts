@@ -1,4 +1,4 @@
-import { and, asc, eq, isNull } from "drizzle-orm";
+import { and, asc, eq, isNull, type SQL } from "drizzle-orm";
 import pLimit from "p-limit";
 import { createStore } from "zustand";
 
@@ -8,6 +8,7 @@ import type { Database } from "@/lib/database/database";
 import { createEmitter } from "@/lib/services/subscription";
 import type { Session } from "@/lib/session/session";
 
+import { isSuperseded } from "./rows";
 import { sendRow } from "./send-row";
 import { outboxRows, type OutboxRequest, type OutboxRow } from "./tables";
 
@@ -24,7 +25,10 @@ interface SettledRow {
   refusal: ApiError | null;
 }
 
-/** Holds reports, withdrawals and disputes until the server has answered them, and sends them in order. */
+/**
+ * Holds reports, withdrawals and disputes until the server has answered them, and sends them in order. The rows
+ * of a user who signed out wait for that user's next sign-in.
+ */
 export async function loadOutbox({ database, api, session, generateUuid }: OutboxSources) {
   const readRows = () => database.select().from(outboxRows).orderBy(asc(outboxRows.sequence));
   const initialRows = await readRows();
@@ -35,6 +39,11 @@ export async function loadOutbox({ database, api, session, generateUuid }: Outbo
   const getUserId = () => session.store.getState().user?.id ?? null;
   const reloadRows = async () => store.setState({ rows: await readRows() });
 
+  async function removeRows(condition: SQL | undefined): Promise<void> {
+    await database.delete(outboxRows).where(condition);
+    await reloadRows();
+  }
+
   /** Rejects, and keeps the row, if a later attempt can succeed. */
   async function settleRow(row: OutboxRow): Promise<void> {
     let refusal: ApiError | null = null;
@@ -44,8 +53,7 @@ export async function loadOutbox({ database, api, session, generateUuid }: Outbo
       if (!(error instanceof ApiError) || isRetryable(error) || error.status === 401) throw error;
       refusal = error;
     }
-    await database.delete(outboxRows).where(eq(outboxRows.sequence, row.sequence));
-    await reloadRows();
+    await removeRows(eq(outboxRows.sequence, row.sequence));
     settledRows.emit({ row, refusal });
   }
 
@@ -54,8 +62,19 @@ export async function loadOutbox({ database, api, session, generateUuid }: Outbo
     if (!userId || store.getState().rows.length === 0) return;
     await database.update(outboxRows).set({ userId }).where(isNull(outboxRows.userId));
     await reloadRows();
+
+    // Each kind has its own quota, so a report that must wait a day delays no withdrawal.
+    const rateLimitedKinds = new Set<OutboxRequest["kind"]>();
     for (const row of store.getState().rows) {
-      if (row.userId === getUserId()) await settleRow(row);
+      if (row.userId !== getUserId()) continue;
+      if (isSuperseded(row, store.getState().rows)) {
+        await removeRows(eq(outboxRows.sequence, row.sequence));
+      } else if (!rateLimitedKinds.has(row.request.kind)) {
+        await settleRow(row).catch((error: unknown) => {
+          if (!(error instanceof ApiError && error.status === 429)) throw error;
+          rateLimitedKinds.add(row.request.kind);
+        });
+      }
     }
   }
 
@@ -76,11 +95,8 @@ export async function loadOutbox({ database, api, session, generateUuid }: Outbo
       await reloadRows();
     },
 
-    /** A guest's rows have never been sent, so removing them needs no withdrawal. */
-    async removeGuestRows(number: string): Promise<void> {
-      await database.delete(outboxRows).where(and(eq(outboxRows.number, number), isNull(outboxRows.userId)));
-      await reloadRows();
-    },
+    removeGuestRows: (number: string) => removeRows(and(eq(outboxRows.number, number), isNull(outboxRows.userId))),
+    removeUserRows: (userId: string) => removeRows(eq(outboxRows.userId, userId)),
   };
 }
 

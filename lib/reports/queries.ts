@@ -4,6 +4,7 @@ import { useStore } from "zustand";
 
 import { readData } from "@/lib/api/client";
 import { ACCOUNT_QUERY_KEY } from "@/lib/api/query-client";
+import { listRowsOfUser } from "@/lib/outbox/rows";
 import { useRuntime } from "@/lib/runtime/context";
 
 import { mergeReports } from "./report-list";
@@ -25,6 +26,6 @@ export function useMyReports() {
   useEffect(() => outbox.onRowSettled(() => void refetch()), [outbox, refetch]);
 
   const serverReports = query.data?.pages.flatMap((page) => page.items) ?? [];
-  const outboxRows = userId ? rows.filter((row) => (row.userId ?? userId) === userId) : [];
+  const outboxRows = userId ? listRowsOfUser(rows, userId) : [];
   return { query, myReports: mergeReports({ ownReports, serverReports, outboxRows }) };
 }

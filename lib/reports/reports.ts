@@ -43,8 +43,12 @@ export async function loadReports({ database, outbox, lists, session }: ReportSo
   }
 
   async function withdrawReport(number: string): Promise<void> {
+    // A guest's report has never been sent. Any other may be on the server, also after a sign-out.
+    const isGuestReport = outbox.store
+      .getState()
+      .rows.some((row) => row.number === number && row.userId === null && row.request.kind === "report");
     await outbox.removeGuestRows(number);
-    if (session.store.getState().user) await outbox.addRow(number, { kind: "withdrawal" });
+    if (session.store.getState().user || !isGuestReport) await outbox.addRow(number, { kind: "withdrawal" });
     await database.delete(ownReports).where(eq(ownReports.number, number));
     store.setState(await readState());
     runInBackground(outbox.flushRows());

@@ -1,5 +1,6 @@
 import { ACCOUNT_QUERY_KEY } from "@/lib/api/query-client";
 import { REPUTATION_QUERY_KEY } from "@/lib/reputation/reputations";
+import { signOutDeletedAccount } from "@/lib/session/deleted-account";
 import { renewSession } from "@/lib/session/renew";
 
 import { runInBackground } from "./background";
@@ -39,7 +40,7 @@ export function startServerSync(core: Core): void {
       (state, previous) => state.isConnected && !previous.isConnected && handleConnect(),
     ),
     events.onEvent("reputation.updated", reputations.applyUpdate),
-    events.onEvent("session.ended", () => runInBackground(session.signOut())),
+    events.onEvent("session.ended", () => runInBackground(signOutDeletedAccount(core))),
     session.store.subscribe(({ token, user }, previous) => {
       if (token !== previous.token) push.register(token);
       if (user?.id === previous.user?.id) return;

@@ -136,3 +136,14 @@ test("polls every 30 seconds while the socket is down", async () => {
 
   expect(screen.getByText("Likely scam")).toBeVisible();
 });
+
+test("does not show another user's unsent report as waiting", async () => {
+  const { runtime, api } = await renderDetail({ user: true });
+  api.setReachable(false);
+  await act(() => runtime.reports.reportNumber({ number: NUMBER, category: "scam", note: "" }));
+  await screen.findByText(/Your report will be sent/);
+
+  await act(() => runtime.session.saveCredentials(api.createCredentials()));
+
+  expect(screen.queryByText(/Your report will be sent/)).toBeNull();
+});
