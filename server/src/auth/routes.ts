@@ -3,6 +3,7 @@ import type { CountryCode, PhoneNumber } from "libphonenumber-js/max";
 import { z } from "zod";
 
 import type { Dependencies } from "../dependencies";
+import { getAddressKey } from "../http/client-address";
 import { ProblemError } from "../http/problem";
 import { defineRoute } from "../http/route";
 import { numberInputSchema, requireValidNumber } from "../numbers/phone-number";
@@ -61,7 +62,7 @@ export const requestCodeRoute = defineRoute(
     return async ({ body, request }) => {
       const phoneNumber = requireValidNumber(body.number, config.homeRegion);
       assertSmsDestination(phoneNumber, config.smsRegions);
-      await countAddressUse(request.ip ?? "");
+      await countAddressUse(getAddressKey(request));
       await issueCode(phoneNumber.number);
     };
   },

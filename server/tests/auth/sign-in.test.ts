@@ -167,6 +167,14 @@ describe("rate limits", () => {
     expect((await requestCode().set("X-Forwarded-For", "192.0.2.2")).status).toBe(204);
   });
 
+  test("count the addresses of one IPv6 /64 network together", async () => {
+    const environment = { CODES_PER_ADDRESS_PER_HOUR: "1", TRUSTED_PROXY_COUNT: "1" };
+    const { requestCode } = await startSignInServer({ environment });
+    await requestCode("+12025550191").set("X-Forwarded-For", "2001:db8:0:1::1").expect(204);
+
+    expectProblem(await requestCode().set("X-Forwarded-For", "2001:db8:0:1::2"), 429, "rate_limited");
+  });
+
   test("let many subscribers sign in from one carrier address by default", async () => {
     const environment = { CODES_PER_ADDRESS_PER_HOUR: "", REQUESTS_PER_ADDRESS_PER_MINUTE: "" };
     const { requestCode, sentMessages } = await startSignInServer({ environment });
