@@ -17,6 +17,7 @@ import { OnboardingGate } from "@/app/onboarding/onboarding-gate";
 import { RecordingAlerts } from "@/app/recordings/recording-alerts";
 import { usePalette } from "@/hooks/use-palette";
 import { useRuntime } from "@/lib/runtime/context";
+import { followLinks } from "@/lib/runtime/links";
 
 import { RootProviders, type RootProps } from "./root-providers";
 
@@ -52,7 +53,9 @@ function MainNavigation({ navigationRef: givenRef }: Pick<MainRootProps, "naviga
 }
 
 function MainFrame({ children }: { children: ReactNode }) {
+  const runtime = useRuntime();
   const { top, left, right } = useSafeAreaInsets();
+  useEffect(() => followLinks(runtime), [runtime]);
   return (
     <View
       className="flex-1 bg-background"
