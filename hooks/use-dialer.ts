@@ -1,7 +1,8 @@
 import { useConfirm } from "@/components/ui/dialog";
 import { UserFacingError } from "@/lib/api/error-message";
 import { placeEmergencyCall } from "@/lib/calls/emergency";
-import { isEmergencyNumber, stripFormatting, toE164 } from "@/lib/numbers/phone-number";
+import { convertToDialString } from "@/lib/keypad/dial-text";
+import { isEmergencyNumber, toE164 } from "@/lib/numbers/phone-number";
 import { SPAM_CATEGORY_DETAILS } from "@/lib/reputation/categories";
 import { useRuntime } from "@/lib/runtime/context";
 
@@ -43,5 +44,5 @@ export function useDialer() {
     await calls.getTransport(transport).placeCall(dialString);
   }
 
-  return (dialString: string) => runAction(placeCall(stripFormatting(dialString)));
+  return (dialString: string) => runAction(placeCall(convertToDialString(dialString)));
 }

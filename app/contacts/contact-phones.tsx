@@ -5,7 +5,8 @@ import { CardSection } from "@/components/ui/card";
 import { CardRow } from "@/components/ui/card-row";
 import { useDialer } from "@/hooks/use-dialer";
 import type { Contact } from "@/lib/contacts/contact";
-import { formatNumber, getNumberKey, stripFormatting, toE164 } from "@/lib/numbers/phone-number";
+import { convertToDialString } from "@/lib/keypad/dial-text";
+import { formatNumber, getNumberKey, toE164 } from "@/lib/numbers/phone-number";
 import { useRuntime } from "@/lib/runtime/context";
 
 import { usePhoneChoice } from "./use-phone-choice";
@@ -28,7 +29,7 @@ export function ContactPhones({ contact }: { contact: Contact }) {
   const openVideo = (number: string) => navigation.navigate("VideoPreview", { number });
   const openVoiceMessage = (number: string) => navigation.navigate("VoiceMessageCompose", { number });
   const openHistory = (number: string) =>
-    navigation.navigate("NumberDetail", { dialString: stripFormatting(number) });
+    navigation.navigate("NumberDetail", { dialString: convertToDialString(number) });
 
   if (phones.length === 0) {
     return (

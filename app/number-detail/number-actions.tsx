@@ -9,7 +9,8 @@ import { useDialer } from "@/hooks/use-dialer";
 import { useNumberLists } from "@/hooks/use-number-lists";
 import { useUser } from "@/hooks/use-user";
 import type { Caller } from "@/lib/callers/caller";
-import { isEmergencyNumber, parseNumber, stripFormatting } from "@/lib/numbers/phone-number";
+import { convertToDialString } from "@/lib/keypad/dial-text";
+import { isEmergencyNumber, parseNumber } from "@/lib/numbers/phone-number";
 import { useRuntime } from "@/lib/runtime/context";
 
 import { ReportSheet } from "./report-sheet";
@@ -100,7 +101,7 @@ export function NumberMenuButton({ caller }: { caller: Caller }) {
             {
               icon: "dialpad",
               title: "Edit before calling",
-              onPress: () => keypad.openKeypad(stripFormatting(dialString)),
+              onPress: () => keypad.openKeypad(convertToDialString(dialString)),
             },
             !contactMatch && {
               icon: "group-add",

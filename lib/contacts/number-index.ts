@@ -1,14 +1,20 @@
 import type { CountryCode } from "libphonenumber-js";
 
+import { convertToDialString } from "@/lib/keypad/dial-text";
 import { getNumberKey, splitDialString } from "@/lib/numbers/phone-number";
 
 import type { Contact, ContactMatch } from "./contact";
 
 export const NUMBER_SUFFIX_LENGTH = 6;
 
+/** A saved number can have an extension or letters. Most have neither, and skip the conversion. */
+function normalizeNumber(text: string): string {
+  return /[^\d\s()+.-]/.test(text) ? convertToDialString(text) : text;
+}
+
 /** The last digits, which every spelling of a number shares. */
 export function getNumberSuffix(dialString: string): string {
-  return splitDialString(dialString).base.replace(/\D/g, "").slice(-NUMBER_SUFFIX_LENGTH);
+  return splitDialString(normalizeNumber(dialString)).base.replace(/\D/g, "").slice(-NUMBER_SUFFIX_LENGTH);
 }
 
 export type FindContact = (dialString: string) => ContactMatch | undefined;
@@ -23,8 +29,9 @@ export function createNumberIndex(contacts: Contact[], homeRegion: CountryCode):
     }
   }
 
+  const getKey = (text: string) => getNumberKey(normalizeNumber(text), homeRegion);
   return (dialString) =>
     matchesBySuffix
       .get(getNumberSuffix(dialString))
-      ?.find(({ phone }) => getNumberKey(phone.number, homeRegion) === getNumberKey(dialString, homeRegion));
+      ?.find(({ phone }) => getKey(phone.number) === getKey(dialString));
 }

@@ -7,7 +7,7 @@ import { convertToT9 } from "./t9";
 const EXTENSION_PATTERN = /\s*(?:;ext=|extension|ext\.?|x)\s*(?=\d+\s*$)/i;
 const VANITY_PATTERN = /^\+?\d[\d\s().-]*\d[\s).-]*[A-Z][A-Z\d-]*$/;
 
-/** Converts pasted text to a dial string: "(415) 555-0142 ext. 7" gives "4155550142,7". */
+/** Converts pasted text or a contact's number to a dial string: "(415) 555-0142 ext. 7" gives "4155550142,7". */
 export function convertToDialString(text: string): string {
   const westernText = text.trim().replace(/\p{Nd}/gu, (digit) => parseDigits(digit));
   const withPause = westernText.replace(EXTENSION_PATTERN, ",");

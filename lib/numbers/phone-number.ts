@@ -9,6 +9,9 @@ import {
 /** The numbers that 3GPP TS 22.101 treats as emergency numbers on any network. */
 const EMERGENCY_NUMBERS = new Set(["112", "911", "000", "08", "110", "118", "119", "999"]);
 
+/** Invisible characters that iOS and messaging apps put around a copied number. */
+const DIRECTION_MARK_PATTERN = /[\u200E\u200F\u202A-\u202E\u2066-\u2069]/g;
+
 /** Removes formatting, and keeps what a phone dials: digits, `+`, `*`, `#`, pause (`,`) and wait (`;`). */
 export function stripFormatting(text: string): string {
   return text.replace(/[^\d+*#,;]/g, "");
@@ -27,7 +30,7 @@ export function isEmergencyNumber(dialString: string): boolean {
 
 /** Returns `undefined` for short codes, service codes such as `*123#`, and incomplete numbers. */
 export function parseNumber(dialString: string, homeRegion: CountryCode): PhoneNumber | undefined {
-  const { base } = splitDialString(dialString);
+  const { base } = splitDialString(dialString.replace(DIRECTION_MARK_PATTERN, ""));
   const phoneNumber = parsePhoneNumberFromString(base, { defaultCountry: homeRegion, extract: false });
   return phoneNumber?.isPossible() ? phoneNumber : undefined;
 }

@@ -109,6 +109,15 @@ test.each([
   expect(await screenCallFrom(phone, dialString)).toMatchObject({ reason: expected });
 });
 
+test.each(["(202) 555-0143 x12", "202-555-01GD", "\u202D(202) 555-0143\u202C"])(
+  "matches a contact whose number is saved as %j",
+  async (savedNumber) => {
+    const phone = await startTestPhone({ contacts: [createSampleContact("Maya", savedNumber)] });
+
+    expect(await screenCallFrom(phone, NUMBER)).toMatchObject({ reason: "contact" });
+  },
+);
+
 test.each([
   { dialString: "+442079460000", expected: "block" },
   { dialString: "+18765550143", expected: "block" },

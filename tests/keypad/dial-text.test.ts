@@ -1,4 +1,5 @@
 import { convertToDialString, parseTelLink } from "@/lib/keypad/dial-text";
+import { toE164 } from "@/lib/numbers/phone-number";
 
 test.each([
   { text: " (415) 555-0142\n", expected: "4155550142" },
@@ -22,4 +23,8 @@ test.each([
   { url: "https://example.com/tel:1", expected: null },
 ])("reads the link $url", ({ url, expected }) => {
   expect(parseTelLink(url)).toBe(expected);
+});
+
+test("parses a number between direction marks", () => {
+  expect(toE164("\u202D(202) 555-0143\u202C", "US")).toBe("+12025550143");
 });
