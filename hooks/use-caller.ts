@@ -31,7 +31,7 @@ export function useIdentifyCaller() {
   };
 }
 
-/** Identifies `party`, and keeps the answer live. A contact's number is never looked up. */
+/** Identifies `party`, and keeps the answer live. A number is looked up only once it is known not to be a contact's. */
 export function useCaller(
   party: CallParty & { screening?: CallScreening | null },
   storedReputation?: KnownReputation | null,
@@ -42,7 +42,7 @@ export function useCaller(
   const contactName = party.screening?.contactName;
 
   const isContact = Boolean(contactName) || findContact(party.dialString) !== undefined;
-  const canLookUp = status !== "loading" && !isContact && !isHiddenParty(party);
+  const canLookUp = status === "ready" && !isContact && !isHiddenParty(party);
   const lookupNumber = canLookUp ? toE164(party.dialString, services.config.homeRegion) : null;
   const liveOptions = useLiveUpdates({ numbers: lookupNumber ? [lookupNumber] : [] });
   const lookup = useQuery({

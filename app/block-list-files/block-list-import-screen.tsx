@@ -9,7 +9,7 @@ import { Screen } from "@/components/ui/screen";
 import { createImportPreview, MAX_FILE_SIZE_MB } from "@/lib/block-list-files/import-preview";
 import { readNumberTable, type NumberTable } from "@/lib/block-list-files/table";
 import { useRuntime } from "@/lib/runtime/context";
-import { readImportFile } from "@/lib/text/import-file";
+import { ImportFileError, readImportFile } from "@/lib/text/import-file";
 
 import { IMPORT_TITLE, ImportPreviewScreen } from "./import-preview-screen";
 
@@ -56,7 +56,12 @@ export function BlockListImportScreen() {
     const source = knownSource ?? (await pickSource());
     if (!source) return null;
     await addressBook.firstLoad;
-    const { findContact } = addressBook.store.getState();
+    const { status, findContact } = addressBook.store.getState();
+    if (status !== "ready") {
+      throw new ImportFileError(
+        "Your contacts didn’t load, so this list could block one of them. Try again later.",
+      );
+    }
     const context = {
       ...lists.store.getState(),
       homeRegion: services.config.homeRegion,

@@ -86,6 +86,7 @@ export function ReputationCard({ caller: { spam }, number, lookup, reputation }:
   );
 
   if (!reputation && !spam) {
+    if (!lookup.isEnabled) return null;
     if (!lookup.isError) return <CardSkeleton />;
     return (
       <CardSection>

@@ -1,6 +1,7 @@
 import type { CountryCode } from "libphonenumber-js";
 import type { StoreApi } from "zustand";
 
+import { UserFacingError } from "@/lib/api/error-message";
 import type { CallLog } from "@/lib/call-log/call-log";
 import { isHiddenParty, type CallParty, type CallScreening } from "@/lib/calls/call";
 import type { AddressBook } from "@/lib/contacts/address-book";
@@ -34,20 +35,23 @@ export function createScreener({
   async function screenParty(party: CallParty, waitsForLookup: boolean): Promise<CallScreening> {
     await addressBook.firstLoad;
     const dialString = isHiddenParty(party) ? "" : party.dialString;
-    const contact = addressBook.store.getState().findContact(dialString)?.contact;
+    const { status, findContact } = addressBook.store.getState();
+    const contact = findContact(dialString)?.contact;
+    // While the address book is unreadable, any caller may be a contact.
+    const isContact = contact !== undefined || status !== "ready";
     const number = toE164(dialString, homeRegion);
     const { storedReputation, ...earlierCalls } = number
       ? await callLog.readHistory(number)
       : NO_EARLIER_CALLS;
 
-    const lookupNumber = contact ? null : number;
+    const lookupNumber = isContact ? null : number;
     if (lookupNumber && waitsForLookup) await reputations.waitForLookup(lookupNumber);
     const reputation = lookupNumber ? (reputations.getCached(lookupNumber) ?? storedReputation) : null;
 
     const decision = evaluateCall(rules.getState(), {
       ...earlierCalls,
       number: getNumberKey(dialString, homeRegion) || null,
-      isContact: contact !== undefined,
+      isContact,
       isInternational: isInternationalNumber(dialString, homeRegion),
       reputation,
       lastEmergencyCallAt: settings.getState().lastEmergencyCallAt,
@@ -58,7 +62,15 @@ export function createScreener({
 
   return {
     /** What a call from `party` would get now. */
-    checkParty: (party: CallParty) => screenParty(party, true),
+    async checkParty(party: CallParty): Promise<CallScreening> {
+      await addressBook.firstLoad;
+      if (addressBook.store.getState().status !== "ready") {
+        throw new UserFacingError(
+          "Ringwell can’t read your contacts, so only your block list applies for now.",
+        );
+      }
+      return screenParty(party, true);
+    },
     /** A warning can be added while the phone rings, so ringing waits only if a score could silence or block. */
     screenIncomingCall(party: CallParty): Promise<CallScreening> {
       const categoryActions = Object.values(rules.getState().categoryActions);

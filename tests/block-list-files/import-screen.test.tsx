@@ -57,3 +57,15 @@ test("names the cause for a file without numbers", async () => {
 
   expect(await screen.findByText(/No phone numbers were found/)).toBeVisible();
 });
+
+test("refuses a list while the contacts cannot be read", async () => {
+  const { files } = await renderApp({
+    route: "BlockListImport",
+    prepare: ({ contacts }) => void jest.spyOn(contacts, "getContacts").mockRejectedValue(new Error("busy")),
+  });
+  files.nextPick.file = createPickedFile("4155550142");
+
+  await pressButton("Choose a file");
+
+  expect(await screen.findByText(/Your contacts didn’t load/)).toBeVisible();
+});

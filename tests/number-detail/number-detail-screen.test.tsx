@@ -125,6 +125,17 @@ test("offers Try again while the server is down", async () => {
   expect(await screen.findByText("No spam reports")).toBeVisible();
 });
 
+test("does not show another user's unsent report as waiting", async () => {
+  const { runtime, api } = await renderDetail({ user: true });
+  api.setReachable(false);
+  await act(() => runtime.reports.reportNumber({ number: NUMBER, category: "scam", note: "" }));
+  await screen.findByText(/Your report will be sent/);
+
+  await act(() => runtime.session.saveCredentials(api.createCredentials()));
+
+  expect(screen.queryByText(/Your report will be sent/)).toBeNull();
+});
+
 test("polls every 30 seconds while the socket is down", async () => {
   jest.useFakeTimers({ advanceTimers: true });
   const { api, runtime } = await renderDetail();
@@ -135,15 +146,4 @@ test("polls every 30 seconds while the socket is down", async () => {
   await act(() => jest.advanceTimersByTimeAsync(30_000));
 
   expect(screen.getByText("Likely scam")).toBeVisible();
-});
-
-test("does not show another user's unsent report as waiting", async () => {
-  const { runtime, api } = await renderDetail({ user: true });
-  api.setReachable(false);
-  await act(() => runtime.reports.reportNumber({ number: NUMBER, category: "scam", note: "" }));
-  await screen.findByText(/Your report will be sent/);
-
-  await act(() => runtime.session.saveCredentials(api.createCredentials()));
-
-  expect(screen.queryByText(/Your report will be sent/)).toBeNull();
 });
