@@ -31,7 +31,9 @@ export async function declineWithReply(core: Core, call: Call, text: string): Pr
   await sendOrComposeMessage(core, call.dialString, text);
 }
 
+/** Asks for the unlock first, since declining closes the call screen and its unlock prompt with it. */
 export async function declineAndCompose(core: Core, call: Call): Promise<void> {
+  if (!(await core.services.callPresenter.requestUnlock())) return;
   await core.calls.getTransport(call.transport).declineCall(call.id);
-  await composeMessage(core, call.dialString, "");
+  await core.services.sms.openComposer(call.dialString, "");
 }

@@ -184,3 +184,25 @@ describe("quick replies", () => {
     expect(getTexts(runtime)).toEqual(expected);
   });
 });
+
+test("declines the call and opens the composer for Write your own", async () => {
+  const { telephony, sms, ringFrom } = await renderApp();
+  await ringFrom(NUMBER);
+  await pressButton("Message");
+
+  await pressButton("Write your own");
+
+  expect(telephony.store.getState().calls).toEqual([]);
+  expect(sms.composerDrafts).toEqual([{ number: NUMBER, text: "" }]);
+});
+
+test("keeps ringing when the unlock for Write your own is cancelled", async () => {
+  const { telephony, callPresenter, ringFrom } = await renderApp();
+  callPresenter.store.setState({ acceptsUnlock: false });
+  await ringFrom(NUMBER);
+  await pressButton("Message");
+
+  await pressButton("Write your own");
+
+  expect(telephony.store.getState().calls).toMatchObject([{ state: "ringing" }]);
+});
