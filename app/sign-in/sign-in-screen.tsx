@@ -14,7 +14,8 @@ export function SignInScreen({ navigation }: RouteProps<"SignIn">) {
   const [{ number, isCodeSent }, setProgress] = useState({ number: "", isCodeSent: false });
 
   function finishSignIn() {
-    navigation.goBack();
+    // The user may have left while the code was being verified.
+    if (navigation.isFocused()) navigation.goBack();
     showToast({ message: "You’re signed in." });
   }
 

@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import { DEV_CODE } from "@/dev/logins";
 
@@ -41,4 +41,19 @@ test("says Try again when the server is down", async () => {
   await requestCode("(415) 555-0188", { prepare: ({ api }) => api.setReachable(false) });
 
   expect(await screen.findByText("Can’t reach Ringwell. Try again.")).toBeVisible();
+});
+
+test("leaves another screen open when the sign-in finishes after the user went back", async () => {
+  const { api, navigateTo } = await requestCode("(415) 555-0188");
+  let answerRequest;
+  api.setHandler("POST /auth/verify", () => new Promise((resolve) => (answerRequest = resolve)));
+  await typeText("Six-digit code", DEV_CODE);
+  await pressButton("Verify");
+  await pressButton("Back");
+  await navigateTo("AllowList");
+
+  await act(async () => answerRequest(api.createCredentials()));
+  await screen.findByText("You’re signed in.");
+
+  expect(screen.getByText("No allowed numbers")).toBeVisible();
 });
