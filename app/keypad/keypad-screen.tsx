@@ -1,4 +1,4 @@
-import { useEffect } from "react";
+import { useEffect, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { useStore } from "zustand";
 
@@ -12,6 +12,7 @@ import { useAction } from "@/hooks/use-action";
 import { useDialer } from "@/hooks/use-dialer";
 import { usePalette } from "@/hooks/use-palette";
 import { UserFacingError } from "@/lib/api/error-message";
+import type { CallChange } from "@/lib/calls/call-manager";
 import { useRuntime } from "@/lib/runtime/context";
 
 import { KeypadMatches } from "./keypad-matches";
@@ -20,13 +21,19 @@ import { ProtectionBadge } from "./protection-badge";
 
 const MAX_KEY_SIZE = 76;
 const MIN_KEY_SIZE = 48;
-/** The window's height that the header, the tab bar, the display and one match take. */
-const RESERVED_HEIGHT = 260;
+/** The height that the display and one match take. */
+const RESERVED_HEIGHT = 134;
 /** Four rows of keys and the call row, with their gaps. */
 const PAD_HEIGHT_IN_KEYS = 5.7;
 
 /** What a long press types, once a number has been started. */
 const LONG_PRESS_CHARACTERS: Record<string, string> = { "*": ",", "#": ";" };
+
+/** An outgoing call starts when it is first reported, or else once its SIM is chosen. */
+function hasStartedDialing({ call, previous }: CallChange): boolean {
+  if (call.direction === "in" || call.state === "selectingSim") return false;
+  return previous === null || (previous.state === "selectingSim" && call.state !== "ended");
+}
 
 export function KeypadScreen() {
   const { keypad, calls, callLog, services } = useRuntime();
@@ -35,7 +42,8 @@ export function KeypadScreen() {
   const dialNumber = useDialer();
   const dialSpeedDial = useSpeedDial();
   const runAction = useAction();
-  const { height } = useWindowDimensions();
+  // Measured, because the system bars, the return-to-call bar and the music player all take some of the window.
+  const [height, setHeight] = useState(useWindowDimensions().height);
   const keySize = Math.max(
     MIN_KEY_SIZE,
     Math.min(MAX_KEY_SIZE, Math.floor((height - RESERVED_HEIGHT) / PAD_HEIGHT_IN_KEYS)),
@@ -44,10 +52,7 @@ export function KeypadScreen() {
 
   // The number stays until its call has started, so that a cancelled or failed attempt loses nothing.
   useEffect(
-    () =>
-      calls.onCallChange(
-        ({ call, previous }) => !previous && call.direction === "out" && keypad.setInput(""),
-      ),
+    () => calls.onCallChange((change) => hasStartedDialing(change) && keypad.setInput("")),
     [calls, keypad],
   );
 
@@ -71,37 +76,39 @@ export function KeypadScreen() {
 
   return (
     <TabScreen title="Ringwell" actions={<ProtectionBadge />}>
-      <KeypadMatches input={input} />
-      <NumberDisplay input={input} />
-      <DialPad
-        keySize={keySize}
-        keyStyle={{ backgroundColor: palette.surface, boxShadow: "0 1px 4px rgba(13, 15, 20, 0.07)" }}
-        digitColor={palette.foreground}
-        captionColor={palette.muted}
-        showsVoicemail={controlsCellularCalls}
-        onPress={appendCharacter}
-        onLongPress={handleLongPress}
-      />
-      <View style={{ paddingVertical: Math.round(keySize / 5) }}>
-        <DialPadRow keySize={keySize}>
-          <VideoCallButton dialString={input} />
-          <CallButton
-            icon="call"
-            label="Call"
-            fill="answer"
-            hidesLabel
-            size={Math.min(72, keySize)}
-            onPress={() => (input ? dialNumber(input) : runAction(restoreLastNumber()))}
-          />
-          <IconButton
-            icon="backspace"
-            label="Delete digit"
-            color="muted"
-            isDisabled={input === ""}
-            onPress={() => keypad.setInput(input.slice(0, -1))}
-            onLongPress={() => keypad.setInput("")}
-          />
-        </DialPadRow>
+      <View className="flex-1" onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
+        <KeypadMatches input={input} />
+        <NumberDisplay input={input} />
+        <DialPad
+          keySize={keySize}
+          keyStyle={{ backgroundColor: palette.surface, boxShadow: "0 1px 4px rgba(13, 15, 20, 0.07)" }}
+          digitColor={palette.foreground}
+          captionColor={palette.muted}
+          showsVoicemail={controlsCellularCalls}
+          onPress={appendCharacter}
+          onLongPress={handleLongPress}
+        />
+        <View style={{ paddingVertical: Math.round(keySize / 5) }}>
+          <DialPadRow keySize={keySize}>
+            <VideoCallButton dialString={input} />
+            <CallButton
+              icon="call"
+              label="Call"
+              fill="answer"
+              hidesLabel
+              size={Math.min(72, keySize)}
+              onPress={() => (input ? dialNumber(input) : runAction(restoreLastNumber()))}
+            />
+            <IconButton
+              icon="backspace"
+              label="Delete digit"
+              color="muted"
+              isDisabled={input === ""}
+              onPress={() => keypad.setInput(input.slice(0, -1))}
+              onLongPress={() => keypad.setInput("")}
+            />
+          </DialPadRow>
+        </View>
       </View>
     </TabScreen>
   );

@@ -23,7 +23,9 @@ export function NumberNotices({
   const user = useUser();
   const { isBlocked, isAllowed, allowNumber } = useNumberLists(caller.dialString);
   const hasUnsentReport = useStore(outbox.store, ({ rows }) =>
-    listRowsOfUser(rows, user?.id ?? null).some((row) => row.number === caller.number && row.request.kind === "report"),
+    listRowsOfUser(rows, user?.id ?? null).some(
+      (row) => row.number === caller.number && row.request.kind === "report",
+    ),
   );
 
   const allowAction = { label: "Always allow", onPress: allowNumber };

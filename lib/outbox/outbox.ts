@@ -95,7 +95,8 @@ export async function loadOutbox({ database, api, session, generateUuid }: Outbo
       await reloadRows();
     },
 
-    removeGuestRows: (number: string) => removeRows(and(eq(outboxRows.number, number), isNull(outboxRows.userId))),
+    removeGuestRows: (number: string) =>
+      removeRows(and(eq(outboxRows.number, number), isNull(outboxRows.userId))),
     removeUserRows: (userId: string) => removeRows(eq(outboxRows.userId, userId)),
   };
 }

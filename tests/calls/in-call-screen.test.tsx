@@ -153,6 +153,15 @@ test("ends the attempt, and logs nothing, when the SIM picker is closed", async 
   expect(await readLogEntries(app.runtime)).toEqual([]);
 });
 
+test("keeps the typed number when the SIM picker is closed", async () => {
+  const app = await renderApp({ prepare: ({ telephony }) => telephony.store.setState({ sims: TWO_SIMS }) });
+  await dialLink(app, MAYA);
+
+  await pressButton("Close");
+
+  expect(app.runtime.keypad.store.getState().input).toBe(MAYA);
+});
+
 test("looks up only the base number of a dial string with a pause and a wait", async () => {
   const app = await renderApp();
 

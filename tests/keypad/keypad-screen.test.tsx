@@ -1,10 +1,12 @@
-import { act, screen } from "@testing-library/react-native";
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
 
+import { MainRoot } from "@/app/roots/main-root";
 import { createSampleContact } from "@/dev/sample-data/contacts";
 
 import { createLogEntry, insertLogEntries } from "../support/call-log";
 import { listRequests, longPressButton, pressButton } from "../support/interactions";
 import { renderApp } from "../support/render-app";
+import { startTestPhone } from "../support/test-phone";
 
 async function typeDigits(digits) {
   for (const digit of digits) await pressButton(digit);
@@ -103,4 +105,37 @@ test("asks before dialing a flagged number", async () => {
   await pressButton("Call anyway");
 
   expect(telephony.history.placedNumbers).toEqual(["2025550173"]);
+});
+
+test("fills the keypad from the link that opens the main root of a running app", async () => {
+  const { runtime, device } = await startTestPhone();
+  device.subscribeToLinks = (listener) => {
+    listener("tel:+12025550143");
+    return () => {};
+  };
+
+  render(<MainRoot getRuntime={async () => runtime} />);
+
+  expect(await screen.findByText("+1 202 555 0143")).toBeVisible();
+});
+
+test.each([
+  { savedNumber: "(202) 555-0143 ext. 12", expected: "2025550143,12" },
+  { savedNumber: "1-202-555-01GD", expected: "12025550143" },
+])("dials the saved number $savedNumber as $expected", async ({ savedNumber, expected }) => {
+  const { telephony } = await renderApp({ contacts: [createSampleContact("Maya", savedNumber)] });
+  await typeDigits("6292");
+
+  await pressButton("Call Maya");
+
+  expect(telephony.history.placedNumbers).toEqual([expected]);
+});
+
+test("shrinks the keys to the height that is left for the Keypad", async () => {
+  await renderApp();
+  const digit = await screen.findByText("5");
+
+  fireEvent(digit, "layout", { nativeEvent: { layout: { height: 420 } } });
+
+  expect(digit).toHaveStyle({ fontSize: 21 });
 });
