@@ -1,5 +1,5 @@
 import { makeZip } from "client-zip";
-import { eq } from "drizzle-orm";
+import { and, eq, gte, type Column } from "drizzle-orm";
 
 import { users, type User } from "../auth/tables";
 import { serializeUser } from "../auth/user";
@@ -19,6 +19,11 @@ const FILE_EXTENSIONS: Record<MediaContentType, string> = {
   "audio/wav": "wav",
 };
 
+/** Selects the user's rows, without those that an earlier holder of a recycled number created. */
+function isCreatedBy(user: User, userIdColumn: Column, timeColumn: Column) {
+  return and(eq(userIdColumn, user.id), gte(timeColumn, user.numberHeldSince));
+}
+
 async function readRecords({ database, getCurrentTime }: Dependencies, user: User) {
   const selectVoiceMessages = () =>
     database
@@ -31,7 +36,10 @@ async function readRecords({ database, getCurrentTime }: Dependencies, user: Use
       })
       .from(voiceMessages)
       .innerJoin(users, eq(users.id, voiceMessages.senderId));
-  const reports = await database.select().from(spamReports).where(eq(spamReports.reporterId, user.id));
+  const reports = await database
+    .select()
+    .from(spamReports)
+    .where(isCreatedBy(user, spamReports.reporterId, spamReports.receivedAt));
 
   return {
     exportedAt: getCurrentTime(),
@@ -46,16 +54,24 @@ async function readRecords({ database, getCurrentTime }: Dependencies, user: Use
       })
       .from(disputes)
       .innerJoin(moderationCases, eq(moderationCases.id, disputes.caseId))
-      .where(eq(disputes.authorId, user.id)),
-    directoryEdits: await database.select().from(directoryEdits).where(eq(directoryEdits.authorId, user.id)),
+      .where(isCreatedBy(user, disputes.authorId, disputes.createdAt)),
+    directoryEdits: await database
+      .select()
+      .from(directoryEdits)
+      .where(isCreatedBy(user, directoryEdits.authorId, directoryEdits.createdAt)),
     moderationDecisions: await database
       .select()
       .from(moderationDecisions)
-      .where(eq(moderationDecisions.moderatorId, user.id)),
-    themes: await listThemes(database, user.id),
-    sentVoiceMessages: await selectVoiceMessages().where(eq(voiceMessages.senderId, user.id)),
+      .where(isCreatedBy(user, moderationDecisions.moderatorId, moderationDecisions.createdAt)),
+    themes: await listThemes(database, user),
+    sentVoiceMessages: await selectVoiceMessages().where(
+      isCreatedBy(user, voiceMessages.senderId, voiceMessages.createdAt),
+    ),
     receivedVoiceMessages: await selectVoiceMessages().where(isInInboxOf(user)),
-    transcriptions: await database.select().from(transcriptions).where(eq(transcriptions.ownerId, user.id)),
+    transcriptions: await database
+      .select()
+      .from(transcriptions)
+      .where(isCreatedBy(user, transcriptions.ownerId, transcriptions.expiresAt)),
   };
 }
 
@@ -65,7 +81,10 @@ async function listFiles({ database }: Dependencies, user: User): Promise<Media[
     .from(voiceMessages)
     .innerJoin(media, eq(media.id, voiceMessages.mediaId))
     .where(isInInboxOf(user));
-  const ownFiles = await database.select().from(media).where(eq(media.ownerId, user.id));
+  const ownFiles = await database
+    .select()
+    .from(media)
+    .where(isCreatedBy(user, media.ownerId, media.createdAt));
   return [...ownFiles, ...receivedFiles.map((row) => row.media).filter((file) => file.ownerId !== user.id)];
 }
 

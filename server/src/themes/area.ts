@@ -19,7 +19,7 @@ const listThemesRoute = defineRoute(
   },
   ({ database }) =>
     async ({ user }) => ({
-      items: (await listThemes(database, user.id)).map(serializeTheme),
+      items: (await listThemes(database, user)).map(serializeTheme),
       nextCursor: null,
     }),
 );
@@ -37,7 +37,7 @@ const saveThemeRoute = defineRoute(
   },
   (dependencies) =>
     async ({ user, params, body }) =>
-      serializeTheme(await saveTheme(dependencies, { id: params.id, ownerId: user.id }, body)),
+      serializeTheme(await saveTheme(dependencies, user, params.id, body)),
 );
 
 const deleteThemeRoute = defineRoute(

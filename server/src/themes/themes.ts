@@ -1,6 +1,6 @@
-import { and, desc, eq } from "drizzle-orm";
+import { and, desc, eq, gte } from "drizzle-orm";
 
-import { users } from "../auth/tables";
+import { users, type User } from "../auth/tables";
 import type { QueryExecutor } from "../database/connection";
 import type { Dependencies } from "../dependencies";
 import { ProblemError } from "../http/problem";
@@ -12,24 +12,27 @@ import { themes, type Theme } from "./tables";
 
 const MAX_THEME_COUNT = 30;
 
-export function listThemes(executor: QueryExecutor, ownerId: string): Promise<Theme[]> {
+/** A later holder of a recycled number must not see the photos of an earlier one. */
+export function listThemes(executor: QueryExecutor, owner: User): Promise<Theme[]> {
   return executor
     .select()
     .from(themes)
-    .where(eq(themes.ownerId, ownerId))
+    .where(and(eq(themes.ownerId, owner.id), gte(themes.createdAt, owner.numberHeldSince)))
     .orderBy(desc(themes.createdAt), themes.id);
 }
 
 /** Creates the theme `id`, or replaces it. A background that it no longer uses is deleted. */
 export function saveTheme(
   { database, mediaStore, getCurrentTime }: Dependencies,
-  { id, ownerId }: Pick<Theme, "id" | "ownerId">,
+  owner: User,
+  id: string,
   input: ThemeInput,
 ): Promise<Theme> {
+  const ownerId = owner.id;
   return database.transaction(async (transaction) => {
     // The lock makes one user's concurrent requests check the limit in turn.
     await transaction.select().from(users).where(eq(users.id, ownerId)).for("no key update");
-    const ownThemes = await listThemes(transaction, ownerId);
+    const ownThemes = await listThemes(transaction, owner);
     const previous = ownThemes.find((theme) => theme.id === id);
     if (!previous && ownThemes.length >= MAX_THEME_COUNT) {
       throw new ProblemError(409, "too_many_themes", `A user can have at most ${MAX_THEME_COUNT} themes`);

@@ -1,6 +1,8 @@
+import { addDays } from "date-fns";
 import { strFromU8, unzipSync } from "fflate";
 import { expect, test } from "vitest";
 
+import { users } from "../../src/auth/tables";
 import { SPAM_NUMBER, startServerWithActiveUser, USER_TEXT } from "./support";
 
 async function downloadExport(user) {
@@ -47,4 +49,14 @@ test("holds nothing that another user wrote", async () => {
   const { friend } = await startServerWithActiveUser();
 
   expect(JSON.stringify((await downloadExport(friend)).records)).not.toContain(USER_TEXT);
+});
+
+test("holds nothing from an earlier holder of a recycled number", async () => {
+  const { user, database, dependencies } = await startServerWithActiveUser();
+  await database.update(users).set({ numberHeldSince: addDays(dependencies.getCurrentTime(), 1) });
+
+  const { records, files } = await downloadExport(user);
+
+  expect(Object.values(records).filter(Array.isArray).flat()).toEqual([]);
+  expect(files).toEqual({});
 });

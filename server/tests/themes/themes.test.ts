@@ -1,5 +1,7 @@
+import { addDays } from "date-fns";
 import { describe, expect, test } from "vitest";
 
+import { users } from "../../src/auth/tables";
 import { startMediaServer, uploadAudio } from "../media/support";
 import { createBackground, createTheme, putTheme, uploadBackground } from "./support";
 
@@ -20,6 +22,15 @@ test("lists a saved theme with a background that its owner can read", async () =
 
   expect(theme).toMatchObject({ name: "Lake", ownerId: user.id, builtIn: false, scrimOpacity: 0.3 });
   await user.client.get(theme.backgroundUrl).expect(200).expect("Content-Type", "image/jpeg");
+});
+
+test("hides the themes of a recycled number's earlier holder", async () => {
+  const { user, database, dependencies } = await startWithUser();
+  await createTheme(user);
+
+  await database.update(users).set({ numberHeldSince: addDays(dependencies.getCurrentTime(), 1) });
+
+  expect(await listThemes(user)).toEqual([]);
 });
 
 test("refuses a guest", async () => {
