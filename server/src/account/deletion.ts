@@ -5,6 +5,7 @@ import type { Database } from "../database/connection";
 import { sessionEndedEvent } from "../events/contracts";
 import { publishEvent } from "../events/publish";
 import { enqueueMediaRemoval } from "../media/removal";
+import { deleteEmptyCases, lockSubject } from "../moderation/cases";
 import { spamReports } from "../reputation/tables";
 import { endCall } from "../video/call-service";
 import { matchParticipant } from "../video/queries";
@@ -17,11 +18,15 @@ export async function deleteAccount(database: Database, user: User): Promise<voi
   for (const call of calls) await endCall(database, call.id, user, "hung_up");
 
   await database.transaction(async (transaction) => {
+    // Edits and disputes lock their subject before the user, so the same order cannot deadlock with them.
+    await lockSubject(transaction, user.authSubject);
     // The lock makes a concurrent request finish first, or fail, so that it cannot add a note afterwards.
     await transaction.select().from(users).where(eq(users.id, user.id)).for("update");
     await transaction.update(spamReports).set({ note: null }).where(eq(spamReports.reporterId, user.id));
     await deleteReceivedMessages(transaction, user);
     await transaction.delete(users).where(eq(users.id, user.id));
+    // A dispute or a new listing of the user's own number leaves a case that holds the number.
+    await deleteEmptyCases(transaction, user.authSubject);
     await enqueueMediaRemoval(transaction);
     await publishEvent(transaction, `user:${user.id}`, sessionEndedEvent, {});
   });

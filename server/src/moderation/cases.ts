@@ -1,8 +1,8 @@
-import { and, eq, sql } from "drizzle-orm";
+import { and, eq, inArray, notExists, sql } from "drizzle-orm";
 
 import type { QueryExecutor } from "../database/connection";
 import { getOnlyRow } from "../database/rows";
-import { directoryEdits, moderationCases, type ModerationCase } from "./tables";
+import { directoryEdits, disputes, moderationCases, type ModerationCase } from "./tables";
 
 const SUBJECT_LOCK_NAMESPACE = 2;
 
@@ -42,4 +42,21 @@ export async function closeCase(
 ): Promise<void> {
   await transaction.update(moderationCases).set(outcome).where(eq(moderationCases.id, caseId));
   await transaction.update(directoryEdits).set(outcome).where(eq(directoryEdits.caseId, caseId));
+}
+
+/** Deletes the pending edit and dispute cases of the locked `subject` that no longer have an author. */
+export async function deleteEmptyCases(transaction: QueryExecutor, subject: string): Promise<void> {
+  await transaction
+    .delete(moderationCases)
+    .where(
+      and(
+        eq(moderationCases.subject, subject),
+        inArray(moderationCases.kind, ["edit", "dispute"]),
+        eq(moderationCases.status, "pending"),
+        notExists(
+          transaction.select().from(directoryEdits).where(eq(directoryEdits.caseId, moderationCases.id)),
+        ),
+        notExists(transaction.select().from(disputes).where(eq(disputes.caseId, moderationCases.id))),
+      ),
+    );
 }

@@ -2,6 +2,7 @@ import { once } from "node:events";
 
 import { expect, test } from "vitest";
 
+import { startTestServer } from "../support/test-server";
 import { SPAM_NUMBER, startServerWithActiveUser, USER_TEXT } from "./support";
 
 /** Returns the tables, of any schema, with a row whose text contains one of `values`. */
@@ -90,4 +91,15 @@ test("a new account with the same number does not count twice", async () => {
   await newUser.client.post("/reports").send({ number: SPAM_NUMBER, category: "scam" }).expect(201);
 
   expect((await guest.get(`/reputation/${SPAM_NUMBER}`)).body).toMatchObject({ reportCount: 1, score: 30 });
+});
+
+test("a pending listing of the deleted user's own number leaves no row with the number", async () => {
+  const { database, createUser } = await startTestServer();
+  const user = await createUser({ authSubject: "+14155550163" });
+  const proposed = { name: "Pier Cafe", number: user.authSubject, category: "cafe", lat: 37.8, lon: -122.4 };
+  await user.client.post("/directory-edits").send({ proposed }).expect(201);
+
+  await user.client.delete("/me").expect(204);
+
+  expect(await listTablesContaining(database, ["4155550163"])).toEqual([]);
 });
