@@ -29,6 +29,7 @@ describe("matching", () => {
     "Straße Bäckerei",
     "서울식당",
     { name: "Bright Smiles", category: "dentist", number: "+16285550188" },
+    { name: "Northgate", category: "fuel" },
   ];
 
   test.each([
@@ -46,6 +47,7 @@ describe("matching", () => {
     { q: "kitchn", expected: ["Maya's Kitchen"] },
     { q: "mayas ktichen", expected: ["Maya's Kitchen"] },
     { q: "dentist", expected: ["Bright Smiles"] },
+    { q: "gas station", expected: ["Northgate"] },
     { q: "dentsit", expected: ["Bright Smiles"] },
     { q: "(628) 555", expected: ["Bright Smiles"] },
     { q: "+1 628 555 0188", expected: ["Bright Smiles"] },

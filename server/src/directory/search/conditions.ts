@@ -51,8 +51,11 @@ export function splitQuery(query: string): string[] {
 function buildNameConditions(query: string): MatchConditions {
   const words = splitQuery(query);
   if (words.length === 0) return { any: sql`false`, preferredTiers: [] };
+  const hasEveryWord = joinConditions(words.map(matchWord), "and");
+  // A phrase such as "gas station" names a category, although its words alone do not.
+  const category = words.length > 1 ? findKnownCategory(words.join("_")) : undefined;
   return {
-    any: joinConditions(words.map(matchWord), "and"),
+    any: category ? joinConditions([hasEveryWord, sql`category = ${category}`], "or") : hasEveryWord,
     preferredTiers: [
       {
         condition: sql`search_name like ${`${escapeLikePattern(buildSearchName(query))}%`}`,
