@@ -87,6 +87,7 @@ CREATE TABLE "moderation_cases" (
 	"subject" text NOT NULL,
 	"business_id" uuid,
 	"previous_values" jsonb,
+	"imported_fields" text[] DEFAULT '{}' NOT NULL,
 	"status" "case_status" DEFAULT 'pending' NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL
 );

@@ -70,6 +70,16 @@ export async function updateBusiness(
   return updatedBusiness;
 }
 
+/** Lets imports update `fields` of the locked `business` again. */
+export async function unprotectFields(
+  transaction: QueryExecutor,
+  business: Business,
+  fields: EditableField[],
+) {
+  const editedFields = business.editedFields.filter((field) => !fields.includes(field));
+  await transaction.update(businesses).set({ editedFields }).where(eq(businesses.id, business.id));
+}
+
 export async function removeBusiness(transaction: QueryExecutor, business: Business): Promise<void> {
   await transaction.delete(businesses).where(eq(businesses.id, business.id));
   for (const topic of listTopics(business)) {

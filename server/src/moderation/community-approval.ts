@@ -14,14 +14,17 @@ interface Approval {
   proposal: Proposal;
 }
 
+interface Review {
+  caseId: string;
+  businessId: string;
+  previousValues: BusinessChange | null;
+  importedFields?: EditableField[];
+}
+
 /** A business has at most one pending review, which keeps the oldest value of each field. */
 async function openReview(
   transaction: QueryExecutor,
-  {
-    caseId,
-    businessId,
-    previousValues,
-  }: { caseId: string; businessId: string; previousValues: BusinessChange | null },
+  { caseId, businessId, previousValues, importedFields = [] }: Review,
   now: Date,
 ) {
   const key = { kind: "review", subject: businessId } as const;
@@ -30,7 +33,10 @@ async function openReview(
     (await openCase(transaction, { ...key, businessId, previousValues, createdAt: now }));
   await transaction
     .update(moderationCases)
-    .set({ previousValues: review.previousValues && { ...previousValues, ...review.previousValues } })
+    .set({
+      previousValues: review.previousValues && { ...previousValues, ...review.previousValues },
+      importedFields: [...review.importedFields, ...importedFields],
+    })
     .where(eq(moderationCases.id, review.id));
   await transaction
     .update(directoryEdits)
@@ -59,7 +65,9 @@ export async function applyCommunityApproval(
   await updateBusiness(transaction, business, change, now);
   await closeCase(transaction, caseId, { status: "approved" });
   if (changesIdentity) {
-    const previousValues = pickFields(business, Object.keys(change) as EditableField[]);
-    await openReview(transaction, { caseId, businessId: business.id, previousValues }, now);
+    const changedFields = Object.keys(change) as EditableField[];
+    const previousValues = pickFields(business, changedFields);
+    const importedFields = changedFields.filter((field) => !business.editedFields.includes(field));
+    await openReview(transaction, { caseId, businessId: business.id, previousValues, importedFields }, now);
   }
 }

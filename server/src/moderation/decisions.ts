@@ -5,11 +5,18 @@ import type { QueryExecutor } from "../database/connection";
 import { getOnlyRow } from "../database/rows";
 import type { Dependencies } from "../dependencies";
 import { serializeBusiness } from "../directory/schemas";
-import { createBusiness, lockBusiness, removeBusiness, updateBusiness } from "../directory/store";
+import {
+  createBusiness,
+  lockBusiness,
+  removeBusiness,
+  unprotectFields,
+  updateBusiness,
+} from "../directory/store";
 import type { Business } from "../directory/tables";
 import { ProblemError } from "../http/problem";
 import { changeReportStatus, recomputeReputation } from "../reputation/recompute";
 import { closeCase, lockSubject } from "./cases";
+import { rejectDuplicateListing } from "./edits";
 import { parseNewListing } from "./proposals";
 import { directoryEdits, moderationCases, moderationDecisions, type ModerationCase } from "./tables";
 
@@ -58,17 +65,23 @@ const decideEdit: CaseHandler = async (transaction, { id, businessId }, isApprov
 
   const business = businessId ? await lockBusiness(transaction, businessId) : undefined;
   if (!isApproved) return describeListings(business, business);
-  const changedBusiness = business
-    ? await updateBusiness(transaction, business, firstEdit.proposed, now)
-    : await createBusiness(transaction, parseNewListing(firstEdit.proposed), now);
-  return describeListings(business, changedBusiness);
+  if (business)
+    return describeListings(business, await updateBusiness(transaction, business, firstEdit.proposed, now));
+
+  // Another suggestion or an import can have added the business since this edit was made.
+  const listing = parseNewListing(firstEdit.proposed);
+  await rejectDuplicateListing(transaction, listing);
+  return describeListings(undefined, await createBusiness(transaction, listing, now));
 };
 
-const decideReview: CaseHandler = async (transaction, { subject, previousValues }, isApproved, now) => {
+const decideReview: CaseHandler = async (transaction, review, isApproved, now) => {
+  const { subject, previousValues, importedFields } = review;
   const business = await lockBusiness(transaction, subject);
   if (isApproved) return describeListings(business, business);
   if (previousValues) {
-    return describeListings(business, await updateBusiness(transaction, business, previousValues, now));
+    const restoredBusiness = await updateBusiness(transaction, business, previousValues, now);
+    await unprotectFields(transaction, restoredBusiness, importedFields);
+    return describeListings(business, restoredBusiness);
   }
 
   const pendingCases = await transaction

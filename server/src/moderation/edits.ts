@@ -31,7 +31,7 @@ async function listPendingEdits(transaction: QueryExecutor, subject: string): Pr
   return rows.map((row) => row.edit);
 }
 
-async function rejectDuplicateListing(transaction: QueryExecutor, listing: Listing): Promise<void> {
+export async function rejectDuplicateListing(transaction: QueryExecutor, listing: Listing): Promise<void> {
   const identifyListing = ({ name, lat, lon }: Listing) => ({ name, lat, lon });
   const candidates = await transaction.select().from(businesses).where(eq(businesses.number, listing.number));
   const duplicate = candidates.find((candidate) =>

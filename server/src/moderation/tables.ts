@@ -4,7 +4,7 @@ import { index, jsonb, pgEnum, pgTable, text, uniqueIndex, uuid } from "drizzle-
 import { users } from "../auth/tables";
 import { defineTimestamp } from "../database/columns";
 import type { BusinessChange } from "../directory/store";
-import { businesses, type Listing } from "../directory/tables";
+import { businesses, type EditableField, type Listing } from "../directory/tables";
 
 export const caseStatus = pgEnum("case_status", ["pending", "approved", "rejected"]);
 
@@ -22,6 +22,8 @@ export const moderationCases = pgTable(
     businessId: uuid("business_id").references(() => businesses.id, { onDelete: "set null" }),
     /** What rejecting a review restores. Null for the review of a new listing, which is removed instead. */
     previousValues: jsonb("previous_values").$type<BusinessChange>(),
+    /** The fields of `previousValues` that nobody had edited. Rejecting the review lets imports update them again. */
+    importedFields: text("imported_fields").array().$type<EditableField[]>().notNull().default([]),
     status: caseStatus("status").notNull().default("pending"),
     createdAt: defineTimestamp("created_at").notNull(),
   },

@@ -2,7 +2,9 @@ import { randomUUID } from "node:crypto";
 
 import { expect, test } from "vitest";
 
+import { importListings } from "../../dev/directory/import-listings";
 import { setUserRole } from "../../src/moderation/roles";
+import { DEFAULT_LISTING } from "../directory/support";
 import { NEW_LISTING, startModerationServer } from "./support";
 
 test.each([
@@ -69,6 +71,16 @@ test("restores the original verified listing when a review of two changes is rej
   expect(await readBusiness()).toEqual({ ...business, updatedAt: expect.any(String) });
 });
 
+test("lets an import update a field again after the users' change of it is rejected", async () => {
+  const { proposeThreeTimes, decideFirstItem, readBusiness, dependencies } = await startModerationServer();
+  await proposeThreeTimes({ name: "Bay Dental" });
+  await decideFirstItem("reject");
+
+  await importListings(dependencies, [{ ...DEFAULT_LISTING, name: "Harbor Dental Care", verified: true }]);
+
+  expect(await readBusiness()).toMatchObject({ name: "Harbor Dental Care", verified: true });
+});
+
 test("removes a listing that users added, with its pending edits, when its review is rejected", async () => {
   const { proposeThreeTimes, proposeEdit, decideFirstItem, searchBusinesses, readQueue } =
     await startModerationServer();
@@ -118,4 +130,16 @@ test("pages through the queue, oldest first", async () => {
     .query({ cursor: firstPage.nextCursor });
 
   expect([...firstPage.items, ...secondPage.items].map((item) => item.after.address)).toEqual(addresses);
+});
+
+test("refuses to approve a new listing that another approval has already added", async () => {
+  const { proposeEdit, decideFirstItem, readQueue, moderator } = await startModerationServer();
+  await proposeEdit(NEW_LISTING, { businessId: null });
+  await proposeEdit({ ...NEW_LISTING, category: "bakery" }, { businessId: null });
+  await decideFirstItem("approve");
+  const [{ id }] = await readQueue();
+
+  const { body } = await moderator.client.post(`/moderation/${id}`).send({ decision: "approve" });
+
+  expect(body).toMatchObject({ status: 409, code: "business_exists" });
 });
