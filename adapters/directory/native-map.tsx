@@ -1,4 +1,4 @@
-import { useEffect, useRef } from "react";
+import { useEffect, useRef, useState } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 import MapView, { Marker, Polyline, UrlTile, type Region } from "react-native-maps";
 
@@ -29,13 +29,15 @@ export function NativeMap({
   const mapRef = useRef<MapView>(null);
   const reportedCamera = useRef<MapCamera>(null);
   const isMovedByUser = useRef(false);
+  const [isMapReady, setIsMapReady] = useState(false);
   const isInteractive = onCameraChange !== undefined;
 
   useEffect(() => {
-    if (camera === reportedCamera.current) return;
+    // Android drops a camera move that is requested before the map is ready.
+    if (!isMapReady || camera === reportedCamera.current) return;
     isMovedByUser.current = false;
     mapRef.current?.animateToRegion(convertToRegion(camera, size), CAMERA_ANIMATION_MS);
-  }, [camera, size]);
+  }, [camera, size, isMapReady]);
 
   // Apple Maps does not say whether a gesture moved the map, so a touch marks the next move as the user's.
   function handleRegionChange(region: Region) {
@@ -57,6 +59,7 @@ export function NativeMap({
       pitchEnabled={false}
       toolbarEnabled={false}
       moveOnMarkerPress={false}
+      onMapReady={() => setIsMapReady(true)}
       onTouchStart={() => (isMovedByUser.current = true)}
       onPanDrag={() => (isMovedByUser.current = true)}
       onRegionChangeComplete={handleRegionChange}
