@@ -10,16 +10,22 @@ function getPlaybackState(status: AudioStatus): PlaybackStatus["state"] {
   return status.isBuffering ? "loading" : "paused";
 }
 
+/** The mode is shared with recordings and voice messages, which change it. Lock screen controls need "doNotMix". */
+function applyAudioMode(): void {
+  runInBackground(
+    setAudioModeAsync({
+      playsInSilentMode: true,
+      shouldPlayInBackground: true,
+      interruptionMode: "doNotMix",
+      shouldRouteThroughEarpiece: false,
+      allowsRecording: false,
+    }),
+  );
+}
+
 export const musicPlayer: MusicPlayer = {
   startPlayback({ url, title, source, imageUrl }, onStatus) {
-    // Lock screen controls require the "doNotMix" mode.
-    runInBackground(
-      setAudioModeAsync({
-        playsInSilentMode: true,
-        shouldPlayInBackground: true,
-        interruptionMode: "doNotMix",
-      }),
-    );
+    applyAudioMode();
     const player = createAudioPlayer({ uri: url });
     const subscription = player.addListener("playbackStatusUpdate", (status) =>
       onStatus({
@@ -32,7 +38,10 @@ export const musicPlayer: MusicPlayer = {
     player.play();
 
     return {
-      play: () => player.play(),
+      play() {
+        applyAudioMode();
+        player.play();
+      },
       pause: () => player.pause(),
       seekTo: (positionSec) => player.seekTo(positionSec),
       release() {
