@@ -1,9 +1,11 @@
 import { useQuery } from "@tanstack/react-query";
 
 import { usePermission } from "@/hooks/use-permission";
+import { useRefetchOnFocus } from "@/hooks/use-refetch-on-focus";
 import { useRuntime } from "@/lib/runtime/context";
 import type { LocationService, Position } from "@/lib/services/location";
 
+const POSITION_QUERY_KEY = "directory-position";
 const POSITION_TIMEOUT_MS = 8_000;
 const POSITION_STALE_TIME_MS = 15_000;
 
@@ -25,14 +27,16 @@ export function usePosition() {
   const { location } = useRuntime().services;
   const permission = usePermission("location");
   const query = useQuery({
-    queryKey: ["directory-position"],
+    queryKey: [POSITION_QUERY_KEY],
     queryFn: () => readPosition(location),
     enabled: permission.isGranted,
     staleTime: POSITION_STALE_TIME_MS,
     retry: false,
   });
+  useRefetchOnFocus(POSITION_QUERY_KEY, POSITION_STALE_TIME_MS);
   return {
-    position: permission.isGranted ? query.data : undefined,
+    // After a failed read, `query.data` is an earlier position, which can be far away.
+    position: permission.isGranted && !query.isError ? query.data : undefined,
     isLocating: permission.isGranted && query.isPending,
     permission,
     refreshPosition: () => void (permission.isGranted && query.refetch()),

@@ -47,6 +47,34 @@ test("falls back to relevance when the phone cannot find its position", async ()
   expect(await screen.findByText(DENTIST.name)).toBeVisible();
 });
 
+describe("when the app resumes an hour later", () => {
+  async function resumeLater(changeLocation) {
+    const phone = await renderDirectory({ tab: "Directory" });
+    await screen.findByText("Nearest first");
+    changeLocation(phone.location);
+    jest.spyOn(Date, "now").mockReturnValue(Date.now() + 3_600_000);
+    act(() => phone.device.simulateResume());
+    return phone;
+  }
+  afterEach(() => jest.restoreAllMocks());
+
+  test("searches from the new position", async () => {
+    const { listRequests } = await resumeLater((location) =>
+      location.setPosition({ lat: 37.5, lon: -122.2 }),
+    );
+
+    await waitFor(() => expect(listRequests("GET /businesses").at(-1).query.lat).toBe("37.5000"));
+  });
+
+  test("does not sort by the old position if the new one cannot be found", async () => {
+    await resumeLater((location) =>
+      jest.spyOn(location, "getPosition").mockRejectedValue(new Error("No fix")),
+    );
+
+    expect(await screen.findByText(/Can’t find your location/)).toBeVisible();
+  });
+});
+
 test("filters by every category of the chosen group", async () => {
   const { listRequests } = await renderDirectory({ tab: "Directory" });
 
