@@ -52,18 +52,18 @@ export function AboutScreen({ navigation }: RouteProps<"About">) {
           <CardRow
             icon="travel-explore"
             title="Used once, not kept"
-            subtitle="An unknown caller’s number, the numbers you open, directory searches, your location for distances and weather, and recordings sent for a transcript."
+            subtitle="An unknown caller’s number, the numbers you open, directory searches, digits you type on the keypad, your location for distances, directions and weather, and recordings sent for a transcript."
           />
           <CardRow
             icon="cloud-done"
             title="Kept in your account"
-            subtitle="Your number and name, spam reports, directory edits, themes and voice messages. Export or delete them from your profile."
+            subtitle="Your number and name, spam reports and disputes, directory edits, themes and voice messages. Export or delete them from your profile."
           />
           <CardRow
             icon="public"
             tone="warning"
-            title="Seen by publishers"
-            subtitle="Pictures, music and articles in Today load from their publishers, who see your internet address."
+            title="Seen by others"
+            subtitle="Pictures, music and articles in Today load from their publishers, who see your internet address. The other person in a video call may see it too."
           />
           <CardRow
             icon="block"

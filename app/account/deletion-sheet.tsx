@@ -53,7 +53,7 @@ export function DeletionSheet({ onClose, onDeleted }: { onClose(): void; onDelet
         icon="smartphone"
         tone="success"
         title="Stays on this phone"
-        subtitle="Contacts, call history, recordings and blocked numbers."
+        subtitle="Contacts, call history, recordings, blocked numbers and the spam labels you set."
       />
     </Sheet>
   );
