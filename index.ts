@@ -12,6 +12,7 @@ import { createRecordingsAdapters } from "@/adapters/recordings";
 import { createSystemAdapters } from "@/adapters/system";
 import { createTodayAdapters } from "@/adapters/today";
 import { createVideoAdapters } from "@/adapters/video";
+import { CallWindow, MainWindow } from "@/app/roots/activity-windows";
 import { CallRoot } from "@/app/roots/call-root";
 import { MainRoot } from "@/app/roots/main-root";
 import { SingleWindowRoot } from "@/app/roots/single-window-root";
@@ -38,11 +39,11 @@ runInBackground(getRuntime());
 function MainApp() {
   return overlay
     ? createElement(SingleWindowRoot, { getRuntime, overlay })
-    : createElement(MainRoot, { getRuntime });
+    : createElement(MainWindow, null, createElement(MainRoot, { getRuntime }));
 }
 
 function CallApp() {
-  return createElement(CallRoot, { getRuntime });
+  return createElement(CallWindow, null, createElement(CallRoot, { getRuntime }));
 }
 
 registerRootComponent(MainApp);
