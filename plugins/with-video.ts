@@ -1,12 +1,13 @@
 import withWebRtc from "@config-plugins/react-native-webrtc";
-import { AndroidConfig, type ConfigPlugin } from "expo/config-plugins";
+import { AndroidConfig, withPlugins, type ConfigPlugin } from "expo/config-plugins";
 
-export const withVideo: ConfigPlugin = (config) => {
-  const configWithWebRtc = withWebRtc(config, {
-    cameraPermission: "Ringwell uses the camera for your video calls.",
-  });
-  // The WebRTC plugin asks to draw over other apps, which Ringwell never does.
-  return AndroidConfig.Permissions.withBlockedPermissions(configWithWebRtc, [
-    "android.permission.SYSTEM_ALERT_WINDOW",
+const cameraPermission = "Ringwell uses the camera for your video calls.";
+
+export const withVideo: ConfigPlugin = (config) =>
+  withPlugins(config, [
+    [withWebRtc, { cameraPermission }],
+    // The scanner links Google's ML Kit. Android leaves it out only if package.json builds expo-camera from source.
+    ["expo-camera", { cameraPermission, barcodeScannerEnabled: false }],
+    // The WebRTC plugin asks to draw over other apps, which Ringwell never does.
+    [AndroidConfig.Permissions.withBlockedPermissions, ["android.permission.SYSTEM_ALERT_WINDOW"]],
   ]);
-};

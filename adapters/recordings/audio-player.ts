@@ -26,7 +26,9 @@ export function createPhoneAudioPlayer(): AudioPlayer {
   return {
     async loadAudio(fileUri, onStatus) {
       await applyAudioMode();
-      const player = createAudioPlayer({ uri: fileUri }, { updateInterval: STATUS_INTERVAL_MS });
+      // On iOS, a pause would otherwise deactivate the audio session, and with it the audio of a call.
+      const options = { updateInterval: STATUS_INTERVAL_MS, keepAudioSessionActive: true };
+      const player = createAudioPlayer({ uri: fileUri }, options);
       const subscription = player.addListener("playbackStatusUpdate", (status) => {
         if (status.isBuffering && !status.error) return;
         onStatus({ state: getPlayerState(status), positionSec: status.currentTime });

@@ -26,7 +26,8 @@ function applyAudioMode(): void {
 export const musicPlayer: MusicPlayer = {
   startPlayback({ url, title, source, imageUrl }, onStatus) {
     applyAudioMode();
-    const player = createAudioPlayer({ uri: url });
+    // On iOS, a pause would otherwise deactivate the audio session, and with it the audio of a call.
+    const player = createAudioPlayer({ uri: url }, { keepAudioSessionActive: true });
     const subscription = player.addListener("playbackStatusUpdate", (status) =>
       onStatus({
         state: getPlaybackState(status),
