@@ -13,6 +13,8 @@ import { TRANSPORT_LABELS } from "@/lib/calls/status";
 import { SPAM_CATEGORY_DETAILS } from "@/lib/reputation/categories";
 import { formatCount, formatDuration, formatTime, joinDetails } from "@/lib/text/format";
 
+import { StoppedCallAction } from "./stopped-call-action";
+
 const ACCESSIBILITY_ACTIONS = [{ name: "delete", label: "Delete" }];
 
 function describeEntry(entry: CallLogEntry, caller: Caller, simLabel: string | undefined): string {
@@ -83,6 +85,10 @@ export function RecentsRow({
         caller={caller}
         {...(isSelected && { leading: <Icon name="check-circle" size={44} color="primary" /> })}
         {...(!canCall && { action: <View className="w-12" /> })}
+        {...(canCall &&
+          getStoppingRule(entry) && {
+            action: <StoppedCallAction caller={caller} onCall={() => onCall(group, caller)} />,
+          })}
         titleSuffix={
           <>
             {entryIds.length > 1 && <Text color="muted">({entryIds.length})</Text>}

@@ -4,6 +4,7 @@ import { readData } from "@/lib/api/client";
 import { UserFacingError } from "@/lib/api/error-message";
 import { runInBackground } from "@/lib/runtime/background";
 import type { Core } from "@/lib/runtime/core";
+import { signOutDeletedAccount } from "@/lib/session/deleted-account";
 
 const MAX_DISPLAY_NAME_LENGTH = 50;
 const EXPORT_FILE_NAME = "ringwell-data.zip";
@@ -44,7 +45,7 @@ export function startExportCleanup({ services, session, addCleanup }: Core): voi
   );
 }
 
-export async function deleteAccount({ api, session }: Core): Promise<void> {
-  await api.DELETE("/me");
-  await session.signOut();
+export async function deleteAccount(core: Core): Promise<void> {
+  await core.api.DELETE("/me");
+  await signOutDeletedAccount(core);
 }

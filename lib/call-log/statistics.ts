@@ -7,7 +7,7 @@ import { useRuntime } from "@/lib/runtime/context";
 import { CALL_LOG_QUERY_KEY } from "./call-log";
 import { callLogEntries as entries } from "./tables";
 
-export const CHART_WEEK_COUNT = 8;
+const CHART_WEEK_COUNT = 8;
 
 /** Counts the calls that were blocked, or silenced and not answered. Index 0 is the last 7 days. */
 export function useStoppedCallCounts() {

@@ -16,7 +16,7 @@ export const DENTIST = {
 };
 
 /** From the fake phone's position, 200 m north and then 200 m west. */
-export const DIRECTIONS = {
+const DIRECTIONS = {
   distanceM: 400,
   durationS: 300,
   polyline: encode([

@@ -85,6 +85,17 @@ test.each([
   expect(await screen.findByText(expected)).toBeVisible();
 });
 
+test("offers Always allow on a stopped call's row", async () => {
+  const { runtime } = await renderRecents([
+    { direction: "rejected", screeningAction: "block", screeningReason: "blockedPrefix" },
+  ]);
+
+  await pressButton("Always allow (202) 555-0143");
+  await pressButton("Always allow");
+
+  await waitFor(() => expect(runtime.lists.store.getState().allowedNumbers).toContain("+12025550143"));
+});
+
 test("shows the SIM of a call, and nothing for a removed SIM", async () => {
   const sims = [
     { id: "sim-1", label: "Personal" },

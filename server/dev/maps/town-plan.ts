@@ -27,7 +27,7 @@ export const SOUTH_ROW = -9;
 export const NORTH_ROW = 9;
 
 /** From west to east. */
-export const COLUMN_NAMES = [
+const COLUMN_NAMES = [
   ...["Ridge Road", "Larch Avenue", "Quarry Avenue", "Juniper Avenue", "College Avenue", "Linden Avenue"],
   ...["Founders Avenue", "Cooper Avenue", "Chapel Avenue", "Foundry Avenue", "Harbor Avenue", "Spear Street"],
   ...["Front Street", "Shoreline Drive"],

@@ -5,7 +5,7 @@ import { createDirectoryStore } from "../../src/media/directory-store";
 import type { MediaGateways } from "../../src/media/gateways";
 
 /** Each database has its own directory, since the files belong to its rows. */
-export function getDevMediaDirectory({ databaseUrl }: Pick<Config, "databaseUrl">): string {
+function getDevMediaDirectory({ databaseUrl }: Pick<Config, "databaseUrl">): string {
   return fileURLToPath(new URL(`../../.cache/media${new URL(databaseUrl).pathname}`, import.meta.url));
 }
 

@@ -7,7 +7,7 @@ import { onTestFinished } from "vitest";
 import { importComplaints } from "../../src/complaints/import-complaints";
 import { createImportReporter } from "../../src/imports/reporter";
 
-export async function writeCsvFile(content) {
+async function writeCsvFile(content) {
   const directory = await mkdtemp(join(tmpdir(), "ringwell-csv-"));
   onTestFinished(() => rm(directory, { recursive: true }));
   const path = join(directory, "complaints.csv");

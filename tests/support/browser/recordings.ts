@@ -7,7 +7,7 @@ export const MAYA_NUMBER = "+14155550142";
 /** `openPhone` options that let a test skip through a call with `page.clock`. */
 export const WITH_CLOCK = { preparePage: (page) => page.clock.install() };
 
-export function saveRecordingSettings(phone, settings) {
+function saveRecordingSettings(phone, settings) {
   return phone.evaluateOnPhone(({ runtime }, changes) => runtime.recordings.settings.save(changes), settings);
 }
 
