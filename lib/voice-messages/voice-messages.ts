@@ -12,6 +12,8 @@ import { evaluateCall, type ScreeningRules } from "@/lib/screening/evaluate-call
 import type { UploadOptions } from "@/lib/services/file-uploader";
 import { createEmitter } from "@/lib/services/subscription";
 
+import { watchArrivals } from "./arrivals";
+
 export type VoiceMessage = Schemas["VoiceMessage"];
 
 /** A tap on a notification opens the app with this link. */
@@ -23,7 +25,7 @@ const QUERY_KEY = [ACCOUNT_QUERY_KEY, "voice-messages"];
 const EXTENSIONS_BY_CONTENT_TYPE: Record<string, string> = { "audio/mp4": "m4a", "audio/wav": "wav" };
 
 export function startVoiceMessages(core: Core, media: MediaClient) {
-  const { api, queryClient, push, session, addressBook, reputations, services } = core;
+  const { api, queryClient, session, addressBook, reputations, services } = core;
   const { audioFiles, messageNotifier, config } = services;
   const alerts = createEmitter<string>();
   const clipUrisById = new Map<string, string>();
@@ -59,12 +61,12 @@ export function startVoiceMessages(core: Core, media: MediaClient) {
     if (uri) await audioFiles.deleteFile(uri);
   }
 
+  watchArrivals(core, (message) => {
+    void invalidateQueries();
+    if (!isSenderBlocked(message.senderNumber, core.rules.getState())) raiseAlert(message);
+  });
+
   core.addCleanup(
-    push.onMessage((event) => {
-      if (event.type !== "voice-message.received") return;
-      void invalidateQueries();
-      if (!isSenderBlocked(event.data.senderNumber, core.rules.getState())) raiseAlert(event.data);
-    }),
     session.store.subscribe(({ user }, previous) => {
       if (user?.id === previous.user?.id) return;
       mediaIdsByFileUri.clear();
