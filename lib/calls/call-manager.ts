@@ -115,5 +115,3 @@ export function createCallManager(
     },
   };
 }
-
-export type CallManager = ReturnType<typeof createCallManager>;

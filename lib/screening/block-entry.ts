@@ -7,7 +7,7 @@ const TYPED_NUMBER_PATTERN = /^\+?[\d\s().-]+$/;
 const SHORT_CODE_PATTERN = /^\d{3,6}$/;
 
 /** The E.164 form of a prefix as people type it: "900" and "1-900" both give "+1900" in the US. */
-export function normalizePrefix(text: string, homeRegion: CountryCode): string | null {
+function normalizePrefix(text: string, homeRegion: CountryCode): string | null {
   if (!TYPED_NUMBER_PATTERN.test(text)) return null;
   const formatter = new AsYouType(homeRegion);
   formatter.input(text.replace(/[^\d+]/g, ""));

@@ -81,5 +81,3 @@ export function createScreener({
     },
   };
 }
-
-export type Screener = ReturnType<typeof createScreener>;

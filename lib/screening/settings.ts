@@ -3,7 +3,7 @@ import { z } from "zod";
 import type { KeyValueStorage } from "@/lib/services/storage";
 import { loadPersistedStore } from "@/lib/storage/persisted-store";
 
-export const DEFAULT_SPAM_THRESHOLD = 60;
+const DEFAULT_SPAM_THRESHOLD = 60;
 export const MIN_SPAM_THRESHOLD = 10;
 export const MAX_SPAM_THRESHOLD = 100;
 
