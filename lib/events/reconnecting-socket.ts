@@ -22,7 +22,7 @@ export function createReconnectingSocket(network: NetworkService, url: string, h
     timer = setTimeout(callback, delayMs);
   }
 
-  function disconnect(): void {
+  function closeSocket(): void {
     clearTimeout(timer);
     if (!socket) return;
     socket.onopen = socket.onmessage = socket.onclose = null;
@@ -32,15 +32,15 @@ export function createReconnectingSocket(network: NetworkService, url: string, h
   }
 
   function scheduleReconnect(): void {
-    disconnect();
+    closeSocket();
     const delayMs = Math.min(MAX_RETRY_DELAY_MS, FIRST_RETRY_DELAY_MS * 2 ** failureCount);
     failureCount += 1;
-    restartTimer(connect, delayMs * (0.5 + Math.random() / 2));
+    restartTimer(openSocket, delayMs * (0.5 + Math.random() / 2));
   }
 
   /** Opens a new connection now, and closes the current one. */
-  function connect(): void {
-    disconnect();
+  function openSocket(): void {
+    closeSocket();
     socket = network.createSocket(url);
     socket.onopen = handlers.onOpen;
     socket.onclose = scheduleReconnect;
@@ -52,5 +52,5 @@ export function createReconnectingSocket(network: NetworkService, url: string, h
     restartTimer(scheduleReconnect, IDLE_TIMEOUT_MS);
   }
 
-  return { connect, disconnect, send: (text: string) => socket?.send(text) };
+  return { connect: openSocket, disconnect: closeSocket, send: (text: string) => socket?.send(text) };
 }

@@ -19,7 +19,7 @@ export function startServerSync(core: Core): void {
     runInBackground(offlineList.refreshListIfStale());
   }
 
-  function synchronize(): void {
+  function synchronizeAll(): void {
     sendAndRefresh();
     runInBackground(renewSession(session, api));
   }
@@ -55,15 +55,15 @@ export function startServerSync(core: Core): void {
       network.setState({ networkType });
       // A socket on the previous network would stay open without receiving anything.
       events.connect();
-      if (networkType !== "none") synchronize();
+      if (networkType !== "none") synchronizeAll();
     }),
     services.device.subscribeToResume(() => {
       if (!events.store.getState().isConnected) events.connect();
-      synchronize();
+      synchronizeAll();
     }),
   );
 
   push.register(session.store.getState().token);
   events.connect();
-  synchronize();
+  synchronizeAll();
 }

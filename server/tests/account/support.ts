@@ -20,15 +20,13 @@ export async function startServerWithActiveUser() {
 
   async function sendVoiceMessage(sender, recipient) {
     const { id: mediaId } = await uploadAudio(sender);
-    await database
-      .insert(voiceMessages)
-      .values({
-        senderId: sender.id,
-        recipientNumber: recipient.authSubject,
-        mediaId,
-        durationSec: 2,
-        createdAt: now,
-      });
+    await database.insert(voiceMessages).values({
+      senderId: sender.id,
+      recipientNumber: recipient.authSubject,
+      mediaId,
+      durationSec: 2,
+      createdAt: now,
+    });
     return mediaId;
   }
 

@@ -13,16 +13,14 @@ export async function uploadBackground(user, image = createBackground()) {
 }
 
 export function putTheme(user, fields, id = randomUUID()) {
-  return user.client
-    .put(`/themes/${id}`)
-    .send({
-      name: "Lake",
-      textColor: "#FFFFFF",
-      buttonStyle: "round",
-      scrimOpacity: 0.3,
-      ringingScrimOpacity: 0.1,
-      ...fields,
-    });
+  return user.client.put(`/themes/${id}`).send({
+    name: "Lake",
+    textColor: "#FFFFFF",
+    buttonStyle: "round",
+    scrimOpacity: 0.3,
+    ringingScrimOpacity: 0.1,
+    ...fields,
+  });
 }
 
 export async function createTheme(user, fields = {}) {

@@ -24,10 +24,10 @@ export async function startApiServer({ entry = "dev/main.ts", environment = {} }
     void exited.then(([exitCode]) => reject(new Error(`The server exited with code ${exitCode}`)));
   });
 
-  async function stop() {
+  async function stopServer() {
     child.kill("SIGKILL");
     await exited;
     await dropDatabase(databaseUrl);
   }
-  return { url, databaseUrl, stop };
+  return { url, databaseUrl, stop: stopServer };
 }
