@@ -8,6 +8,7 @@ const ES_MODULE_PACKAGES = [
   "jose",
   "nativewind",
   "p-limit",
+  "quick-lru",
   "react-error-boundary",
   "standard-navigation",
   "yocto-queue",

@@ -5,12 +5,14 @@ import type { Sim } from "@/lib/services/telephony";
 
 const NO_SIMS: Sim[] = [];
 
+/** The SIMs to choose between, which is none on a phone with one SIM. */
 export function useSims(): Sim[] {
   const { telephony } = useRuntime().services;
-  return useQuery({ queryKey: ["sims"], queryFn: () => telephony.getSims() }).data ?? NO_SIMS;
+  const { data } = useQuery({ queryKey: ["sims"], queryFn: () => telephony.getSims() });
+  return data && data.length > 1 ? data : NO_SIMS;
 }
 
-/** Names the SIM only on a phone that has several. A removed SIM has no label. */
+/** A removed SIM has no label. */
 export function getSimLabel(sims: Sim[], simId: string | null): string | undefined {
-  return sims.length > 1 ? sims.find((sim) => sim.id === simId)?.label : undefined;
+  return sims.find((sim) => sim.id === simId)?.label;
 }

@@ -5,6 +5,7 @@ import {
   type CountryCode,
   type PhoneNumber,
 } from "libphonenumber-js";
+import QuickLRU from "quick-lru";
 
 /** The numbers that 3GPP TS 22.101 treats as emergency numbers on any network. */
 const EMERGENCY_NUMBERS = new Set(["112", "911", "000", "08", "110", "118", "119", "999"]);
@@ -28,11 +29,20 @@ export function isEmergencyNumber(dialString: string): boolean {
   return EMERGENCY_NUMBERS.has(splitDialString(stripFormatting(dialString)).base);
 }
 
-/** Returns `undefined` for short codes, service codes such as `*123#`, and incomplete numbers. */
-export function parseNumber(dialString: string, homeRegion: CountryCode): PhoneNumber | undefined {
+/** Parsing is the slowest step of drawing a call's row, and each row needs the result several times. */
+const parsedNumbers = new QuickLRU<string, PhoneNumber | undefined>({ maxSize: 500 });
+
+function parseUncachedNumber(dialString: string, homeRegion: CountryCode): PhoneNumber | undefined {
   const { base } = splitDialString(dialString.replace(DIRECTION_MARK_PATTERN, ""));
   const phoneNumber = parsePhoneNumberFromString(base, { defaultCountry: homeRegion, extract: false });
   return phoneNumber?.isPossible() ? phoneNumber : undefined;
+}
+
+/** Returns `undefined` for short codes, service codes such as `*123#`, and incomplete numbers. */
+export function parseNumber(dialString: string, homeRegion: CountryCode): PhoneNumber | undefined {
+  const cacheKey = `${homeRegion} ${dialString}`;
+  if (!parsedNumbers.has(cacheKey)) parsedNumbers.set(cacheKey, parseUncachedNumber(dialString, homeRegion));
+  return parsedNumbers.get(cacheKey);
 }
 
 export function toE164(dialString: string, homeRegion: CountryCode): string | null {
