@@ -8,7 +8,7 @@ module.exports = {
     ".": {
       entry: [
         "benchmarks/*.{ts,tsx,js}",
-        "benchmarks/support/{production-react.js,*-page.ts,*-process.ts}",
+        "benchmarks/support/{*.js,*-page.ts,*-process.ts}",
         "scripts/*.ts",
         "tests/**/*.spec.ts",
       ],
