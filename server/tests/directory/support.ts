@@ -9,7 +9,7 @@ import { importBusinesses } from "../../src/directory/import/import-businesses";
 import { createImportReporter } from "../../src/imports/reporter";
 import { startTestServer } from "../support/test-server";
 
-const DEFAULT_LISTING = {
+export const DEFAULT_LISTING = {
   name: "Harbor Dental",
   number: "+14155550126",
   category: "shop",
