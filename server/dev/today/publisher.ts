@@ -9,7 +9,7 @@ import { SAMPLE_ARTICLES } from "./sample-content";
 import { createSampleMusicFeed, createSampleNewsFeed } from "./sample-feeds";
 import { createSampleForecast } from "./sample-forecast";
 
-const SAMPLE_MEDIA_DIRECTORY = fileURLToPath(new URL("media", import.meta.url));
+export const SAMPLE_MEDIA_DIRECTORY = fileURLToPath(new URL("media", import.meta.url));
 
 /** Stands in for the operator's Open-Meteo instance and feed publishers, and returns its URL. */
 export async function startSamplePublisher(host: string): Promise<string> {
