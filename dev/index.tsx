@@ -8,6 +8,7 @@ import type { RouteParams } from "@/app/navigation/area";
 import { SingleWindowRoot } from "@/app/roots/single-window-root";
 
 import { createFakes } from "./fakes/fakes";
+import { startFontScaleSimulation } from "./font-scale";
 import { launchDevRuntime } from "./launch";
 import { devOptions } from "./options";
 import { Simulator } from "./simulator/simulator";
@@ -17,10 +18,11 @@ const fakes = createFakes(network);
 const navigationRef = createNavigationContainerRef<RouteParams>();
 const pendingRuntime = acquireTabLock().then(() => launchDevRuntime(fakes));
 const getRuntime = () => pendingRuntime;
+const setFontScale = startFontScaleSimulation();
 
 // Browser tests, and the browser's console, drive the simulated phone through this object.
 void pendingRuntime.then((runtime) =>
-  Object.assign(globalThis, { ringwell: { fakes, runtime, navigationRef } }),
+  Object.assign(globalThis, { ringwell: { fakes, runtime, navigationRef, setFontScale } }),
 );
 
 function DevApp() {

@@ -6,6 +6,9 @@ import { DEV_CODE } from "../../../server/dev/logins";
 
 export { expect };
 
+/** React Navigation draws an inactive tab behind the active one, with a negative z-index. */
+const OUTSIDE_INACTIVE_TAB = ':not([style*="z-index: -1"] *)';
+
 /** A valid number that no other test or sample uses. */
 export function createTestNumber() {
   return `+1628${randomInt(600, 700)}${randomInt(1_000, 10_000)}`;
@@ -24,15 +27,25 @@ export async function createCredentials(number = createTestNumber(), apiUrl = pr
   return response.json();
 }
 
-/** Chromium's software renderer and MediaPipe log their WebGL status at the warning level. */
+/** Console messages that describe the test environment, not the app. */
+const ENVIRONMENT_MESSAGE_PATTERNS = [
+  // Chromium logs each request and socket that a test refuses or takes offline.
+  /^Failed to load resource|^WebSocket connection to/,
+  // Chromium's software renderer and MediaPipe log their WebGL status.
+  /GPU stall due to ReadPixels|gl_context\w*\.cc/,
+  // The tests turn reduced motion on, and serve the build without Metro, which expo-sqlite's inspector needs.
+  /Reduced motion setting is enabled|^Failed to initialize devtools client/,
+];
+
 function isAppWarning(message) {
   return (
-    message.type() === "warning" && !/GPU stall due to ReadPixels|gl_context\w*\.cc/.test(message.text())
+    ["warning", "error"].includes(message.type()) &&
+    !ENVIRONMENT_MESSAGE_PATTERNS.some((pattern) => pattern.test(message.text()))
   );
 }
 
 function createPhone(page, credentials) {
-  /** Runs `callback({ fakes, runtime, navigationRef }, argument)` in the page. */
+  /** Runs `callback({ fakes, runtime, navigationRef, setFontScale }, argument)` in the page. */
   async function evaluateOnPhone(callback, argument?) {
     const handle = await page.waitForFunction(() => globalThis.ringwell);
     return handle.evaluate(callback, argument);
@@ -53,8 +66,9 @@ function createPhone(page, credentials) {
     navigateTo,
     openTab: (name) => page.getByRole("tab", { name }).click(),
     pressButton: (name) => page.getByRole("button", { name, exact: true }).click(),
-    /** Screens below the current one stay in the page, so this matches only visible text. */
-    getByText: (text, options?) => page.getByText(text, options).filter({ visible: true }),
+    /** Inactive tabs and covered screens stay in the page, so this matches only the text that a user sees. */
+    getByText: (text, options?) =>
+      page.getByText(text, options).and(page.locator(OUTSIDE_INACTIVE_TAB)).filter({ visible: true }),
     ringFrom: (dialString, fields = {}) =>
       evaluateOnPhone(
         ({ fakes }, call) => fakes.telephony.simulateIncomingCall(call.dialString, call.fields),
@@ -68,7 +82,7 @@ function createPhone(page, credentials) {
 /**
  * `openPhone` opens the app in a new browser context, so each call is another phone. It takes `DevOptions`,
  * `signedInAs` (`true` or a number), `contextOptions`, and `preparePage`, which runs before the app loads.
- * An uncaught error or a console warning on any phone fails the test.
+ * An uncaught error, or a console warning or error, on any phone fails the test.
  */
 export const test = baseTest.extend({
   openPhone: async ({ browser }, provideFixture) => {

@@ -10,9 +10,11 @@ import { startApiServer } from "./api-server";
 
 const BUILD_DIRECTORY = path.resolve(".cache/web");
 
+/** React's development build reports misuse in the console, which fails a test. Benchmarks time the production build. */
 async function buildDevEntry() {
   const env = { ...process.env, EXPO_NO_TELEMETRY: "1", EXPO_OFFLINE: "1", EXPO_UNSTABLE_HEADLESS: "1" };
   const args = ["expo", "export", "--platform", "web", "--no-minify", "--output-dir", BUILD_DIRECTORY];
+  if (!process.env.PRODUCTION_WEB_BUILD) args.push("--dev");
   await promisify(execFile)("npx", args, { cwd: "dev", env });
 }
 

@@ -1,11 +1,6 @@
 import AxeBuilder from "@axe-core/playwright";
 import { expect } from "@playwright/test";
 
-const VIEWPORTS = [
-  { width: 320, height: 568 },
-  { width: 390, height: 844 },
-];
-const COLOR_SCHEMES = ["dark", "light"];
 const LAYOUT_DELAY_MS = 250;
 const ACCESSIBILITY_RULES = [
   "aria-command-name",
@@ -22,20 +17,34 @@ async function listAccessibilityFaults(page) {
 }
 
 /**
- * Saves `screenshots/NAME.SCHEME.WIDTH.png` in both schemes and at both widths, and fails the test on an
- * unlabelled control or low contrast. It leaves the page light and 390 wide.
+ * Saves `screenshots/NAME.VARIANT.WIDTH.png`: light and dark at 320 and 390 wide, light at 430, and 200% text
+ * at 390. It fails the test on an unlabelled control or low contrast, and leaves the page light and 390 wide.
  */
-export async function captureScreen({ page }, name) {
-  for (const viewport of VIEWPORTS) {
-    await page.setViewportSize(viewport);
+export async function captureScreen({ page, evaluateOnPhone }, name) {
+  async function saveVariant(variant) {
+    await page.waitForTimeout(LAYOUT_DELAY_MS);
+    await page.screenshot({ path: `screenshots/${name}.${variant}.${page.viewportSize().width}.png` });
+  }
+
+  async function saveColorSchemes({ checksAccessibility }) {
     // Chromium drops the colour scheme's change event if a render that the resize caused reads the new value first.
     await page.waitForTimeout(LAYOUT_DELAY_MS);
-    for (const colorScheme of COLOR_SCHEMES) {
+    for (const colorScheme of ["dark", "light"]) {
       await page.emulateMedia({ colorScheme });
-      await page.waitForTimeout(LAYOUT_DELAY_MS);
-      await page.screenshot({ path: `screenshots/${name}.${colorScheme}.${viewport.width}.png` });
-      if (viewport.width === 390)
+      await saveVariant(colorScheme);
+      if (checksAccessibility)
         expect.soft(await listAccessibilityFaults(page), `${name}, ${colorScheme}`).toEqual([]);
     }
   }
+
+  await page.setViewportSize({ width: 320, height: 568 });
+  await saveColorSchemes({ checksAccessibility: false });
+  await page.setViewportSize({ width: 430, height: 932 });
+  await saveVariant("light");
+  await page.setViewportSize({ width: 390, height: 844 });
+  await saveColorSchemes({ checksAccessibility: true });
+
+  await evaluateOnPhone(({ setFontScale }) => setFontScale(2));
+  await saveVariant("large-text");
+  await evaluateOnPhone(({ setFontScale }) => setFontScale(1));
 }
