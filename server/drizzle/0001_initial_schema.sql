@@ -37,6 +37,7 @@ CREATE TABLE "businesses" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"name" text NOT NULL,
 	"search_name" text COLLATE ucs_basic NOT NULL,
+	"t9_name" text COLLATE ucs_basic NOT NULL,
 	"number" text NOT NULL,
 	"category" text NOT NULL,
 	"address" text NOT NULL,
@@ -225,6 +226,8 @@ CREATE INDEX "businesses_number_index" ON "businesses" USING btree ("number" tex
 CREATE INDEX "businesses_category_index" ON "businesses" USING btree ("category");--> statement-breakpoint
 CREATE INDEX "businesses_name_index" ON "businesses" USING btree ("search_name","id","category","number");--> statement-breakpoint
 CREATE INDEX "businesses_name_trigram_index" ON "businesses" USING gin ("search_name" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "businesses_t9_name_index" ON "businesses" USING btree ("t9_name","id","category","number");--> statement-breakpoint
+CREATE INDEX "businesses_t9_name_trigram_index" ON "businesses" USING gin ("t9_name" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "businesses_number_trigram_index" ON "businesses" USING gin ("number" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "businesses_position_index" ON "businesses" USING gist (cube(array[cosd(lat) * cosd(lon), cosd(lat) * sind(lon), sind(lat)]));--> statement-breakpoint
 CREATE INDEX "media_owner_id_index" ON "media" USING btree ("owner_id");--> statement-breakpoint

@@ -12,6 +12,7 @@ import {
   lonSchema,
   serializeBusiness,
 } from "./schemas";
+import { SEARCH_MODES } from "./search/conditions";
 import { searchBusinesses } from "./search/search";
 import { getBusiness } from "./store";
 
@@ -21,6 +22,10 @@ const MAX_PAGE_SIZE = 50;
 const searchQuerySchema = z
   .object({
     q: createTextSchema(100).default("").describe("Words of a name or category, or digits of a number"),
+    mode: z
+      .enum(SEARCH_MODES)
+      .default("text")
+      .describe("With t9, three or more digits also match the keypad spelling of a name"),
     category: createTextSchema(400).default("").describe("One category, or several separated by commas"),
     lat: decimalTextSchema.pipe(latSchema).optional(),
     lon: decimalTextSchema.pipe(lonSchema).optional(),
@@ -47,10 +52,11 @@ export const searchBusinessesRoute = defineRoute(
     response: createPageSchema(businessSchema),
   },
   ({ config, database }) =>
-    async ({ query: { q, category, lat, lon, sort, limit, cursor } }) => {
+    async ({ query: { q, mode, category, lat, lon, sort, limit, cursor } }) => {
       const origin = lat === undefined || lon === undefined ? undefined : { lat, lon };
       const { items, nextCursor } = await searchBusinesses(database, config.homeRegion, {
         query: q,
+        mode,
         categories: category.split(",").filter(Boolean).map(normalizeCategory),
         nearestTo: sort === "distance" ? origin : undefined,
         limit,

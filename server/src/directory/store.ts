@@ -7,6 +7,7 @@ import type { Topic } from "../events/topic";
 import { ProblemError } from "../http/problem";
 import { businessRemovedEvent, businessUpdatedEvent, serializeBusiness } from "./schemas";
 import { addVocabulary } from "./search/spelling";
+import { buildT9Name } from "./search/t9";
 import { buildSearchName, splitWords } from "./search/words";
 import { businesses, type Business, type EditableField, type Listing } from "./tables";
 
@@ -27,6 +28,10 @@ export async function lockBusiness(transaction: QueryExecutor, id: string): Prom
   return requireBusiness(rows, id);
 }
 
+function buildSearchColumns(name: string) {
+  return { searchName: buildSearchName(name), t9Name: buildT9Name(name) };
+}
+
 function listTopics({ id, number }: Business): Topic[] {
   return [`business:${id}`, `number:${number}`];
 }
@@ -41,7 +46,7 @@ async function announceBusiness(transaction: QueryExecutor, business: Business, 
 export async function createBusiness(transaction: QueryExecutor, listing: Listing, now: Date) {
   const business = await transaction
     .insert(businesses)
-    .values({ ...listing, searchName: buildSearchName(listing.name), updatedAt: now })
+    .values({ ...listing, ...buildSearchColumns(listing.name), updatedAt: now })
     .returning()
     .then(getOnlyRow);
   await announceBusiness(transaction, business, listTopics(business));
@@ -59,7 +64,7 @@ export async function updateBusiness(
     .update(businesses)
     .set({
       ...change,
-      searchName: buildSearchName(change.name ?? business.name),
+      ...buildSearchColumns(change.name ?? business.name),
       editedFields: [...new Set([...business.editedFields, ...(Object.keys(change) as EditableField[])])],
       updatedAt: now,
     })

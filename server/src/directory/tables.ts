@@ -18,6 +18,8 @@ export const businesses = pgTable(
     name: text("name").notNull(),
     /** `buildSearchName(name)`. */
     searchName: defineByteOrderedText("search_name").notNull(),
+    /** `buildT9Name(name)`. */
+    t9Name: defineByteOrderedText("t9_name").notNull(),
     /** E.164. Several businesses can share one number. */
     number: text("number").notNull(),
     category: text("category").notNull(),
@@ -37,6 +39,8 @@ export const businesses = pgTable(
     // The last two columns let a search filter rows in name order without reading the table.
     index("businesses_name_index").on(table.searchName, table.id, table.category, table.number),
     index("businesses_name_trigram_index").using("gin", table.searchName.op("gin_trgm_ops")),
+    index("businesses_t9_name_index").on(table.t9Name, table.id, table.category, table.number),
+    index("businesses_t9_name_trigram_index").using("gin", table.t9Name.op("gin_trgm_ops")),
     index("businesses_number_trigram_index").using("gin", table.number.op("gin_trgm_ops")),
     index("businesses_position_index").using("gist", buildUnitVector(sql`lat`, sql`lon`)),
   ],

@@ -83,6 +83,57 @@ describe("matching", () => {
   });
 });
 
+describe("T9 mode", () => {
+  const listings = [
+    "Maya's Kitchen",
+    "Café Lumière",
+    "1000 Cranes",
+    "서울식당",
+    "International Business Center",
+  ];
+
+  test.each([
+    { q: "6292", expected: ["Maya's Kitchen"] },
+    { q: "5482", expected: ["Maya's Kitchen"] },
+    { q: "62927548", expected: ["Maya's Kitchen"] },
+    { q: "2927", expected: [] },
+    { q: "2233586", expected: ["Café Lumière"] },
+    { q: "1000272", expected: ["1000 Cranes"] },
+    { q: "287463772368", expected: ["International Business Center"] },
+    { q: "468376284662528746377", expected: ["International Business Center"] },
+    { q: "+6292", expected: [] },
+  ])("q=$q finds $expected", async ({ q, expected }) => {
+    const { searchNames } = await startDirectoryServer(listings);
+
+    expect(await searchNames({ q, mode: "t9" })).toEqual(expected);
+  });
+
+  test("is off by default", async () => {
+    const { searchNames } = await startDirectoryServer(listings);
+
+    expect(await searchNames({ q: "6292" })).toEqual([]);
+  });
+
+  test("ranks name starts, then word starts, then numbers", async () => {
+    const { searchNames } = await startDirectoryServer([
+      { name: "Acme", number: "+14155556292" },
+      "Casa Maya",
+      "Maya's Kitchen",
+    ]);
+
+    expect(await searchNames({ q: "6292", mode: "t9" })).toEqual(["Maya's Kitchen", "Casa Maya", "Acme"]);
+  });
+
+  test("sorts by distance", async () => {
+    const { searchNames } = await startDirectoryServer([{ name: "Maya's Kitchen", lat: 38 }, "Casa Maya"]);
+
+    expect(await searchNames({ ...ORIGIN, q: "6292", mode: "t9", sort: "distance" })).toEqual([
+      "Casa Maya",
+      "Maya's Kitchen",
+    ]);
+  });
+});
+
 describe("order", () => {
   test("ranks the exact name, then name starts, word starts and substrings", async () => {
     const expected = ["Art", "Artisan Bread", "Fine Art Prints", "Corner Mart"];
@@ -138,12 +189,17 @@ describe("order", () => {
 
 describe("paging", () => {
   const listings = ["Pizza", "Best Pizza", "Deeppizza"].flatMap((stem) =>
-    [1, 2, 3, 4, 5].map((index) => ({ name: `${stem} ${index}`, lat: 37.79 + (index % 2) / 100 })),
+    [1, 2, 3, 4, 5].map((index) => ({
+      name: `${stem} ${index}`,
+      number: "+14155574992",
+      lat: 37.79 + (index % 2) / 100,
+    })),
   );
 
   test.each([
     { title: "relevance tiers", query: { q: "pizza" } },
     { title: "equal distances", query: { q: "pizza", sort: "distance", ...ORIGIN } },
+    { title: "T9 tiers", query: { q: "74992", mode: "t9" } },
     { title: "a corrected typo", query: { q: "pizzza" } },
   ])("pages through $title without a gap or a repeat", async ({ query }) => {
     const { guest, searchNames } = await startDirectoryServer(listings);

@@ -11,5 +11,5 @@ insert into complaints (number, series, created_at, category, count) values ('+1
 insert into number_reputations (number, report_count, recent_reporter_count, scam_count, ads_count, loan_count, survey_count, other_count, updated_at, expires_at)
 values ('+12025550173', 7, 1, 1, 6, 0, 0, 0, '2027-01-10', '2027-01-17');
 
-insert into businesses (name, search_name, number, category, address, lat, lon, verified, updated_at)
-values ('Harbor Dental', 'harbor dental', '+14155550126', 'dentist', '12 Ferry Lane', 37.79, -122.39, true, '2027-01-01');
+insert into businesses (name, search_name, t9_name, number, category, address, lat, lon, verified, updated_at)
+values ('Harbor Dental', ' harbor dental', ' 427267336825 336825', '+14155550126', 'dentist', '12 Ferry Lane', 37.79, -122.39, true, '2027-01-01');

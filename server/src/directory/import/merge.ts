@@ -21,6 +21,7 @@ const KEEPS_VERIFICATION = `stored.verified and stored.search_name = ${mergeColu
 const MERGED_COLUMNS = {
   name: mergeColumn("name"),
   search_name: mergeColumn("name", "search_name"),
+  t9_name: mergeColumn("name", "t9_name"),
   number: mergeColumn("number"),
   category: mergeColumn("category"),
   address: mergeColumn("address"),
@@ -42,8 +43,8 @@ const UPDATE_STATEMENT = `
 /** Rows are shuffled, because positions that arrive in order make the GiST index split badly. */
 const INSERT_STATEMENT = `
   insert into businesses (source_key, ${COLUMN_NAMES.join(", ")}, updated_at)
-  select source_key, name, search_name, number, coalesce(category, '${FALLBACK_CATEGORY}'), coalesce(address, ''),
-    lat, lon, coalesce(verified, false), $3
+  select source_key, name, search_name, t9_name, number, coalesce(category, '${FALLBACK_CATEGORY}'),
+    coalesce(address, ''), lat, lon, coalesce(verified, false), $3
   from staged_businesses where row_index between $1 and $2 order by md5(source_key)
   on conflict (source_key) do nothing
   returning search_name || ' ' || category as text`;

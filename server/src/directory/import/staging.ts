@@ -5,6 +5,7 @@ import type { z } from "zod";
 
 import { copyRows, type CopyValue } from "../../imports/copy";
 import { InvalidRowError } from "../../imports/csv-rows";
+import { buildT9Name } from "../search/t9";
 import { buildSearchName } from "../search/words";
 
 /** A business as a file describes it. Null leaves the stored value unchanged. */
@@ -29,8 +30,8 @@ export async function appendRows(client: PoolClient, tableName: string, rows: Co
 export async function stageBusinesses(client: PoolClient, batches: AsyncIterable<ImportedBusiness[]>) {
   await client.query(`
     create temporary table staged_businesses (
-      row_index integer not null, source_key text not null, name text, search_name text, number text,
-      category text, address text, lat float8, lon float8, verified boolean)`);
+      row_index integer not null, source_key text not null, name text, search_name text, t9_name text,
+      number text, category text, address text, lat float8, lon float8, verified boolean)`);
 
   let rowCount = 0;
   for await (const batch of batches) {
@@ -40,6 +41,7 @@ export async function stageBusinesses(client: PoolClient, batches: AsyncIterable
         sourceKey,
         name,
         buildSearchName(name),
+        buildT9Name(name),
         number,
         category,
         address,

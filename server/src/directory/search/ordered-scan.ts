@@ -17,6 +17,7 @@ export interface SortOrder {
 }
 
 export const NAME_ORDER: SortOrder = { sortKey: sql`search_name`, windowSize: 6_000 };
+export const T9_NAME_ORDER: SortOrder = { sortKey: sql`t9_name`, windowSize: 6_000 };
 
 export function createDistanceOrder({ lat, lon }: Coordinates): SortOrder {
   const origin = buildUnitVector(sql`${lat}::float8`, sql`${lon}::float8`);
@@ -50,7 +51,7 @@ export async function scanInOrder(
   // The index does not order ties by ID, so both limits include them.
   const windowMatches = await selectFirstRows(sql`(
     select sort_key, id from (
-      select ${sortKey} as sort_key, id, search_name, category, number from ${businesses}
+      select ${sortKey} as sort_key, id, search_name, t9_name, category, number from ${businesses}
       where ${range} and ${isAfterCursor}
       order by sort_key fetch first (${windowSize}::int) rows with ties
     ) as ordered_window

@@ -11,12 +11,14 @@ import {
   buildMatchConditions,
   splitQuery,
   type MatchConditions,
+  type SearchMode,
 } from "./conditions";
-import { createDistanceOrder, NAME_ORDER, scanInOrder, type SortPosition } from "./ordered-scan";
+import { createDistanceOrder, scanInOrder, type SortPosition } from "./ordered-scan";
 import { findCorrections } from "./spelling";
 
 export interface SearchOptions {
   query: string;
+  mode: SearchMode;
   /** Empty for every category. */
   categories: string[];
   /** Orders by distance from this point instead of by relevance. */
@@ -40,7 +42,7 @@ async function findMatches(
   { categories, nearestTo, limit }: SearchOptions,
   after?: Match,
 ): Promise<Match[]> {
-  const order = nearestTo ? createDistanceOrder(nearestTo) : NAME_ORDER;
+  const order = nearestTo ? createDistanceOrder(nearestTo) : conditions.nameOrder;
   const tiers = [...(nearestTo ? [] : conditions.preferredTiers), { condition: conditions.any }];
   const filters: SQL[] = categories.length > 0 ? [sql`category in ${categories}`] : [];
   const matches: Match[] = [];
@@ -86,7 +88,12 @@ export async function searchBusinesses(
 
   const exactMatches = after?.isCorrected
     ? []
-    : await findMatches(executor, buildMatchConditions(options.query, homeRegion), options, after);
+    : await findMatches(
+        executor,
+        buildMatchConditions(options.query, options.mode, homeRegion),
+        options,
+        after,
+      );
   const isCorrected = after?.isCorrected ?? exactMatches.length === 0;
   const matches = isCorrected ? await findCorrectedMatches(executor, options, after) : exactMatches;
 
