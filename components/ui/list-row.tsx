@@ -21,6 +21,8 @@ interface ListRowProps extends Pick<
   /** A control beside the pressable part of the row, usually an `IconButton`. */
   action?: ReactNode;
   accessibilityLabel?: string;
+  /** Caps the title and the subtitle, on a screen that does not scroll. */
+  maxFontSizeMultiplier?: number;
   className?: string;
 }
 
@@ -34,6 +36,7 @@ export function ListRow({
   meta,
   action,
   accessibilityLabel,
+  maxFontSizeMultiplier,
   className,
   ...handlers
 }: ListRowProps) {
@@ -49,7 +52,12 @@ export function ListRow({
         {leading}
         <View className="flex-1 gap-0.5">
           <View className="flex-row flex-wrap items-center gap-x-1.5">
-            <Text variant="label" numberOfLines={1} className="shrink">
+            <Text
+              variant="label"
+              numberOfLines={1}
+              maxFontSizeMultiplier={maxFontSizeMultiplier}
+              className="shrink"
+            >
               {title}
             </Text>
             {titleSuffix}
@@ -57,7 +65,13 @@ export function ListRow({
           {subtitle ? (
             <View className="flex-row items-center gap-1">
               {subtitlePrefix}
-              <Text variant="detail" color="muted" numberOfLines={1} className="shrink">
+              <Text
+                variant="detail"
+                color="muted"
+                numberOfLines={1}
+                maxFontSizeMultiplier={maxFontSizeMultiplier}
+                className="shrink"
+              >
                 {subtitle}
               </Text>
             </View>

@@ -32,7 +32,6 @@ export function SearchField({ label, value, onChange, autoFocus, trailing, class
         role="searchbox"
         aria-label={label}
         placeholder={label}
-
         value={value}
         onChangeText={onChange}
         autoFocus={autoFocus}

@@ -22,7 +22,6 @@ export function TextField({ label, error, hint, className, onBlur, onFocus, ...i
       </Text>
       <TextInput
         aria-label={label}
-
         textAlignVertical={inputProps.multiline ? "top" : "center"}
         onFocus={(event) => {
           setIsFocused(true);
