@@ -7,7 +7,7 @@ import { Sheet } from "@/components/ui/sheet";
 import { FormField } from "@/components/ui/text-field";
 import { getErrorMessage } from "@/lib/api/error-message";
 import { useRuntime } from "@/lib/runtime/context";
-import { createEntryFormSchema } from "@/lib/screening/block-entry";
+import { createNumberEntrySchema, createPrefixEntrySchema } from "@/lib/screening/block-entry";
 import type { ListName } from "@/lib/screening/tables";
 
 const SHEET_TEXTS: Record<ListName, { title: string; label: string; hint: string; action: string }> = {
@@ -34,10 +34,9 @@ const SHEET_TEXTS: Record<ListName, { title: string; label: string; hint: string
 export function AddEntrySheet({ list, onClose }: { list: ListName; onClose(): void }) {
   const { lists, services } = useRuntime();
   const { title, label, hint, action } = SHEET_TEXTS[list];
+  const createSchema = list === "blockedPrefixes" ? createPrefixEntrySchema : createNumberEntrySchema;
   const { control, handleSubmit, setError, formState } = useForm({
-    resolver: zodResolver(
-      createEntryFormSchema(list === "blockedPrefixes" ? "prefix" : "number", services.config.homeRegion),
-    ),
+    resolver: zodResolver(createSchema(services.config.homeRegion)),
     defaultValues: { entry: "" },
   });
 

@@ -19,7 +19,7 @@ import type { IconName } from "@/constants/icons";
 import type { Tone } from "@/constants/tokens";
 import { useCaller } from "@/hooks/use-caller";
 import { useRuntime } from "@/lib/runtime/context";
-import { createEntryFormSchema } from "@/lib/screening/block-entry";
+import { createNumberEntrySchema } from "@/lib/screening/block-entry";
 import type { ScreeningAction } from "@/lib/screening/evaluate-call";
 import { REASON_TEXTS } from "@/lib/screening/reasons";
 import { formatCount, joinDetails } from "@/lib/text/format";
@@ -84,7 +84,7 @@ export function CheckNumberScreen() {
   const { homeRegion } = useRuntime().services.config;
   const [checkedNumber, setCheckedNumber] = useState<string | null>(null);
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(createEntryFormSchema("number", homeRegion)),
+    resolver: zodResolver(createNumberEntrySchema(homeRegion)),
     defaultValues: { entry: "" },
   });
 

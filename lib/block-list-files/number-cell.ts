@@ -1,12 +1,14 @@
 import { isSupportedCountry, type CountryCode } from "libphonenumber-js";
 
+import { matchHomeNumber } from "@/lib/numbers/home-number";
 import { isEmergencyNumber, parseNumber } from "@/lib/numbers/phone-number";
-import { createEntryFormSchema } from "@/lib/screening/block-entry";
+import { coversHomeRegion, SHORT_CODE_PATTERN } from "@/lib/screening/block-entry";
 
 export const PREFIX_WILDCARD = "*";
-export const SHORT_CODE_PATTERN = /^\d{3,6}$/;
 
 const DATE_PATTERN = /^(\d{4}[-/.]\d{1,2}[-/.]\d{1,2}|\d{1,2}[-/.]\d{1,2}[-/.](19|20)\d{2})$/;
+/** Matches the common cells that `cleanCell` would leave unchanged, such as "+12025550143" and "(202) 555-0143". */
+const PLAIN_CELL_PATTERN = /^(\+?\d*|[+(\d][\d ()]*-[\d-]*\d)$/;
 const SCIENTIFIC_PATTERN = /^(\d)(?:[.,](\d+))?E\+?(\d{1,2})$/i;
 const PREFIX_PATTERN = /^\+[1-9]\d{0,13}\*$/;
 /** A shorter string of digits is more likely a national number with a typo than an international one. */
@@ -21,6 +23,7 @@ export type ParsedCell =
 
 /** Undoes what spreadsheets do to a number: text markers, direction marks, digit grouping and zero decimals. */
 export function cleanCell(cell = ""): string {
+  if (PLAIN_CELL_PATTERN.test(cell)) return cell;
   return cell
     .normalize("NFKC")
     .replace(/[\u200B-\u200F\u202A-\u202E\u2066-\u2069\uFEFF]/g, "")
@@ -46,31 +49,34 @@ function expandScientific([, firstDigit, decimals = "", exponent]: RegExpMatchAr
   return decimals.length === Number(exponent) ? firstDigit + decimals : null;
 }
 
-function parseText(text: string, region: CountryCode): ParsedCell {
-  const digits = text.replace(/\D/g, "");
-  const phoneNumber = /[,;]/.test(text) || DATE_PATTERN.test(text) ? undefined : parseNumber(text, region);
+/** A spreadsheet drops the plus sign of "+33199001234", and many countries write it as "00". */
+function parseInternationalDigits(text: string, region: CountryCode): ParsedCell | null {
+  const digits = text.replace(/\D+/g, "");
+  if (digits.length < MIN_INTERNATIONAL_DIGIT_COUNT || !/^[\d\s().-]+$/.test(text)) return null;
+  if (parseNumber(text, region)?.isValid()) return null;
+  const phoneNumber = parseNumber(`+${digits.replace(/^00/, "")}`, region);
+  if (!phoneNumber?.isValid()) return null;
+  return { type: "number", value: phoneNumber.number, isPlusAssumed: !digits.startsWith("00") };
+}
 
-  // A spreadsheet drops the plus sign of "+33199001234", and many countries write it as "00".
-  if (
-    /^[\d\s().-]+$/.test(text) &&
-    digits.length >= MIN_INTERNATIONAL_DIGIT_COUNT &&
-    !phoneNumber?.isValid()
-  ) {
-    const internationalNumber = parseNumber(`+${digits.replace(/^00/, "")}`, region);
-    if (internationalNumber?.isValid()) {
-      return { type: "number", value: internationalNumber.number, isPlusAssumed: !digits.startsWith("00") };
-    }
-  }
+function parseText(text: string, region: CountryCode): ParsedCell {
+  if (/[,;]/.test(text) || DATE_PATTERN.test(text)) return { type: "problem", problem: "invalid" };
+  const homeNumber = matchHomeNumber(text, region);
+  if (homeNumber) return { type: "number", value: homeNumber, isPlusAssumed: false };
+
+  const internationalCell = parseInternationalDigits(text, region);
+  if (internationalCell) return internationalCell;
+  const phoneNumber = parseNumber(text, region);
   if (phoneNumber) return { type: "number", value: phoneNumber.number, isPlusAssumed: false };
-  if (text === digits && isEmergencyNumber(text)) return { type: "problem", problem: "emergency" };
+  if (/^\d+$/.test(text) && isEmergencyNumber(text)) return { type: "problem", problem: "emergency" };
   if (SHORT_CODE_PATTERN.test(text)) return { type: "number", value: text, isPlusAssumed: false };
   return { type: "problem", problem: "invalid" };
 }
 
-/** The form for a typed prefix refuses only one well-formed kind: a prefix that covers the whole home country. */
 function parsePrefix(prefix: string, homeRegion: CountryCode): ParsedCell {
-  const { success } = createEntryFormSchema("prefix", homeRegion).safeParse({ entry: prefix });
-  return success ? { type: "prefix", value: prefix } : { type: "problem", problem: "homeCountry" };
+  return coversHomeRegion(prefix, homeRegion)
+    ? { type: "problem", problem: "homeCountry" }
+    : { type: "prefix", value: prefix };
 }
 
 /** `country` is the row's calling code, such as "33", its region, such as "FR", or empty. Both cells are cleaned. */
@@ -82,6 +88,7 @@ export function parseNumberCell(cell: string, country: string, homeRegion: Count
   const text = scientificMatch ? expandScientific(scientificMatch) : cell;
   if (text === null) return { type: "problem", problem: "rounded" };
 
+  if (country === "") return parseText(text, homeRegion);
   const callingCode = country.match(/^\+?0*(\d{1,3})$/)?.[1];
   if (callingCode && !text.includes("+")) return parseText(`+${callingCode} ${text}`, homeRegion);
   const region = country.toUpperCase();

@@ -1,15 +1,17 @@
 import Papa from "papaparse";
 
+import { SHORT_CODE_PATTERN } from "@/lib/screening/block-entry";
 import { formatCount } from "@/lib/text/format";
 import { ImportFileError } from "@/lib/text/import-file";
 
-import { cleanCell, isNumericCell, SHORT_CODE_PATTERN } from "./number-cell";
+import { cleanCell, isNumericCell } from "./number-cell";
 
 export const MAX_ROW_COUNT = 100_000;
 
 const DELIMITERS = [",", ";", "\t", "|"];
 /** The rows that decide the delimiter, the header and the number columns. */
 const SAMPLE_ROW_COUNT = 200;
+const SAMPLE_CHARACTER_COUNT = 100_000;
 const MIN_NUMBER_DIGIT_COUNT = 7;
 const NUMBER_HEADER_PATTERN = /phone|number|num[eé]ro|nummer|pattern|caller|mobile|^tel/i;
 /** In order of preference. */
@@ -43,9 +45,10 @@ function isNumberCell(cell: string | undefined): boolean {
 
 /** Papa Parse guesses from the column count, which a title row or a single column defeats. */
 function findDelimiter(text: string): string {
+  const sample = text.slice(0, SAMPLE_CHARACTER_COUNT);
   const counts = DELIMITERS.map(
     (delimiter) =>
-      Papa.parse<string[]>(text, { delimiter, preview: SAMPLE_ROW_COUNT }).data.flat().filter(isNumberCell)
+      Papa.parse<string[]>(sample, { delimiter, preview: SAMPLE_ROW_COUNT }).data.flat().filter(isNumberCell)
         .length,
   );
   return DELIMITERS[counts.indexOf(Math.max(...counts))] ?? ",";

@@ -7,6 +7,8 @@ import {
 } from "libphonenumber-js";
 import QuickLRU from "quick-lru";
 
+import { matchHomeNumber } from "./home-number";
+
 /** The numbers that 3GPP TS 22.101 treats as emergency numbers on any network. */
 const EMERGENCY_NUMBERS = new Set(["112", "911", "000", "08", "110", "118", "119", "999"]);
 
@@ -46,7 +48,7 @@ export function parseNumber(dialString: string, homeRegion: CountryCode): PhoneN
 }
 
 export function toE164(dialString: string, homeRegion: CountryCode): string | null {
-  return parseNumber(dialString, homeRegion)?.number ?? null;
+  return matchHomeNumber(dialString, homeRegion) ?? parseNumber(dialString, homeRegion)?.number ?? null;
 }
 
 /** Identifies a number in contacts and lists: its E.164 form, or the bare digits of a short code. */

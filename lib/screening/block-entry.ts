@@ -1,10 +1,16 @@
 import { AsYouType, getCountryCallingCode, type CountryCode } from "libphonenumber-js";
 import { z } from "zod";
 
-import { getNumberKey, isEmergencyNumber, toE164 } from "@/lib/numbers/phone-number";
+import { isEmergencyNumber, toE164 } from "@/lib/numbers/phone-number";
+
+export const SHORT_CODE_PATTERN = /^\d{3,6}$/;
 
 const TYPED_NUMBER_PATTERN = /^\+?[\d\s().-]+$/;
-const SHORT_CODE_PATTERN = /^\d{3,6}$/;
+
+/** True if `prefix`, in E.164 form, matches every number of `homeRegion`. */
+export function coversHomeRegion(prefix: string, homeRegion: CountryCode): boolean {
+  return `+${getCountryCallingCode(homeRegion)}`.startsWith(prefix);
+}
 
 /** The E.164 form of a prefix as people type it: "900" and "1-900" both give "+1900" in the US. */
 function normalizePrefix(text: string, homeRegion: CountryCode): string | null {
@@ -15,31 +21,31 @@ function normalizePrefix(text: string, homeRegion: CountryCode): string | null {
   return /^\+[1-9]\d*$/.test(prefix) ? prefix : null;
 }
 
-function findPrefixProblem(prefix: string | null, homeRegion: CountryCode): string | null {
-  if (!prefix) return "Enter the first digits, such as an area code or + and a country code.";
-  return `+${getCountryCallingCode(homeRegion)}`.startsWith(prefix)
-    ? "That would block every number in your country."
-    : null;
+/** A form whose `entry` is a prefix, which it outputs in E.164 form. */
+export function createPrefixEntrySchema(homeRegion: CountryCode) {
+  return z.object({
+    entry: z
+      .string()
+      .transform((text) => normalizePrefix(text.trim(), homeRegion))
+      .pipe(
+        z
+          .string("Enter the first digits, such as an area code or + and a country code.")
+          .refine(
+            (prefix) => !coversHomeRegion(prefix, homeRegion),
+            "That would block every number in your country.",
+          ),
+      ),
+  });
 }
 
-function findNumberProblem(text: string, homeRegion: CountryCode): string | null {
-  if (isEmergencyNumber(text)) return "Emergency numbers always ring.";
-  const isNumber = toE164(text, homeRegion) !== null || SHORT_CODE_PATTERN.test(text);
-  return isNumber ? null : "Enter the full number, with its area code.";
-}
-
-/** A form with one number or one prefix, which it outputs as the lists store it. */
-export function createEntryFormSchema(kind: "number" | "prefix", homeRegion: CountryCode) {
+/** A form whose `entry` is a full number or a short code, which it outputs as the lists store it. */
+export function createNumberEntrySchema(homeRegion: CountryCode) {
   return z.object({
     entry: z
       .string()
       .trim()
-      .transform((text, context) => {
-        const prefix = normalizePrefix(text, homeRegion);
-        const problem =
-          kind === "prefix" ? findPrefixProblem(prefix, homeRegion) : findNumberProblem(text, homeRegion);
-        if (problem) context.addIssue(problem);
-        return kind === "prefix" ? (prefix ?? "") : getNumberKey(text, homeRegion);
-      }),
+      .refine((text) => !isEmergencyNumber(text), "Emergency numbers always ring.")
+      .transform((text) => toE164(text, homeRegion) ?? (SHORT_CODE_PATTERN.test(text) ? text : null))
+      .pipe(z.string("Enter the full number, with its area code.")),
   });
 }

@@ -1,4 +1,4 @@
-import { createEntryFormSchema } from "@/lib/screening/block-entry";
+import { createNumberEntrySchema, createPrefixEntrySchema } from "@/lib/screening/block-entry";
 
 test.each([
   { entry: "900", region: "US", expected: "+1900" },
@@ -9,20 +9,20 @@ test.each([
   { entry: "01 62", region: "FR", expected: "+33162" },
   { entry: "020 7", region: "GB", expected: "+44207" },
 ])("normalizes the prefix $entry in $region", ({ entry, region, expected }) => {
-  expect(createEntryFormSchema("prefix", region).parse({ entry })).toEqual({ entry: expected });
+  expect(createPrefixEntrySchema(region).parse({ entry })).toEqual({ entry: expected });
 });
 
 test.each(["", "+", "+1", "1", "abc", "*12"])("refuses the prefix %p", (entry) => {
-  expect(createEntryFormSchema("prefix", "US").safeParse({ entry }).success).toBe(false);
+  expect(createPrefixEntrySchema("US").safeParse({ entry }).success).toBe(false);
 });
 
 test.each([
   { entry: "(202) 555-0143", expected: "+12025550143" },
   { entry: "72345", expected: "72345" },
 ])("accepts the number $entry", ({ entry, expected }) => {
-  expect(createEntryFormSchema("number", "US").parse({ entry })).toEqual({ entry: expected });
+  expect(createNumberEntrySchema("US").parse({ entry })).toEqual({ entry: expected });
 });
 
 test.each(["", "0", "911", "*123#", "555-0143"])("refuses the number %p", (entry) => {
-  expect(createEntryFormSchema("number", "US").safeParse({ entry }).success).toBe(false);
+  expect(createNumberEntrySchema("US").safeParse({ entry }).success).toBe(false);
 });
