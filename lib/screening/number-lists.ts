@@ -28,24 +28,36 @@ export async function loadNumberLists(database: Database) {
   };
   const store = createStore(() => initialState);
 
-  async function removeNumbers(list: ListName, numbers: string[]): Promise<void> {
-    await database
-      .delete(listEntries)
-      .where(and(eq(listEntries.list, list), isAnyOf(listEntries.number, numbers)));
-    const remaining = new Set(store.getState()[list]);
+  function createDeletion(list: ListName, numbers: string[]) {
+    return database.delete(listEntries).where(and(eq(listEntries.list, list), isAnyOf(listEntries.number, numbers)));
+  }
+
+  /** Returns the same set if it has none of `numbers`, so that components that select it do not render. */
+  function subtractNumbers(list: ListName, numbers: string[]): ReadonlySet<string> {
+    const entries = store.getState()[list];
+    if (!numbers.some((number) => entries.has(number))) return entries;
+    const remaining = new Set(entries);
     numbers.forEach((number) => remaining.delete(number));
-    store.setState({ [list]: remaining });
+    return remaining;
+  }
+
+  async function removeNumbers(list: ListName, numbers: string[]): Promise<void> {
+    await createDeletion(list, numbers);
+    store.setState({ [list]: subtractNumbers(list, numbers) });
   }
 
   /** A number is never both blocked and allowed: adding it to one list removes it from the other. */
   async function addNumbers(list: ListName, numbers: string[]): Promise<void> {
-    await database.run(
+    const oppositeList = OPPOSITE_LISTS[list];
+    const insertion = database.run(
       sql`insert or ignore into ${listEntries} (list, number, added_at)
           select ${list}, value, ${Date.now()} from json_each(${JSON.stringify(numbers)})`,
     );
-    store.setState({ [list]: new Set([...store.getState()[list], ...numbers]) });
-    const oppositeList = OPPOSITE_LISTS[list];
-    if (oppositeList) await removeNumbers(oppositeList, numbers);
+    await (oppositeList ? database.batch([insertion, createDeletion(oppositeList, numbers)]) : insertion);
+    store.setState({
+      [list]: new Set([...store.getState()[list], ...numbers]),
+      ...(oppositeList && { [oppositeList]: subtractNumbers(oppositeList, numbers) }),
+    });
   }
 
   return { store, addNumbers, removeNumbers };
