@@ -3,10 +3,9 @@ import createClient, { type Client } from "openapi-fetch";
 import type { NetworkService } from "@/lib/services/network";
 
 import { ApiError, ConnectionError } from "./errors";
+import { fetchWithTimeout } from "./fetch-with-timeout";
 import type { paths } from "./schema.generated";
 import type { Schemas } from "./types";
-
-const REQUEST_TIMEOUT_MS = 15_000;
 
 export type ApiClient = Client<paths>;
 
@@ -14,20 +13,7 @@ interface ApiClientOptions {
   baseUrl: string;
   network: NetworkService;
   getToken(): string | null;
-  onTokenRefused(token: string): void;
-}
-
-async function fetchWithTimeout(network: NetworkService, request: Request): Promise<Response> {
-  const controller = new AbortController();
-  const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
-  request.signal?.addEventListener("abort", () => controller.abort());
-  try {
-    return await network.fetch(request, { signal: controller.signal });
-  } catch (error) {
-    throw new ConnectionError(`${request.method} request received no response`, { cause: error });
-  } finally {
-    clearTimeout(timer);
-  }
+  onTokenRefused(token: string, isAccountDeleted: boolean): void;
 }
 
 /** A client whose calls reject with `ApiError` or `ConnectionError`. Read a result with `readData`. */
@@ -46,7 +32,8 @@ export function createApiClient({ baseUrl, network, getToken, onTokenRefused }: 
       }
       const { code, detail }: Schemas["Problem"] = await response.json();
       const token = request.headers.get("Authorization")?.replace("Bearer ", "");
-      if (token && code === "unauthenticated") onTokenRefused(token);
+      const isAccountDeleted = code === "account_deleted";
+      if (token && (code === "unauthenticated" || isAccountDeleted)) onTokenRefused(token, isAccountDeleted);
       throw new ApiError(response.status, code, detail);
     },
   });

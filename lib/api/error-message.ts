@@ -4,6 +4,7 @@ import { ApiError, ConnectionError } from "./errors";
 export class UserFacingError extends Error {}
 
 const MESSAGES_BY_CODE: Record<string, string> = {
+  account_deleted: "This account has been deleted.",
   invalid_number: "That doesn’t look like a full phone number.",
   rate_limited: "Too many attempts. Try again later.",
   unauthenticated: "You’ve been signed out. Sign in to continue.",

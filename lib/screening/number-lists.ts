@@ -29,7 +29,9 @@ export async function loadNumberLists(database: Database) {
   const store = createStore(() => initialState);
 
   function createDeletion(list: ListName, numbers: string[]) {
-    return database.delete(listEntries).where(and(eq(listEntries.list, list), isAnyOf(listEntries.number, numbers)));
+    return database
+      .delete(listEntries)
+      .where(and(eq(listEntries.list, list), isAnyOf(listEntries.number, numbers)));
   }
 
   /** Returns the same set if it has none of `numbers`, so that components that select it do not render. */
