@@ -1,3 +1,6 @@
+/** The `name` of a contact that has no name, company, number or email address. */
+export const UNNAMED_CONTACT_NAME = "No name";
+
 export interface ContactPhone {
   /** As users read it, such as "Mobile". */
   label: string;

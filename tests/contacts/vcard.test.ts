@@ -74,7 +74,7 @@ describe("reading", () => {
     expect(parseLines(version, ...lines)).toMatchObject({ record: expected });
   });
 
-  test("files a card whose only name is a company under Business", () => {
+  test("reads a card whose only name is a company as a business", () => {
     expect(parseLines("3.0", "FN:Harbor Dental", "ORG:Harbor Dental")).toMatchObject({
       isBusiness: true,
       record: { givenName: "", company: "Harbor Dental" },
@@ -142,6 +142,14 @@ describe("writing", () => {
     expect(parseFile(formatCard({ record, isBusiness: true }, "AAAA"))).toEqual([
       { record, isBusiness: true },
     ]);
+  });
+
+  test("folds a photo into lines of at most 75 characters", () => {
+    const record = createContactRecord({ givenName: "Maya" });
+
+    const lines = formatCard({ record, isBusiness: false }, "A".repeat(400)).split("\r\n");
+
+    expect(Math.max(...lines.map((line) => line.length))).toBe(75);
   });
 
   test("any text in a field stays in that field", () => {

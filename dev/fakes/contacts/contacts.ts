@@ -1,7 +1,7 @@
 import { createStore } from "zustand";
 
 import { generateFakeUuid } from "@/dev/fakes/common/device";
-import type { Contact } from "@/lib/contacts/contact";
+import { UNNAMED_CONTACT_NAME, type Contact } from "@/lib/contacts/contact";
 import {
   BIRTHDAY_LABEL,
   createContactRecord,
@@ -16,7 +16,7 @@ function convertToContact(record: StoredContactRecord): Contact {
   const birthday = record.dates.find(({ label }) => label === BIRTHDAY_LABEL);
   return {
     id: record.id,
-    name: getDisplayName(record),
+    name: getDisplayName(record) || UNNAMED_CONTACT_NAME,
     company: record.company || undefined,
     phones: record.phones.map(({ label, value }) => ({ label, number: value })),
     photoUri: record.photoUri,
@@ -87,7 +87,7 @@ export function createFakeContacts() {
     deleteContact: async (contactId) =>
       store.setState({ records: getRecords().filter(({ id }) => id !== contactId) }),
     async readPhoto(photoUri) {
-      const base64 = photoUri.match(/^data:.*?;base64,(.*)$/)?.[1];
+      const [, base64] = photoUri.split(";base64,");
       if (!base64) throw new Error(`photoUri must be a base64 data URI, received "${photoUri}"`);
       return base64;
     },

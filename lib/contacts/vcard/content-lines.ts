@@ -5,29 +5,38 @@ import { decodeText } from "@/lib/text/decode";
 const QUOTED_PRINTABLE_PATTERN = /^[^:]*QUOTED-PRINTABLE/i;
 const BASE64_PATTERN = /^[^:]*(BASE64|ENCODING=b)/i;
 const STRUCTURED_PATTERN = /^([^.;:]+\.)?(N|ADR|ORG)[;:]/i;
+const BEGIN_PATTERN = /^[^\S\r\n]*BEGIN:VCARD[^\S\r\n]*$/im;
+const END_PATTERN = /^\s*END:VCARD\s*$/i;
 
-/** The part of `line` that continues `previous`, or null if `line` starts a property. */
-function getContinuation(previous: string, line: string): string | null {
-  if (/^[ \t]/.test(line)) return line.slice(1);
-  return !line.includes(":") && BASE64_PATTERN.test(previous) ? line : null;
+/** The text after each `BEGIN:VCARD` line, up to the next one. */
+export function splitCards(fileText: string): string[] {
+  return fileText.split(BEGIN_PATTERN).slice(1);
 }
 
-/** Joins folded lines, quoted-printable soft line breaks and the unindented base64 lines of vCard 2.1. */
-function unfoldLines(text: string): string[] {
+/**
+ * Joins folded lines, quoted-printable soft line breaks and the unindented base64 lines of vCard 2.1.
+ * Returns null if `cardText` has no `END:VCARD` line.
+ */
+export function unfoldLines(cardText: string): string[] | null {
   const properties: string[][] = [];
-  for (const line of text.split(/\r*\n|\r/)) {
+  let isQuotedPrintable = false;
+  let isBase64 = false;
+  for (const line of cardText.split(/\r*\n|\r/)) {
+    if (END_PATTERN.test(line)) return properties.map((parts) => parts.join(""));
     const parts = properties.at(-1) ?? [];
-    const firstPart = parts[0] ?? "";
-    const lastPart = parts.at(-1)?.trimEnd() ?? "";
-    if (lastPart.endsWith("=") && QUOTED_PRINTABLE_PATTERN.test(firstPart) && !/^END:/i.test(line)) {
-      parts.splice(-1, 1, lastPart.slice(0, -1), line);
-      continue;
+    if (isQuotedPrintable && parts.at(-1)?.trimEnd().endsWith("=")) {
+      parts.push(parts.pop()?.trimEnd().slice(0, -1) ?? "", line);
+    } else if (parts.length > 0 && (line.startsWith(" ") || line.startsWith("\t"))) {
+      parts.push(line.slice(1));
+    } else if (isBase64 && !line.includes(":")) {
+      parts.push(line);
+    } else if (line.trim() !== "") {
+      properties.push([line.trimStart()]);
+      isQuotedPrintable = QUOTED_PRINTABLE_PATTERN.test(line);
+      isBase64 = BASE64_PATTERN.test(line);
     }
-    const continuation = /^\s*(BEGIN|END):VCARD\s*$/i.test(line) ? null : getContinuation(firstPart, line);
-    if (continuation !== null) parts.push(continuation);
-    else if (line.trim() !== "") properties.push([line.trimStart()]);
   }
-  return properties.map((parts) => parts.join(""));
+  return null;
 }
 
 function decodeValue(header: string, value: string): string {
@@ -49,27 +58,11 @@ function convertFromVersion2(line: string): string {
 
 /** Google and Apple also escape `:`, `"` and, outside structured values, `;`. ical.js would keep those backslashes. */
 function removeExtraEscapes(line: string): string {
+  if (!line.includes("\\")) return line;
   const extraCharacters = STRUCTURED_PATTERN.test(line) ? ':"' : ':";';
   return line.replace(/\\(.)/g, (sequence, character) =>
     extraCharacters.includes(character) ? character : sequence,
   );
-}
-
-export interface CardLines {
-  lines: string[];
-  /** False if the file ends, or the next card begins, before `END:VCARD`. */
-  isComplete: boolean;
-}
-
-export function splitCards(text: string): CardLines[] {
-  const cards: CardLines[] = [];
-  for (const line of unfoldLines(text)) {
-    const card = cards.at(-1);
-    if (/^BEGIN:VCARD\s*$/i.test(line)) cards.push({ lines: [], isComplete: false });
-    else if (card && /^END:VCARD\s*$/i.test(line)) card.isComplete = true;
-    else if (card && !card.isComplete) card.lines.push(line);
-  }
-  return cards;
 }
 
 /** Rewrites the lines of a vCard 2.1, 3.0 or 4.0 as a vCard 3.0, since ical.js does not read 2.1. */

@@ -11,6 +11,9 @@ import {
 } from "./properties";
 import type { Card } from "./read-card";
 
+/** A line has at most 75 bytes, including the space that starts a continuation. */
+const FOLD_LENGTH = 74;
+
 interface LabeledProperty {
   name: string;
   label: string;
@@ -49,7 +52,7 @@ function createBirthdayProperty(date: LabeledDate): CardProperty {
   return createProperty("bday", formatDate(date), parameters);
 }
 
-/** Declares each property as text, so that ical.js escapes its value and adds no VALUE parameter. */
+/** Declares `property` as text, so that ical.js escapes its value and adds no VALUE parameter. */
 function formatProperty(property: CardProperty): string {
   const [name, , , value] = property;
   const definition = { defaultType: "text", ...(Array.isArray(value) && { structuredValue: ";" }) };
@@ -58,6 +61,14 @@ function formatProperty(property: CardProperty): string {
     { ...ICAL.design.vcard3, property: { [name]: definition } },
     false,
   );
+}
+
+/** Base64 needs no escaping and can be folded anywhere, while ical.js would examine each character. */
+function formatPhoto(photoBase64: string): string {
+  const line = `PHOTO;ENCODING=b;TYPE=JPEG:${photoBase64}`;
+  return Array.from({ length: Math.ceil(line.length / FOLD_LENGTH) }, (_, index) =>
+    line.slice(index * FOLD_LENGTH, (index + 1) * FOLD_LENGTH),
+  ).join("\r\n ");
 }
 
 /** Formats one contact as a vCard 3.0. `photoBase64` is a JPEG. */
@@ -83,7 +94,6 @@ export function formatCard({ record, isBusiness }: Card, photoBase64: string | n
     createProperty("org", record.department ? [record.company, record.department] : [record.company]),
     createProperty("categories", record.isFavorite ? FAVORITE_CATEGORY : ""),
     createProperty("x-abshowas", isBusiness ? "COMPANY" : ""),
-    createProperty("photo", photoBase64 ?? "", { encoding: "b", type: "JPEG" }),
   ];
   const properties = [
     createProperty("fn", getDisplayName(record)),
@@ -98,5 +108,6 @@ export function formatCard({ record, isBusiness }: Card, photoBase64: string | n
     ...record.dates.filter(({ label }) => label === BIRTHDAY_LABEL).map(createBirthdayProperty),
     ...optionalProperties.filter(([, , , value]) => String(value) !== ""),
   ];
-  return ["BEGIN:VCARD", "VERSION:3.0", ...properties.map(formatProperty), "END:VCARD", ""].join("\r\n");
+  const lines = [...properties.map(formatProperty), ...(photoBase64 ? [formatPhoto(photoBase64)] : [])];
+  return ["BEGIN:VCARD", "VERSION:3.0", ...lines, "END:VCARD", ""].join("\r\n");
 }

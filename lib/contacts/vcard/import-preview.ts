@@ -55,8 +55,8 @@ export async function previewContactImport(
   contacts: Contact[],
   onProgress?: (fraction: number) => void,
 ): Promise<ContactImportPreview> {
-  const cardLines = splitCards(await readImportFile(file, MAX_FILE_SIZE_MB));
-  if (cardLines.length === 0) {
+  const cardTexts = splitCards(await readImportFile(file, MAX_FILE_SIZE_MB));
+  if (cardTexts.length === 0) {
     throw new ImportFileError(
       "This isn’t a contacts file. Export your contacts as a vCard (.vcf) and choose that.",
     );
@@ -64,7 +64,7 @@ export async function previewContactImport(
 
   const isDuplicate = createDuplicateCheck(contacts);
   const preview: ContactImportPreview = { cards: [], skippedCards: [] };
-  (await mapInChunks(cardLines, parseCard, onProgress)).forEach((card, index) => {
+  (await mapInChunks(cardTexts, parseCard, onProgress)).forEach((card, index) => {
     const cardNumber = index + 1;
     if ("problem" in card) preview.skippedCards.push({ cardNumber, name: null, reason: card.problem });
     else if (!isDuplicate(card)) preview.cards.push(card);

@@ -105,7 +105,8 @@ function readPhotoUri(properties: CardProperty[]): string | null {
   const [photo] = findProperties(properties, "photo");
   const value = photo ? getText(photo).replace(/\s|\\/g, "") : "";
   if (value.startsWith("data:image/")) return value;
-  return /^[A-Za-z\d+/]+=*$/.test(value) ? `data:image/jpeg;base64,${value}` : null;
+  const isLink = value.includes(":");
+  return value === "" || isLink ? null : `data:image/jpeg;base64,${value}`;
 }
 
 export function readCard(properties: CardProperty[]): Card {

@@ -1,3 +1,4 @@
+import { mapInChunks } from "@/lib/runtime/chunks";
 import type { ContactService } from "@/lib/services/contacts";
 
 import type { BusinessChoices } from "../business";
@@ -47,11 +48,10 @@ export async function importCards(
 
 /** The text of a vCard file. A photo that the device cannot read, such as one that is not synced yet, is left out. */
 export async function exportCards(service: ContactService, cards: Card[]): Promise<string> {
-  const cardTexts: string[] = [];
+  const photos = new Map<Card, string | null>();
   for (const card of cards) {
     const { photoUri } = card.record;
-    const photoBase64 = photoUri && (await service.readPhoto(photoUri).catch(() => null));
-    cardTexts.push(formatCard(card, photoBase64));
+    if (photoUri) photos.set(card, await service.readPhoto(photoUri).catch(() => null));
   }
-  return cardTexts.join("");
+  return (await mapInChunks(cards, (card) => formatCard(card, photos.get(card) ?? null))).join("");
 }
