@@ -42,31 +42,63 @@ test.each([
   expect(recognizer.start).not.toHaveBeenCalled();
 });
 
-test("requires on-device recognition, and resolves to the final transcript", async () => {
-  const pendingUtterance = createService().captureUtterance(createOptions());
-  await waitFor(() =>
-    expect(recognizer.start).toHaveBeenCalledWith(
-      expect.objectContaining({ requiresOnDeviceRecognition: true }),
-    ),
-  );
+/** Starts a session, and returns once the adapter has called the module. */
+async function startSession({ service = createService(), controller = new AbortController() } = {}) {
+  const expectedCallCount = recognizer.start.mock.calls.length + 1;
+  const pendingUtterance = service.captureUtterance(createOptions(controller));
+  await waitFor(() => expect(recognizer.start).toHaveBeenCalledTimes(expectedCallCount));
+  return { pendingUtterance, controller, service };
+}
 
-  recognizer.emit("result", { isFinal: true, results: [{ transcript: "answer" }] });
+function emitResult(...transcripts) {
+  recognizer.emit("result", { isFinal: true, results: transcripts.map((transcript) => ({ transcript })) });
+}
+
+afterEach(() => recognizer.emit("end", null));
+
+test("requires on-device recognition", async () => {
+  await startSession();
+
+  expect(recognizer.start.mock.calls).toMatchObject([[{ requiresOnDeviceRecognition: true }]]);
+});
+
+test("an empty result after the final one keeps the transcript", async () => {
+  const { pendingUtterance } = await startSession();
+
+  emitResult("answer");
+  emitResult();
   recognizer.emit("end", null);
 
   expect(await pendingUtterance).toBe("answer");
 });
 
+test("rejects on an error that no end event follows", async () => {
+  const { pendingUtterance } = await startSession();
+
+  recognizer.emit("error", { error: "not-allowed", message: "No recognizer" });
+
+  await expect(pendingUtterance).rejects.toThrow("not-allowed");
+});
+
+test("an abort during the start waits until the microphone is open", async () => {
+  const { controller } = await startSession();
+  controller.abort();
+  expect(recognizer.abort).not.toHaveBeenCalled();
+
+  recognizer.emit("audiostart", {});
+
+  expect(recognizer.abort).toHaveBeenCalledTimes(1);
+});
+
 test("the end of an aborted session does not end the next one", async () => {
-  const service = createService();
-  const controller = new AbortController();
-  const abortedUtterance = service.captureUtterance(createOptions(controller));
-  await waitFor(() => expect(recognizer.start).toHaveBeenCalledTimes(1));
+  const { service, controller, pendingUtterance: abortedUtterance } = await startSession();
+  recognizer.emit("audiostart", {});
   controller.abort();
   const nextUtterance = service.captureUtterance(createOptions());
 
   recognizer.emit("end", null);
   await waitFor(() => expect(recognizer.start).toHaveBeenCalledTimes(2));
-  recognizer.emit("result", { isFinal: true, results: [{ transcript: "answer" }] });
+  emitResult("answer");
   recognizer.emit("end", null);
 
   expect([await abortedUtterance, await nextUtterance]).toEqual([null, "answer"]);
