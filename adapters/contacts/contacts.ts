@@ -1,27 +1,19 @@
 import { addContactsChangeListener, Contact as NativeContact } from "expo-contacts";
 import { Platform } from "react-native";
 
-import type { Contact } from "@/lib/contacts/contact";
+import { UNNAMED_CONTACT_NAME, type Contact } from "@/lib/contacts/contact";
 import { BIRTHDAY_LABEL } from "@/lib/contacts/contact-record";
 import type { ContactService } from "@/lib/services/contacts";
 import { createEmitter } from "@/lib/services/subscription";
 
 import { convertFromNativeLabel } from "./labels";
-import {
-  convertFromNative,
-  convertToNative,
-  createPatch,
-  readDates,
-  type NativeDetails,
-} from "./native-record";
+import { convertFromNative, readDates, type NativeDetails } from "./native-record";
 import { createPhotoVersions, savePhoto } from "./photos";
 import { readAllDetails, readDetails, RECORD_FIELDS, SUMMARY_FIELDS } from "./read-details";
-import { writeFavorite } from "./stored-favorites";
+import { createContact, updateContact } from "./write-contact";
 
 /** A sync or an import reports each contact, so a change is passed on after this long without another. */
 const CHANGE_DEBOUNCE_MS = 500;
-
-const isAndroid = Platform.OS === "android";
 
 function convertToContact(details: NativeDetails): Contact {
   const phones = (details.phones ?? []).flatMap(({ label, number }) =>
@@ -31,7 +23,11 @@ function convertToContact(details: NativeDetails): Contact {
   return {
     id: details.id,
     name:
-      details.fullName || details.company || phones[0]?.number || details.emails?.[0]?.address || "No name",
+      details.fullName ||
+      details.company ||
+      phones[0]?.number ||
+      details.emails?.[0]?.address ||
+      UNNAMED_CONTACT_NAME,
     company: details.company || undefined,
     // Messaging apps add their own copy of a number to the contact.
     phones: phones.filter(
@@ -64,7 +60,7 @@ export function createContactService(): ContactService {
   }
 
   return {
-    supportsNotes: isAndroid,
+    supportsNotes: Platform.OS === "android",
     subscribe: changes.subscribe,
     async getContacts() {
       const contacts = await readAllDetails(SUMMARY_FIELDS, { requiresDates: false });
@@ -74,20 +70,10 @@ export function createContactService(): ContactService {
     getRecord: async (contactId) => addPhotoVersion(convertFromNative(await readDetails(contactId))),
     getAllRecords: async () =>
       (await readAllDetails(RECORD_FIELDS, { requiresDates: true })).map(convertFromNative),
-    async createContact(record) {
-      const photo = record.photoUri ? { image: (await savePhoto(record.photoUri)).uri } : {};
-      const { id } = await NativeContact.create({ ...convertToNative(record, isAndroid), ...photo });
-      if (!isAndroid && record.isFavorite) await writeFavorite(id, true);
-      return id;
-    },
-    async updateContact(contactId, { photoUri, isFavorite, ...changedFields }) {
-      const patch = createPatch(changedFields, convertFromNative(await readDetails(contactId)));
-      if (photoUri !== undefined) patch.image = photoUri && (await savePhoto(photoUri)).uri;
-      if (isFavorite !== undefined && isAndroid) patch.isFavourite = isFavorite;
-      if (isFavorite !== undefined && !isAndroid) await writeFavorite(contactId, isFavorite);
-      // `update` would delete every field that it is not given, those of other apps included.
-      if (Object.keys(patch).length > 0) await new NativeContact(contactId).patch(patch);
-      if (photoUri !== undefined) await photoVersions.recordChange(contactId);
+    createContact,
+    async updateContact(contactId, changes) {
+      await updateContact(contactId, changes);
+      if (changes.photoUri !== undefined) await photoVersions.recordChange(contactId);
     },
     deleteContact: (contactId) => new NativeContact(contactId).delete(),
     readPhoto: async (photoUri) => (await savePhoto(photoUri, { base64: true })).base64 ?? "",

@@ -1,4 +1,4 @@
-import type { ContactDetails, ContactPatch, CreateContactRecord } from "expo-contacts";
+import type { ContactDate, ContactDetails, ContactPatch, CreateContactRecord } from "expo-contacts";
 
 import {
   BIRTHDAY_LABEL,
@@ -15,6 +15,9 @@ import { convertFromNativeLabel, convertToNativeLabel } from "./labels";
 
 export type NativeDetails = Partial<ContactDetails> & { id: string };
 
+/** On iOS, a date without a year has `NSDateComponentUndefined`, the largest integer, as its year. */
+const MAX_YEAR = 9999;
+
 function readValues<Item extends { id: string; label?: string }>(
   items: Item[] | undefined,
   getValue: (item: Item) => string | undefined,
@@ -26,12 +29,15 @@ function readValues<Item extends { id: string; label?: string }>(
   }));
 }
 
+function readDate(nativeLabel: string | undefined, { year, month, day }: ContactDate): LabeledDate {
+  const isYearSet = typeof year === "number" && year <= MAX_YEAR;
+  return { label: convertFromNativeLabel(nativeLabel), year: isYearSet ? year : null, month, day };
+}
+
 /** iOS has a birthday field. Android keeps the birthday among the dates. */
 export function readDates({ birthday, dates }: NativeDetails): LabeledDate[] {
   return [{ label: BIRTHDAY_LABEL, date: birthday }, ...(dates ?? [])].flatMap(({ label, date }) =>
-    date
-      ? { label: convertFromNativeLabel(label), year: date.year ?? null, month: date.month, day: date.day }
-      : [],
+    date ? readDate(label, date) : [],
   );
 }
 
@@ -58,7 +64,7 @@ export function convertFromNative(details: NativeDetails): StoredContactRecord {
   };
 }
 
-/** The photo is left to the caller, since the module reads only local files. */
+/** Omits the photo, since the module reads only local files. */
 export function convertToNative(record: ContactRecord, isAndroid: boolean): CreateContactRecord {
   const dates = record.dates.map(({ label, year, month, day }) => ({
     label,
@@ -71,7 +77,10 @@ export function convertToNative(record: ContactRecord, isAndroid: boolean): Crea
     phones: record.phones.map(({ label, value }) => ({ label: convertToNativeLabel(label), number: value })),
     emails: record.emails.map(({ label, value }) => ({ label: convertToNativeLabel(label), address: value })),
     urlAddresses: record.urls.map(({ label, value }) => ({ label, url: value })),
-    relations: record.relations.map(({ label, value }) => ({ label, name: value })),
+    relations: record.relations.map(({ label, value }) => ({
+      label: convertToNativeLabel(label),
+      name: value,
+    })),
     addresses: record.addresses,
     dates: dates.filter((date) => date !== birthday),
     ...(birthday && { birthday: birthday.date }),
@@ -83,6 +92,7 @@ export function convertToNative(record: ContactRecord, isAndroid: boolean): Crea
 /**
  * A patch deletes the stored values that its list omits. A listed value keeps its row, and its label
  * is sent only if it changed, because not every native label survives the conversion to text and back.
+ * The value itself is always sent, since Android rejects an update of no column.
  */
 function createListPatch(values: LabeledValue[], storedValues: LabeledValue[], key: "number" | "address") {
   return values.map(({ id, label, value }) => {

@@ -1,6 +1,7 @@
 import { Contact, ContactField } from "expo-contacts";
 import { Platform } from "react-native";
 
+import { readAndroidName } from "./android-name";
 import type { NativeDetails } from "./native-record";
 import { readFavoriteIds } from "./stored-favorites";
 
@@ -46,9 +47,10 @@ function readAndroidDates(contactId: string) {
 }
 
 export async function readDetails(contactId: string): Promise<NativeDetails> {
-  const details = await new Contact(contactId).getDetails(RECORD_FIELDS);
-  if (isAndroid) return { ...details, dates: await readAndroidDates(contactId) };
-  return { ...details, isFavourite: (await readFavoriteIds()).has(contactId) };
+  const contact = new Contact(contactId);
+  const details = await contact.getDetails(RECORD_FIELDS);
+  if (!isAndroid) return { ...details, isFavourite: (await readFavoriteIds()).has(contactId) };
+  return { ...details, ...(await readAndroidName(contact)), dates: await readAndroidDates(contactId) };
 }
 
 /** If the bulk query for dates fails, `requiresDates` reads them one contact at a time; otherwise they are omitted. */

@@ -116,7 +116,7 @@ export function ContactImportScreen() {
     async mutationFn(cards: Card[]) {
       setFraction(0);
       const result = await importCards(services.contacts, cards, setFraction);
-      await contacts.fileContacts(result.businessChoices);
+      await contacts.saveBusinessChoices(result.businessChoices);
       return result;
     },
   });

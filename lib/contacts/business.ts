@@ -5,7 +5,7 @@ import { loadPersistedStore } from "@/lib/storage/persisted-store";
 
 import type { Contact } from "./contact";
 
-/** By contact ID: whether the user filed the contact under Business. */
+/** By contact ID: whether the user chose Business for the contact. */
 export type BusinessChoices = Record<string, boolean>;
 
 const stateSchema = z.object({ choices: z.record(z.string(), z.boolean()).catch({}) });

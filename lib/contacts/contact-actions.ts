@@ -1,8 +1,9 @@
+import { runInBackground } from "@/lib/runtime/background";
 import type { Core } from "@/lib/runtime/core";
 
 import { isBusinessContact, type BusinessChoices, type loadBusinessChoices } from "./business";
 import type { Contact } from "./contact";
-import { getContactChanges, type ContactFormValues } from "./contact-form";
+import { getContactChanges, mergeSyncedValues, type ContactFormValues } from "./contact-form";
 import { createContactRecord, type StoredContactRecord } from "./contact-record";
 import type { loadSpeedDial } from "./speed-dial";
 
@@ -17,29 +18,32 @@ interface Stores {
 export function createContactActions({ services, addressBook }: Core, { business, speedDial }: Stores) {
   const { contacts } = services;
 
-  /** Saves the choices that differ from how the contacts are filed now. */
-  async function fileContacts(choices: BusinessChoices): Promise<void> {
+  /** Saves the choices that differ from each contact's current kind. */
+  async function saveBusinessChoices(choices: BusinessChoices): Promise<void> {
     await addressBook.reloadContacts();
     const changedEntries = addressBook.store.getState().contacts.flatMap((contact) => {
       const isBusiness = choices[contact.id];
       const isChanged = isBusiness === !isBusinessContact(contact, business.store.getState().choices);
       return isChanged ? [[contact.id, isBusiness] as const] : [];
     });
-    await business.saveChoices(Object.fromEntries(changedEntries));
+    // The contacts are already stored, so a failure here must not invite a retry that would duplicate them.
+    runInBackground(business.saveChoices(Object.fromEntries(changedEntries)));
   }
 
   return {
-    fileContacts,
+    saveBusinessChoices,
     /** Resolves to the new contact's ID. */
     async createContact(values: ContactFormValues): Promise<string> {
       const changes = getContactChanges(values, createContactRecord());
       const contactId = await contacts.createContact(createContactRecord(changes));
-      await fileContacts({ [contactId]: values.isBusiness });
+      await saveBusinessChoices({ [contactId]: values.isBusiness });
       return contactId;
     },
     async updateContact(stored: StoredContactRecord, values: ContactFormValues): Promise<void> {
-      await contacts.updateContact(stored.id, getContactChanges(values, stored));
-      await fileContacts({ [stored.id]: values.isBusiness });
+      const current = await contacts.getRecord(stored.id);
+      const changes = mergeSyncedValues(getContactChanges(values, stored), stored, current);
+      await contacts.updateContact(stored.id, changes);
+      await saveBusinessChoices({ [stored.id]: values.isBusiness });
     },
     async setFavorite(contactId: string, isFavorite: boolean): Promise<void> {
       await contacts.updateContact(contactId, { isFavorite });

@@ -95,3 +95,35 @@ export function getContactChanges(values: ContactFormValues, stored: ContactReco
   if (values.photoUri !== stored.photoUri) changes.photoUri = values.photoUri;
   return changes;
 }
+
+/** `editedValues`, followed by the values that another app added since the form read `originalValues`. */
+function mergeList(
+  editedValues: LabeledValue[],
+  originalValues: LabeledValue[],
+  currentValues: LabeledValue[],
+): LabeledValue[] {
+  const isKnown = ({ id, value }: LabeledValue) =>
+    [...originalValues, ...editedValues].some((known) => known.id === id || known.value === value);
+  // A value that the user did not edit takes its current content.
+  const mergedValues = editedValues.flatMap((edited) => {
+    const isUnedited = originalValues.some(
+      ({ id, label, value }) => id === edited.id && label === edited.label && value === edited.value,
+    );
+    return isUnedited ? (currentValues.find(({ id }) => id === edited.id) ?? edited) : edited;
+  });
+  return [...mergedValues, ...currentValues.filter((current) => !isKnown(current))];
+}
+
+/** A changed list replaces the stored one, so it must include what synced while the form was open. */
+export function mergeSyncedValues(
+  changes: ContactChanges,
+  original: ContactRecord,
+  current: ContactRecord,
+): ContactChanges {
+  const { phones, emails } = changes;
+  return {
+    ...changes,
+    ...(phones && { phones: mergeList(phones, original.phones, current.phones) }),
+    ...(emails && { emails: mergeList(emails, original.emails, current.emails) }),
+  };
+}

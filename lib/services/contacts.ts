@@ -10,7 +10,7 @@ export interface ContactService {
   getContacts(): Promise<Contact[]>;
   getRecord(contactId: string): Promise<StoredContactRecord>;
   getAllRecords(): Promise<StoredContactRecord[]>;
-  /** Resolves to the new contact's ID. Rejects without creating it if its photo is unreadable. */
+  /** Resolves to the new contact's ID. A rejection, such as for an unreadable photo, leaves no contact. */
   createContact(record: ContactRecord): Promise<string>;
   /** Writes the fields in `changes`, and keeps every other field that the device stores. */
   updateContact(contactId: string, changes: ContactChanges): Promise<void>;

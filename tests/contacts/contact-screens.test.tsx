@@ -109,6 +109,7 @@ describe("detail", () => {
 
     await pressButton("Share contact");
 
+    await waitFor(() => expect(phone.files.sharedFiles).toHaveLength(1));
     expect(phone.files.sharedFiles[0].text).toContain("FN:Maya Alvarez");
     expect(phone.files.sharedFiles[0].text).not.toContain("lunch");
   });
@@ -163,7 +164,38 @@ describe("form", () => {
     expect((await phone.contacts.getRecord(jonah.id)).phones).toEqual([phones[1]]);
   });
 
-  test("files a person under Business", async () => {
+  test("an edit of the numbers keeps what another app changed while the form was open", async () => {
+    const phone = await openContact("ContactEdit", jonah);
+    await typeText("Phone", "415 555 0170");
+    const [firstPhone, secondPhone] = (await phone.contacts.getRecord(jonah.id)).phones;
+    const phones = [
+      firstPhone,
+      { ...secondPhone, value: "415 555 0171" },
+      { label: "Home", value: "415 555 0172" },
+    ];
+    await act(() => phone.contacts.updateContact(jonah.id, { phones }));
+
+    await pressButton("Save");
+
+    expect((await phone.contacts.getRecord(jonah.id)).phones.map(({ value }) => value)).toEqual([
+      "415 555 0170",
+      "415 555 0171",
+      "415 555 0172",
+    ]);
+  });
+
+  test("a saved contact is not reported as failed when the app's own storage is full", async () => {
+    const phone = await renderApp({ route: "ContactEdit", params: {} });
+    jest.spyOn(phone.storage, "setItem").mockRejectedValue(new Error("Disk full"));
+    jest.spyOn(console, "warn").mockImplementation(() => {});
+
+    await typeText("First name", "Ada");
+    await pressButton("Save");
+
+    expect(await screen.findByRole("heading", { name: "Ada" })).toBeVisible();
+  });
+
+  test("moves a person to Business", async () => {
     const phone = await openContact("ContactEdit", maya);
 
     await userEvent.press(await screen.findByRole("radio", { name: "Business" }));
@@ -248,6 +280,7 @@ describe("files", () => {
     const expected = (await phone.contacts.getContacts()).map(({ id, ...fields }) => fields);
     await pressButton("More contact options");
     await pressButton(/Export contacts/);
+    await waitFor(() => expect(phone.files.sharedFiles).toHaveLength(1));
     await act(async () => phone.contacts.setContacts([]));
     phone.files.nextPick.file = createPickedFile(phone.files.sharedFiles[0].text);
 

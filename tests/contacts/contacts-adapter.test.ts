@@ -4,14 +4,7 @@ import { createContactService } from "@/adapters/contacts/contacts";
 
 jest.mock("@react-native-async-storage/async-storage", () => ({}));
 jest.mock("expo-image-manipulator", () => ({}));
-jest.mock("expo-contacts", () => {
-  class MockContact {}
-  Object.assign(MockContact, { getAllDetails: jest.fn() });
-  Object.assign(MockContact.prototype, { getDetails: jest.fn(), getDates: jest.fn(), patch: jest.fn() });
-  // Each field stands for its own name, such as "DATES".
-  const ContactField = new Proxy({}, { get: (_, name) => name });
-  return { Contact: MockContact, ContactField, addContactsChangeListener: jest.fn() };
-});
+jest.mock("expo-contacts", () => jest.requireActual("./expo-contacts-mock"));
 
 const details = {
   id: "1",
@@ -57,4 +50,18 @@ test("starring a contact patches nothing else", async () => {
   await createContactService().updateContact("1", { isFavorite: true });
 
   expect(Contact.prototype.patch.mock.calls).toStrictEqual([[{ isFavourite: true }]]);
+});
+
+test("reads the name from the first account, not from a messaging app's copy", async () => {
+  Contact.prototype.getGivenName.mockResolvedValueOnce("Maia");
+
+  expect(await createContactService().getRecord("1")).toMatchObject({ givenName: "Maia" });
+});
+
+test("writes a new name to the first account, not to a messaging app's copy", async () => {
+  await createContactService().updateContact("1", { givenName: "Maia" });
+
+  expect(Contact.prototype.setGivenName.mock.calls).toEqual([["Maia"]]);
+  expect(Contact.prototype.setFamilyName).not.toHaveBeenCalled();
+  expect(Contact.prototype.patch).not.toHaveBeenCalled();
 });
