@@ -27,11 +27,14 @@ interface ContactRowProps {
 function ContactRow({ contact, onSelect, onCall }: ContactRowProps) {
   const { homeRegion } = useRuntime().services.config;
   const phone = getPrimaryPhone(contact);
+  const shownPhone = phone ?? contact.phones[0];
   return (
     <ListRow
       leading={<ContactAvatar contact={contact} />}
       title={contact.name}
-      subtitle={phone ? joinDetails(phone.label, formatNumber(phone.number, homeRegion)) : "No number"}
+      subtitle={
+        shownPhone ? joinDetails(shownPhone.label, formatNumber(shownPhone.number, homeRegion)) : "No number"
+      }
       accessibilityLabel={contact.name}
       onPress={() => onSelect(contact)}
       action={

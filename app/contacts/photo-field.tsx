@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { Avatar } from "@/components/ui/avatar";
 import { Button } from "@/components/ui/button";
 import { useAction } from "@/hooks/use-action";
-import { UserFacingError } from "@/lib/api/error-message";
+import { pickImage } from "@/lib/permissions/pick-image";
 import { useRuntime } from "@/lib/runtime/context";
 
 interface PhotoFieldProps {
@@ -13,15 +13,11 @@ interface PhotoFieldProps {
 }
 
 export function PhotoField({ photoUri, isBusiness, onChange }: PhotoFieldProps) {
-  const { services, permissions } = useRuntime();
+  const runtime = useRuntime();
   const runAction = useAction();
 
   async function pickPhoto() {
-    const isAllowed =
-      permissions.store.getState().storage === "unavailable" ||
-      (await permissions.requestPermission("storage"));
-    if (!isAllowed) throw new UserFacingError("Allow Storage to choose a photo.");
-    const image = await services.files.pickImage({ cropToSquare: true });
+    const image = await pickImage(runtime, { cropToSquare: true });
     if (image) onChange(image.uri);
   }
 

@@ -1,11 +1,12 @@
 import { useEffect, useEffectEvent, useState } from "react";
-import { AppState, KeyboardAvoidingView, Modal, Pressable, View } from "react-native";
+import { AppState, KeyboardAvoidingView, Pressable, View } from "react-native";
 import Animated, { SlideInRight } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { CallerAvatar } from "@/components/caller-avatar";
 import { EmptyState } from "@/components/ui/empty-state";
 import { IconButton } from "@/components/ui/icon-button";
+import { Overlay } from "@/components/ui/overlay";
 import { Text } from "@/components/ui/text";
 import type { Caller } from "@/lib/callers/caller";
 import { getSmsAddress } from "@/lib/messages/send-message";
@@ -52,13 +53,7 @@ export function CallMessagesPanel({ caller, onClose }: CallMessagesPanelProps) {
   if (!useUnlock(onClose)) return null;
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label="Messages"
-      onRequestClose={onClose}
-    >
+    <Overlay label="Messages" onBack={onClose}>
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         <View className="flex-1 flex-row bg-black/40">
           <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={{ width: BACKDROP_WIDTH }} />
@@ -93,6 +88,6 @@ export function CallMessagesPanel({ caller, onClose }: CallMessagesPanelProps) {
           </Animated.View>
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </Overlay>
   );
 }

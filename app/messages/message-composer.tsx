@@ -1,12 +1,12 @@
 import { useMutation } from "@tanstack/react-query";
 import { TextInput, View } from "react-native";
+import { useStore } from "zustand";
 
 import { Banner } from "@/components/ui/banner";
 import { IconButton } from "@/components/ui/icon-button";
 import { usePalette } from "@/hooks/use-palette";
 import { sendOrComposeMessage } from "@/lib/messages/send-message";
 import { useRuntime } from "@/lib/runtime/context";
-import { useStore } from "zustand";
 
 interface MessageComposerProps {
   number: string;
@@ -43,10 +43,9 @@ export function MessageComposer({ number, onSent }: MessageComposerProps) {
           placeholderTextColor={palette.muted}
           value={draft}
           onChangeText={setDraft}
-          submitBehavior="submit"
-          enterKeyHint="send"
-          onSubmitEditing={() => draft.trim() !== "" && !send.isPending && send.mutate(draft.trim())}
-          className="min-h-12 min-w-0 flex-1 rounded-3xl border border-border bg-surface px-4 py-3 text-[15px] text-foreground placeholder:text-muted"
+          multiline
+          numberOfLines={draft === "" ? 1 : undefined}
+          className="max-h-32 min-h-12 min-w-0 flex-1 rounded-3xl border border-border bg-surface px-4 py-3 text-[15px] text-foreground placeholder:text-muted"
         />
         <IconButton
           icon="send"

@@ -17,6 +17,7 @@ import { useDialer } from "@/hooks/use-dialer";
 import { CALL_LOG_QUERY_KEY } from "@/lib/call-log/call-log";
 import { getStoredReputation } from "@/lib/call-log/entry";
 import { callLogEntries } from "@/lib/call-log/tables";
+import { getPrimaryPhone } from "@/lib/contacts/primary-phone";
 import { useRuntime } from "@/lib/runtime/context";
 import { formatCount, formatDayAndTime, joinDetails } from "@/lib/text/format";
 import { formatBirthday, listUpcomingBirthdays } from "@/lib/today/birthdays";
@@ -86,7 +87,8 @@ export function RemindersSection({ now }: { now: number }) {
         />
       )}
       {birthdays.map((birthday) => {
-        const { id, name, photoUri, phones } = birthday.contact;
+        const { id, name, photoUri } = birthday.contact;
+        const phone = getPrimaryPhone(birthday.contact);
         return (
           <ListRow
             key={id}
@@ -95,7 +97,7 @@ export function RemindersSection({ now }: { now: number }) {
             title={name}
             subtitlePrefix={<Icon name="cake" size={15} color="warning" />}
             subtitle={formatBirthday(birthday)}
-            action={phones[0] && renderCallButton(name, phones[0].number)}
+            action={phone && renderCallButton(name, phone.number)}
             onPress={() => navigation.navigate("ContactDetail", { contactId: id })}
           />
         );

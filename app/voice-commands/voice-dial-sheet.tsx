@@ -11,14 +11,15 @@ import { usePermission } from "@/hooks/use-permission";
 import type { ContactMatch } from "@/lib/contacts/contact";
 import { formatNumber } from "@/lib/numbers/phone-number";
 import { useRuntime } from "@/lib/runtime/context";
-import { joinDetails } from "@/lib/text/format";
-import { findSpokenContacts } from "@/lib/voice-commands/matching";
+import { formatCount, joinDetails } from "@/lib/text/format";
+import { findSpokenChoices, findSpokenContacts } from "@/lib/voice-commands/matching";
 import { normalizePhrase, parseCommand } from "@/lib/voice-commands/phrase";
 
 import { MicrophoneIndicator } from "./microphone-indicator";
 import { useListening, type ListeningStatus } from "./use-listening";
 
 const MAX_SILENCE_COUNT = 2;
+const MAX_SHOWN_CHOICE_COUNT = 20;
 /** iOS asks for at most 100 contextual phrases. */
 const MAX_EXPECTED_PHRASE_COUNT = 100;
 
@@ -53,10 +54,7 @@ export function VoiceDialSheet({ onCall, onClose }: VoiceDialSheetProps) {
     const command = parseCommand(utterance);
     if (command?.type === "call") return findSpokenContacts(contacts, command.name);
     // A name alone answers "Which one?".
-    const matches = findSpokenContacts(
-      [...new Set(choices.map(({ contact }) => contact))],
-      normalizePhrase(utterance),
-    );
+    const matches = findSpokenChoices(choices, normalizePhrase(utterance));
     return matches.length > 0 ? matches : null;
   }
 
@@ -83,7 +81,7 @@ export function VoiceDialSheet({ onCall, onClose }: VoiceDialSheetProps) {
     const hint = status === "listening" ? "Tap one, or say the full name." : "Tap one to call.";
     return (
       <Sheet title="Which one?" subtitle={notice ? `That didn’t match. ${hint}` : hint} onClose={onClose}>
-        {choices.map(({ contact, phone }, index) => (
+        {choices.slice(0, MAX_SHOWN_CHOICE_COUNT).map(({ contact, phone }, index) => (
           <ListRow
             key={index}
             leading={<Avatar name={contact.name} photoUri={contact.photoUri} />}
@@ -93,6 +91,12 @@ export function VoiceDialSheet({ onCall, onClose }: VoiceDialSheetProps) {
             className="-mx-1 bg-surface"
           />
         ))}
+        {choices.length > MAX_SHOWN_CHOICE_COUNT && (
+          <Text color="muted" className="px-4 py-3">
+            And {formatCount(choices.length - MAX_SHOWN_CHOICE_COUNT, "other")}. Use the full name to find
+            one.
+          </Text>
+        )}
       </Sheet>
     );
   }

@@ -1,4 +1,4 @@
-import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import { addDays } from "date-fns/addDays";
 import { getDaysInMonth } from "date-fns/getDaysInMonth";
 
 import type { Contact } from "@/lib/contacts/contact";
@@ -13,24 +13,16 @@ export interface UpcomingBirthday {
   daysLeft: number;
 }
 
-/** February 29 becomes February 28 in other years. */
-function getBirthdayInYear({ month, day }: NonNullable<Contact["birthday"]>, year: number): Date {
-  return new Date(year, month - 1, Math.min(day, getDaysInMonth(new Date(year, month - 1))));
-}
-
-/** The birthdays of today and the next six days, soonest first. */
+/** The birthdays of today and the next six days, soonest first. February 29 becomes February 28 in other years. */
 export function listUpcomingBirthdays(contacts: Contact[], now: number): UpcomingBirthday[] {
-  const year = new Date(now).getFullYear();
-  return contacts
-    .flatMap((contact) => {
-      const { birthday } = contact;
-      const dates = birthday
-        ? [getBirthdayInYear(birthday, year), getBirthdayInYear(birthday, year + 1)]
-        : [];
-      return dates.map((date) => ({ contact, date, daysLeft: differenceInCalendarDays(date, now) }));
-    })
-    .filter(({ daysLeft }) => daysLeft >= 0 && daysLeft < LOOKAHEAD_DAYS)
-    .sort((first, second) => first.daysLeft - second.daysLeft);
+  const contactsWithBirthday = contacts.filter(({ birthday }) => birthday !== null);
+  return Array.from({ length: LOOKAHEAD_DAYS }, (_, daysLeft) => {
+    const date = addDays(now, daysLeft);
+    const [month, day, lastDay] = [date.getMonth() + 1, date.getDate(), getDaysInMonth(date)];
+    return contactsWithBirthday
+      .filter(({ birthday }) => birthday?.month === month && Math.min(birthday.day, lastDay) === day)
+      .map((contact) => ({ contact, date, daysLeft }));
+  }).flat();
 }
 
 export function formatBirthday({ date, daysLeft }: UpcomingBirthday): string {

@@ -1,3 +1,4 @@
+import pTimeout from "p-timeout";
 import { z } from "zod";
 
 import { readData } from "@/lib/api/client";
@@ -11,8 +12,17 @@ const POSITION_TIMEOUT_MS = 4_000;
 
 type TodayCard = Schemas["TodayCard"];
 
+/** Checks the structure that the screen iterates over. The server validated the values. */
+const cardSchema = z.union([
+  z.object({ kind: z.enum(["news", "music"]), payload: z.array(z.object({})) }),
+  z.object({
+    kind: z.literal("weather"),
+    payload: z.object({ current: z.object({}), hours: z.array(z.object({})), days: z.array(z.object({})) }),
+  }),
+]);
+
 const cacheSchema = z.object({
-  cards: z.array(z.custom<TodayCard>()).catch([]),
+  cards: z.array(z.custom<TodayCard>((card) => cardSchema.safeParse(card).success)).catch([]),
   hasWeatherSource: z.boolean().catch(true),
   /** When the phone last received cards, in epoch milliseconds. */
   updatedAt: z.number().nullable().catch(null),
@@ -33,13 +43,7 @@ export async function loadTodayCards({ services, api, permissions }: Core) {
 
   /** Resolves to `undefined` if location is switched off or slow, so that the other cards do not wait for it. */
   function findPosition(): Promise<Position | undefined> {
-    return new Promise((resolve) => {
-      const timer = setTimeout(() => resolve(undefined), POSITION_TIMEOUT_MS);
-      void services.location
-        .getPosition()
-        .then(resolve, () => resolve(undefined))
-        .finally(() => clearTimeout(timer));
-    });
+    return pTimeout(services.location.getPosition(), POSITION_TIMEOUT_MS).catch(() => undefined);
   }
 
   /** Resolves to the time of the update. */

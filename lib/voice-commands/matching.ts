@@ -39,6 +39,13 @@ export function findSpokenContacts(contacts: Contact[], spokenName: string): Con
   return matches.length > 0 ? matches : findByNameAndLabel(contacts, spokenName);
 }
 
+/** Those of `choices` that the normalized `spokenName` can mean. A full name excludes the longer ones that contain it. */
+export function findSpokenChoices(choices: ContactMatch[], spokenName: string): ContactMatch[] {
+  const exactMatches = choices.filter(({ contact }) => normalizePhrase(contact.name) === spokenName);
+  if (exactMatches.length > 0) return exactMatches;
+  return choices.filter(({ contact }) => isSpokenName(contact.name, spokenName));
+}
+
 /** The quick reply that equals the normalized `spokenReply`, or else those that start with it. */
 export function findSpokenReplies(replies: QuickReply[], spokenReply: string): QuickReply[] {
   const exactReply = replies.find(({ text }) => normalizePhrase(text) === spokenReply);

@@ -1,6 +1,6 @@
 import { expect, test } from "../support/browser/fixtures";
 
-test("acceptance 1: with SMS denied in onboarding, the Keypad opens and the SMS panel needs permission", async ({
+test("acceptance check 1: with SMS denied in onboarding, the Keypad opens and the SMS panel needs permission", async ({
   openPhone,
 }) => {
   const phone = await openPhone({ skipsOnboarding: false });

@@ -1,7 +1,7 @@
 import { createTestNumber, expect, test } from "../support/browser/fixtures";
 import { sayPhrase } from "../support/browser/speech";
 
-test("acceptance 10: “decline with I'm driving” rejects the call and sends that SMS", async ({
+test("acceptance check 10: “decline with I'm driving” rejects the call and sends that SMS", async ({
   openPhone,
 }) => {
   const phone = await openPhone({ hasSampleData: false });

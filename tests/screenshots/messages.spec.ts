@@ -10,12 +10,27 @@ test("conversation", async ({ openPhone }) => {
   await captureScreen(phone, "conversation");
 });
 
+test("an empty conversation and a failed message", async ({ openPhone }) => {
+  const phone = await openPhone({ hasSampleData: false });
+  await phone.navigateTo("Conversation", { number: MAYA_NUMBER });
+  await captureScreen(phone, "conversation-empty");
+  await phone.evaluateOnPhone(({ runtime }) => {
+    runtime.services.sms.sendMessage = () => Promise.reject(new Error("No service"));
+  });
+  await phone.page.getByLabel("Text message").fill("Running ten minutes late, start without me");
+  await phone.pressButton("Send");
+  await captureScreen(phone, "conversation-not-sent");
+});
+
 test("quick replies", async ({ openPhone }) => {
   const phone = await openPhone();
   await phone.navigateTo("QuickReplies");
   await captureScreen(phone, "quick-replies");
   await phone.pressButton("Edit I'm driving");
   await captureScreen(phone, "quick-reply-edit");
+  await phone.pressButton("Close");
+  await phone.evaluateOnPhone(({ runtime }) => runtime.contacts.quickReplies.store.save({ replies: [] }));
+  await captureScreen(phone, "quick-replies-empty");
 });
 
 test("message history", async ({ openPhone }) => {

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { addDays } from "date-fns/addDays";
 
 import { createSampleContact } from "@/dev/sample-data/contacts";
 import { createCall } from "@/lib/calls/call";
@@ -43,7 +44,7 @@ describe("weather", () => {
   test("appears once the user allows location from its card", async () => {
     await openToday({ permissions: { location: "denied" } });
 
-    fireEvent.press(screen.getByRole("button", { name: "Allow location" }));
+    await pressButton("Allow location");
 
     expect(await screen.findByText("61°")).toBeVisible();
   });
@@ -65,6 +66,17 @@ test("opens a headline in the browser", async () => {
   fireEvent.press(screen.getByText(HEADLINE));
 
   expect(device.openedUrls).toEqual(["https://news.test/ferries"]);
+});
+
+test("a corrupt cache is replaced by new cards", async () => {
+  const cache = JSON.stringify({ cards: [null, { kind: "news" }], updatedAt: 1 });
+
+  await renderApp({
+    tab: "Today",
+    prepare: (phone) => (serveToday(phone), phone.storage.setItem("today", cache)),
+  });
+
+  expect(await screen.findByText(HEADLINE)).toBeVisible();
 });
 
 describe("without the server", () => {
@@ -92,6 +104,10 @@ describe("without the server", () => {
 });
 
 describe("reminders", () => {
+  // Tomorrow's date stays within the coming week if midnight passes during the test.
+  const tomorrow = addDays(new Date(), 1);
+  const birthday = { month: tomorrow.getMonth() + 1, day: tomorrow.getDate() };
+
   test("list a missed call with a button that returns it", async () => {
     const phone = await openToday({ contacts: [createSampleContact("Maya Alvarez", NUMBER)] });
     await saveCall(phone, { endReason: "missed" });
@@ -112,11 +128,23 @@ describe("reminders", () => {
     expect(screen.queryByText("(415) 555-0142")).toBeNull();
   });
 
-  test("list a contact's birthday", async () => {
-    const birthday = { month: new Date().getMonth() + 1, day: new Date().getDate() };
+  test("call the mobile number for a birthday", async () => {
+    const phones = [
+      { label: "Work fax", number: "+14155550143" },
+      { label: "Mobile", number: NUMBER },
+    ];
+    const phone = await openToday({
+      contacts: [{ ...createSampleContact("Maya Alvarez"), birthday, phones }],
+    });
 
+    await pressButton("Call Maya Alvarez");
+
+    expect(phone.telephony.history.placedNumbers).toEqual([NUMBER]);
+  });
+
+  test("list a contact's birthday", async () => {
     await openToday({ contacts: [{ ...createSampleContact("Maya Alvarez", NUMBER), birthday }] });
 
-    expect(screen.getByText("Birthday today")).toBeVisible();
+    expect(screen.getByText(/^Birthday (today|tomorrow)/)).toBeVisible();
   });
 });

@@ -98,8 +98,8 @@ describe("while ringing", () => {
 });
 
 describe("on the Keypad", () => {
-  async function startListening() {
-    const phone = await renderApp({ contacts });
+  async function startListening(savedContacts = contacts) {
+    const phone = await renderApp({ contacts: savedContacts });
     await userEvent.press(await screen.findByRole("button", { name: "Call by voice" }));
     return phone;
   }
@@ -128,6 +128,15 @@ describe("on the Keypad", () => {
     await sayPhrase(phone, "Reyes");
 
     await waitFor(() => expect(phone.telephony.history.placedNumbers).toEqual(["+14155550144"]));
+  });
+
+  test("a full name chooses the match that another one contains", async () => {
+    const phone = await startListening([...contacts, createSampleContact("Maya", "+14155550145")]);
+    await sayPhrase(phone, "call Maya");
+
+    await sayPhrase(phone, "Maya");
+
+    await waitFor(() => expect(phone.telephony.history.placedNumbers).toEqual(["+14155550145"]));
   });
 
   test.each([
