@@ -71,9 +71,11 @@ export function createTextFields(getValue: (field: TextField) => string): Record
   return Object.fromEntries(entries) as Record<TextField, string>;
 }
 
+const EMPTY_TEXT_FIELDS = createTextFields(() => "");
+
 export function createContactRecord(fields: Partial<ContactRecord> = {}): ContactRecord {
   return {
-    ...createTextFields(() => ""),
+    ...EMPTY_TEXT_FIELDS,
     phones: [],
     emails: [],
     urls: [],

@@ -7,7 +7,8 @@ export async function pickImage(
   options?: { cropToSquare?: boolean },
 ) {
   const isAllowed =
-    permissions.store.getState().storage === "unavailable" || (await permissions.requestPermission("storage"));
+    permissions.store.getState().storage === "unavailable" ||
+    (await permissions.requestPermission("storage"));
   if (!isAllowed) throw new UserFacingError("Allow Storage to choose a photo.");
   return services.files.pickImage(options);
 }

@@ -87,7 +87,9 @@ test("contact import", async ({ openPhone }) => {
 test("contact list and detail with long names", async ({ openPhone }) => {
   const phone = await openPhone({ hasSampleData: false });
   const details = {
-    emails: [{ label: "Work", value: "maximiliana.wolfeschlegelsteinhausen@international-shipping.example.com" }],
+    emails: [
+      { label: "Work", value: "maximiliana.wolfeschlegelsteinhausen@international-shipping.example.com" },
+    ],
     note: "Met at the harbor festival. Prefers calls after six.",
   };
   const contact = { ...createSampleContact(LONG_NAME), isFavorite: true, company: LONG_COMPANY, details };

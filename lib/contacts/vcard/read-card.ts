@@ -103,7 +103,8 @@ function readDates(properties: CardProperty[]): LabeledDate[] {
 /** An embedded photo as a data URI. A link is ignored: fetching it would tell its host about the import. */
 function readPhotoUri(properties: CardProperty[]): string | null {
   const [photo] = findProperties(properties, "photo");
-  const value = photo ? getText(photo).replace(/\s|\\/g, "") : "";
+  // A regular expression takes several times longer on a value of this size.
+  const value = photo ? getText(photo).replaceAll(" ", "").replaceAll("\t", "").replaceAll("\\", "") : "";
   if (value.startsWith("data:image/")) return value;
   const isLink = value.includes(":");
   return value === "" || isLink ? null : `data:image/jpeg;base64,${value}`;
