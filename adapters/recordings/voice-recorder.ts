@@ -1,7 +1,10 @@
-import { AudioModule, RecordingPresets, setAudioModeAsync } from "expo-audio";
+import { AudioModule, RecordingPresets, setAudioModeAsync, type RecordingStatus } from "expo-audio";
+import { File } from "expo-file-system";
 import { Platform } from "react-native";
 
 import type { VoiceRecorder } from "@/lib/services/voice-recorder";
+
+import { audioFiles } from "./audio-files";
 
 const PROGRESS_INTERVAL_MS = 100;
 const SILENT_LEVEL_DB = -160;
@@ -18,6 +21,14 @@ const RECORDER_OPTIONS = {
   ...(Platform.OS === "ios" ? ios : android),
 };
 
+/** expo-audio writes to a cache directory that the app never empties. */
+async function moveToTemporaryDirectory(uri: string): Promise<string> {
+  const file = new File(uri);
+  const temporaryUri = audioFiles.getUri("temporary", file.name);
+  await file.move(new File(temporaryUri));
+  return temporaryUri;
+}
+
 export const voiceRecorder: VoiceRecorder = {
   async startRecording({ maxDurationSec, onProgress, onEnded }) {
     await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true, interruptionMode: "doNotMix" });
@@ -31,10 +42,11 @@ export const voiceRecorder: VoiceRecorder = {
     }
 
     const { uri } = recorder;
-    let hasEnded = false;
-    const subscription = recorder.addListener("recordingStatusUpdate", ({ isFinished }) => {
-      hasEnded = isFinished;
-      if (isFinished) onEnded();
+    let finalStatus: RecordingStatus | null = null;
+    const subscription = recorder.addListener("recordingStatusUpdate", (status) => {
+      if (!status.isFinished) return;
+      finalStatus = status;
+      onEnded();
     });
     const timer = setInterval(() => {
       const { isRecording, durationMillis, metering = SILENT_LEVEL_DB } = recorder.getStatus();
@@ -46,12 +58,17 @@ export const voiceRecorder: VoiceRecorder = {
         clearInterval(timer);
         subscription.remove();
         try {
-          if (!hasEnded) await recorder.stop();
+          if (!finalStatus) await recorder.stop();
         } finally {
           recorder.release();
         }
         if (!uri) throw new Error("The recorder has no output file");
-        return uri;
+        // After an error or a reset of the media services, `url` is null and the file lacks its index.
+        if (finalStatus?.url === null) {
+          await audioFiles.deleteFile(uri);
+          throw new Error(`The recorder ended without a playable file: ${finalStatus.error}`);
+        }
+        return moveToTemporaryDirectory(uri);
       },
     };
   },

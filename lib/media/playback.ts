@@ -32,6 +32,8 @@ export function startPlayback({ services: { audioPlayer }, calls, addCleanup }: 
   const enqueue = pLimit(1);
   let loadedAudio: LoadedAudio | null = null;
 
+  const isInCall = () => calls.store.getState().calls.length > 0;
+
   function releaseAudio(): void {
     loadedAudio?.release();
     loadedAudio = null;
@@ -66,33 +68,44 @@ export function startPlayback({ services: { audioPlayer }, calls, addCleanup }: 
   }
 
   async function setEarpieceOutput(usesEarpiece: boolean): Promise<void> {
-    if (usesEarpiece === store.getState().usesEarpiece) return;
-    if (usesEarpiece) requireNoCall();
+    requireNoCall();
     store.setState({ usesEarpiece });
     await audioPlayer.setEarpieceOutput(usesEarpiece);
   }
 
+  /** Waits for the end of a call, because changing the output also reroutes the call's audio. */
+  function resetOutput(): void {
+    if (store.getState().usesEarpiece && !isInCall()) runInBackground(setEarpieceOutput(false));
+  }
+
   function requireNoCall(): void {
-    if (calls.store.getState().calls.length > 0) throw new UserFacingError("You can listen after your call.");
+    if (isInCall()) throw new UserFacingError("You can listen after your call.");
   }
 
   function pauseAudio(): void {
     loadedAudio?.pause();
-    store.setState(loadedAudio ? { state: "paused" } : { ...NOTHING_LOADED });
+    store.setState(
+      store.getState().state === "loading" && !loadedAudio ? NOTHING_LOADED : { state: "paused" },
+    );
+  }
+
+  /** Keeps only the position: a loaded player resumes by itself when the app returns to the front. */
+  function suspendAudio(): void {
+    pauseAudio();
+    releaseAudio();
   }
 
   function stopAudio(): void {
     releaseAudio();
     store.setState(NOTHING_LOADED);
-    runInBackground(setEarpieceOutput(false));
+    resetOutput();
   }
 
   addCleanup(
     stopAudio,
     calls.store.subscribe((state, previous) => {
-      if (state.calls.length === 0 || previous.calls.length > 0) return;
-      pauseAudio();
-      runInBackground(setEarpieceOutput(false));
+      if (previous.calls.length === 0 && state.calls.length > 0) suspendAudio();
+      if (previous.calls.length > 0 && state.calls.length === 0) resetOutput();
     }),
   );
 
@@ -106,11 +119,12 @@ export function startPlayback({ services: { audioPlayer }, calls, addCleanup }: 
     async playAudio(audio: PlayableAudio): Promise<void> {
       requireNoCall();
       selectAudio(audio.id);
-      const resumePositionSec = loadedAudio ? 0 : store.getState().positionSec;
       store.setState({ state: loadedAudio ? "playing" : "loading" });
       await enqueue(async () => {
+        const wasLoaded = loadedAudio !== null;
         const player = await loadAudio(audio);
-        if (resumePositionSec > 0) await player?.seekTo(resumePositionSec);
+        const { positionSec } = store.getState();
+        if (!wasLoaded && positionSec > 0) await player?.seekTo(positionSec);
         if (player !== loadedAudio) return;
         player?.setSpeed(store.getState().speed);
         player?.play();

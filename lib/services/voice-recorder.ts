@@ -9,12 +9,12 @@ export interface VoiceRecorderOptions {
   maxDurationSec: number;
   /** Called about ten times a second. */
   onProgress(progress: VoiceRecorderProgress): void;
-  /** The recorder has ended without `stop`, which still returns the file. */
+  /** The recorder has reached `maxDurationSec`, or has failed. `stop` must still be called. */
   onEnded(): void;
 }
 
 export interface RunningVoiceRecording {
-  /** Resolves to the URI of a temporary M4A or WAV file. Call it once. */
+  /** Resolves to the URI of a temporary M4A or WAV file, and rejects if the recorder failed. Call it once. */
   stop(): Promise<string>;
 }
 

@@ -19,14 +19,15 @@ export interface DraftState {
 }
 
 const EMPTY_DRAFT: DraftState = { phase: "empty", durationSec: 0, levels: [], fileUri: null };
+const FAILED_DRAFT: DraftState = { ...EMPTY_DRAFT, phase: "failed" };
 
 /** One voice message, from the start of its recording until it is sent or discarded. */
 export function createDraft({ voiceRecorder, audioFiles }: Services) {
   const store = createStore(() => EMPTY_DRAFT);
   let runningRecording: Promise<RunningVoiceRecording> | null = null;
 
-  /** Also stops a recording that is still starting. */
-  function takeFile(): Promise<string> | undefined {
+  /** Resolves to the URI of the file. It also stops a recording that is still starting. */
+  function stopRecorder(): Promise<string> | undefined {
     const recording = runningRecording;
     runningRecording = null;
     return recording?.then(({ stop }) => stop());
@@ -35,9 +36,9 @@ export function createDraft({ voiceRecorder, audioFiles }: Services) {
   async function stopRecording(): Promise<void> {
     if (store.getState().phase !== "recording") return;
     store.setState({ phase: "stopping" });
-    const fileUri = await takeFile()?.catch(() => undefined);
-    if (store.getState().phase === "stopping")
-      store.setState({ phase: fileUri ? "recorded" : "failed", fileUri });
+    const fileUri = await stopRecorder()?.catch(() => undefined);
+    const isDiscarded = store.getState().phase !== "stopping";
+    if (!isDiscarded) store.setState(fileUri ? { phase: "recorded", fileUri } : FAILED_DRAFT);
     else if (fileUri) await audioFiles.deleteFile(fileUri);
   }
 
@@ -50,10 +51,16 @@ export function createDraft({ voiceRecorder, audioFiles }: Services) {
     if (durationSec >= MAX_VOICE_MESSAGE_SEC) runInBackground(stopRecording());
   }
 
+  /** The last progress report precedes the recorder's own limit by up to a tenth of a second. */
+  function handleEnded(): void {
+    store.setState(({ durationSec }) => ({ durationSec: Math.round(durationSec) }));
+    runInBackground(stopRecording());
+  }
+
   async function discardDraft(): Promise<void> {
     const savedUri = store.getState().fileUri;
     store.setState(EMPTY_DRAFT);
-    const fileUri = savedUri ?? (await takeFile()?.catch(() => undefined));
+    const fileUri = savedUri ?? (await stopRecorder()?.catch(() => undefined));
     if (fileUri) await audioFiles.deleteFile(fileUri);
   }
 
@@ -69,7 +76,7 @@ export function createDraft({ voiceRecorder, audioFiles }: Services) {
       const recording = voiceRecorder.startRecording({
         maxDurationSec: MAX_VOICE_MESSAGE_SEC,
         onProgress: handleProgress,
-        onEnded: () => runInBackground(stopRecording()),
+        onEnded: handleEnded,
       });
       runningRecording = recording;
       const phase = await recording.then(

@@ -8,14 +8,16 @@ import { createWavWriter } from "./wav-writer";
 
 const PROGRESS_INTERVAL_MS = 100;
 
-/** Records synthetic speech until it is stopped. It ignores `maxDurationSec`, so tests see the app's own limit. */
+/** Records synthetic speech. Like the phone's recorder, it ends at `maxDurationSec` without a last progress report. */
 export function createFakeVoiceRecorder(files: AudioFileStore): VoiceRecorder {
   return {
-    async startRecording({ onProgress }) {
+    async startRecording({ maxDurationSec, onProgress, onEnded }) {
       const startTime = Date.now();
-      const getDurationSec = () => (Date.now() - startTime) / 1000;
+      const getDurationSec = () => Math.min(maxDurationSec, (Date.now() - startTime) / 1000);
       const timer = setInterval(() => {
-        onProgress({ durationSec: getDurationSec(), levelDb: 50 * getSpeechLoudness(getDurationSec()) - 52 });
+        const durationSec = getDurationSec();
+        if (durationSec === maxDurationSec) onEnded();
+        else onProgress({ durationSec, levelDb: 50 * getSpeechLoudness(durationSec) - 52 });
       }, PROGRESS_INTERVAL_MS);
 
       return {
