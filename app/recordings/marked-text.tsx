@@ -3,7 +3,7 @@ import { Text as NativeText } from "react-native";
 
 import type { TextRange } from "@/lib/transcripts/search";
 
-/** Renders inside a `Text`, with each of the ordered `ranges` as if by a highlighter pen. */
+/** Renders inside a `Text`, with each of the ordered `ranges` highlighted. */
 export function MarkedText({ text, ranges }: { text: string; ranges: TextRange[] }) {
   return (
     <>

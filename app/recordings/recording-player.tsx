@@ -42,7 +42,10 @@ export function RecordingPlayer({ recording }: { recording: Recording }) {
         <View className="flex-1">
           <SeekBar audio={audio} levels={levels.filter((_, index) => index % 2 === 0)} />
         </View>
-        <SpeedButton />
+        <View className="flex-row">
+          <SpeedButton />
+          <OutputButton />
+        </View>
       </Card>
     );
   }

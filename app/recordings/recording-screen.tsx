@@ -21,6 +21,7 @@ import { RecordingPlayer } from "./recording-player";
 import { TranscriptChat } from "./transcript-chat";
 import { TranscriptRequest, TranscriptSkeleton } from "./transcript-request";
 import { useDeleteRecording } from "./use-delete-recording";
+import { useIsKeyboardVisible } from "./use-is-keyboard-visible";
 
 const INTERRUPTION_MESSAGES: Record<CaptureInterruption, string> = {
   silenced: "Ended early: this phone cut off the call’s audio.",
@@ -57,6 +58,7 @@ export function RecordingScreen({ route: { params }, navigation }: RouteProps<"R
   const identifyParty = useIdentifyCaller();
   const deleteRecording = useDeleteRecording();
   const runAction = useAction();
+  const isKeyboardVisible = useIsKeyboardVisible();
   useStopPlaybackOnBlur();
 
   if (!recording) {
@@ -68,6 +70,7 @@ export function RecordingScreen({ route: { params }, navigation }: RouteProps<"R
             tone="muted"
             title="Recording deleted"
             message="This recording is no longer on your phone."
+            action={{ label: "All recordings", onPress: () => navigation.popTo("Recordings") }}
           />
         ) : error ? (
           <ErrorState error={error} onRetry={refetch} />
@@ -97,19 +100,22 @@ export function RecordingScreen({ route: { params }, navigation }: RouteProps<"R
   );
   return (
     <Screen title={caller.title} actions={actions}>
-      <RecordingPlayer recording={recording} />
-      {recording.interruption && (
-        <Banner
-          icon="warning-amber"
-          message={INTERRUPTION_MESSAGES[recording.interruption]}
-          className="mt-2"
-        />
-      )}
-      <View className="flex-row items-center gap-2 px-5 pb-2.5 pt-4">
-        <Text role="heading" variant="label" className="font-semibold">
-          Transcript
-        </Text>
-        <Badge label="Beta" />
+      {/* Above a keyboard, the player would leave no room for the matches. */}
+      <View style={{ display: isKeyboardVisible ? "none" : "flex" }}>
+        <RecordingPlayer recording={recording} />
+        {recording.interruption && (
+          <Banner
+            icon="warning-amber"
+            message={INTERRUPTION_MESSAGES[recording.interruption]}
+            className="mt-2"
+          />
+        )}
+        <View className="flex-row items-center gap-2 px-5 pb-2.5 pt-4">
+          <Text role="heading" variant="label" className="font-semibold">
+            Transcript
+          </Text>
+          <Badge label="Beta" />
+        </View>
       </View>
       {recording.transcriptStatus === "done" ? (
         <Transcript recording={recording} caller={caller} query={params.query ?? ""} />

@@ -11,62 +11,16 @@ import { ListSkeleton } from "@/components/ui/skeleton";
 import { useIdentifyCaller } from "@/hooks/use-caller";
 import { useStopPlaybackOnBlur } from "@/hooks/use-playback";
 import { formatSize } from "@/lib/recordings/format-size";
-import { useRecordings, useTranscriptSearch } from "@/lib/recordings/queries";
+import { useRecordings } from "@/lib/recordings/queries";
 import type { Recording } from "@/lib/recordings/tables";
 import { formatCount, joinDetails } from "@/lib/text/format";
-import { foldQuery, foldText } from "@/lib/transcripts/search";
 
-import { RecordingRow, TranscriptMatchRow } from "./recording-row";
+import { RecordingRow } from "./recording-row";
+import { SearchResults } from "./search-results";
 
 function describeStorage(recordings: Recording[]): string {
   const sizeBytes = recordings.reduce((total, recording) => total + recording.sizeBytes, 0);
   return joinDetails(formatCount(recordings.length, "recording"), `${formatSize(sizeBytes)} used`);
-}
-
-function SearchResults({ recordings, query }: { recordings: Recording[]; query: string }) {
-  const identifyParty = useIdentifyCaller();
-  const { data: matchingIds, error, refetch } = useTranscriptSearch(query);
-  if (error) return <ErrorState error={error} onRetry={refetch} />;
-  if (!matchingIds) return <ListSkeleton rowCount={3} />;
-
-  const foldedQuery = foldQuery(query);
-  const matchingDialStrings = new Set(
-    [...new Set(recordings.map(({ dialString }) => dialString))].filter((dialString) => {
-      const { title } = identifyParty({ dialString, presentation: "allowed" });
-      return foldText(`${title}\n${dialString}`).includes(foldedQuery);
-    }),
-  );
-  const results = recordings.filter(
-    ({ id, dialString }) => matchingIds.has(id) || matchingDialStrings.has(dialString),
-  );
-  if (results.length === 0) {
-    return (
-      <EmptyState
-        icon="search-off"
-        tone="muted"
-        title="No matches"
-        message="Words are found only in recordings that have a transcript."
-      />
-    );
-  }
-  return (
-    <FlashList
-      data={results}
-      keyExtractor={({ id }) => id}
-      getItemType={({ id }) => String(matchingIds.has(id))}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      maintainVisibleContentPosition={{ disabled: true }}
-      ListHeaderComponent={<SectionTitle title={formatCount(results.length, "recording")} />}
-      renderItem={({ item }) =>
-        matchingIds.has(item.id) ? (
-          <TranscriptMatchRow recording={item} caller={identifyParty(item)} query={query} />
-        ) : (
-          <RecordingRow recording={item} caller={identifyParty(item)} />
-        )
-      }
-    />
-  );
 }
 
 function RecordingList({ recordings }: { recordings: Recording[] }) {
@@ -76,11 +30,14 @@ function RecordingList({ recordings }: { recordings: Recording[] }) {
     <>
       <SearchField label="Search names and transcripts" value={query} onChange={setQuery} />
       {query.trim() ? (
-        <SearchResults recordings={recordings} query={query.trim()} />
+        <SearchResults recordings={recordings} query={query.trim()} onClear={() => setQuery("")} />
       ) : (
         <FlashList
           data={recordings}
           keyExtractor={({ id }) => id}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          maintainVisibleContentPosition={{ disabled: true }}
           ListHeaderComponent={<SectionTitle title={describeStorage(recordings)} />}
           renderItem={({ item }) => <RecordingRow recording={item} caller={identifyParty(item)} />}
         />

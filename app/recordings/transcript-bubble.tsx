@@ -29,12 +29,13 @@ export function TranscriptBubble({
   const { speaker, startMs, text } = segment;
   const isMine = speaker === "me";
   const detailColor = isMine ? "on-fill" : "muted";
-  const details = joinDetails(speaker && (isMine ? "You" : otherName), formatTimer(startMs / 1000));
+  const speakerName = speaker && (isMine ? "You" : otherName);
+  const startTime = formatTimer(startMs / 1000);
   return (
     <View className={cn("px-3.5 py-0.5", isMine ? "items-end" : "items-start")}>
       <Pressable
         role="button"
-        aria-label={`${details}: ${text}`}
+        aria-label={`${joinDetails(speakerName, startTime)}: ${text}`}
         aria-selected={hasCurrentMatch}
         accessibilityHint="Plays from here"
         onPress={onPress}
@@ -54,8 +55,13 @@ export function TranscriptBubble({
             <MarkedText text={text} ranges={matches} />
           </Text>
           <View className="flex-row items-center gap-1">
-            <Text variant="caption" color={detailColor} className="shrink" numberOfLines={1}>
-              {details}
+            {speakerName ? (
+              <Text variant="caption" color={detailColor} className="shrink" numberOfLines={1}>
+                {speakerName}
+              </Text>
+            ) : null}
+            <Text variant="caption" color={detailColor}>
+              {speakerName ? `· ${startTime}` : startTime}
             </Text>
             {isPlaying && <Icon name="graphic-eq" size={14} color={isMine ? "on-fill" : "primary"} />}
           </View>

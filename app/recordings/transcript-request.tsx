@@ -3,7 +3,9 @@ import { useStore } from "zustand";
 
 import { UploadProgress } from "@/components/audio/upload-progress";
 import { SignedOutState } from "@/components/signed-out-state";
+import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
+import { ScreenScrollView } from "@/components/ui/screen";
 import { Skeleton, SkeletonBlock } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import { useAction } from "@/hooks/use-action";
@@ -26,7 +28,7 @@ export function TranscriptSkeleton() {
   );
 }
 
-function TranscriptProgress({ recording }: { recording: Recording }) {
+function TranscriptProgress({ recording, onCancel }: { recording: Recording; onCancel(): void }) {
   const { store } = useRuntime().recordings.transcripts;
   const fraction = useStore(store, ({ upload }) =>
     upload?.recordingId === recording.id ? upload.fraction : null,
@@ -36,19 +38,28 @@ function TranscriptProgress({ recording }: { recording: Recording }) {
       ? "That didn’t work. Trying again…"
       : "Writing the transcript. You can leave this screen.";
   return (
-    <>
-      <View className="gap-2 px-5 pb-4">
-        <Text color="muted" aria-live="polite">
-          {fraction === null ? waitingText : "Uploading the audio…"}
-        </Text>
-        {fraction !== null && <UploadProgress fraction={fraction} />}
+    <ScreenScrollView>
+      <View className="flex-row items-center gap-2 pb-3 pl-5 pr-2">
+        <View className="flex-1 gap-2">
+          <Text color="muted" aria-live="polite">
+            {fraction === null ? waitingText : "Uploading the audio…"}
+          </Text>
+          {fraction !== null && <UploadProgress fraction={fraction} />}
+        </View>
+        <Button
+          variant="plain"
+          isCompact
+          label="Cancel"
+          accessibilityLabel="Cancel transcript"
+          onPress={onCancel}
+        />
       </View>
       <TranscriptSkeleton />
-    </>
+    </ScreenScrollView>
   );
 }
 
-/** Stands for a transcript that does not exist yet. */
+/** The state of a transcript that does not exist yet, with the action that requests or cancels it. */
 export function TranscriptRequest({ recording }: { recording: Recording }) {
   const { transcripts } = useRuntime().recordings;
   const runAction = useAction();
@@ -56,15 +67,17 @@ export function TranscriptRequest({ recording }: { recording: Recording }) {
   const isOffline = useNetworkType() === "none";
   const isAvailable = useAreTranscriptsAvailable();
   const requestTranscript = () => runAction(transcripts.requestTranscript(recording.id));
+  const cancelTranscript = () => runAction(transcripts.cancelTranscript(recording));
 
   if (recording.transcriptRequesterId) {
-    if (!isOffline) return <TranscriptProgress recording={recording} />;
+    if (!isOffline) return <TranscriptProgress recording={recording} onCancel={cancelTranscript} />;
     return (
       <EmptyState
         icon="cloud-off"
         tone="warning"
         title="Waiting for a connection"
         message="The transcript continues when you’re back online."
+        action={{ label: "Cancel transcript", onPress: cancelTranscript }}
       />
     );
   }

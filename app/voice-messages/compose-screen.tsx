@@ -1,5 +1,5 @@
-import { useMutation, useQuery } from "@tanstack/react-query";
-import { useEffect, useState } from "react";
+import { useQuery } from "@tanstack/react-query";
+import { useEffect } from "react";
 import { View } from "react-native";
 import { useStore } from "zustand";
 
@@ -13,7 +13,6 @@ import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Screen, ScreenScrollView } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
-import { useToast } from "@/components/ui/toast";
 import { useIdentifyCaller } from "@/hooks/use-caller";
 import { useDialer } from "@/hooks/use-dialer";
 import { useDiscardGuard } from "@/hooks/use-discard-guard";
@@ -29,6 +28,7 @@ import { useRuntime } from "@/lib/runtime/context";
 import { DraftRecorder } from "./draft-recorder";
 import { DraftReview } from "./draft-review";
 import { useDraft } from "./use-draft";
+import { useSendDraft } from "./use-send-draft";
 
 const TITLE = "Voice message";
 
@@ -91,27 +91,21 @@ function useUnavailableState(caller: Caller, hasDraft: boolean) {
 }
 
 export function ComposeScreen({ route: { params }, navigation }: RouteProps<"VoiceMessageCompose">) {
-  const { voiceMessages, playback } = useRuntime().recordings;
+  const { playback } = useRuntime().recordings;
   const identifyParty = useIdentifyCaller();
-  const showToast = useToast();
   const caller = identifyParty({ dialString: params.number, presentation: "allowed" });
   const draft = useDraft();
   const fileUri = useStore(draft.store, (state) => state.fileUri);
   const hasDraft = useStore(draft.store, ({ phase }) => phase !== "empty" && phase !== "failed");
   const unavailableState = useUnavailableState(caller, hasDraft);
-  const [uploadFraction, setUploadFraction] = useState(0);
-  const sending = useMutation({
-    mutationFn: (uri: string) =>
-      voiceMessages.sendMessage(params.number, uri, { onProgress: setUploadFraction }),
-    onSuccess: () => showToast({ message: "Voice message sent" }),
-  });
+  const { sending, uploadFraction } = useSendDraft(params.number);
 
   useStopPlaybackOnBlur();
   useDiscardGuard(hasDraft && !sending.isSuccess);
   // Leaving in an effect lets the guard see the success first.
   useEffect(() => void (sending.isSuccess && navigation.goBack()), [navigation, sending.isSuccess]);
 
-  function recordAgain() {
+  function discardDraft() {
     playback.stopAudio();
     sending.reset();
     runInBackground(draft.discardDraft());
@@ -135,7 +129,7 @@ export function ComposeScreen({ route: { params }, navigation }: RouteProps<"Voi
         isLoading={sending.isPending}
         onPress={() => sending.mutate(fileUri)}
       />
-      <Button variant="plain" label="Record again" isDisabled={sending.isPending} onPress={recordAgain} />
+      <Button variant="plain" label="Record again" isDisabled={sending.isPending} onPress={discardDraft} />
     </>
   );
   return (

@@ -2,6 +2,7 @@ import { Pressable, View } from "react-native";
 import Svg, { Circle } from "react-native-svg";
 import { useStore } from "zustand";
 
+import { KeepAwake } from "@/components/audio/keep-awake";
 import { Waveform, WAVEFORM_BAR_COUNT } from "@/components/audio/waveform";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
@@ -54,6 +55,7 @@ export function DraftRecorder({ draft }: { draft: Draft }) {
 
   return (
     <>
+      {isRecording && <KeepAwake />}
       <View className="grow justify-center gap-3 px-10 py-3">
         <Text
           role="timer"

@@ -7,6 +7,8 @@ import type { PlayableAudio } from "@/lib/media/playback";
 import { useRuntime } from "@/lib/runtime/context";
 import { cn } from "@/lib/styles/cn";
 
+import { KeepAwake } from "./keep-awake";
+
 const MIN_TOUCH_SIZE = 48;
 
 interface PlayButtonProps {
@@ -51,6 +53,7 @@ export function PlayButton({
       )}
       style={{ width: size, height: size }}
     >
+      {state === "playing" && <KeepAwake />}
       {state === "loading" ? (
         <ActivityIndicator color={palette["on-fill"]} aria-hidden />
       ) : (

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { View, type GestureResponderEvent } from "react-native";
 
 import { Text } from "@/components/ui/text";
@@ -25,7 +25,7 @@ interface SeekBarProps {
   audio: PlayableAudio;
   /** Draws a waveform in place of a plain track. */
   levels?: number[];
-  /** Stands between the elapsed and the total time. */
+  /** Shown between the elapsed and the total time. */
   caption?: string;
 }
 
@@ -36,11 +36,17 @@ export function SeekBar({ audio, levels, caption }: SeekBarProps) {
   const hasFailed = usePlaybackState(audio.id) === "failed";
   const [width, setWidth] = useState(1);
   const [dragPositionSec, setDragPositionSec] = useState<number | null>(null);
+  const trackPageXRef = useRef(0);
   const positionSec = Math.min(audio.durationSec, dragPositionSec ?? playbackPositionSec);
   const progress = positionSec / audio.durationSec;
 
+  /** On Android, `locationX` of a later event is relative to whichever view is then under the finger. */
+  function handleGrant({ nativeEvent }: GestureResponderEvent) {
+    trackPageXRef.current = nativeEvent.pageX - nativeEvent.locationX;
+  }
+
   function getTouchPositionSec({ nativeEvent }: GestureResponderEvent): number {
-    return Math.max(0, nativeEvent.locationX / width) * audio.durationSec;
+    return Math.max(0, (nativeEvent.pageX - trackPageXRef.current) / width) * audio.durationSec;
   }
 
   function handleRelease(event: GestureResponderEvent) {
@@ -64,6 +70,7 @@ export function SeekBar({ audio, levels, caption }: SeekBarProps) {
         }
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
         onStartShouldSetResponder={() => true}
+        onResponderGrant={handleGrant}
         onResponderMove={(event) => setDragPositionSec(getTouchPositionSec(event))}
         onResponderRelease={handleRelease}
         onResponderTerminate={() => setDragPositionSec(null)}

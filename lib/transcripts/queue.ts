@@ -40,7 +40,7 @@ export function startTranscriptQueue(
   const store = createStore<QueueState>(() => ({ upload: null }));
   const retryTimesById = new Map<string, number>();
   const enqueue = pLimit(1);
-  let runningStep: { recordingId: string; controller: AbortController } | null = null;
+  let currentRequest: { recordingId: string; controller: AbortController } | null = null;
   let pollTimer: ReturnType<typeof setTimeout> | undefined;
   let isStopped = false;
 
@@ -61,29 +61,28 @@ export function startTranscriptQueue(
     }
   }
 
-  async function runStep(recording: Recording): Promise<StepResult> {
-    const recordingId = recording.id;
-    const controller = new AbortController();
-    runningStep = { recordingId, controller };
-    const onProgress = (fraction: number) => store.setState({ upload: { recordingId, fraction } });
+  async function runStep(recording: Recording, signal: AbortSignal): Promise<StepResult> {
+    const onProgress = (fraction: number) =>
+      store.setState({ upload: { recordingId: recording.id, fraction } });
     try {
-      return await steps.runNextStep(recording, { signal: controller.signal, onProgress });
+      return await steps.runNextStep(recording, { signal, onProgress });
     } catch (error) {
       // A cancelled step or a lost network does not use up a retry.
-      if (controller.signal.aborted || !isOnline()) return "pending";
+      if (signal.aborted || !isOnline()) return "pending";
       if (!(error instanceof ApiError || error instanceof ConnectionError))
         console.warn("Transcription step failed", error);
       return "error";
     } finally {
-      runningStep = null;
       store.setState({ upload: null });
     }
   }
 
   async function advanceRequest(recordingId: string): Promise<void> {
+    currentRequest = { recordingId, controller: new AbortController() };
+    const { signal } = currentRequest.controller;
     // Read again, since an earlier upload can have taken minutes.
     const [recording] = await library.readRecordings(eq(recordings.id, recordingId));
-    if (!recording) return;
+    if (!recording?.transcriptRequesterId || signal.aborted) return;
     if (recording.transcriptRequesterId !== getUserId()) {
       // Audio is never uploaded as another user than the one who asked.
       await library.updateRecording(recordingId, { ...NO_REQUEST, transcriptionId: null });
@@ -92,8 +91,8 @@ export function startTranscriptQueue(
     if (!isOnline() || Date.now() < (retryTimesById.get(recordingId) ?? 0)) return;
     if (recording.transcriptStatus === "none")
       await library.updateRecording(recordingId, { transcriptStatus: "queued" });
-    const result = await runStep(recording);
-    if (result !== "pending" && result !== "done") await recordFailure(recording, result);
+    const result = await runStep(recording, signal);
+    if (result !== "pending" && result !== "done" && !signal.aborted) await recordFailure(recording, result);
   }
 
   async function advanceRequests(): Promise<void> {
@@ -119,6 +118,18 @@ export function startTranscriptQueue(
     scheduleRun();
   }
 
+  function abortRequest({ id, transcriptionId }: Recording): void {
+    if (currentRequest?.recordingId === id) currentRequest.controller.abort();
+    if (transcriptionId) steps.deleteFromServer(transcriptionId);
+    retryTimesById.delete(id);
+  }
+
+  /** Stops the upload, or else the server's work. */
+  async function cancelTranscript(recording: Recording): Promise<void> {
+    abortRequest(recording);
+    await library.updateRecording(recording.id, { ...NO_REQUEST, transcriptionId: null });
+  }
+
   core.addCleanup(
     () => {
       isStopped = true;
@@ -127,7 +138,7 @@ export function startTranscriptQueue(
     network.subscribe(scheduleRun),
     session.store.subscribe(({ user }, previous) => {
       if (user?.id === previous.user?.id) return;
-      runningStep?.controller.abort();
+      currentRequest?.controller.abort();
       scheduleRun();
     }),
     library.onRecordingSaved(({ id }) => {
@@ -135,12 +146,9 @@ export function startTranscriptQueue(
       if (autoTranscribeUserId && autoTranscribeUserId === getUserId())
         runInBackground(requestTranscript(id));
     }),
-    library.onRecordingDeleted(({ id, transcriptionId }) => {
-      if (runningStep?.recordingId === id) runningStep.controller.abort();
-      if (transcriptionId) steps.deleteFromServer(transcriptionId);
-    }),
+    library.onRecordingDeleted(abortRequest),
   );
   scheduleRun();
 
-  return { store, requestTranscript };
+  return { store, requestTranscript, cancelTranscript };
 }

@@ -31,7 +31,9 @@ export function createTranscriptionSteps({ api, database }: Core, library: Libra
     if (options.signal?.aborted) return "pending";
     const upload = await media.uploadFile(library.getFileUri(recording), options);
     const { id } = await readData(api.POST("/recordings/transcribe", { body: { mediaId: upload.id } }));
-    if (!(await library.updateRecording(recording.id, { transcriptionId: id }))) deleteFromServer(id);
+    const isStored =
+      !options.signal?.aborted && (await library.updateRecording(recording.id, { transcriptionId: id }));
+    if (!isStored) deleteFromServer(id);
     return "pending";
   }
 

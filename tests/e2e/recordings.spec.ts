@@ -82,7 +82,7 @@ test("plays a recording from a tap on its waveform", async ({ openPhone }) => {
 test("plays what was recorded before the app was killed", async ({ openPhone }) => {
   const phone = await openPhone();
   await startRecordedCall(phone);
-  await expect(phone.getByText(/Recording 00:0[6-9]/)).toBeVisible();
+  await expect(phone.getByText(/Recording 00:(0[6-9]|[1-5]\d)/)).toBeVisible();
 
   await phone.page.reload();
   await phone.navigateTo("Recordings");

@@ -1,12 +1,14 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { DeviceEventEmitter } from "react-native";
 
 import { createSampleContact } from "@/dev/sample-data/contacts";
 
-import { pressButton, pressControl } from "../support/interactions";
+import { pressButton, pressControl, typeText } from "../support/interactions";
 import { renderApp } from "../support/render-app";
 import {
   addTranscriptionRoutes,
   connectCall,
+  endCall,
   installFakeClock,
   MAYA_NUMBER,
   recordCall,
@@ -30,9 +32,7 @@ async function openTranscript(options = {}) {
   return phone;
 }
 
-async function searchTranscript(query) {
-  fireEvent.changeText(await screen.findByLabelText("Search this transcript"), query);
-}
+const searchTranscript = (query) => typeText("Search this transcript", query);
 
 describe("Recordings", () => {
   test("explains how to make the first recording", async () => {
@@ -49,11 +49,20 @@ describe("Recordings", () => {
     expect(await screen.findByText("1 recording · 0.77 MB used")).toBeVisible();
   });
 
+  test("finds a recording by the caller's name", async () => {
+    const phone = await openRecording();
+    await phone.navigateTo("Recordings");
+
+    await typeText("Search names and transcripts", "alvarez");
+
+    expect(await screen.findByText("1 recording")).toBeVisible();
+  });
+
   test("opens a transcript at the word that was found across recordings", async () => {
     const phone = await openTranscript();
     await phone.navigateTo("Recordings");
 
-    fireEvent.changeText(await screen.findByLabelText("Search names and transcripts"), "cafe");
+    await typeText("Search names and transcripts", "cafe");
     fireEvent.press(await screen.findByText(/at the café/));
 
     expect(await screen.findByRole("button", { selected: true, name: /at the café/ })).toBeVisible();
@@ -79,13 +88,54 @@ describe("the player", () => {
     expect(audioPlayer.output).toMatchObject({ isPlaying: true, positionSec: 10 });
   });
 
-  test("pauses when the phone rings", async () => {
+  test("releases the audio when the phone rings, so that the system cannot resume it", async () => {
     const { audioPlayer, ringFrom } = await openRecording();
     await pressButton("Play recording");
 
     await ringFrom(MAYA_NUMBER);
 
-    expect(audioPlayer.output.isPlaying).toBe(false);
+    expect(audioPlayer.output).toMatchObject({ isPlaying: false, fileUri: null });
+  });
+
+  test("resumes at the position where a call interrupted it", async () => {
+    const phone = await openRecording();
+    await pressButton("Play recording");
+    await pressButton("Forward 10 seconds");
+    await act(async () => endCall(phone, await connectCall(phone)));
+    await waitSeconds(10);
+
+    await pressButton("Play recording");
+
+    expect(phone.audioPlayer.output).toMatchObject({ isPlaying: true, positionSec: 10 });
+  });
+
+  test("does not change the audio output during a call", async () => {
+    const phone = await openRecording();
+    await pressButton("Switch to earpiece");
+
+    await act(() => connectCall(phone));
+
+    expect(phone.audioPlayer.output.usesEarpiece).toBe(true);
+  });
+
+  test("returns to the speaker after a call", async () => {
+    const phone = await openRecording();
+    await pressButton("Switch to earpiece");
+
+    await act(async () => endCall(phone, await connectCall(phone)));
+
+    expect(phone.audioPlayer.output.usesEarpiece).toBe(false);
+  });
+
+  test("seeks to the end of a drag that leaves the waveform", async () => {
+    await openRecording();
+    const slider = await screen.findByRole("slider", { name: "Playback position" });
+    fireEvent(slider, "layout", { nativeEvent: { layout: { width: 120 } } });
+
+    fireEvent(slider, "responderGrant", { nativeEvent: { pageX: 40, locationX: 10 } });
+    fireEvent(slider, "responderRelease", { nativeEvent: { pageX: 90, locationX: 3 } });
+
+    expect(slider).toHaveAccessibilityValue({ now: 6 });
   });
 
   test("stops when the user leaves", async () => {
@@ -140,6 +190,24 @@ describe("the transcript", () => {
     await waitSeconds(5);
 
     expect(await screen.findByText("Thursday suits me.")).toBeVisible();
+  });
+
+  test("can be cancelled while the server works on it", async () => {
+    await openTranscript({ transcription: { status: "queued" } });
+
+    await pressButton("Cancel transcript");
+
+    expect(await screen.findByRole("button", { name: "Get transcript" })).toBeVisible();
+  });
+
+  test("takes the player's space while the keyboard is open", async () => {
+    await openTranscript();
+
+    act(() => DeviceEventEmitter.emit("keyboardDidShow", { endCoordinates: {} }));
+    const playButton = screen.queryByRole("button", { name: "Play recording" });
+    act(() => DeviceEventEmitter.emit("keyboardDidHide", {}));
+
+    expect(playButton).toBeNull();
   });
 
   test("highlights every match", async () => {

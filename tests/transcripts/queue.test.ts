@@ -150,6 +150,28 @@ test("cancels the server's work on a deleted recording", async () => {
   expect(server.deletedIds).toEqual([uploads[0].id]);
 });
 
+test("stops the upload of a cancelled request", async () => {
+  const { phone, requestAndWait, readRecording, uploads } = await startWithRecording();
+  phone.fileUploader.behavior.durationMs = 10_000;
+  await requestAndWait(1);
+
+  await phone.runtime.recordings.transcripts.cancelTranscript(await readRecording());
+  await advanceSeconds(120);
+
+  expect(uploads).toEqual([]);
+});
+
+test("cancels the server's work on a cancelled request", async () => {
+  const { phone, server, requestAndWait, readRecording, uploads } = await startWithRecording();
+  server.status = "queued";
+  await requestAndWait(1);
+
+  await phone.runtime.recordings.transcripts.cancelTranscript(await readRecording());
+  await advanceSeconds(1);
+
+  expect(server.deletedIds).toEqual([uploads[0].id]);
+});
+
 test("deletes the file and the transcript with their recording", async () => {
   const { phone, recording, requestAndWait } = await startWithRecording();
   await requestAndWait(5);

@@ -195,7 +195,31 @@ describe("a new message", () => {
     expect([...audioFiles.bytesByUri.values()].map((file) => file.length)).toEqual([44 + 3 * 32_000]);
   });
 
-  test("is not discarded without a question", async () => {
+  test("is stopped and kept when another screen covers it", async () => {
+    const { navigateTo, audioFiles } = await renderCompose();
+    await recordSeconds(3);
+
+    await navigateTo("VoiceMessages");
+    await waitSeconds(5);
+
+    expect([...audioFiles.bytesByUri.values()].map((file) => file.length)).toEqual([44 + 3 * 32_000]);
+  });
+
+  test("is not sent when it is discarded during its upload", async () => {
+    const { sentBodies, fileUploader } = await renderCompose();
+    fileUploader.behavior.durationMs = 60_000;
+    await recordSeconds(3);
+    await pressButton("Stop recording");
+    await pressButton("Send");
+
+    await pressButton("Back");
+    await pressButton("Discard");
+    await waitSeconds(60);
+
+    expect(sentBodies).toEqual([]);
+  });
+
+  test("is not discarded without a confirmation", async () => {
     await renderCompose();
     await recordSeconds(3);
 
