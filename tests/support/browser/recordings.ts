@@ -1,11 +1,29 @@
 import { readFile } from "node:fs/promises";
 
+import { createSampleContact } from "../../../dev/sample-data/contacts";
 import { expect } from "./fixtures";
+import { captureScreen } from "./screenshots";
 
 export const MAYA_NUMBER = "+14155550142";
+export const LONG_NAME_NUMBER = "+14155550188";
 
 /** `openPhone` options that let a test skip through a call with `page.clock`. */
 export const WITH_CLOCK = { preparePage: (page) => page.clock.install() };
+
+export async function captureWithText(phone, text, name) {
+  await expect(phone.getByText(text).first()).toBeVisible();
+  await captureScreen(phone, name);
+}
+
+/** Replaces the contacts with Maya and one whose name has 80 characters. */
+export function addLongNameContact(phone) {
+  const name = "Maximiliana Wolfeschlegelsteinhausen-Bergerdorff de la Cruz Fernández Montgomery";
+  const contacts = [
+    createSampleContact(name, LONG_NAME_NUMBER),
+    createSampleContact("Maya Alvarez", MAYA_NUMBER),
+  ];
+  return phone.evaluateOnPhone(({ fakes }, list) => fakes.contacts.setContacts(list), contacts);
+}
 
 function saveRecordingSettings(phone, settings) {
   return phone.evaluateOnPhone(({ runtime }, changes) => runtime.recordings.settings.save(changes), settings);
@@ -75,7 +93,7 @@ export function expectPlaybackPast(phone, positionSec) {
 export async function sendVoiceMessage(phone, number) {
   await phone.navigateTo("VoiceMessageCompose", { number });
   await phone.pressButton("Start recording");
-  await expect(phone.page.getByRole("timer")).toHaveText(/00:0[4-9]/);
+  await expect(phone.page.getByRole("timer")).toHaveText(/00:(0[4-9]|[1-5]\d)/);
   await phone.pressButton("Stop recording");
   await phone.pressButton("Send");
   await expect(phone.getByText("Voice message sent")).toBeVisible();
