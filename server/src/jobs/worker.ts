@@ -1,10 +1,11 @@
 import { EventEmitter } from "node:events";
 import { setTimeout } from "node:timers/promises";
 
-import { Logger, parseCronItems, run, type Runner, type RunnerOptions, type Task } from "graphile-worker";
+import { Logger, parseCronItems, run, type Runner, type RunnerOptions, type Task, type WorkerPool } from "graphile-worker";
 
 import { isDatabaseAvailable, type Database } from "../database/connection";
 import type { Dependencies } from "../dependencies";
+import { startHeartbeat } from "./heartbeat";
 import type { Job } from "./job";
 
 export const WORKER_CONCURRENCY = 3;
@@ -42,6 +43,10 @@ export function createWorkerOptions(dependencies: Dependencies, jobs: Job[]): Ru
 async function startRunner(dependencies: Dependencies, jobs: Job[]): Promise<Runner> {
   const cronItems = jobs.flatMap(({ name, schedule }) => (schedule ? [{ task: name, match: schedule }] : []));
   const events = new EventEmitter();
+  events.once("pool:create", ({ workerPool }: { workerPool: WorkerPool }) => {
+    const stopHeartbeat = startHeartbeat(dependencies, workerPool.id);
+    workerPool.promise.then(stopHeartbeat, stopHeartbeat);
+  });
   // graphile-worker never recovers from a failure of its first poll, so the start fails with it.
   const firstPoll = new Promise((resolve, reject) => {
     events.once("worker:getJob:empty", resolve).once("job:start", resolve);
