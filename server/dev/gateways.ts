@@ -1,21 +1,23 @@
 import type { Config } from "../src/config/config";
 import type { Gateways } from "../src/gateways";
+import { createVideoGateways } from "../src/video/gateways";
 import { createAuthFakes } from "./auth/fakes";
+import { devEnvironment } from "./environment";
 import { createMapsFakes } from "./maps/fakes";
 import { createMediaFakes } from "./media/fakes";
-import { createTranscriptsFakes } from "./transcripts/fakes";
-import { createVideoFakes } from "./video/fakes";
 import { createOperatorFakes } from "./operator/fakes";
 import { createTodayFakes } from "./today/fakes";
+import { createTranscriptsFakes } from "./transcripts/fakes";
 
 export async function createFakeGateways(config: Config): Promise<Gateways> {
   return {
     ...createAuthFakes(),
-    ...(await createMapsFakes(config)),
-    ...(await createMediaFakes(config)),
-    ...(await createTranscriptsFakes(config)),
-    ...(await createVideoFakes(config)),
-    ...(await createOperatorFakes(config)),
+    ...createMapsFakes(),
+    ...createMediaFakes(config),
+    ...createOperatorFakes(),
     ...(await createTodayFakes(config)),
+    ...createTranscriptsFakes(),
+    // Peers on one machine connect directly, so there is no fake TURN server. `TURN_URLS` selects a real one.
+    ...createVideoGateways(devEnvironment),
   };
 }

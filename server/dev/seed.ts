@@ -1,9 +1,9 @@
 import type { Dependencies } from "../src/dependencies";
+import { refreshFeeds } from "../src/today/refresh-feeds";
 import { seedAuth } from "./auth/seed";
-import { seedReputation } from "./reputation/seed";
 import { seedDirectory } from "./directory/seed";
+import { seedReputation } from "./reputation/seed";
 import { seedVoiceMessages } from "./voice-messages/seed";
-import { seedToday } from "./today/seed";
 
 /** Adds the sample data. Running it again changes nothing. */
 export async function seedDatabase(dependencies: Dependencies): Promise<void> {
@@ -11,5 +11,5 @@ export async function seedDatabase(dependencies: Dependencies): Promise<void> {
   await seedReputation(dependencies);
   await seedDirectory(dependencies);
   await seedVoiceMessages(dependencies);
-  await seedToday(dependencies);
+  await refreshFeeds(dependencies);
 }

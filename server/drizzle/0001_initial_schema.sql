@@ -50,6 +50,11 @@ CREATE TABLE "businesses" (
 	CONSTRAINT "businesses_source_key_unique" UNIQUE("source_key")
 );
 --> statement-breakpoint
+CREATE TABLE "worker_heartbeats" (
+	"pool_id" text PRIMARY KEY NOT NULL,
+	"recorded_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "media" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"owner_id" uuid,

@@ -23,7 +23,7 @@ await runCommand(async () => {
   const stopSignal = Promise.race([once(process, "SIGTERM"), once(process, "SIGINT")]);
   logger.info({ url: server.url, metricsUrl: server.metricsUrl }, "Listening");
 
-  // If the worker gives up, the process ends with status 1, so that its supervisor restarts it.
+  // If the worker fails, the process ends with status 1, so that its supervisor restarts it.
   const exitCode = await Promise.race([
     stopSignal.then(() => 0),
     worker.promise.then(

@@ -7,6 +7,7 @@ import { mapsArea } from "./maps/area";
 import { mediaArea } from "./media/area";
 import { moderationArea } from "./moderation/area";
 import { operatorArea } from "./operator/area";
+import { rateLimitsArea } from "./rate-limits/area";
 import { reputationArea } from "./reputation/area";
 import { themesArea } from "./themes/area";
 import { todayArea } from "./today/area";
@@ -29,6 +30,7 @@ const areas: Area[] = [
   themesArea,
   todayArea,
   accountArea,
+  rateLimitsArea,
 ];
 
 export const routes = areas.flatMap((area) => area.routes ?? []);

@@ -9,6 +9,6 @@ function getDevMediaDirectory({ databaseUrl }: Pick<Config, "databaseUrl">): str
   return fileURLToPath(new URL(`../../.cache/media${new URL(databaseUrl).pathname}`, import.meta.url));
 }
 
-export async function createMediaFakes(config: Config): Promise<MediaGateways> {
+export function createMediaFakes(config: Config): MediaGateways {
   return { mediaStore: createDirectoryStore(getDevMediaDirectory(config)) };
 }

@@ -1,4 +1,3 @@
-import type { Config } from "../../src/config/config";
 import { readSipGateway, type OperatorGateways } from "../../src/operator/gateways";
 import { devEnvironment } from "../environment";
 import { findSampleRatePlan } from "./rate-plans";
@@ -11,7 +10,7 @@ const SIMULATED_SIP_GATEWAY = {
 };
 
 /** A SIP gateway that the environment names takes the place of the simulated one. */
-export async function createOperatorFakes(_config: Config): Promise<OperatorGateways> {
+export function createOperatorFakes(): OperatorGateways {
   return {
     operatorGateway: {
       findRatePlan: async (number) => findSampleRatePlan(number),

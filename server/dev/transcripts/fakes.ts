@@ -1,4 +1,3 @@
-import type { Config } from "../../src/config/config";
 import { createTranscriptsGateways, type TranscriptsGateways } from "../../src/transcripts/gateways";
 import type { Transcriber } from "../../src/transcripts/transcriber";
 
@@ -21,6 +20,6 @@ const cannedTranscriber: Transcriber = {
 };
 
 /** Uses a real speech engine when the environment configures one. */
-export async function createTranscriptsFakes(_config: Config): Promise<TranscriptsGateways> {
+export function createTranscriptsFakes(): TranscriptsGateways {
   return { transcriber: createTranscriptsGateways(process.env).transcriber ?? cannedTranscriber };
 }

@@ -1,5 +1,4 @@
-import { pipeline } from "node:stream/promises";
-
+import { secondsInHour } from "date-fns/constants";
 import { eq } from "drizzle-orm";
 import { z } from "zod";
 
@@ -8,7 +7,8 @@ import { users } from "../auth/tables";
 import { serializeUser, userSchema } from "../auth/user";
 import { defineRoute } from "../http/route";
 import { createTextSchema } from "../http/schemas";
-import { createRateLimit } from "../rate-limits/rate-limit";
+import { sendStream } from "../http/send-stream";
+import { createRateLimiter } from "../rate-limits/rate-limit";
 import { deleteAccount } from "./deletion";
 import { createExportArchive } from "./export";
 
@@ -41,12 +41,16 @@ const exportAccountRoute = defineRoute(
     responseContentType: "application/zip",
   },
   (dependencies) => {
-    const limitExports = createRateLimit(dependencies, { name: "exports", maxCount: 10, windowSec: 3600 });
+    const rateLimiter = createRateLimiter(dependencies, {
+      name: "exports",
+      maxCount: 10,
+      windowSec: secondsInHour,
+    });
     return async ({ user, response }) => {
-      await limitExports(user.authSubject);
+      await rateLimiter.countUse(user.authSubject);
       const archive = await createExportArchive(dependencies, user);
       response.attachment("ringwell-data.zip").set("Cache-Control", "private, no-store");
-      await pipeline(archive, response);
+      await sendStream(response, archive);
     };
   },
 );

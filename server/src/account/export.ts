@@ -4,10 +4,10 @@ import { and, eq, gte, type Column } from "drizzle-orm";
 import { users, type User } from "../auth/tables";
 import { serializeUser } from "../auth/user";
 import type { Dependencies } from "../dependencies";
+import { media, type Media, type MediaContentType } from "../media/tables";
 import { directoryEdits, disputes, moderationCases, moderationDecisions } from "../moderation/tables";
 import { serializeReport } from "../reputation/serialize";
 import { spamReports } from "../reputation/tables";
-import { media, type Media, type MediaContentType } from "../media/tables";
 import { listThemes } from "../themes/themes";
 import { transcriptions } from "../transcripts/tables";
 import { isInInboxOf } from "../voice-messages/inbox";
@@ -97,7 +97,13 @@ export async function createExportArchive(dependencies: Dependencies, user: User
     yield { name: "account.json", input: JSON.stringify(records, null, 2) };
     for (const { id, contentType, createdAt } of files) {
       const name = `files/${id}.${FILE_EXTENSIONS[contentType]}`;
-      yield { name, lastModified: createdAt, input: await dependencies.mediaStore.readFile(id) };
+      const content = await dependencies.mediaStore.readFile(id);
+      try {
+        yield { name, lastModified: createdAt, input: content };
+      } finally {
+        // Closes the file if the client has disconnected.
+        content.destroy();
+      }
     }
   }
   return makeZip(listEntries());

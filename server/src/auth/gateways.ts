@@ -13,13 +13,15 @@ const smppSettingsSchema = z.object({
   SMPP_PASSWORD: z.string().describe("the SMSC account's password"),
   SMPP_SOURCE_ADDRESS: z
     .string()
-    .max(20)
+    .regex(/^(\+?\d{3,15}|[A-Za-z\d][A-Za-z\d .-]{0,10})$/)
     .default("Ringwell")
-    .describe("the sender that users see: a name, a short code or an E.164 number"),
+    .describe(
+      "the sender that users see: a name of at most 11 ASCII characters, a short code or an E.164 number",
+    ),
 });
 
 export interface SmsSender {
-  /** Resolves when the SMSC has accepted `text` for the E.164 `number`. */
+  /** Resolves when the SMSC has accepted `text` for the E.164 `number`. `text` must be in the GSM alphabet. */
   sendSms(number: string, text: string): Promise<void>;
 }
 

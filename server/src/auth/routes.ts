@@ -7,7 +7,7 @@ import { getAddressKey } from "../http/client-address";
 import { ProblemError } from "../http/problem";
 import { defineRoute } from "../http/route";
 import { numberInputSchema, requireValidNumber } from "../numbers/phone-number";
-import { createRateLimit } from "../rate-limits/rate-limit";
+import { createRateLimiter } from "../rate-limits/rate-limit";
 import { CODE_LIFETIME_MINUTES, codeSchema, createOneTimeCodes } from "./one-time-codes";
 import { signInUser } from "./sign-in";
 import type { User } from "./tables";
@@ -29,7 +29,7 @@ async function createSession(user: User, dependencies: Dependencies): Promise<z.
   };
 }
 
-/** Premium-rate and foreign destinations are how SMS fraud earns money. */
+/** Refuses premium-rate and foreign numbers, which SMS pumping fraud uses. */
 function assertSmsDestination(phoneNumber: PhoneNumber, smsRegions: CountryCode[]): void {
   const type = phoneNumber.getType();
   const isMobile = type === "MOBILE" || type === "FIXED_LINE_OR_MOBILE";
@@ -54,7 +54,7 @@ export const requestCodeRoute = defineRoute(
   (dependencies) => {
     const { config } = dependencies;
     const { issueCode } = createOneTimeCodes(dependencies, signInCodeOptions);
-    const countAddressUse = createRateLimit(dependencies, {
+    const rateLimiter = createRateLimiter(dependencies, {
       name: "sign-in-codes-per-address",
       maxCount: config.codesPerAddressPerHour,
       windowSec: secondsInHour,
@@ -62,7 +62,7 @@ export const requestCodeRoute = defineRoute(
     return async ({ body, request }) => {
       const phoneNumber = requireValidNumber(body.number, config.homeRegion);
       assertSmsDestination(phoneNumber, config.smsRegions);
-      await countAddressUse(getAddressKey(request));
+      await rateLimiter.countUse(getAddressKey(request));
       await issueCode(phoneNumber.number);
     };
   },

@@ -4,6 +4,10 @@ const DEFAULT_TIMEOUT_MS = 5_000;
 const KEEPALIVE_INTERVAL_MS = 30_000;
 const TYPE_OF_NUMBER = { unknown: 0, international: 1, alphanumeric: 5 };
 const NUMBERING_PLAN = { unknown: 0, e164: 1 };
+/** Version 3.4 is the one that SMSCs have in common. The package would announce 5.0. */
+const INTERFACE_VERSION = 0x34;
+/** The SMSC's default alphabet. The package would label GSM 03.38 text as IA5, which some SMSCs refuse. */
+const DATA_CODING = 0;
 
 export interface SmppOptions {
   /** `smpp://HOST:PORT`, or `ssmpp://HOST:PORT` for TLS. */
@@ -67,13 +71,7 @@ export function createSmppSender(options: SmppOptions) {
 
   function openLink() {
     const session = smpp.connect({ host: hostname, port: Number(port), tls: protocol === "ssmpp:" });
-    const discardLink = () => {
-      if (currentLink?.session === session) currentLink = undefined;
-    };
-    const destroyLink = () => {
-      discardLink();
-      session.destroy();
-    };
+    const destroyLink = () => session.destroy();
     const keepaliveTimer = setInterval(
       () => sendRequest(session, "enquire_link", {}, timeoutMs).catch(destroyLink),
       KEEPALIVE_INTERVAL_MS,
@@ -83,29 +81,28 @@ export function createSmppSender(options: SmppOptions) {
     session.on("error", destroyLink);
     session.on("enquire_link", (request: Pdu) => session.send(request.response()));
     session.on("unbind", (request: Pdu) => {
-      discardLink();
       session.send(request.response());
       session.close();
     });
-    session.on("close", () => {
-      discardLink();
-      clearInterval(keepaliveTimer);
-    });
+    session.on("close", () => clearInterval(keepaliveTimer));
 
-    const binding = sendRequest(session, "bind_transmitter", { system_id: systemId, password }, timeoutMs);
+    const bindFields = { system_id: systemId, password, interface_version: INTERFACE_VERSION };
+    const binding = sendRequest(session, "bind_transmitter", bindFields, timeoutMs);
     binding.catch(destroyLink);
     return { session, binding };
   }
 
   return {
     async sendSms(number: string, text: string): Promise<void> {
-      const { session, binding } = (currentLink ??= openLink());
+      if (!currentLink?.session.socket.writable) currentLink = openLink();
+      const { session, binding } = currentLink;
       await binding;
       const message = {
         ...describeSource(sourceAddress),
         destination_addr: number.slice(1),
         dest_addr_ton: TYPE_OF_NUMBER.international,
         dest_addr_npi: NUMBERING_PLAN.e164,
+        data_coding: DATA_CODING,
         short_message: text,
       };
       await sendRequest(session, "submit_sm", message, timeoutMs);

@@ -1,6 +1,7 @@
 /** The part of the smpp package that the server uses. It ships no types. */
 declare module "smpp" {
   import type { EventEmitter } from "node:events";
+  import type { Socket } from "node:net";
 
   export interface Pdu {
     command_status: number;
@@ -12,6 +13,7 @@ declare module "smpp" {
   type SendCommand = (fields: object, onResponse: (response: Pdu) => void) => boolean;
 
   export interface Session extends EventEmitter, Record<Command, SendCommand> {
+    socket: Socket;
     send(pdu: Pdu): boolean;
     close(): void;
     destroy(): void;

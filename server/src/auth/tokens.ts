@@ -9,6 +9,16 @@ import { users, type User } from "./tables";
 const TOKEN_ISSUER = "ringwell";
 const TOKEN_LIFETIME_DAYS = 30;
 const ACTIVITY_PRECISION_HOURS = 24;
+const CHALLENGE_HEADERS = { "WWW-Authenticate": "Bearer" };
+
+export function createDeletedAccountError(): ProblemError {
+  return new ProblemError(
+    401,
+    "account_deleted",
+    "The bearer token's account has been deleted",
+    CHALLENGE_HEADERS,
+  );
+}
 
 export function signToken(user: User, { config, getCurrentTime }: Dependencies): Promise<string> {
   const now = getCurrentTime();
@@ -47,12 +57,16 @@ export async function recordActivity(user: User, { database, getCurrentTime }: D
 /** Reads the user on every call, so a deleted account or a changed role takes effect at once. */
 export async function authenticateToken(token: string, dependencies: Dependencies): Promise<User> {
   const userId = await readTokenSubject(token, dependencies);
-  const [user] = userId ? await dependencies.database.select().from(users).where(eq(users.id, userId)) : [];
-  if (!user) {
-    throw new ProblemError(401, "unauthenticated", "The bearer token is missing, invalid or expired", {
-      "WWW-Authenticate": "Bearer",
-    });
+  if (!userId) {
+    throw new ProblemError(
+      401,
+      "unauthenticated",
+      "The bearer token is missing, invalid or expired",
+      CHALLENGE_HEADERS,
+    );
   }
+  const [user] = await dependencies.database.select().from(users).where(eq(users.id, userId));
+  if (!user) throw createDeletedAccountError();
   if (differenceInHours(dependencies.getCurrentTime(), user.lastActiveAt) >= ACTIVITY_PRECISION_HOURS) {
     await recordActivity(user, dependencies);
   }

@@ -7,9 +7,9 @@ import { calculateDistanceM } from "./geography";
 import {
   businessParamsSchema,
   businessSchema,
-  decimalTextSchema,
-  latSchema,
-  lonSchema,
+  completePositionCheck,
+  latTextSchema,
+  lonTextSchema,
   serializeBusiness,
 } from "./schemas";
 import { SEARCH_MODES } from "./search/conditions";
@@ -27,8 +27,8 @@ const searchQuerySchema = z
       .default("text")
       .describe("With t9, three or more digits also match the keypad spelling of a name"),
     category: createTextSchema(400).default("").describe("One category, or several separated by commas"),
-    lat: decimalTextSchema.pipe(latSchema).optional(),
-    lon: decimalTextSchema.pipe(lonSchema).optional(),
+    lat: latTextSchema.optional(),
+    lon: lonTextSchema.optional(),
     sort: z
       .enum(["relevance", "distance"])
       .default("relevance")
@@ -36,10 +36,7 @@ const searchQuerySchema = z
     limit: z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).default(DEFAULT_PAGE_SIZE),
     cursor: z.string().max(4_000).optional(),
   })
-  .refine(
-    ({ lat, lon }) => (lat === undefined) === (lon === undefined),
-    "lat and lon must be given together",
-  );
+  .check(completePositionCheck);
 
 export const searchBusinessesRoute = defineRoute(
   {

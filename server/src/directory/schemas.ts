@@ -3,6 +3,7 @@ import { z } from "zod";
 import { createTextSchema } from "../http/schemas";
 import { numberInputSchema } from "../numbers/phone-number";
 import { normalizeCategory } from "./categories";
+import type { Coordinates } from "./geography";
 import type { Business } from "./tables";
 
 export const OSM_SOURCE_PREFIX = "osm:";
@@ -19,6 +20,15 @@ export const decimalTextSchema = z
   .trim()
   .regex(/^[+-]?\d*\.?\d+(e[+-]?\d+)?$/i, "must be a decimal number")
   .transform(Number);
+
+export const latTextSchema = decimalTextSchema.pipe(latSchema);
+export const lonTextSchema = decimalTextSchema.pipe(lonSchema);
+
+/** Refuses an optional position that has only one coordinate. */
+export const completePositionCheck = z.refine<Partial<Coordinates>>(
+  ({ lat, lon }) => (lat === undefined) === (lon === undefined),
+  "lat and lon must be given together",
+);
 
 /** Direction overrides could make one name look like another. */
 const INVISIBLE_CHARACTER_PATTERN = /[\u200b\u202a-\u202e\u2066-\u2069]/g;

@@ -3,7 +3,7 @@ import { STATUS_CODES } from "node:http";
 import type { ErrorRequestHandler } from "express";
 import type { Logger } from "pino";
 
-import { isConnectionError } from "../database/errors";
+import { isConnectionError } from "./connection-error";
 import { ProblemError } from "./problem";
 import { REQUEST_ID_HEADER } from "./request-log";
 

@@ -1,7 +1,15 @@
 import { EventEmitter } from "node:events";
 import { setTimeout } from "node:timers/promises";
 
-import { Logger, parseCronItems, run, type Runner, type RunnerOptions, type Task, type WorkerPool } from "graphile-worker";
+import {
+  Logger,
+  parseCronItems,
+  run,
+  type Runner,
+  type RunnerOptions,
+  type Task,
+  type WorkerPool,
+} from "graphile-worker";
 
 import { isDatabaseAvailable, type Database } from "../database/connection";
 import type { Dependencies } from "../dependencies";

@@ -1,18 +1,21 @@
+import { secondsInDay } from "date-fns/constants";
+import sharp from "sharp";
 import { z } from "zod";
 
 import type { Area } from "../area";
-import { decimalTextSchema, latSchema, lonSchema } from "../directory/schemas";
+import { latTextSchema, lonTextSchema } from "../directory/schemas";
 import { ProblemError } from "../http/problem";
 import { defineRoute } from "../http/route";
 import { directionsSchema, travelModeSchema } from "./routing/router";
 import { mapInfoSchema, MAX_ZOOM, type TileSource } from "./tiles/tile-source";
 
-const TILE_MAX_AGE_SEC = 30 * 86_400;
+const TILE_MAX_AGE_SEC = 30 * secondsInDay;
+const TILE_SIZE_PX = 256;
 
 const pointSchema = z
   .string()
   .transform((text) => text.split(","))
-  .pipe(z.tuple([decimalTextSchema.pipe(latSchema), decimalTextSchema.pipe(lonSchema)], "must be LAT,LON"))
+  .pipe(z.tuple([latTextSchema, lonTextSchema], "must be LAT,LON"))
   .transform(([lat, lon]) => ({ lat, lon }))
   .describe("LAT,LON");
 
@@ -24,6 +27,14 @@ const tileAddressSchema = z
 function requireTileSource(tileSource: TileSource | undefined): TileSource {
   if (tileSource) return tileSource;
   throw new ProblemError(503, "map_unavailable", "The server has no map tiles");
+}
+
+function renderEmptyTile(): Promise<Buffer> {
+  return sharp({
+    create: { width: TILE_SIZE_PX, height: TILE_SIZE_PX, channels: 4, background: "transparent" },
+  })
+    .png()
+    .toBuffer();
 }
 
 const getDirectionsRoute = defineRoute(
@@ -60,19 +71,21 @@ const getMapInfoRoute = defineRoute(
 const getTileRoute = defineRoute(
   {
     operationId: "getTile",
-    summary: "Get one map tile",
+    summary: "Get one map tile, which is transparent where the map has none",
     method: "get",
     path: "/tiles/{z}/{x}/{y}.png",
     access: "guest",
     params: tileAddressSchema,
     responseContentType: "image/png",
   },
-  ({ tileSource }) =>
-    async ({ params, response }) => {
-      const tile = await requireTileSource(tileSource).readTile(params);
-      if (!tile) throw new ProblemError(404, "tile_not_found", "The map has no tile at this address");
+  ({ tileSource }) => {
+    // After a 404, Android's map retries without end, and the iOS map caches the error as a tile.
+    const emptyTile = renderEmptyTile();
+    return async ({ params, response }) => {
+      const tile = (await requireTileSource(tileSource).readTile(params)) ?? (await emptyTile);
       response.type("png").set("Cache-Control", `public, max-age=${TILE_MAX_AGE_SEC}`).send(tile);
-    },
+    };
+  },
 );
 
 export const mapsArea: Area = { routes: [getDirectionsRoute, getMapInfoRoute, getTileRoute] };

@@ -13,6 +13,9 @@ export function createDirectoryStore(directory: string): MediaStore {
     async saveFile(id, sourcePath) {
       await mkdir(dirname(getFilePath(id)), { recursive: true, mode: 0o700 });
       await copyFile(sourcePath, getFilePath(id));
+      // An acknowledged upload must survive a power failure, as its database row does.
+      const file = await open(getFilePath(id), "r+");
+      await file.sync().finally(() => file.close());
     },
     async readFile(id, range) {
       return (await open(getFilePath(id))).createReadStream(range);

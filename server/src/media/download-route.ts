@@ -1,11 +1,10 @@
-import { pipeline } from "node:stream/promises";
-
 import { and, eq, exists, or } from "drizzle-orm";
 import type { Request } from "express";
 import { z } from "zod";
 
 import { ProblemError } from "../http/problem";
 import { defineRoute } from "../http/route";
+import { sendStream } from "../http/send-stream";
 import { isInInboxOf } from "../voice-messages/inbox";
 import { voiceMessages } from "../voice-messages/tables";
 import type { ByteRange } from "./store";
@@ -57,9 +56,6 @@ export const downloadMediaRoute = defineRoute(
       if (range)
         response.status(206).set("Content-Range", `bytes ${range.start}-${range.end}/${file.sizeBytes}`);
       response.flushHeaders();
-      await pipeline(content, response).catch((error: NodeJS.ErrnoException) => {
-        // A player closes the connection whenever it seeks.
-        if (error.code !== "ERR_STREAM_PREMATURE_CLOSE") throw error;
-      });
+      await sendStream(response, content);
     },
 );

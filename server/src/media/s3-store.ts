@@ -2,11 +2,14 @@ import { createReadStream } from "node:fs";
 import type { Readable } from "node:stream";
 
 import { DeleteObjectCommand, GetObjectCommand, PutObjectCommand, S3Client } from "@aws-sdk/client-s3";
+import { pino } from "pino";
 
 import type { MediaStore } from "./store";
 
 const CONNECTION_TIMEOUT_MS = 5_000;
 const SOCKET_IDLE_TIMEOUT_MS = 60_000;
+/** A download holds its socket for as long as the phone reads. With the SDK's 50, slow phones would block the store. */
+const AGENT_OPTIONS = { maxSockets: Infinity };
 
 export interface S3Options {
   endpoint: string;
@@ -25,9 +28,17 @@ export function createS3Store(
     region,
     credentials,
     forcePathStyle: true,
-    // Several S3-compatible stores do not decode the trailing checksums that the SDK sends by default.
+    // Without a logger, the SDK prints a failed upload to the console. Callers log the error itself.
+    logger: pino({ enabled: false }),
+    // Several S3-compatible stores do not support the checksums that the SDK uses by default.
     requestChecksumCalculation: "WHEN_REQUIRED",
-    requestHandler: { connectionTimeout: CONNECTION_TIMEOUT_MS, socketTimeout: idleTimeoutMs },
+    responseChecksumValidation: "WHEN_REQUIRED",
+    requestHandler: {
+      connectionTimeout: CONNECTION_TIMEOUT_MS,
+      socketTimeout: idleTimeoutMs,
+      httpAgent: AGENT_OPTIONS,
+      httpsAgent: AGENT_OPTIONS,
+    },
   });
 
   return {

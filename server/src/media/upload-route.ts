@@ -1,10 +1,11 @@
 import { join } from "node:path";
 
+import { secondsInHour } from "date-fns/constants";
 import { z } from "zod";
 
 import { ProblemError } from "../http/problem";
 import { defineRoute } from "../http/route";
-import { createRateLimit } from "../rate-limits/rate-limit";
+import { createRateLimiter } from "../rate-limits/rate-limit";
 import { MAX_SIZE_BYTES } from "./limits";
 import { createFileTooLargeError, receiveFile } from "./receive-file";
 import { runInTemporaryDirectory } from "./temporary-directory";
@@ -27,17 +28,17 @@ export const uploadMediaRoute = defineRoute(
       .meta({ id: "Media" }),
   },
   (dependencies) => {
-    const limitUploads = createRateLimit(dependencies, {
-      name: "media-upload",
+    const rateLimiter = createRateLimiter(dependencies, {
+      name: "media-uploads",
       maxCount: 200,
-      windowSec: 3600,
+      windowSec: secondsInHour,
     });
 
     return async ({ user, request }) => {
       if (!request.is("multipart/form-data")) {
         throw new ProblemError(415, "unsupported_media_type", "Content-Type must be multipart/form-data");
       }
-      await limitUploads(user.id);
+      await rateLimiter.countUse(user.id);
       const minSizeBytes = Number(request.headers["content-length"] ?? 0) - MAX_MULTIPART_OVERHEAD_BYTES;
       if (minSizeBytes > MAX_FILE_SIZE_BYTES) throw createFileTooLargeError(MAX_FILE_SIZE_BYTES);
       await requireQuota(dependencies.database, user.id, minSizeBytes);

@@ -1,6 +1,6 @@
 import { and, eq, sum } from "drizzle-orm";
 
-import { users } from "../auth/tables";
+import { lockUser } from "../auth/user-lock";
 import type { QueryExecutor } from "../database/connection";
 import { getOnlyRow } from "../database/rows";
 import type { Dependencies } from "../dependencies";
@@ -41,9 +41,7 @@ export async function saveUpload(
   const properties = await inspectFile(filePath, file);
   // The row comes first, so that a crash cannot leave a stored file that no row names.
   const upload = await database.transaction(async (transaction) => {
-    // The lock makes one user's concurrent uploads check the quota in turn.
-    const [owner] = await transaction.select().from(users).where(eq(users.id, ownerId)).for("no key update");
-    if (!owner) throw new ProblemError(401, "unauthenticated", "The account was deleted during the upload");
+    await lockUser(transaction, ownerId);
     await requireQuota(transaction, ownerId, file.sizeBytes);
     const values = { ownerId, ...file, ...properties, createdAt: getCurrentTime() };
     return getOnlyRow(await transaction.insert(media).values(values).returning());
@@ -57,13 +55,13 @@ export async function saveUpload(
   return upload;
 }
 
-/** Returns an upload of `userId`, or throws a 404. Until `transaction` ends, it cannot be removed. */
+/** Returns an upload of `userId`, or throws a 404. In a transaction, it cannot be removed until the end. */
 export async function requireOwnedMedia(
-  transaction: QueryExecutor,
+  executor: QueryExecutor,
   userId: string,
   mediaId: string,
 ): Promise<Media> {
-  const [upload] = await transaction
+  const [upload] = await executor
     .select()
     .from(media)
     .where(and(eq(media.id, mediaId), eq(media.ownerId, userId)))
@@ -74,4 +72,10 @@ export async function requireOwnedMedia(
     "media_not_found",
     `mediaId must name an upload of this user, received ${mediaId}`,
   );
+}
+
+/** Throws a 415 unless the upload is audio. */
+export function requireAudioDurationMs({ durationMs, contentType }: Media): number {
+  if (durationMs !== null) return durationMs;
+  throw new ProblemError(415, "unsupported_media_type", `mediaId must name audio, received ${contentType}`);
 }

@@ -1,6 +1,7 @@
 import type { Area } from "../area";
 import { createDisputeRoute } from "./disputes";
 import { createEditRoute, listEditsRoute, withdrawEditRoute } from "./edit-routes";
+import { deleteEmptyCasesJob } from "./jobs";
 import { decideCaseRoute, getQueueRoute, listDecisionsRoute, setVerificationRoute } from "./moderator-routes";
 
 export const moderationArea: Area = {
@@ -14,4 +15,5 @@ export const moderationArea: Area = {
     decideCaseRoute,
     setVerificationRoute,
   ],
+  jobs: [deleteEmptyCasesJob],
 };

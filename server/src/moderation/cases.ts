@@ -1,10 +1,28 @@
-import { and, eq, inArray, notExists, sql } from "drizzle-orm";
+import { and, eq, ne, notExists, sql } from "drizzle-orm";
+import { QueryBuilder } from "drizzle-orm/pg-core";
 
 import type { QueryExecutor } from "../database/connection";
 import { getOnlyRow } from "../database/rows";
 import { directoryEdits, disputes, moderationCases, type ModerationCase } from "./tables";
 
 const SUBJECT_LOCK_NAMESPACE = 2;
+
+function selectEdits() {
+  return new QueryBuilder()
+    .select()
+    .from(directoryEdits)
+    .where(eq(directoryEdits.caseId, moderationCases.id));
+}
+
+function selectDisputes() {
+  return new QueryBuilder().select().from(disputes).where(eq(disputes.caseId, moderationCases.id));
+}
+
+/** A case whose authors withdrew or deleted their accounts has nothing to decide, unless it was applied. */
+export const isEmptyCase = sql`(${ne(moderationCases.kind, "review")}
+  and ${notExists(selectEdits())} and ${notExists(selectDisputes())})`;
+
+export const isPendingCase = eq(moderationCases.status, "pending");
 
 /** Serializes the edits, disputes and decisions of one business or number until `transaction` ends. */
 export async function lockSubject(transaction: QueryExecutor, subject: string): Promise<void> {
@@ -20,13 +38,7 @@ export async function findPendingCase(
   const [pendingCase] = await executor
     .select()
     .from(moderationCases)
-    .where(
-      and(
-        eq(moderationCases.kind, kind),
-        eq(moderationCases.subject, subject),
-        eq(moderationCases.status, "pending"),
-      ),
-    );
+    .where(and(eq(moderationCases.kind, kind), eq(moderationCases.subject, subject), isPendingCase));
   return pendingCase;
 }
 
@@ -44,19 +56,9 @@ export async function closeCase(
   await transaction.update(directoryEdits).set(outcome).where(eq(directoryEdits.caseId, caseId));
 }
 
-/** Deletes the pending edit and dispute cases of the locked `subject` that no longer have an author. */
+/** Deletes the pending cases of the locked `subject` that have nothing to decide. */
 export async function deleteEmptyCases(transaction: QueryExecutor, subject: string): Promise<void> {
   await transaction
     .delete(moderationCases)
-    .where(
-      and(
-        eq(moderationCases.subject, subject),
-        inArray(moderationCases.kind, ["edit", "dispute"]),
-        eq(moderationCases.status, "pending"),
-        notExists(
-          transaction.select().from(directoryEdits).where(eq(directoryEdits.caseId, moderationCases.id)),
-        ),
-        notExists(transaction.select().from(disputes).where(eq(disputes.caseId, moderationCases.id))),
-      ),
-    );
+    .where(and(eq(moderationCases.subject, subject), isPendingCase, isEmptyCase));
 }

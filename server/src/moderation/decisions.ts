@@ -15,7 +15,7 @@ import {
 import type { Business } from "../directory/tables";
 import { ProblemError } from "../http/problem";
 import { changeReportStatus, recomputeReputation } from "../reputation/recompute";
-import { closeCase, lockSubject } from "./cases";
+import { closeCase, isPendingCase, lockSubject } from "./cases";
 import { rejectDuplicateListing } from "./edits";
 import { parseNewListing } from "./proposals";
 import { directoryEdits, moderationCases, moderationDecisions, type ModerationCase } from "./tables";
@@ -87,7 +87,7 @@ const decideReview: CaseHandler = async (transaction, review, isApproved, now) =
   const pendingCases = await transaction
     .select({ id: moderationCases.id })
     .from(moderationCases)
-    .where(and(eq(moderationCases.subject, subject), eq(moderationCases.status, "pending")));
+    .where(and(eq(moderationCases.subject, subject), isPendingCase));
   for (const { id } of pendingCases) await closeCase(transaction, id, { status: "rejected" });
   await removeBusiness(transaction, business);
   return describeListings(business, undefined);
@@ -95,13 +95,15 @@ const decideReview: CaseHandler = async (transaction, review, isApproved, now) =
 
 const CASE_HANDLERS = { dispute: decideDispute, edit: decideEdit, review: decideReview };
 
-async function lockPendingCase(transaction: QueryExecutor, id: string): Promise<ModerationCase> {
-  const selectCase = () => transaction.select().from(moderationCases).where(eq(moderationCases.id, id));
-  const [unlockedCase] = await selectCase();
-  if (!unlockedCase) throw new ProblemError(404, "queue_item_not_found", `No queue item has the ID ${id}`);
+async function getCase(executor: QueryExecutor, id: string): Promise<ModerationCase> {
+  const [moderationCase] = await executor.select().from(moderationCases).where(eq(moderationCases.id, id));
+  if (moderationCase) return moderationCase;
+  throw new ProblemError(404, "queue_item_not_found", `No queue item has the ID ${id}`);
+}
 
-  await lockSubject(transaction, unlockedCase.subject);
-  const lockedCase = getOnlyRow(await selectCase());
+async function lockPendingCase(transaction: QueryExecutor, id: string): Promise<ModerationCase> {
+  await lockSubject(transaction, (await getCase(transaction, id)).subject);
+  const lockedCase = await getCase(transaction, id);
   if (lockedCase.status === "pending") return lockedCase;
   throw new ProblemError(409, "already_decided", `Queue item ${id} is already ${lockedCase.status}`);
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 
+import { secondsInDay } from "date-fns/constants";
 import { and, arrayContains, eq, sql } from "drizzle-orm";
 import { z } from "zod";
 
@@ -7,7 +8,7 @@ import type { QueryExecutor } from "../database/connection";
 import { defineRoute } from "../http/route";
 import { createTextSchema } from "../http/schemas";
 import { numberInputSchema, requireValidNumber } from "../numbers/phone-number";
-import { createRateLimit } from "../rate-limits/rate-limit";
+import { createRateLimiter } from "../rate-limits/rate-limit";
 import { changeReportStatus } from "../reputation/recompute";
 import { findPendingCase, lockSubject, openCase } from "./cases";
 import { caseStatus, disputes, moderationCases } from "./tables";
@@ -95,10 +96,10 @@ export const createDisputeRoute = defineRoute(
   },
   (dependencies) => {
     const { config, database, getCurrentTime } = dependencies;
-    const limitDisputes = createRateLimit(dependencies, {
+    const rateLimiter = createRateLimiter(dependencies, {
       name: "disputes",
       maxCount: 20,
-      windowSec: 86_400,
+      windowSec: secondsInDay,
     });
     return async ({ body: { number: numberText, note, idempotencyKey = randomUUID() }, user }) => {
       const { number } = requireValidNumber(numberText, config.homeRegion);
@@ -106,7 +107,7 @@ export const createDisputeRoute = defineRoute(
       const earlierCase = await findCaseOfRequest(database, input);
       if (earlierCase) return { number, status: earlierCase.status };
 
-      await limitDisputes(user.authSubject);
+      await rateLimiter.countUse(user.authSubject);
       return { number, status: await submitDispute(database, input, getCurrentTime()) };
     };
   },

@@ -1,3 +1,4 @@
+import { secondsInDay } from "date-fns/constants";
 import { and, desc, eq, gte, sql, type SQL } from "drizzle-orm";
 import { z } from "zod";
 
@@ -5,14 +6,16 @@ import type { QueryExecutor } from "../database/connection";
 import { getOnlyRow } from "../database/rows";
 import { listingChangeSchema } from "../directory/schemas";
 import { businesses } from "../directory/tables";
+import { buildCursorCondition, createPage, pageQuerySchema } from "../http/paging";
 import { ProblemError } from "../http/problem";
 import { defineRoute } from "../http/route";
 import { createPageSchema } from "../http/schemas";
-import { createRateLimit } from "../rate-limits/rate-limit";
+import { createRateLimiter } from "../rate-limits/rate-limit";
 import { REQUIRED_AUTHOR_COUNT, submitEdit } from "./edits";
-import { buildCursorCondition, createPage, PAGE_SIZE, pageQuerySchema } from "./paging";
 import { normalizeProposal, proposalInputSchema } from "./proposals";
 import { caseStatus, directoryEdits } from "./tables";
+
+const PAGE_SIZE = 25;
 
 const directoryEditSchema = z
   .object({
@@ -64,14 +67,14 @@ export const createEditRoute = defineRoute(
     response: directoryEditSchema,
   },
   (dependencies) => {
-    const limitEdits = createRateLimit(dependencies, {
+    const rateLimiter = createRateLimiter(dependencies, {
       name: "directory-edits",
       maxCount: 50,
-      windowSec: 86_400,
+      windowSec: secondsInDay,
     });
     return async ({ body, user }) => {
       const proposal = normalizeProposal(body.proposed, dependencies.config.homeRegion);
-      await limitEdits(user.authSubject);
+      await rateLimiter.countUse(user.authSubject);
       const id = await submitEdit(dependencies, user, { businessId: body.businessId ?? undefined, proposal });
       return getOnlyRow(await readEdits(dependencies.database, eq(directoryEdits.id, id)));
     };
@@ -97,6 +100,7 @@ export const listEditsRoute = defineRoute(
           database,
           and(eq(directoryEdits.authorId, user.id), isFromCurrentHolder, isAfterCursor),
         ),
+        PAGE_SIZE,
       );
     },
 );

@@ -2,13 +2,15 @@ import { desc } from "drizzle-orm";
 import { z } from "zod";
 
 import { businessParamsSchema, businessSchema, serializeBusiness } from "../directory/schemas";
+import { buildCursorCondition, createPage, pageQuerySchema } from "../http/paging";
 import { defineRoute } from "../http/route";
 import { createPageSchema } from "../http/schemas";
 import { decideCase, setVerification } from "./decisions";
 import { noteSchema } from "./disputes";
-import { buildCursorCondition, createPage, PAGE_SIZE, pageQuerySchema } from "./paging";
 import { createQueueReader, queueItemSchema } from "./queue";
 import { decisionKind, decisionOutcome, moderationDecisions } from "./tables";
+
+const PAGE_SIZE = 25;
 
 const snapshotSchema = z.record(z.string(), z.unknown()).nullable();
 
@@ -81,7 +83,7 @@ export const listDecisionsRoute = defineRoute(
         .where(buildCursorCondition(moderationDecisions, "<", query.cursor))
         .orderBy(desc(moderationDecisions.createdAt), desc(moderationDecisions.id))
         .limit(PAGE_SIZE + 1);
-      return createPage(records.map(serializeDecision));
+      return createPage(records.map(serializeDecision), PAGE_SIZE);
     },
 );
 

@@ -3,7 +3,7 @@ import type { z } from "zod";
 
 import { calculateDistanceM } from "../directory/geography";
 import { parseNationalNumber } from "../directory/national-number";
-import { listingInputSchema } from "../directory/schemas";
+import { completePositionCheck, listingInputSchema } from "../directory/schemas";
 import { buildSearchName } from "../directory/search/words";
 import { LISTING_FIELDS, type Listing } from "../directory/tables";
 import { ProblemError } from "../http/problem";
@@ -14,13 +14,7 @@ const MAX_PIN_DISTANCE_M = 50;
 
 export type Proposal = Partial<Listing>;
 
-export const proposalInputSchema = listingInputSchema
-  .partial()
-  .strict()
-  .refine(
-    ({ lat, lon }) => (lat === undefined) === (lon === undefined),
-    "lat and lon must be given together",
-  );
+export const proposalInputSchema = listingInputSchema.partial().strict().check(completePositionCheck);
 
 export function parseNewListing(proposal: Proposal): Listing {
   return parseInput(listingInputSchema, { address: "", ...proposal }, "body.proposed");

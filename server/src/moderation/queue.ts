@@ -1,4 +1,4 @@
-import { and, desc, eq, exists, inArray, or } from "drizzle-orm";
+import { and, desc, eq, inArray, not } from "drizzle-orm";
 import { z } from "zod";
 
 import { users } from "../auth/tables";
@@ -6,13 +6,15 @@ import type { Dependencies } from "../dependencies";
 import { businessSchema, listingChangeSchema, serializeBusiness } from "../directory/schemas";
 import { getBusiness } from "../directory/store";
 import { LISTING_FIELDS } from "../directory/tables";
+import { buildCursorCondition, createPage } from "../http/paging";
 import { createReputationLookup } from "../reputation/lookup";
 import { reputationSchema, spamCategorySchema } from "../reputation/schemas";
 import { spamReports } from "../reputation/tables";
-import { buildCursorCondition, createPage, PAGE_SIZE } from "./paging";
+import { isEmptyCase, isPendingCase } from "./cases";
 import { listProposedFields, pickFields } from "./proposals";
 import { directoryEdits, disputes, moderationCases, type ModerationCase } from "./tables";
 
+const PAGE_SIZE = 25;
 const MAX_EVIDENCE_COUNT = 10;
 
 const itemShape = {
@@ -122,27 +124,14 @@ export function createQueueReader(dependencies: Dependencies) {
     };
   }
 
-  // A case whose authors withdrew or deleted their accounts has nothing to decide, unless it was applied.
-  const needsDecision = or(
-    eq(moderationCases.kind, "review"),
-    exists(database.select().from(directoryEdits).where(eq(directoryEdits.caseId, moderationCases.id))),
-    exists(database.select().from(disputes).where(eq(disputes.caseId, moderationCases.id))),
-  );
-
   return async (cursor: string | undefined) => {
     const { items: cases, nextCursor } = await database
       .select()
       .from(moderationCases)
-      .where(
-        and(
-          eq(moderationCases.status, "pending"),
-          needsDecision,
-          buildCursorCondition(moderationCases, ">", cursor),
-        ),
-      )
+      .where(and(isPendingCase, not(isEmptyCase), buildCursorCondition(moderationCases, ">", cursor)))
       .orderBy(moderationCases.createdAt, moderationCases.id)
       .limit(PAGE_SIZE + 1)
-      .then(createPage);
+      .then((rows) => createPage(rows, PAGE_SIZE));
     const items = cases.map((pendingCase) =>
       pendingCase.kind === "dispute"
         ? describeDispute(pendingCase)

@@ -35,8 +35,9 @@ export function createHttpOperatorGateway({
       redirect: "error",
       signal: AbortSignal.timeout(timeoutMs),
     });
-    if (!response.ok) throw new Error(`POST ${path} returned status ${response.status}`);
-    return response.json();
+    if (response.ok) return response.json();
+    await response.body?.cancel();
+    throw new Error(`POST ${path} returned status ${response.status}`);
   }
 
   return {

@@ -2,7 +2,7 @@ import { secondsInHour } from "date-fns/constants";
 
 import { ProblemError } from "../http/problem";
 import { defineRoute } from "../http/route";
-import { createRateLimit } from "../rate-limits/rate-limit";
+import { createRateLimiter } from "../rate-limits/rate-limit";
 import { createIceConfiguration, iceConfigurationSchema } from "../video/turn-credentials";
 import { ratePlanSchema } from "./rate-plan";
 import { signSipAccount, sipAccountSchema } from "./sip-credentials";
@@ -21,9 +21,12 @@ export const getRatePlanRoute = defineRoute(
     response: ratePlanSchema,
   },
   (dependencies) => {
-    const countUse = createRateLimit(dependencies, { name: "rate-plan-requests", ...OPERATOR_REQUEST_LIMIT });
+    const rateLimiter = createRateLimiter(dependencies, {
+      name: "rate-plan-requests",
+      ...OPERATOR_REQUEST_LIMIT,
+    });
     return async ({ user }) => {
-      await countUse(user.id);
+      await rateLimiter.countUse(user.id);
       return requireRatePlan(dependencies, user);
     };
   },
@@ -40,10 +43,13 @@ export const createSipCredentialsRoute = defineRoute(
   },
   (dependencies) => {
     const { sipGateway, getCurrentTime } = dependencies;
-    const countUse = createRateLimit(dependencies, { name: "sip-credentials", ...OPERATOR_REQUEST_LIMIT });
+    const rateLimiter = createRateLimiter(dependencies, {
+      name: "sip-credentials",
+      ...OPERATOR_REQUEST_LIMIT,
+    });
     return async ({ user }) => {
       if (!sipGateway) throw new ProblemError(503, "sip_not_configured", "This server has no SIP gateway");
-      await countUse(user.id);
+      await rateLimiter.countUse(user.id);
       await requireRatePlan(dependencies, user);
       return signSipAccount(sipGateway, user.authSubject, getCurrentTime());
     };

@@ -5,8 +5,9 @@ import { CODE_LIFETIME_MINUTES, codeSchema, createOneTimeCodes } from "../auth/o
 import type { User } from "../auth/tables";
 import { serializeUser, userSchema } from "../auth/user";
 import type { Dependencies } from "../dependencies";
+import { getClientAddress } from "../http/client-address";
 import { defineRoute } from "../http/route";
-import { createRateLimit } from "../rate-limits/rate-limit";
+import { createRateLimiter } from "../rate-limits/rate-limit";
 import { assertMobileDataSession, requireRatePlan, setSubscriberVerifiedAt } from "./subscribers";
 
 const verificationCodeOptions = {
@@ -17,13 +18,13 @@ const verificationCodeOptions = {
 
 /** Returns the check that precedes both steps of a verification. */
 function createEligibilityCheck(dependencies: Dependencies) {
-  const countUse = createRateLimit(dependencies, {
+  const rateLimiter = createRateLimiter(dependencies, {
     name: "subscriber-verification-requests",
     maxCount: 30,
     windowSec: secondsInHour,
   });
-  return async (user: User, ipAddress = "") => {
-    await countUse(user.id);
+  return async (user: User, ipAddress: string) => {
+    await rateLimiter.countUse(user.id);
     await requireRatePlan(dependencies, user);
     await assertMobileDataSession(dependencies, user, ipAddress);
   };
@@ -42,7 +43,7 @@ export const requestVerificationCodeRoute = defineRoute(
     const assertEligible = createEligibilityCheck(dependencies);
     const { issueCode } = createOneTimeCodes(dependencies, verificationCodeOptions);
     return async ({ user, request }) => {
-      await assertEligible(user, request.ip);
+      await assertEligible(user, getClientAddress(request));
       await issueCode(user.authSubject);
     };
   },
@@ -62,7 +63,7 @@ export const verifySubscriberRoute = defineRoute(
     const assertEligible = createEligibilityCheck(dependencies);
     const { consumeCode } = createOneTimeCodes(dependencies, verificationCodeOptions);
     return async ({ user, body, request }) => {
-      await assertEligible(user, request.ip);
+      await assertEligible(user, getClientAddress(request));
       await consumeCode(user.authSubject, body.code);
       const now = dependencies.getCurrentTime();
       return serializeUser(await setSubscriberVerifiedAt(dependencies, user, now), now);

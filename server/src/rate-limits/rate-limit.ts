@@ -41,6 +41,8 @@ export function createRateLimiter(
     storeType: "pool",
     tableName: getTableName(rateLimits),
     tableCreated: true,
+    // Otherwise each limiter of each instance would scan the table every five minutes.
+    clearExpiredByTimeout: false,
     keyPrefix: name,
     points: maxCount,
     duration: windowSec,
@@ -58,9 +60,4 @@ export function createRateLimiter(
       await limiter.delete(hashKey(key));
     },
   };
-}
-
-/** Returns the `countUse` function of a limiter that is never reset. */
-export function createRateLimit(dependencies: RateLimitDependencies, options: RateLimitOptions) {
-  return createRateLimiter(dependencies, options).countUse;
 }

@@ -4,7 +4,8 @@ import { clamp } from "date-fns";
 import { and, eq, inArray, or } from "drizzle-orm";
 
 import { hashWithSecret } from "../auth/keyed-hash";
-import { users, type User } from "../auth/tables";
+import type { User } from "../auth/tables";
+import { lockUser } from "../auth/user-lock";
 import { getOnlyRow } from "../database/rows";
 import type { Dependencies } from "../dependencies";
 import { ProblemError } from "../http/problem";
@@ -44,12 +45,7 @@ export async function submitReport(
   const submitterHash = hashWithSecret(config.hashSecret, "submitter", reporter.authSubject);
 
   return database.transaction(async (transaction) => {
-    // The user's row lock keeps concurrent requests within the quota.
-    await transaction
-      .select({ id: users.id })
-      .from(users)
-      .where(eq(users.id, reporter.id))
-      .for("no key update");
+    await lockUser(transaction, reporter.id);
     await lockNumbers(transaction, [number]);
     const now = getCurrentTime();
     const createdAt = getCreationTime(input, now);

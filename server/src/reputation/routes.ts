@@ -1,7 +1,7 @@
-import { and, desc, eq, gte, ne, sql } from "drizzle-orm";
+import { and, desc, eq, gte, ne } from "drizzle-orm";
 import { z } from "zod";
 
-import { decodeCursor, encodeCursor } from "../http/cursor";
+import { buildCursorCondition, createPage, pageQuerySchema } from "../http/paging";
 import { defineRoute } from "../http/route";
 import { createPageSchema, createTextSchema, timestampInputSchema } from "../http/schemas";
 import { numberInputSchema, requireNormalizedNumber } from "../numbers/phone-number";
@@ -15,7 +15,6 @@ const MAX_NOTE_LENGTH = 200;
 const REPORT_PAGE_SIZE = 50;
 
 const numberParamsSchema = z.object({ number: numberInputSchema });
-const reportCursorSchema = z.tuple([timestampInputSchema, z.uuid()]);
 
 export const getReputationRoute = defineRoute(
   {
@@ -73,12 +72,11 @@ export const listReportsRoute = defineRoute(
     method: "get",
     path: "/reports",
     access: "user",
-    query: z.object({ cursor: z.string().max(200).optional() }),
+    query: pageQuerySchema,
     response: createPageSchema(spamReportSchema),
   },
   ({ database }) =>
     async ({ query, user }) => {
-      const position = query.cursor ? decodeCursor(reportCursorSchema, query.cursor) : undefined;
       const rows = await database
         .select()
         .from(spamReports)
@@ -87,15 +85,12 @@ export const listReportsRoute = defineRoute(
             eq(spamReports.reporterId, user.id),
             ne(spamReports.status, "withdrawn"),
             gte(spamReports.receivedAt, user.numberHeldSince),
-            position && sql`(${spamReports.createdAt}, ${spamReports.id}) < ${position}`,
+            buildCursorCondition(spamReports, "<", query.cursor),
           ),
         )
         .orderBy(desc(spamReports.createdAt), desc(spamReports.id))
         .limit(REPORT_PAGE_SIZE + 1);
-
-      const items = rows.slice(0, REPORT_PAGE_SIZE).map(serializeReport);
-      const lastItem = rows.length > REPORT_PAGE_SIZE ? items.at(-1) : undefined;
-      return { items, nextCursor: lastItem ? encodeCursor([lastItem.createdAt, lastItem.id]) : null };
+      return createPage(rows.map(serializeReport), REPORT_PAGE_SIZE);
     },
 );
 

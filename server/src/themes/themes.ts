@@ -1,6 +1,7 @@
 import { and, desc, eq, gte } from "drizzle-orm";
 
-import { users, type User } from "../auth/tables";
+import type { User } from "../auth/tables";
+import { lockUser } from "../auth/user-lock";
 import type { QueryExecutor } from "../database/connection";
 import type { Dependencies } from "../dependencies";
 import { ProblemError } from "../http/problem";
@@ -22,22 +23,23 @@ export function listThemes(executor: QueryExecutor, owner: User): Promise<Theme[
 }
 
 /** Creates the theme `id`, or replaces it. A background that it no longer uses is deleted. */
-export function saveTheme(
+export async function saveTheme(
   { database, mediaStore, getCurrentTime }: Dependencies,
   owner: User,
   id: string,
   input: ThemeInput,
 ): Promise<Theme> {
   const ownerId = owner.id;
+  // The file is read before the transaction, so that a hung media store holds no database connection.
+  await assertThemeImage(mediaStore, await requireOwnedMedia(database, ownerId, input.mediaId));
   return database.transaction(async (transaction) => {
-    // The lock makes one user's concurrent requests check the limit in turn.
-    await transaction.select().from(users).where(eq(users.id, ownerId)).for("no key update");
+    await lockUser(transaction, ownerId);
     const ownThemes = await listThemes(transaction, owner);
     const previous = ownThemes.find((theme) => theme.id === id);
     if (!previous && ownThemes.length >= MAX_THEME_COUNT) {
       throw new ProblemError(409, "too_many_themes", `A user can have at most ${MAX_THEME_COUNT} themes`);
     }
-    await assertThemeImage(mediaStore, await requireOwnedMedia(transaction, ownerId, input.mediaId));
+    await requireOwnedMedia(transaction, ownerId, input.mediaId);
 
     const [theme] = await transaction
       .insert(themes)

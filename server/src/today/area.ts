@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import type { Area } from "../area";
-import { decimalTextSchema, latSchema, lonSchema } from "../directory/schemas";
+import { completePositionCheck, latTextSchema, lonTextSchema } from "../directory/schemas";
 import { defineRoute } from "../http/route";
 import { createFeedCardLoader } from "./feed-cards";
 import { refreshFeedsJob } from "./refresh-feeds";
@@ -17,13 +17,10 @@ const getTodayRoute = defineRoute(
     access: "guest",
     query: z
       .object({
-        lat: decimalTextSchema.pipe(latSchema).optional(),
-        lon: decimalTextSchema.pipe(lonSchema).optional(),
+        lat: latTextSchema.optional(),
+        lon: lonTextSchema.optional(),
       })
-      .refine(
-        ({ lat, lon }) => (lat === undefined) === (lon === undefined),
-        "lat and lon must be given together",
-      ),
+      .check(completePositionCheck),
     response: todaySchema,
   },
   (dependencies) => {

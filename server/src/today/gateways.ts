@@ -1,15 +1,16 @@
 import { z } from "zod";
 
 import { readSettings, type Environment } from "../config/settings";
+import type { Coordinates } from "../directory/geography";
 import { downloadText } from "./download";
-import { createForecastUrl, parseForecast, type Position } from "./open-meteo";
+import { createForecastUrl, parseForecast } from "./open-meteo";
 import type { Forecast } from "./schemas";
 
 const WEATHER_TIMEOUT_MS = 2_500;
 const FEED_TIMEOUT_MS = 20_000;
 
 export interface WeatherSource {
-  fetchForecast(position: Position): Promise<Forecast>;
+  fetchForecast(position: Coordinates): Promise<Forecast>;
 }
 
 export interface FeedSource {

@@ -1,14 +1,10 @@
 import { z } from "zod";
 
+import type { Coordinates } from "../directory/geography";
 import type { Forecast, WeatherCondition } from "./schemas";
 
 const FORECAST_DAY_COUNT = 7;
 const FORECAST_HOUR_COUNT = 48;
-
-export interface Position {
-  lat: number;
-  lon: number;
-}
 
 /** The highest WMO weather code of each condition, in ascending order. */
 const CONDITION_RANGES: [maxCode: number, condition: WeatherCondition][] = [
@@ -59,7 +55,7 @@ function convertWeatherCode(code: number): WeatherCondition {
   return CONDITION_RANGES.find(([maxCode]) => code <= maxCode)?.[1] ?? "thunderstorm";
 }
 
-export function createForecastUrl(baseUrl: string, { lat, lon }: Position): string {
+export function createForecastUrl(baseUrl: string, { lat, lon }: Coordinates): string {
   const query = new URLSearchParams({
     latitude: String(lat),
     longitude: String(lon),

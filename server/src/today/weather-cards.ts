@@ -2,7 +2,7 @@ import { differenceInHours } from "date-fns";
 import { LRUCache } from "lru-cache";
 
 import type { Dependencies } from "../dependencies";
-import type { Position } from "./open-meteo";
+import type { Coordinates } from "../directory/geography";
 import type { TodayCard } from "./schemas";
 
 const FORECAST_TTL_MS = 15 * 60_000;
@@ -17,7 +17,7 @@ function roundCoordinate(degrees: number): number {
 
 /** Returns a function that lists the weather card of a position: one card, or none while the source fails. */
 export function createWeatherCardLoader({ weatherSource, logger, getCurrentTime }: Dependencies) {
-  const cache = new LRUCache<string, TodayCard[], Position>({
+  const cache = new LRUCache<string, TodayCard[], Coordinates>({
     max: MAX_CELL_COUNT,
     ttl: FORECAST_TTL_MS,
     ttlResolution: 0,
@@ -37,7 +37,7 @@ export function createWeatherCardLoader({ weatherSource, logger, getCurrentTime 
     },
   });
 
-  return ({ lat, lon }: Position): Promise<TodayCard[]> => {
+  return ({ lat, lon }: Coordinates): Promise<TodayCard[]> => {
     const cell = { lat: roundCoordinate(lat), lon: roundCoordinate(lon) };
     return cache.forceFetch(`${cell.lat},${cell.lon}`, { context: cell });
   };

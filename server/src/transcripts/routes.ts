@@ -1,4 +1,5 @@
 import { addHours, addMinutes, min } from "date-fns";
+import { secondsInHour } from "date-fns/constants";
 import { and, eq, gt } from "drizzle-orm";
 import { z } from "zod";
 
@@ -7,8 +8,8 @@ import { ProblemError } from "../http/problem";
 import { defineRoute } from "../http/route";
 import { enqueueJob } from "../jobs/job";
 import { MAX_AUDIO_DURATION_MS } from "../media/limits";
-import { requireOwnedMedia } from "../media/uploads";
-import { createRateLimit } from "../rate-limits/rate-limit";
+import { requireAudioDurationMs, requireOwnedMedia } from "../media/uploads";
+import { createRateLimiter } from "../rate-limits/rate-limit";
 import { deleteTranscriptions } from "./removal";
 import { segmentSchema } from "./segment";
 import { transcriptions, transcriptionStatus } from "./tables";
@@ -51,26 +52,19 @@ export const createTranscriptionRoute = defineRoute(
   },
   (dependencies) => {
     const { database, transcriber, getCurrentTime } = dependencies;
-    const limitRequests = createRateLimit(dependencies, {
-      name: "transcription",
+    const rateLimiter = createRateLimiter(dependencies, {
+      name: "transcriptions",
       maxCount: 60,
-      windowSec: 3600,
+      windowSec: secondsInHour,
     });
 
     return async ({ user, body: { mediaId } }) => {
       if (!transcriber) {
         throw new ProblemError(409, "transcription_unavailable", "This server has no speech engine");
       }
-      await limitRequests(user.id);
+      await rateLimiter.countUse(user.id);
       return database.transaction(async (transaction) => {
-        const { durationMs, contentType } = await requireOwnedMedia(transaction, user.id, mediaId);
-        if (durationMs === null) {
-          throw new ProblemError(
-            415,
-            "unsupported_media_type",
-            `mediaId must name audio, received ${contentType}`,
-          );
-        }
+        requireAudioDurationMs(await requireOwnedMedia(transaction, user.id, mediaId));
         const [earlierRequest] = await transaction
           .select()
           .from(transcriptions)

@@ -2,7 +2,7 @@ import { createWriteStream } from "node:fs";
 import { join } from "node:path";
 import { pipeline } from "node:stream/promises";
 
-import { eq } from "drizzle-orm";
+import { and, eq } from "drizzle-orm";
 import { z } from "zod";
 
 import type { Dependencies } from "../dependencies";
@@ -12,6 +12,7 @@ import { media, type Media } from "../media/tables";
 import { runInTemporaryDirectory } from "../media/temporary-directory";
 import type { Segment } from "./segment";
 import { transcriptions } from "./tables";
+import { runWithTimeout } from "./timeout";
 
 /** Below the four hours after which graphile-worker hands a locked job to another worker. */
 const TRANSCRIPTION_TIMEOUT_MS = 3 * 60 * 60 * 1000;
@@ -21,11 +22,10 @@ const payloadSchema = z.object({ transcriptionId: z.uuid() });
 async function transcribeMedia(
   { mediaStore, transcriber }: Dependencies,
   { id, channelCount, durationMs }: Media,
-  shutdownSignal: AbortSignal,
+  signal: AbortSignal,
 ): Promise<Segment[]> {
   if (!transcriber) throw new Error("This instance has no speech engine");
   if (channelCount === null || durationMs === null) throw new TypeError(`Media ${id} is not audio`);
-  const signal = AbortSignal.any([shutdownSignal, AbortSignal.timeout(TRANSCRIPTION_TIMEOUT_MS)]);
   return runInTemporaryDirectory(async (directory) => {
     const path = join(directory, "audio");
     await pipeline(await mediaStore.readFile(id), createWriteStream(path), { signal });
@@ -46,8 +46,10 @@ export const transcribeRecordingJob: Job = {
       .where(isThisTranscription);
     if (!row) return;
 
-    const segments = await transcribeMedia(dependencies, row.audio, abortSignal).catch((error: unknown) => {
-      // A shutdown is no verdict on the audio: rethrowing lets another worker run the job.
+    const segments = await runWithTimeout(abortSignal, TRANSCRIPTION_TIMEOUT_MS, (signal) =>
+      transcribeMedia(dependencies, row.audio, signal),
+    ).catch((error: unknown) => {
+      // After a shutdown, rethrowing lets another worker run the job.
       if (abortSignal.aborted) throw error;
       logger.error({ error }, "Transcription failed");
       return null;
@@ -56,7 +58,8 @@ export const transcribeRecordingJob: Job = {
       await transaction
         .update(transcriptions)
         .set({ status: segments ? "done" : "failed", segments: segments ?? [], mediaId: null })
-        .where(isThisTranscription);
+        // A job can run twice, if its instance lost the database for a while. The first result stays.
+        .where(and(isThisTranscription, eq(transcriptions.status, "queued")));
       await releaseMedia(transaction, [row.audio.id]);
     });
   },

@@ -3,6 +3,7 @@ import { openAsBlob } from "node:fs";
 import { z } from "zod";
 
 import type { SpeechEngine } from "./speech-engine";
+import { runWithTimeout } from "./timeout";
 
 const REQUEST_TIMEOUT_MS = 240_000;
 
@@ -17,11 +18,9 @@ export function createWhisperEngine(inferenceUrl: string, timeoutMs = REQUEST_TI
     const body = new FormData();
     body.set("file", await openAsBlob(clipPath), "clip.wav");
     body.set("response_format", "json");
-    const response = await fetch(inferenceUrl, {
-      method: "POST",
-      body,
-      signal: AbortSignal.any([signal, AbortSignal.timeout(timeoutMs)]),
-    });
+    // The server wraps text at 60 characters, by default also inside a word.
+    body.set("split_on_word", "true");
+    const response = await fetch(inferenceUrl, { method: "POST", body, signal });
     if (!response.ok) throw new Error(`whisper-server answered with status ${response.status}`);
     return inferenceSchema.parse(await response.json()).text.replaceAll(SOUND_DESCRIPTION_PATTERN, "");
   }
@@ -30,7 +29,11 @@ export function createWhisperEngine(inferenceUrl: string, timeoutMs = REQUEST_TI
     async recognizeClips(clipPaths, signal) {
       const texts: string[] = [];
       // whisper-server decodes one request at a time.
-      for (const clipPath of clipPaths) texts.push(await recognizeClip(clipPath, signal));
+      for (const clipPath of clipPaths) {
+        texts.push(
+          await runWithTimeout(signal, timeoutMs, (clipSignal) => recognizeClip(clipPath, clipSignal)),
+        );
+      }
       return texts;
     },
   };

@@ -1,18 +1,23 @@
+import { secondsInHour } from "date-fns/constants";
 import { z } from "zod";
 
 import { ProblemError } from "../http/problem";
 import { defineRoute } from "../http/route";
 import { createPageSchema } from "../http/schemas";
 import { numberInputSchema, requireValidNumber } from "../numbers/phone-number";
-import { createRateLimit } from "../rate-limits/rate-limit";
+import { createRateLimiter } from "../rate-limits/rate-limit";
 import { answerCall, endCall, startCall } from "./call-service";
 import { endReasonSchema, videoCallSchema } from "./contracts";
 import { findUserByNumber, listCalls, requireCall, serializeCall } from "./queries";
 import { createIceConfiguration, iceConfigurationSchema } from "./turn-credentials";
 
 /** Both endpoints tell whether a number has an account, so both are limited per user. */
-export const REGISTRATION_CHECK_LIMIT = { name: "video_registration_check", maxCount: 60, windowSec: 3_600 };
-export const CALL_START_LIMIT = { name: "video_call_start", maxCount: 30, windowSec: 3_600 };
+export const REGISTRATION_CHECK_LIMIT = {
+  name: "video-registration-checks",
+  maxCount: 60,
+  windowSec: secondsInHour,
+};
+export const CALL_START_LIMIT = { name: "video-calls", maxCount: 30, windowSec: secondsInHour };
 
 const callParamsSchema = z.object({ id: z.uuid() });
 
@@ -27,10 +32,10 @@ const getRegistrationRoute = defineRoute(
     response: z.object({ number: z.string(), isRegistered: z.boolean() }).meta({ id: "VideoRegistration" }),
   },
   (dependencies) => {
-    const consumeLimit = createRateLimit(dependencies, REGISTRATION_CHECK_LIMIT);
+    const rateLimiter = createRateLimiter(dependencies, REGISTRATION_CHECK_LIMIT);
     return async ({ params, user }) => {
       const { number } = requireValidNumber(params.number, dependencies.config.homeRegion);
-      await consumeLimit(user.id);
+      await rateLimiter.countUse(user.id);
       return { number, isRegistered: (await findUserByNumber(dependencies.database, number)) !== undefined };
     };
   },
@@ -54,13 +59,13 @@ const startCallRoute = defineRoute(
   },
   (dependencies) => {
     const { config, database, turnSettings, getCurrentTime } = dependencies;
-    const consumeLimit = createRateLimit(dependencies, CALL_START_LIMIT);
+    const rateLimiter = createRateLimiter(dependencies, CALL_START_LIMIT);
     return async ({ body, user }) => {
       const { number } = requireValidNumber(body.number, config.homeRegion);
       if (number === user.authSubject) {
         throw new ProblemError(400, "own_number", "number must differ from the caller's own number");
       }
-      await consumeLimit(user.id);
+      await rateLimiter.countUse(user.id);
       const callee = await findUserByNumber(database, number);
       if (!callee) throw new ProblemError(404, "not_registered", "No user is registered with number");
 

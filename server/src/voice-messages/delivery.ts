@@ -6,7 +6,7 @@ import type { Dependencies } from "../dependencies";
 import { publishEvent } from "../events/publish";
 import { ProblemError } from "../http/problem";
 import type { Media } from "../media/tables";
-import { requireOwnedMedia } from "../media/uploads";
+import { requireAudioDurationMs, requireOwnedMedia } from "../media/uploads";
 import { serializeVoiceMessage, voiceMessageReceivedEvent } from "./schemas";
 import { voiceMessages } from "./tables";
 
@@ -16,16 +16,14 @@ const DURATION_TOLERANCE_MS = 900;
 /** Holds a minute of 48 kHz stereo PCM. */
 const MAX_CLIP_SIZE_BYTES = 12 * 1024 * 1024;
 
-function requireClipDurationSec({ durationMs, contentType, sizeBytes }: Media): number {
-  if (durationMs === null) {
-    throw new ProblemError(415, "unsupported_media_type", `mediaId must name audio, received ${contentType}`);
-  }
+function requireClipDurationSec(clip: Media): number {
+  const durationMs = requireAudioDurationMs(clip);
   if (durationMs > MAX_DURATION_SEC * 1000 + DURATION_TOLERANCE_MS) {
     const detail = `A voice message must last at most ${MAX_DURATION_SEC} s, received ${durationMs} ms`;
     throw new ProblemError(413, "voice_message_too_long", detail);
   }
-  if (sizeBytes > MAX_CLIP_SIZE_BYTES) {
-    const detail = `A voice message must be at most ${MAX_CLIP_SIZE_BYTES} bytes, received ${sizeBytes}`;
+  if (clip.sizeBytes > MAX_CLIP_SIZE_BYTES) {
+    const detail = `A voice message must be at most ${MAX_CLIP_SIZE_BYTES} bytes, received ${clip.sizeBytes}`;
     throw new ProblemError(413, "payload_too_large", detail);
   }
   return Math.min(MAX_DURATION_SEC, Math.max(1, Math.round(durationMs / 1000)));

@@ -1,12 +1,13 @@
-import { and, count, desc, eq, isNull, sql } from "drizzle-orm";
+import { secondsInHour } from "date-fns/constants";
+import { and, count, desc, eq, isNull } from "drizzle-orm";
 import { z } from "zod";
 
 import { users } from "../auth/tables";
-import { decodeCursor, encodeCursor } from "../http/cursor";
+import { buildCursorCondition, createPage, pageQuerySchema } from "../http/paging";
 import { defineRoute } from "../http/route";
-import { createPageSchema, timestampInputSchema } from "../http/schemas";
+import { createPageSchema } from "../http/schemas";
 import { numberInputSchema, requireValidNumber } from "../numbers/phone-number";
-import { createRateLimit } from "../rate-limits/rate-limit";
+import { createRateLimiter } from "../rate-limits/rate-limit";
 import { deliverVoiceMessage } from "./delivery";
 import { isInInboxOf } from "./inbox";
 import { deleteVoiceMessages } from "./removal";
@@ -15,13 +16,7 @@ import { voiceMessages } from "./tables";
 
 const PAGE_SIZE = 50;
 
-const cursorSchema = z.object({ createdAt: timestampInputSchema, id: z.uuid() });
 const paramsSchema = z.object({ id: z.uuid() });
-
-function isBeforeCursor(cursor: string) {
-  const { createdAt, id } = decodeCursor(cursorSchema, cursor);
-  return sql`(${voiceMessages.createdAt}, ${voiceMessages.id}) < (${createdAt}, ${id})`;
-}
 
 export const sendVoiceMessageRoute = defineRoute(
   {
@@ -35,14 +30,14 @@ export const sendVoiceMessageRoute = defineRoute(
     response: voiceMessageSchema,
   },
   (dependencies) => {
-    const limitMessages = createRateLimit(dependencies, {
-      name: "voice-message",
+    const rateLimiter = createRateLimiter(dependencies, {
+      name: "voice-messages",
       maxCount: 60,
-      windowSec: 3600,
+      windowSec: secondsInHour,
     });
     return async ({ user, body }) => {
       const { number } = requireValidNumber(body.recipientNumber, dependencies.config.homeRegion);
-      await limitMessages(user.id);
+      await rateLimiter.countUse(user.id);
       return deliverVoiceMessage(dependencies, user, number, body.mediaId);
     };
   },
@@ -55,7 +50,7 @@ export const listVoiceMessagesRoute = defineRoute(
     method: "get",
     path: "/voice-messages",
     access: "user",
-    query: z.object({ cursor: z.string().optional() }),
+    query: pageQuerySchema,
     response: createPageSchema(voiceMessageSchema),
   },
   ({ database }) =>
@@ -64,17 +59,11 @@ export const listVoiceMessagesRoute = defineRoute(
         .select({ message: voiceMessages, senderNumber: users.authSubject })
         .from(voiceMessages)
         .innerJoin(users, eq(users.id, voiceMessages.senderId))
-        .where(and(isInInboxOf(user), cursor ? isBeforeCursor(cursor) : undefined))
+        .where(and(isInInboxOf(user), buildCursorCondition(voiceMessages, "<", cursor)))
         .orderBy(desc(voiceMessages.createdAt), desc(voiceMessages.id))
         .limit(PAGE_SIZE + 1);
-      const items = rows
-        .slice(0, PAGE_SIZE)
-        .map(({ message, senderNumber }) => serializeVoiceMessage(message, senderNumber));
-      const lastItem = rows.length > PAGE_SIZE ? items.at(-1) : undefined;
-      return {
-        items,
-        nextCursor: lastItem ? encodeCursor({ createdAt: lastItem.createdAt, id: lastItem.id }) : null,
-      };
+      const messages = rows.map(({ message, senderNumber }) => serializeVoiceMessage(message, senderNumber));
+      return createPage(messages, PAGE_SIZE);
     },
 );
 

@@ -26,6 +26,22 @@ test("submits the text to the number in international form", async () => {
   ]);
 });
 
+test("binds with SMPP 3.4", async () => {
+  const { smsc, sender } = await connectSender();
+
+  await sender.sendSms(NUMBER, "text");
+
+  expect(smsc.binds).toMatchObject([{ interface_version: 0x34 }]);
+});
+
+test("submits text in the SMSC's default alphabet", async () => {
+  const { smsc, sender } = await connectSender();
+
+  await sender.sendSms(NUMBER, "text");
+
+  expect(smsc.submissions).toMatchObject([{ data_coding: 0 }]);
+});
+
 test.each([
   { sourceAddress: "Ringwell", expected: { source_addr: "Ringwell", source_addr_ton: 5 } },
   { sourceAddress: "24680", expected: { source_addr: "24680", source_addr_ton: 0 } },
@@ -43,7 +59,7 @@ test("shares one bind between concurrent messages", async () => {
 
   await Promise.all(Array.from({ length: 20 }, () => sender.sendSms(NUMBER, "text")));
 
-  expect([smsc.bindCount, smsc.submissions.length]).toEqual([1, 20]);
+  expect([smsc.binds.length, smsc.submissions.length]).toEqual([1, 20]);
 });
 
 test.each(["close", "unbind"])("binds again after the SMSC's %s", async (action) => {
@@ -55,7 +71,7 @@ test.each(["close", "unbind"])("binds again after the SMSC's %s", async (action)
 
   await sender.sendSms(NUMBER, "second");
 
-  expect([smsc.bindCount, smsc.submissions.length]).toEqual([2, 2]);
+  expect([smsc.binds.length, smsc.submissions.length]).toEqual([2, 2]);
 });
 
 test("answers the SMSC's enquire_link", async () => {
@@ -103,7 +119,7 @@ test.each(["bind_transmitter", "submit_sm"])("recovers after %s times out", asyn
 test("keeps lookups working while a hung SMSC fails sign-in", async () => {
   const { smsc, sender } = await connectSender({ timeoutMs: 1_500 });
   smsc.ignoredCommand = "submit_sm";
-  const { guest } = await startTestServer({ smsSender: sender });
+  const { guest } = await startTestServer({ smsSender: sender, environment: { LOG_LEVEL: "silent" } });
 
   const [codeResponse, lookupResponse] = await Promise.all([
     guest.post("/auth/code").send({ number: NUMBER }),

@@ -56,7 +56,7 @@ test("refuses the token of a deleted account", async () => {
 
   await server.database.delete(users).where(eq(users.id, id));
 
-  expectProblem(await client.get("/me"), 401, "unauthenticated");
+  expectProblem(await client.get("/me"), 401, "account_deleted");
 });
 
 test("renews a token for another 30 days", async () => {

@@ -24,6 +24,12 @@ test("requires the SMSC's settings", () => {
   expect(() => createAuthGateways({})).toThrow(/^Set SMPP_URL .* Set SMPP_SYSTEM_ID .* Set SMPP_PASSWORD /);
 });
 
+test("refuses a sender name that an SMS cannot hold", () => {
+  expect(() => createAuthGateways({ SMPP_SOURCE_ADDRESS: "Ringwell Mobile" })).toThrow(
+    "Set SMPP_SOURCE_ADDRESS",
+  );
+});
+
 test("sends codes to the home region by default", () => {
   expect(readConfig({ ...devEnvironment, HOME_REGION: "KR" }).smsRegions).toEqual(["KR"]);
 });

@@ -163,7 +163,7 @@ describe("OpenStreetMap", () => {
         { type: "relation", id: 9, members: [{ type: "way", ref: 9 }], tags: hotelTags },
       ],
     },
-  ])("places a $title at the centre of its outline", async ({ elements }) => {
+  ])("positions a $title at the centre of its outline", async ({ elements }) => {
     const { importFile, searchBusinesses } = await startDirectoryServer();
 
     await importFile("a.osm.pbf", encodeOsmFile([...corners, ...elements]));

@@ -122,7 +122,7 @@ test("closes a user's socket when the session ends", async () => {
 });
 
 test("closes sockets after losing the LISTEN connection, so that clients refetch", async () => {
-  const server = await startTestServer();
+  const server = await startTestServer({ environment: { LOG_LEVEL: "silent" } });
   const closing = once((await server.openSocket()).socket, "close");
 
   await server.database.execute(sql`

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import { sql } from "drizzle-orm";
-import { describe, expect, test, vi } from "vitest";
+import { describe, expect, test } from "vitest";
 
 import { createCapturedLog } from "../support/captured-log";
 import { expectProblem } from "../support/problems";
@@ -81,12 +81,13 @@ describe("request IDs", () => {
 
     const { headers } = await guest.get(`/reputation/${SPAM_NUMBER}`);
 
-    const entry = JSON.parse(await vi.waitUntil(() => lines[0]));
-    expect(entry).toMatchObject({
-      requestId: headers["x-request-id"],
-      route: "/reputation/:number",
-      status: 200,
-    });
+    await expect
+      .poll(() => JSON.parse(lines[0]))
+      .toMatchObject({
+        requestId: headers["x-request-id"],
+        route: "/reputation/:number",
+        status: 200,
+      });
   });
 
   test.each([

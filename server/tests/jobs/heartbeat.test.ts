@@ -26,7 +26,9 @@ async function startInstanceWithRunningJob() {
   await enqueueJob(database, { name: "sample" }, {}, 2);
   await expect.poll(() => countLockedJobs(database)).toBe(1);
   await expect.poll(() => database.$count(workerHeartbeats)).toBe(1);
-  await database.execute(sql`update graphile_worker._private_jobs set locked_at = now() - interval '1 minute'`);
+  await database.execute(
+    sql`update graphile_worker._private_jobs set locked_at = now() - interval '1 minute'`,
+  );
   return { ...server, instance };
 }
 

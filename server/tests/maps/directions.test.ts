@@ -48,6 +48,16 @@ test("sends a car, but not a pedestrian, around a one-way street", async () => {
   expect(driving.body.distanceM).toBeGreaterThan(300);
 });
 
+test("gives concurrent requests the same routes as sequential ones", async () => {
+  const { router } = (await startTestServer()).dependencies;
+  const destinations = Array.from({ length: 60 }, (_, index) => projectPoint([-(index % 10), index % 7]));
+  const findRoute = (destination) => router.findRoute(projectPoint([0.5, 0]), destination, "driving");
+  const expected = [];
+  for (const destination of destinations) expected.push(await findRoute(destination));
+
+  expect(await Promise.all(destinations.map(findRoute))).toEqual(expected);
+});
+
 test.each([
   { query: { to: formatPoint([12, 0]) }, status: 422, expected: "outside_map" },
   { query: { to: "38.5,-121.5" }, status: 422, expected: "outside_map" },

@@ -2,12 +2,13 @@ import { once } from "node:events";
 import { createServer } from "node:http";
 
 import { pino } from "pino";
-import { expect, onTestFinished, test } from "vitest";
+import { expect, onTestFinished, test, vi } from "vitest";
 
 import { createSampleWav } from "../../dev/media/sample-audio";
 import { createS3Store } from "../../src/media/s3-store";
 import { media } from "../../src/media/tables";
 import { createWhisperEngine } from "../../src/transcripts/whisper-engine";
+import { putTheme, uploadBackground } from "../themes/support";
 import { transcribeThroughApi } from "../transcripts/support";
 import { startMediaServer, uploadFile } from "./support";
 
@@ -38,8 +39,23 @@ test("fails an upload to a hung object store, and frees its quota", async () => 
     server.guest.get("/health"),
   ]);
 
-  expect([upload.status, health.status]).toEqual([500, 200]);
+  expect([upload.status, health.status]).toEqual([503, 200]);
   expect(await server.database.select().from(media)).toMatchObject([{ ownerId: null }]);
+});
+
+test("holds no database connection while a theme waits for a hung object store", async () => {
+  const { createUser, database, dependencies } = await startMediaServer({ logger });
+  const user = await createUser();
+  const mediaId = await uploadBackground(user);
+  let busyConnectionCount;
+  vi.spyOn(dependencies.mediaStore, "readFile").mockImplementation(async () => {
+    busyConnectionCount = database.$client.totalCount - database.$client.idleCount;
+    throw new DOMException("The store does not answer", "TimeoutError");
+  });
+
+  await putTheme(user, { mediaId }).expect(503);
+
+  expect(busyConnectionCount).toBe(0);
 });
 
 test("fails a transcription on a hung whisper-server", async () => {

@@ -6,6 +6,8 @@ import { expect, test } from "vitest";
 import { signInUser } from "../../src/auth/sign-in";
 import { users } from "../../src/auth/tables";
 import { signToken } from "../../src/auth/tokens";
+import { deleteEmptyCasesJob } from "../../src/moderation/jobs";
+import { moderationCases } from "../../src/moderation/tables";
 import { NEW_LISTING, startModerationServer } from "./support";
 
 test("applies a change when the third user proposes it, however each spells it", async () => {
@@ -65,6 +67,14 @@ test("publishes business.updated to subscribers of the business and of both numb
       number: "+14155550199",
     });
   }
+});
+
+test("finds a renamed business by the T9 spelling of its new name", async () => {
+  const { proposeThreeTimes, searchNames } = await startModerationServer();
+
+  await proposeThreeTimes({ name: "Maya's Dental" });
+
+  expect(await searchNames({ q: "6292", mode: "t9" })).toEqual(["Maya's Dental"]);
 });
 
 test("finds a renamed business by a typo of its new name", async () => {
@@ -166,6 +176,18 @@ test("lets only its author withdraw an edit", async () => {
   await author.client.delete(`/directory-edits/${edit.id}`).expect(204);
 
   expect(await readQueue()).toEqual([]);
+});
+
+test("deletes the case of a withdrawn edit, and keeps the others", async () => {
+  const { proposeEdit, createUser, dependencies, database } = await startModerationServer();
+  const author = await createUser();
+  const { body: edit } = await proposeEdit({ address: "2 Pine Street" }, { author });
+  await proposeEdit({ address: "3 Pine Street" });
+  await author.client.delete(`/directory-edits/${edit.id}`).expect(204);
+
+  await deleteEmptyCasesJob.run(dependencies);
+
+  expect(await database.$count(moderationCases)).toBe(1);
 });
 
 test("drops a deleted account's edit from the queue", async () => {

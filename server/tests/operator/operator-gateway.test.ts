@@ -49,13 +49,13 @@ test("asks whether an address belongs to the number's data session", async () =>
 test.each([
   { failure: "a 404", sendResponse: (response) => response.sendStatus(404), expected: "status 404" },
   { failure: "a body without a plan", sendResponse: (response) => response.json({}), expected: "plan" },
-])("does not take $failure for a non-subscriber", async ({ sendResponse, expected }) => {
+])("rejects on $failure instead of reporting a non-subscriber", async ({ sendResponse, expected }) => {
   const { gateway } = await startOperatorApi(sendResponse);
 
   await expect(gateway.findRatePlan(NUMBER)).rejects.toThrow(expected);
 });
 
-test("gives up on an API that does not answer", async () => {
+test("times out on an API that does not answer", async () => {
   const { gateway } = await startOperatorApi(() => {}, { timeoutMs: 50 });
 
   await expect(gateway.findRatePlan(NUMBER)).rejects.toThrow("timeout");

@@ -48,6 +48,17 @@ describe("requesting a code", () => {
     expect(sessionCheck).toHaveBeenCalledWith(user.authSubject, "127.0.0.1");
   });
 
+  test("gives the operator an IPv4-mapped address in IPv4 form", async () => {
+    const { requestCode, dependencies, user } = await startWithUser({
+      environment: { TRUSTED_PROXY_COUNT: "1" },
+    });
+    const sessionCheck = vi.spyOn(dependencies.operatorGateway, "hasMobileDataSession");
+
+    await requestCode().set("X-Forwarded-For", "::ffff:192.0.2.7");
+
+    expect(sessionCheck).toHaveBeenCalledWith(user.authSubject, "192.0.2.7");
+  });
+
   test("reports an operator failure as unavailable", async () => {
     const { requestCode, dependencies } = await startWithUser({ environment: { LOG_LEVEL: "silent" } });
     vi.spyOn(dependencies.operatorGateway, "findRatePlan").mockRejectedValue(new Error("timeout"));

@@ -118,7 +118,7 @@ describe("the top list", () => {
     ]);
   });
 
-  test("has 5,000 numbers, and fills the places of expired ones", async () => {
+  test("has 5,000 numbers, and replaces expired ones", async () => {
     const server = await startTestServer();
     await reportAsNewUsers(server, 2);
     await server.database.execute(sql`

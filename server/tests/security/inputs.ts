@@ -59,7 +59,12 @@ const forgedCursor = fc
       fc.constantFrom("0000-01-01T00:00:00Z", "9999-12-31T23:59:59-23:59", 2 ** 53, 1e308, "\0"),
       fc.constant(SAMPLE_ID),
     ),
-    fc.record({ createdAt: badScalar, id: fc.constant(SAMPLE_ID) }),
+    fc.record({
+      isCorrected: fc.boolean(),
+      tierIndex: fc.nat(9),
+      sortKey: badScalar,
+      id: fc.constant(SAMPLE_ID),
+    }),
     badValue,
   )
   .map(encodeCursor);

@@ -11,7 +11,7 @@ export async function startTestSmsc() {
     session.on("error", () => session.destroy());
     session.on("bind_transmitter", (pdu) => {
       if (smsc.ignoredCommand === pdu.command) return;
-      smsc.bindCount += 1;
+      smsc.binds.push(pdu);
       const isAuthorized = pdu.system_id === SMSC_ACCOUNT.systemId && pdu.password === SMSC_ACCOUNT.password;
       session.send(pdu.response({ command_status: isAuthorized ? smpp.ESME_ROK : smpp.ESME_RINVPASWD }));
     });
@@ -33,7 +33,7 @@ export async function startTestSmsc() {
     },
     sessions: server.sessions,
     submissions: [],
-    bindCount: 0,
+    binds: [],
     submitStatus: smpp.ESME_ROK,
     ignoredCommand: undefined,
     stopServer() {

@@ -169,7 +169,7 @@ test("deletes calls that are older than the retention period", async () => {
   const { server } = await startUnansweredCall();
   server.advanceTime({ days: RETENTION_DAYS, minutes: 1 });
 
-  await deleteStaleCallsJob.run(server.dependencies, {}, undefined);
+  await deleteStaleCallsJob.run(server.dependencies);
 
   expect(await server.database.select().from(videoCalls)).toEqual([]);
 });

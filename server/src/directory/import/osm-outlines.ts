@@ -56,7 +56,7 @@ async function* readMembers(
   }
 }
 
-/** Places each staged outline at the centre of its bounding box. */
+/** Sets the position of each staged outline to the centre of its bounding box. */
 export async function resolveOutlines(
   client: PoolClient,
   path: string,

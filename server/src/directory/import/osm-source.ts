@@ -57,9 +57,9 @@ export async function stageOsmFile(
   await createOutlineTables(client);
   const rowCount = await stageBusinesses(client, readBusinesses());
   await resolveOutlines(client, path, reporter);
-  const { rows: unplacedRows } = await client.query<{ source_key: string }>(
+  const { rows: unresolvedRows } = await client.query<{ source_key: string }>(
     "delete from staged_businesses where lat is null returning source_key",
   );
-  for (const row of unplacedRows) reportSkippedElement(row.source_key, "the file holds none of its nodes");
+  for (const row of unresolvedRows) reportSkippedElement(row.source_key, "the file holds none of its nodes");
   return { rowCount, skippedCount };
 }

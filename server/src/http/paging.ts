@@ -1,10 +1,8 @@
 import { sql, type SQL, type SQLWrapper } from "drizzle-orm";
 import { z } from "zod";
 
-import { decodeCursor, encodeCursor } from "../http/cursor";
-import { timestampInputSchema } from "../http/schemas";
-
-export const PAGE_SIZE = 25;
+import { decodeCursor, encodeCursor } from "./cursor";
+import { timestampInputSchema } from "./schemas";
 
 export const pageQuerySchema = z.object({ cursor: z.string().max(200).optional() });
 
@@ -20,9 +18,12 @@ export function buildCursorCondition(
   return sql`(${table.createdAt}, ${table.id}) ${sql.raw(operator)} ${decodeCursor(cursorSchema, cursor)}`;
 }
 
-/** `rows` is the result of a query with a limit of `PAGE_SIZE + 1`. */
-export function createPage<Row extends { id: string; createdAt: Date | string }>(rows: Row[]) {
-  const items = rows.slice(0, PAGE_SIZE);
-  const lastItem = rows.length > PAGE_SIZE ? items.at(-1) : undefined;
+/** `rows` is the result of a query with a limit of `pageSize + 1`. */
+export function createPage<Row extends { id: string; createdAt: Date | string }>(
+  rows: Row[],
+  pageSize: number,
+) {
+  const items = rows.slice(0, pageSize);
+  const lastItem = rows.length > pageSize ? items.at(-1) : undefined;
   return { items, nextCursor: lastItem ? encodeCursor([lastItem.createdAt, lastItem.id]) : null };
 }
