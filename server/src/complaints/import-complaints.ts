@@ -7,7 +7,7 @@ import type { CountryCode } from "libphonenumber-js/max";
 import type { PoolClient } from "pg";
 
 import type { Database } from "../database/connection";
-import { copyRows } from "../imports/copy";
+import { copyRows, type CopyValue } from "../imports/copy";
 import { describeCsvLayout, detectCsvLayout } from "../imports/csv-layout";
 import { readCsvBatches } from "../imports/csv-rows";
 import type { ImportReporter } from "../imports/reporter";
@@ -38,12 +38,17 @@ export interface ImportSummary {
   numberCount: number;
 }
 
-async function* selectPartition(batches: AsyncIterable<ComplaintRow[]>, partitionIndex: number) {
-  for await (const rows of batches) {
-    yield rows
-      .filter(({ number }) => getLockId(number) % PARTITION_COUNT === partitionIndex)
-      .map(({ number, category, count, day }) => [number, category, count, day]);
+/** Returns the staging table's rows, by partition index. */
+function partitionRows(rows: ComplaintRow[]): CopyValue[][][] {
+  const partitions = Array.from({ length: PARTITION_COUNT }, (): CopyValue[][] => []);
+  for (const { number, category, count, day } of rows) {
+    partitions[getLockId(number) % PARTITION_COUNT]?.push([number, category, count, day]);
   }
+  return partitions;
+}
+
+async function* selectPartition(batches: AsyncIterable<CopyValue[][][]>, partitionIndex: number) {
+  for await (const partitions of batches) yield partitions[partitionIndex] ?? [];
 }
 
 /** Feeds every client's COPY from `source`. A failure of the source or of one COPY ends all of them. */
@@ -76,7 +81,7 @@ async function stageFile(clients: PoolClient[], options: ImportOptions) {
       const currentRows = rows.filter(({ day }) => day === null || day > windowStart);
       rowCounts.importedRowCount += currentRows.length;
       rowCounts.expiredRowCount += rows.length - currentRows.length;
-      yield currentRows;
+      yield partitionRows(currentRows);
     }
   }
 

@@ -42,7 +42,7 @@ function matchHeader<Field extends string>(cells: string[], { headerNames }: Csv
 
 async function readSample(path: string, delimiter: string) {
   const rows: string[][] = [];
-  for await (const cells of readCsvRecords(path, delimiter, SAMPLE_ROW_COUNT)) rows.push(cells);
+  for await (const records of readCsvRecords(path, delimiter, SAMPLE_ROW_COUNT)) rows.push(...records);
   return { delimiter, rows };
 }
 

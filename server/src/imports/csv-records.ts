@@ -7,12 +7,15 @@ import { OperatorError } from "../config/operator-error";
 
 const MAX_RECORD_BYTES = 128 * 1024;
 
-/** Streams the records of a UTF-8 or UTF-16 CSV file, blank ones included. `maxCount` ends the stream early. */
+/**
+ * Streams the records of a UTF-8 or UTF-16 CSV file, blank ones included. `maxCount` ends the stream early.
+ * Each item is all the records that are parsed so far, because a promise per record would double the time.
+ */
 export async function* readCsvRecords(
   path: string,
   delimiter: string,
   maxCount?: number,
-): AsyncGenerator<string[]> {
+): AsyncGenerator<string[][]> {
   const parser = parse({
     delimiter,
     to: maxCount,
@@ -24,7 +27,11 @@ export async function* readCsvRecords(
   });
   try {
     // A read error destroys the parser, so the iteration throws it.
-    yield* pipeline(createReadStream(path), parser, () => {});
+    for await (const firstRecord of pipeline(createReadStream(path), parser, () => {})) {
+      const records: string[][] = [firstRecord];
+      while (parser.readableLength > 0) records.push(parser.read());
+      yield records;
+    }
   } catch (error) {
     const problem = error instanceof CsvError ? "is not valid CSV" : "cannot be read";
     throw new OperatorError(`${path} ${problem}: ${(error as Error).message}`, { cause: error });

@@ -2,7 +2,7 @@ import type { CsvLayout } from "./csv-layout";
 import { readCsvRecords } from "./csv-records";
 import type { ImportReporter } from "./reporter";
 
-const BATCH_SIZE = 2_000;
+const MIN_BATCH_SIZE = 2_000;
 const UNDECODABLE_PATTERN = /[\uFFFD\0]/;
 
 /** A row's trimmed cells by field. A missing column or cell is an empty string. */
@@ -44,16 +44,18 @@ export async function* readCsvBatches<Field extends string, Item>(
 ): AsyncGenerator<Item[]> {
   let batch: Item[] = [];
   let rowNumber = 0;
-  for await (const cells of readCsvRecords(layout.path, layout.delimiter)) {
-    rowNumber += 1;
-    if (rowNumber <= layout.headerRowNumber || isBlank(cells)) continue;
-    try {
-      batch.push(parseRow(selectValues(cells, layout)));
-    } catch (error) {
-      if (!(error instanceof InvalidRowError)) throw error;
-      reporter?.reportSkippedRow(rowNumber, error.message);
+  for await (const records of readCsvRecords(layout.path, layout.delimiter)) {
+    for (const cells of records) {
+      rowNumber += 1;
+      if (rowNumber <= layout.headerRowNumber || isBlank(cells)) continue;
+      try {
+        batch.push(parseRow(selectValues(cells, layout)));
+      } catch (error) {
+        if (!(error instanceof InvalidRowError)) throw error;
+        reporter?.reportSkippedRow(rowNumber, error.message);
+      }
     }
-    if (batch.length < BATCH_SIZE) continue;
+    if (batch.length < MIN_BATCH_SIZE) continue;
     reporter?.reportProgress("Rows read", rowNumber);
     yield batch;
     batch = [];

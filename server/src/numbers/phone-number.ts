@@ -1,14 +1,8 @@
-import {
-  getCountryCallingCode,
-  parsePhoneNumberFromString,
-  PhoneNumber,
-  type CountryCode,
-} from "libphonenumber-js/max";
+import { parsePhoneNumberFromString, type CountryCode, type PhoneNumber } from "libphonenumber-js/max";
 
 import { ProblemError } from "../http/problem";
 import { createTextSchema } from "../http/schemas";
-
-const UNFORMATTED_NUMBER_PATTERN = /^\+?[1-9]\d{6,14}$/;
+import { matchHomeNumber } from "./home-number";
 
 export const numberInputSchema = createTextSchema(40)
   .min(1)
@@ -20,22 +14,9 @@ export function parseValidNumber(text: string, homeRegion: CountryCode): PhoneNu
   return phoneNumber?.isValid() ? phoneNumber : undefined;
 }
 
-function isValidE164(text: string): boolean {
-  try {
-    return new PhoneNumber(text as `+${string}`).isValid();
-  } catch {
-    // The calling code does not exist.
-    return false;
-  }
-}
-
-/** Equals `parseValidNumber(…)?.number`. Unformatted digits skip the parser, which is most of the cost. */
+/** Equals `parseValidNumber(…)?.number`, and is faster for an unformatted number of `homeRegion`. */
 export function normalizeNumber(text: string, homeRegion: CountryCode): string | undefined {
-  if (UNFORMATTED_NUMBER_PATTERN.test(text)) {
-    const number = text.startsWith("+") ? text : `+${getCountryCallingCode(homeRegion)}${text}`;
-    if (isValidE164(number)) return number;
-  }
-  return parseValidNumber(text, homeRegion)?.number;
+  return matchHomeNumber(text, homeRegion) ?? parseValidNumber(text, homeRegion)?.number;
 }
 
 function rejectNumber(text: string): never {
