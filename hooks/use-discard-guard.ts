@@ -11,10 +11,10 @@ export const DISCARD_DIALOG: DialogOptions = {
 };
 
 /** Asks before the user leaves a form that `hasUnsavedChanges`. */
-export function useDiscardGuard(hasUnsavedChanges: boolean): void {
+export function useDiscardGuard(hasUnsavedChanges: boolean, dialog = DISCARD_DIALOG): void {
   const navigation = useNavigation();
   const confirm = useConfirm();
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
-    if (await confirm(DISCARD_DIALOG)) navigation.dispatch(data.action);
+    if (await confirm(dialog)) navigation.dispatch(data.action);
   });
 }

@@ -1,5 +1,6 @@
 import { createFakeApi } from "@/dev/fakes/api/fake-api";
 import { createFakes } from "@/dev/fakes/fakes";
+import { createIosServices } from "@/dev/fakes/system/ios-services";
 import { completeOnboarding } from "@/lib/onboarding/complete-onboarding";
 import { startRuntime } from "@/lib/runtime/runtime";
 
@@ -22,6 +23,7 @@ export async function startTestPhone({
   contacts = [],
   permissions = {},
   user = null,
+  platform = "android",
   skipsOnboarding = true,
   prepare = (_phone) => {},
 } = {}) {
@@ -30,6 +32,7 @@ export async function startTestPhone({
   const connection = await openSqlJsConnection();
   const services = {
     ...fakes,
+    ...(platform === "ios" && createIosServices(fakes)),
     config: { apiUrl: "http://api.test", homeRegion: "US", appVersion: "1.0.0" },
     openDatabase: async () => connection,
   };

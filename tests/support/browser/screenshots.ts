@@ -48,3 +48,9 @@ export async function captureScreen({ page, evaluateOnPhone }, name) {
   await saveVariant("large-text");
   await evaluateOnPhone(({ setFontScale }) => setFontScale(1));
 }
+
+/** Captures the screen once it shows `text`. */
+export async function captureWithText(phone, text, name) {
+  await expect(phone.getByText(text).first()).toBeVisible();
+  await captureScreen(phone, name);
+}
