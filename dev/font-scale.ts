@@ -28,7 +28,7 @@ function findMaxFontScale(element: HTMLElement): number {
 function scaleText(): void {
   styleSheet.replaceSync("");
   if (fontScale === 1) return;
-  const measurements = [...document.querySelectorAll<HTMLElement>(TEXT_SELECTOR)].map((element) => {
+  const measurements = Array.from(document.querySelectorAll<HTMLElement>(TEXT_SELECTOR), (element) => {
     const { fontSize, lineHeight } = getComputedStyle(element);
     return { element, fontSize, lineHeight, scale: Math.min(fontScale, findMaxFontScale(element)) };
   });

@@ -19,8 +19,8 @@ export function createDevServices(fakes: Fakes): Services {
     ...createContactsStandIns(fakes),
     ...createDirectoryStandIns(fakes),
     ...createRecordingsStandIns(fakes),
-    ...createVideoStandIns(fakes),
+    ...createVideoStandIns(),
     ...createOperatorStandIns(fakes),
-    ...createTodayStandIns(fakes),
+    ...createTodayStandIns(),
   };
 }

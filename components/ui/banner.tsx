@@ -21,13 +21,13 @@ export function Banner({ icon, message, tone = "warning", action, className }: B
   return (
     <View
       className={cn(
-        "mx-4 min-h-10 flex-row items-center gap-2 rounded-xl pl-3 pr-1",
+        "mx-4 min-h-10 flex-row flex-wrap content-center items-center justify-end gap-x-2 rounded-xl pl-3 pr-1",
         TINT_CLASSES[tone],
         className,
       )}
     >
       <Icon name={icon} size={18} color={tone} />
-      <Text variant="detail" color={tone} className="flex-1 py-2.5 pr-2" aria-live="polite">
+      <Text variant="detail" color={tone} className="min-w-[50%] flex-1 py-2.5 pr-2" aria-live="polite">
         {message}
       </Text>
       {action && <Button variant="plain" tone={tone} isCompact {...action} />}

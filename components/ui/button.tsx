@@ -56,7 +56,12 @@ export function Button({
     >
       {isLoading && <ActivityIndicator color={palette[color]} aria-hidden />}
       {icon && !isLoading && <Icon name={icon} size={isCompact ? 18 : 20} color={color} />}
-      <Text variant={isCompact ? "body" : "label"} color={color} className="shrink text-center font-semibold">
+      <Text
+        variant={isCompact ? "body" : "label"}
+        color={color}
+        className="shrink text-center font-semibold"
+        maxFontSizeMultiplier={isCompact ? 1.4 : undefined}
+      >
         {label}
       </Text>
     </Pressable>

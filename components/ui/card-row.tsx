@@ -9,7 +9,9 @@ import { Avatar } from "./avatar";
 import { Icon } from "./icon";
 import { Text } from "./text";
 
-const ROW_CLASSES = "min-h-[60px] flex-row items-center gap-3 px-4 py-2.5";
+/** With large text, a wide value or button moves to a second line. */
+const ROW_CLASSES =
+  "min-h-[60px] flex-row flex-wrap content-center items-center justify-end gap-x-3 px-4 py-2.5";
 
 interface RowContentProps {
   title: string;
@@ -22,7 +24,7 @@ function RowContent({ title, subtitle, icon, tone = "primary" }: RowContentProps
   return (
     <>
       {icon && <Avatar icon={icon} tone={tone} shape="square" size={36} />}
-      <View className="flex-1">
+      <View className="min-w-[35%] flex-1">
         <Text className="font-medium">{title}</Text>
         {subtitle ? (
           <Text variant="detail" color="muted">

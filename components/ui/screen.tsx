@@ -1,8 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
-import type { ReactNode } from "react";
-import { KeyboardAvoidingView, ScrollView, View, type ScrollViewProps } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useState, type ReactNode } from "react";
+import { KeyboardAvoidingView, View, type ScrollViewProps } from "react-native";
+import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { FormScrollView } from "./form-scroll-view";
 import { IconButton } from "./icon-button";
 import { Text } from "./text";
 
@@ -19,8 +20,16 @@ interface ScreenProps {
 export function Screen({ title, actions, footer, children }: ScreenProps) {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
+  const windowHeight = useSafeAreaFrame().height;
+  // The status bar is above the screen, and so is the return bar during a call.
+  const [topOffset, setTopOffset] = useState(insets.top);
   return (
-    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={insets.top} style={{ flex: 1 }}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={topOffset}
+      onLayout={({ nativeEvent }) => setTopOffset(windowHeight - nativeEvent.layout.height)}
+      style={{ flex: 1 }}
+    >
       <View className="flex-1 bg-background" style={{ paddingBottom: insets.bottom }}>
         <View className="min-h-[60px] flex-row items-center gap-1 px-2">
           <IconButton icon="arrow-back" label="Back" onPress={() => navigation.goBack()} />
@@ -48,5 +57,5 @@ export function Screen({ title, actions, footer, children }: ScreenProps) {
 
 /** The scrolling content of a screen. */
 export function ScreenScrollView(props: ScrollViewProps) {
-  return <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="grow pb-6" {...props} />;
+  return <FormScrollView contentContainerClassName="grow pb-6" {...props} />;
 }

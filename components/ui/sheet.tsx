@@ -1,8 +1,9 @@
 import type { ReactNode } from "react";
-import { KeyboardAvoidingView, Pressable, ScrollView, View } from "react-native";
+import { KeyboardAvoidingView, Pressable, View } from "react-native";
 import Animated, { FadeInDown } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { FormScrollView } from "./form-scroll-view";
 import { IconButton } from "./icon-button";
 import { Overlay } from "./overlay";
 import { Text } from "./text";
@@ -32,20 +33,16 @@ export function Sheet({ title, subtitle, onClose, children, footer }: SheetProps
             >
               <View className="flex-row items-start pb-1 pl-5 pr-2 pt-3">
                 <View className="flex-1 py-2.5">
-                  <Text role="heading" variant="title" numberOfLines={2}>
+                  <Text role="heading" variant="title" numberOfLines={2} maxFontSizeMultiplier={1.5}>
                     {title}
                   </Text>
                   {subtitle ? <Text color="muted">{subtitle}</Text> : null}
                 </View>
                 <IconButton icon="close" label="Close" color="muted" onPress={onClose} />
               </View>
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
-                className="grow-0"
-                contentContainerClassName="px-1"
-              >
+              <FormScrollView className="grow-0" contentContainerClassName="px-1">
                 {children}
-              </ScrollView>
+              </FormScrollView>
               {footer && <View className="gap-2 px-5 pt-3">{footer}</View>}
             </View>
           </Animated.View>

@@ -35,9 +35,8 @@ function SimulatorPanel({ fakes, onClose }: { fakes: Fakes; onClose?(): void }) 
         <ContactsSection fakes={fakes} />
         <DirectorySection fakes={fakes} />
         <RecordingsSection fakes={fakes} />
-        <VideoSection fakes={fakes} />
+        <VideoSection />
         <OperatorSection fakes={fakes} />
-
         <PermissionsSection fakes={fakes} />
       </ScrollView>
     </View>

@@ -7,7 +7,6 @@ import { Button } from "@/components/ui/button";
 import { CardSection } from "@/components/ui/card";
 import { SwitchRow } from "@/components/ui/card-row";
 import { Text } from "@/components/ui/text";
-import type { Fakes } from "@/dev/fakes/fakes";
 import { devOptions } from "@/dev/options";
 import { cameraSourceStore, FACE_POSITIONS } from "@/dev/stand-ins/video/camera-source";
 import {
@@ -27,7 +26,7 @@ const POSITION_NAMES = Object.keys(FACE_POSITIONS) as (keyof typeof FACE_POSITIO
 /** Outlives the panel, which unmounts when it closes. */
 const peerStore = createStore<{ peer: SamplePeer | null }>(() => ({ peer: null }));
 
-export function VideoSection(_props: { fakes: Fakes }) {
+export function VideoSection() {
   const { usesWebcam, facePosition } = useStore(cameraSourceStore);
   const { response } = useStore(peerResponseStore);
   const { peer } = useStore(peerStore);
