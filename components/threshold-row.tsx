@@ -44,10 +44,10 @@ export function ThresholdRow() {
         onCommit={saveThreshold}
       />
       <View className="flex-row justify-between">
-        <Text variant="caption" color="muted">
+        <Text variant="caption" color="muted" maxFontSizeMultiplier={1.4}>
           More warnings
         </Text>
-        <Text variant="caption" color="muted">
+        <Text variant="caption" color="muted" maxFontSizeMultiplier={1.4}>
           Fewer warnings
         </Text>
       </View>

@@ -9,7 +9,7 @@ import { Avatar } from "./avatar";
 import { Icon } from "./icon";
 import { Text } from "./text";
 
-/** With large text, a wide value or button moves to a second line. */
+/** With large text, a wide button moves to a second line. */
 const ROW_CLASSES =
   "min-h-[60px] flex-row flex-wrap content-center items-center justify-end gap-x-3 px-4 py-2.5";
 
@@ -49,7 +49,11 @@ export function CardRow({ value, trailing, onPress, ...content }: CardRowProps) 
   const children = (
     <>
       <RowContent {...content} />
-      {value ? <Text color="muted">{value}</Text> : null}
+      {value ? (
+        <Text color="muted" numberOfLines={1} maxFontSizeMultiplier={1.3} className="max-w-[35%]">
+          {value}
+        </Text>
+      ) : null}
       {trailing === undefined && onPress ? <Icon name="chevron-right" color="muted" /> : trailing}
     </>
   );
