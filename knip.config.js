@@ -8,6 +8,7 @@ module.exports = {
     ".": {
       entry: [
         "benchmarks/*.{ts,tsx,js}",
+        "benchmarks/screens/*.ts",
         "benchmarks/support/{*.js,*-page.ts,*-process.ts}",
         "scripts/*.ts",
         "tests/**/*.spec.ts",

@@ -12,8 +12,7 @@ const SCALED_TEXT_RULE = `[data-scaled-text] {
   line-height: var(--line-height) !important;
 }`;
 
-const styleSheet = new CSSStyleSheet();
-let fontScale = 1;
+let stopSimulation = () => {};
 
 /** react-native-web drops `allowFontScaling` and `maxFontSizeMultiplier`, so they are read from React. */
 function findMaxFontScale(element: HTMLElement): number {
@@ -25,9 +24,8 @@ function findMaxFontScale(element: HTMLElement): number {
   return Infinity;
 }
 
-function scaleText(): void {
-  styleSheet.replaceSync("");
-  if (fontScale === 1) return;
+function scaleText(styleElement: HTMLStyleElement, fontScale: number): void {
+  styleElement.textContent = "";
   const measurements = Array.from(document.querySelectorAll<HTMLElement>(TEXT_SELECTOR), (element) => {
     const { fontSize, lineHeight } = getComputedStyle(element);
     return { element, fontSize, lineHeight, scale: Math.min(fontScale, findMaxFontScale(element)) };
@@ -37,21 +35,26 @@ function scaleText(): void {
     element.style.setProperty("--font-size", `calc(${fontSize} * ${scale})`);
     element.style.setProperty("--line-height", `calc(${lineHeight} * ${scale})`);
   }
-  styleSheet.replaceSync(SCALED_TEXT_RULE);
+  styleElement.textContent = SCALED_TEXT_RULE;
 }
 
-/** Returns a function that sets the system's font scale, which a browser does not have. Call before the first render. */
-export function startFontScaleSimulation(): (scale: number) => void {
-  document.adoptedStyleSheets.push(styleSheet);
-  new MutationObserver(() => fontScale !== 1 && scaleText()).observe(document.body, {
-    childList: true,
-    subtree: true,
-  });
-  Dimensions.addEventListener("change", ({ window }) => (window.fontScale = fontScale));
-
-  return function setFontScale(scale) {
-    fontScale = scale;
-    visualViewport?.dispatchEvent(new Event("resize"));
-    scaleText();
+function startSimulation(fontScale: number): () => void {
+  const styleElement = document.head.appendChild(document.createElement("style"));
+  const observer = new MutationObserver(() => scaleText(styleElement, fontScale));
+  const subscription = Dimensions.addEventListener("change", ({ window }) => (window.fontScale = fontScale));
+  observer.observe(document.body, { childList: true, subtree: true });
+  scaleText(styleElement, fontScale);
+  return () => {
+    observer.disconnect();
+    subscription.remove();
+    styleElement.remove();
   };
+}
+
+/** Simulates the system's font scale in a browser, which has no such setting. */
+export function setFontScale(fontScale: number): void {
+  stopSimulation();
+  stopSimulation = fontScale === 1 ? () => {} : startSimulation(fontScale);
+  // Makes `useWindowDimensions` read the scale.
+  visualViewport?.dispatchEvent(new Event("resize"));
 }

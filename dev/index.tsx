@@ -8,7 +8,7 @@ import type { RouteParams } from "@/app/navigation/area";
 import { SingleWindowRoot } from "@/app/roots/single-window-root";
 
 import { createFakes } from "./fakes/fakes";
-import { startFontScaleSimulation } from "./font-scale";
+import { setFontScale } from "./font-scale";
 import { launchDevRuntime } from "./launch";
 import { devOptions } from "./options";
 import { Simulator } from "./simulator/simulator";
@@ -18,7 +18,6 @@ const fakes = createFakes(network);
 const navigationRef = createNavigationContainerRef<RouteParams>();
 const pendingRuntime = acquireTabLock().then(() => launchDevRuntime(fakes));
 const getRuntime = () => pendingRuntime;
-const setFontScale = startFontScaleSimulation();
 
 // Browser tests, and the browser's console, drive the simulated phone through this object.
 void pendingRuntime.then((runtime) =>
