@@ -21,6 +21,8 @@ module.exports = {
   roots: ["<rootDir>/tests"],
   testMatch: ["**/*.test.ts?(x)"],
   testTimeout: 120_000,
+  // React Native keeps its last immediate's handle. Passing a fake one to Node's clearImmediate hangs a later test.
+  fakeTimers: { doNotFake: ["setImmediate", "clearImmediate"] },
   moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
   transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES.join("|")})`],
   setupFiles: ["react-native-gesture-handler/jestSetup"],
