@@ -245,6 +245,7 @@ CREATE INDEX "moderation_cases_subject_index" ON "moderation_cases" USING btree 
 CREATE INDEX "moderation_cases_business_index" ON "moderation_cases" USING btree ("business_id");--> statement-breakpoint
 CREATE INDEX "moderation_cases_queue_index" ON "moderation_cases" USING btree ("created_at","id") WHERE status = 'pending';--> statement-breakpoint
 CREATE INDEX "moderation_decisions_time_index" ON "moderation_decisions" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "moderation_decisions_moderator_index" ON "moderation_decisions" USING btree ("moderator_id");--> statement-breakpoint
 CREATE INDEX "number_reputations_top_index" ON "number_reputations" USING btree ("report_count" desc,"number");--> statement-breakpoint
 CREATE INDEX "number_reputations_expiry_index" ON "number_reputations" USING btree ("expires_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "spam_reports_reporter_index" ON "spam_reports" USING btree ("reporter_id","number");--> statement-breakpoint

@@ -1,8 +1,9 @@
 import { makeZip } from "client-zip";
 import { and, eq, gte, type Column } from "drizzle-orm";
 
-import { users, type User } from "../auth/tables";
+import type { User } from "../auth/tables";
 import { serializeUser } from "../auth/user";
+import { selectUserNumber } from "../auth/user-number";
 import type { Dependencies } from "../dependencies";
 import { media, type Media, type MediaContentType } from "../media/tables";
 import { directoryEdits, disputes, moderationCases, moderationDecisions } from "../moderation/tables";
@@ -28,14 +29,13 @@ async function readRecords({ database, getCurrentTime }: Dependencies, user: Use
   const selectVoiceMessages = () =>
     database
       .select({
-        senderNumber: users.authSubject,
+        senderNumber: selectUserNumber(voiceMessages.senderId),
         recipientNumber: voiceMessages.recipientNumber,
         mediaId: voiceMessages.mediaId,
         durationSec: voiceMessages.durationSec,
         createdAt: voiceMessages.createdAt,
       })
-      .from(voiceMessages)
-      .innerJoin(users, eq(users.id, voiceMessages.senderId));
+      .from(voiceMessages);
   const reports = await database
     .select()
     .from(spamReports)

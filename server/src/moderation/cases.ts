@@ -1,5 +1,4 @@
-import { and, eq, ne, notExists, sql } from "drizzle-orm";
-import { QueryBuilder } from "drizzle-orm/pg-core";
+import { and, eq, sql } from "drizzle-orm";
 
 import type { QueryExecutor } from "../database/connection";
 import { getOnlyRow } from "../database/rows";
@@ -7,20 +6,13 @@ import { directoryEdits, disputes, moderationCases, type ModerationCase } from "
 
 const SUBJECT_LOCK_NAMESPACE = 2;
 
-function selectEdits() {
-  return new QueryBuilder()
-    .select()
-    .from(directoryEdits)
-    .where(eq(directoryEdits.caseId, moderationCases.id));
-}
-
-function selectDisputes() {
-  return new QueryBuilder().select().from(disputes).where(eq(disputes.caseId, moderationCases.id));
-}
-
-/** A case whose authors withdrew or deleted their accounts has nothing to decide, unless it was applied. */
-export const isEmptyCase = sql`(${ne(moderationCases.kind, "review")}
-  and ${notExists(selectEdits())} and ${notExists(selectDisputes())})`;
+/**
+ * A case whose authors withdrew or deleted their accounts has nothing to decide, unless it was applied.
+ * `offset 0` keeps the planner from hashing both tables in full to filter one page.
+ */
+export const isEmptyCase = sql`(${moderationCases.kind} <> 'review'
+  and not exists (select from ${directoryEdits} where ${directoryEdits.caseId} = ${moderationCases.id} offset 0)
+  and not exists (select from ${disputes} where ${disputes.caseId} = ${moderationCases.id} offset 0))`;
 
 export const isPendingCase = eq(moderationCases.status, "pending");
 

@@ -7,7 +7,8 @@ import { defineRoute } from "../http/route";
 import { createPageSchema } from "../http/schemas";
 import { decideCase, setVerification } from "./decisions";
 import { noteSchema } from "./disputes";
-import { createQueueReader, queueItemSchema } from "./queue";
+import { createQueueReader } from "./queue";
+import { queueItemSchema } from "./queue-schemas";
 import { decisionKind, decisionOutcome, moderationDecisions } from "./tables";
 
 const PAGE_SIZE = 25;

@@ -103,7 +103,10 @@ export const moderationDecisions = pgTable(
     after: jsonb("after").$type<Record<string, unknown>>(),
     createdAt: defineTimestamp("created_at").notNull(),
   },
-  (table) => [index("moderation_decisions_time_index").on(table.createdAt, table.id)],
+  (table) => [
+    index("moderation_decisions_time_index").on(table.createdAt, table.id),
+    index("moderation_decisions_moderator_index").on(table.moderatorId),
+  ],
 );
 
 export type ModerationCase = typeof moderationCases.$inferSelect;

@@ -1,14 +1,16 @@
 import { addMilliseconds, differenceInMilliseconds, subMilliseconds } from "date-fns";
-import { and, eq, gt, gte, inArray, ne, or } from "drizzle-orm";
+import { and, desc, eq, gt, gte, inArray, ne, or, sql } from "drizzle-orm";
 import type { z } from "zod";
 
 import { users, type User } from "../auth/tables";
+import { selectUserNumber } from "../auth/user-number";
 import type { QueryExecutor } from "../database/connection";
 import { ProblemError } from "../http/problem";
 import type { videoCallSchema } from "./contracts";
 import { videoCalls, type VideoCall } from "./tables";
 
 export const RING_TIMEOUT_MS = 45_000;
+export const MAX_LISTED_CALL_COUNT = 100;
 
 export function matchParticipant(userId: string) {
   return or(eq(videoCalls.callerId, userId), eq(videoCalls.calleeId, userId));
@@ -56,18 +58,19 @@ export function serializeCall(
   };
 }
 
+/** Returns the newest calls, oldest first. A phone confirms each missed one, which makes room for older ones. */
 export async function listCalls(executor: QueryExecutor, user: User, now: Date) {
-  const isOtherParticipant = and(
-    or(eq(users.id, videoCalls.callerId), eq(users.id, videoCalls.calleeId)),
-    ne(users.id, user.id),
-  );
+  const { callerId, calleeId, status, createdAt } = videoCalls;
+  const otherUserId = sql`case when ${callerId} = ${user.id} then ${calleeId} else ${callerId} end`;
+  const isListed = or(eq(calleeId, user.id), and(eq(callerId, user.id), ne(status, "missed")));
   const rows = await executor
-    .select({ call: videoCalls, otherNumber: users.authSubject })
+    .select({ call: videoCalls, otherNumber: selectUserNumber(otherUserId) })
     .from(videoCalls)
-    .innerJoin(users, isOtherParticipant)
-    .where(and(matchParticipant(user.id), gte(videoCalls.createdAt, user.numberHeldSince)))
-    .orderBy(videoCalls.createdAt);
+    .where(and(isListed, gte(createdAt, user.numberHeldSince)))
+    .orderBy(desc(createdAt))
+    .limit(MAX_LISTED_CALL_COUNT);
   return rows
+    .toReversed()
     .map(({ call, otherNumber }) => serializeCall(call, user.id, otherNumber, now))
-    .filter(({ direction, status }) => direction === "incoming" || status !== "missed");
+    .filter((call) => call.direction === "incoming" || call.status !== "missed");
 }

@@ -82,7 +82,7 @@ const startCallRoute = defineRoute(
 const listCallsRoute = defineRoute(
   {
     operationId: "listVideoCalls",
-    summary: "List the user's calls in progress, and those missed while offline",
+    summary: "List the user's newest 100 calls that are in progress or were missed while offline",
     method: "get",
     path: "/video-calls",
     access: "user",

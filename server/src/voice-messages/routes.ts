@@ -2,7 +2,7 @@ import { secondsInHour } from "date-fns/constants";
 import { and, count, desc, eq, isNull } from "drizzle-orm";
 import { z } from "zod";
 
-import { users } from "../auth/tables";
+import { selectUserNumber } from "../auth/user-number";
 import { buildCursorCondition, createPage, pageQuerySchema } from "../http/paging";
 import { defineRoute } from "../http/route";
 import { createPageSchema } from "../http/schemas";
@@ -56,9 +56,8 @@ export const listVoiceMessagesRoute = defineRoute(
   ({ database }) =>
     async ({ user, query: { cursor } }) => {
       const rows = await database
-        .select({ message: voiceMessages, senderNumber: users.authSubject })
+        .select({ message: voiceMessages, senderNumber: selectUserNumber(voiceMessages.senderId) })
         .from(voiceMessages)
-        .innerJoin(users, eq(users.id, voiceMessages.senderId))
         .where(and(isInInboxOf(user), buildCursorCondition(voiceMessages, "<", cursor)))
         .orderBy(desc(voiceMessages.createdAt), desc(voiceMessages.id))
         .limit(PAGE_SIZE + 1);
@@ -79,11 +78,10 @@ export const countUnheardMessagesRoute = defineRoute(
   ({ database }) =>
     async ({ user }) => ({
       items: await database
-        .select({ senderNumber: users.authSubject, unheardCount: count() })
+        .select({ senderNumber: selectUserNumber(voiceMessages.senderId), unheardCount: count() })
         .from(voiceMessages)
-        .innerJoin(users, eq(users.id, voiceMessages.senderId))
         .where(and(isInInboxOf(user), isNull(voiceMessages.heardAt)))
-        .groupBy(users.authSubject),
+        .groupBy(voiceMessages.senderId),
     }),
 );
 

@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import { expect, test } from "vitest";
 
+import { reportAsNewUsers } from "../support/reports";
 import { startModerationServer } from "./support";
 
 const NUMBER = "+12025550190";
@@ -46,6 +47,21 @@ test("shows the moderator the reports and the disputes as evidence", async () =>
   expect(item.reports).toContainEqual(
     expect.objectContaining({ category: "scam", note: "Asked for my PIN" }),
   );
+});
+
+test("keeps the evidence of two disputed numbers apart", async () => {
+  const server = await startDisputeServer();
+  await reportAsNewUsers(server, 1, { number: "+12025550191", note: "Sells windows" });
+  await server.sendDispute({ note: "First" });
+  server.advanceTime({ seconds: 1 });
+  await server.sendDispute({ number: "+12025550191", note: "Second" });
+
+  const [, secondItem] = await server.readQueue();
+
+  expect(secondItem).toMatchObject({
+    disputes: [{ note: "Second", isFromNumberHolder: false }],
+    reports: [{ note: "Sells windows" }],
+  });
 });
 
 test("groups the disputes of one number, counting each user once", async () => {

@@ -1,7 +1,11 @@
+import { randomUUID } from "node:crypto";
+
+import { subMinutes } from "date-fns";
 import { expect, test } from "vitest";
 
+import { users } from "../../src/auth/tables";
 import { deleteStaleCallsJob, RETENTION_DAYS } from "../../src/video/jobs";
-import { RING_TIMEOUT_MS } from "../../src/video/queries";
+import { MAX_LISTED_CALL_COUNT, RING_TIMEOUT_MS } from "../../src/video/queries";
 import { CALL_START_LIMIT } from "../../src/video/routes";
 import { videoCalls } from "../../src/video/tables";
 import {
@@ -154,6 +158,24 @@ test("lists an undelivered call as missed after the ring timeout", async () => {
   server.advanceTime(ringTimeout);
 
   expect(await listCalls(callee)).toMatchObject([{ status: "missed" }]);
+});
+
+test("lists only the newest calls of a long backlog", async () => {
+  const { server, caller, callee, callId } = await startUnansweredCall();
+  const missedCall = {
+    callerId: caller.id,
+    calleeId: callee.id,
+    status: "missed",
+    createdAt: subMinutes(callee.createdAt, 1),
+  };
+  await server.database
+    .insert(videoCalls)
+    .values(Array.from({ length: MAX_LISTED_CALL_COUNT }, () => ({ ...missedCall, id: randomUUID() })));
+  await server.database.update(users).set({ numberHeldSince: missedCall.createdAt });
+
+  const calls = await listCalls(callee);
+
+  expect([calls.length, calls.at(-1).id]).toEqual([MAX_LISTED_CALL_COUNT, callId]);
 });
 
 test("deletes a missed call once the callee confirms it", async () => {
