@@ -10,10 +10,14 @@ import { createVoipPlatform } from "./voip-platform";
 import { webRtcCapture } from "./web-rtc-capture";
 
 export function createOperatorAdapters(): OperatorServices {
-  // JsSIP expects the browser's WebRTC globals.
-  registerGlobals();
   return {
-    sip: jsSipService,
+    sip: {
+      startUserAgent(credentials, listener) {
+        // JsSIP expects the browser's WebRTC globals.
+        registerGlobals();
+        return jsSipService.startUserAgent(credentials, listener);
+      },
+    },
     voipPlatform: createVoipPlatform(),
     networkIdentity: createNetworkIdentity(),
     backgroundConnection: Platform.OS === "android" ? backgroundConnection : null,

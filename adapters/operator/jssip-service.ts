@@ -6,9 +6,8 @@ import type { SipService } from "@/lib/services/sip";
 import { createCallOptions, wrapSession } from "./jssip-session";
 
 const REGISTRATION_LIFETIME_SEC = 600;
-const REFUSAL_CAUSES = [C.causes.AUTHENTICATION_ERROR, C.causes.REJECTED];
 
-/** Runs on the phone and in a browser. */
+/** Runs on the phone and in a browser. Metro loads JsSIP on first use, so no top-level statement may use it. */
 export const jsSipService: SipService = {
   startUserAgent({ websocketUrl, domain, uri, username, password }, listener) {
     const userAgent = new UA({
@@ -22,9 +21,10 @@ export const jsSipService: SipService = {
     userAgent.on("registered", () => listener.onRegistration("registered"));
     userAgent.on("unregistered", () => listener.onRegistration("disconnected"));
     userAgent.on("disconnected", () => listener.onRegistration("disconnected"));
-    userAgent.on("registrationFailed", ({ cause }) =>
-      listener.onRegistration(cause && REFUSAL_CAUSES.includes(cause) ? "refused" : "disconnected"),
-    );
+    userAgent.on("registrationFailed", ({ cause }) => {
+      const isRefused = cause === C.causes.AUTHENTICATION_ERROR || cause === C.causes.REJECTED;
+      listener.onRegistration(isRefused ? "refused" : "disconnected");
+    });
     userAgent.on("newRTCSession", ({ session, request }: RTCSessionEvent) => {
       if (session.direction !== "incoming") return;
       listener.onInvite({

@@ -15,14 +15,14 @@ export function createCameraAdapter(): CameraService {
   const runInOrder = pLimit(1);
 
   return {
-    async openCamera() {
+    async openCamera(facing) {
       videoEffectsModule.registerProcessor({
         name: PROCESSOR_NAME,
         itemBounds: AR_ITEM_BOUNDS,
         vertexShader: VERTEX_SHADER,
         fragmentShader: FRAGMENT_SHADER,
       });
-      const stream = await mediaDevices.getUserMedia({ video: { ...CAPTURE_FORMAT, facingMode: "user" } });
+      const stream = await mediaDevices.getUserMedia({ video: { ...CAPTURE_FORMAT, facingMode: facing } });
       const [track] = stream.getVideoTracks();
       if (!track) throw new Error("getUserMedia returned a stream without a video track");
       // Despite its underscore, this is react-native-webrtc's API for frame processors.

@@ -1,20 +1,19 @@
 import { useIsFocused, useNavigation } from "@react-navigation/native";
-import { useEffect, useState } from "react";
-import { ActivityIndicator, View } from "react-native";
+import { useEffect } from "react";
+import { View } from "react-native";
 import { useStore } from "zustand";
 
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { IconButton } from "@/components/ui/icon-button";
-import { FIXED_COLORS } from "@/constants/tokens";
 import { useAction } from "@/hooks/use-action";
 import type { SpamLabel } from "@/lib/callers/caller";
 import { SPAM_CATEGORY_DETAILS } from "@/lib/reputation/categories";
 import { useRuntime } from "@/lib/runtime/context";
 
 import { EffectsPanel } from "./effects-panel";
-import { LocalVideo } from "./local-video";
+import { PreviewVideo } from "./preview-video";
 
 function SpamBanner({ spam }: { spam: SpamLabel }) {
   const { icon, tone, warning } = SPAM_CATEGORY_DETAILS[spam.category];
@@ -25,14 +24,10 @@ export function CameraPreview({ number, spam }: { number: string; spam: SpamLabe
   const { calls, video } = useRuntime();
   const navigation = useNavigation();
   const runAction = useAction();
-  const { stream, hasFailed } = useStore(video.camera.store);
-  const [attemptCount, setAttemptCount] = useState(0);
+  const hasFailed = useStore(video.camera.store, (state) => state.status === "failed");
   // The preview stays mounted under a screen that opens over it.
   const isFocused = useIsFocused();
-  useEffect(
-    () => (isFocused ? video.camera.acquireLease().release : undefined),
-    [video, isFocused, attemptCount],
-  );
+  useEffect(() => (isFocused ? video.camera.acquireLease() : undefined), [video, isFocused]);
 
   function startCall() {
     runAction(calls.getTransport("video").placeCall(number));
@@ -46,7 +41,7 @@ export function CameraPreview({ number, spam }: { number: string; spam: SpamLabe
         tone="warning"
         title="The camera didn’t start"
         message="Close any other app that is using it."
-        action={{ label: "Try again", onPress: () => setAttemptCount(attemptCount + 1) }}
+        action={{ label: "Try again", onPress: video.camera.clearFailure }}
       />
     );
   }
@@ -56,11 +51,7 @@ export function CameraPreview({ number, spam }: { number: string; spam: SpamLabe
       {spam && <SpamBanner spam={spam} />}
       <View className="mx-4 flex-1 overflow-hidden rounded-3xl border border-border bg-ink">
         <View className="flex-1 justify-center">
-          {stream ? (
-            <LocalVideo />
-          ) : (
-            <ActivityIndicator color={FIXED_COLORS.white} aria-label="Starting the camera" />
-          )}
+          {isFocused && <PreviewVideo />}
           <IconButton
             icon="flip-camera-android"
             label="Flip camera"

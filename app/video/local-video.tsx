@@ -2,6 +2,8 @@ import { useStore } from "zustand";
 
 import { useRuntime } from "@/lib/runtime/context";
 
+export const LOCAL_VIDEO_LABEL = "Your video";
+
 /** The user's own picture. The front camera is mirrored on this screen only. */
 export function LocalVideo({ isOverlay }: { isOverlay?: boolean }) {
   const { services, video } = useRuntime();
@@ -10,7 +12,7 @@ export function LocalVideo({ isOverlay }: { isOverlay?: boolean }) {
   return (
     <services.VideoView
       stream={stream}
-      accessibilityLabel="Your video"
+      accessibilityLabel={LOCAL_VIDEO_LABEL}
       isMirrored={facing === "user"}
       isOverlay={isOverlay}
     />

@@ -18,14 +18,14 @@ import { useRuntime } from "@/lib/runtime/context";
 import { VideoCallHeader } from "./video-call-header";
 import { VideoControls } from "./video-controls";
 import { VideoNotices } from "./video-notices";
-import { CornerPicture, MainPicture } from "./video-stage";
+import { InsetVideo, MainVideo } from "./call-videos";
 
 const INK = FIXED_COLORS.ink;
 const BACKDROP_COLORS = [PALETTES.dark["primary-tint"], INK] as const;
 /** Keeps the header readable over a white picture. */
 const SCRIM_COLORS = [`${INK}BF`, `${INK}A6`, `${INK}59`, `${INK}1A`, `${INK}00`] as const;
 const SCRIM_HEIGHT = 200;
-const RAIL_BUTTON_LAYOUT = { size: 48, hidesLabel: true };
+const SIDE_BUTTON_LAYOUT = { size: 48, hidesLabel: true };
 
 export function VideoCallScreen({ call, caller }: { call: Call; caller: Caller }) {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
@@ -51,7 +51,7 @@ export function VideoCallScreen({ call, caller }: { call: Call; caller: Caller }
     <View className="flex-1 bg-ink">
       <StatusBar style="light" />
       <LinearGradient colors={BACKDROP_COLORS} style={StyleSheet.absoluteFill} />
-      <MainPicture call={call} caller={caller} side={isLocalMain ? "local" : "remote"} />
+      <MainVideo call={call} caller={caller} side={isLocalMain ? "local" : "remote"} />
       <LinearGradient
         colors={SCRIM_COLORS}
         style={{ position: "absolute", left: 0, right: 0, height: insets.top + SCRIM_HEIGHT }}
@@ -64,16 +64,16 @@ export function VideoCallScreen({ call, caller }: { call: Call; caller: Caller }
         <View className="flex-1 flex-row items-start justify-between">
           <View className="gap-3">
             <View className="rounded-full bg-ink/70">
-              <AudioRouteButton {...RAIL_BUTTON_LAYOUT} call={call} />
+              <AudioRouteButton {...SIDE_BUTTON_LAYOUT} call={call} />
             </View>
             {isConnected && (
               <View className="rounded-full bg-ink/70">
-                <RecordButton {...RAIL_BUTTON_LAYOUT} call={call} />
+                <RecordButton {...SIDE_BUTTON_LAYOUT} call={call} />
               </View>
             )}
           </View>
           {isSendingVideo && isConnected && (
-            <CornerPicture
+            <InsetVideo
               call={call}
               caller={caller}
               side={isLocalMain ? "remote" : "local"}

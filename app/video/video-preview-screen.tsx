@@ -29,7 +29,7 @@ function PreviewSkeleton() {
   );
 }
 
-/** Shows the first thing that stands between a signed-in user and the call, or else the camera. */
+/** Shows the first precondition of the call that is not met, or else the camera. */
 function PreviewContent({ caller }: { caller: Caller }) {
   const { api, calls, services } = useRuntime();
   const placeVoiceCall = useDialer();

@@ -12,15 +12,15 @@ export const HOME_RADIUS_M = 300;
 
 export type WifiCallingMode = "home" | "roaming";
 
-/** Each fact is null when it cannot be read. */
-export interface Whereabouts {
+/** Each field is null when it cannot be read. */
+export interface LocationContext {
   wifiName: string | null;
   position: Position | null;
   mobileRegion: string | null;
 }
 
 export interface CallConditions
-  extends Whereabouts, Pick<OperatorSettings, "isRoamingEnabled" | "isHomeEnabled" | "homeNetwork"> {
+  extends LocationContext, Pick<OperatorSettings, "isRoamingEnabled" | "isHomeEnabled" | "homeNetwork"> {
   homeRegion: CountryCode;
   isSubscriber: boolean;
   hasMicrophoneAccess: boolean;
@@ -29,7 +29,7 @@ export interface CallConditions
 }
 
 /** The position tells home from another network of the same name. Indoors there is often none, and the name decides. */
-function isAtHome(home: HomeNetwork, { wifiName, position }: Whereabouts): boolean {
+function isAtHome(home: HomeNetwork, { wifiName, position }: LocationContext): boolean {
   return (
     wifiName === home.wifiName && (!position || isPointWithinRadius(position, home.position, HOME_RADIUS_M))
   );

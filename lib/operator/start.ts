@@ -35,7 +35,7 @@ export async function startOperator(core: OperatorSources) {
   });
 
   /** The next user of the phone must get neither this user's calls nor their home location. */
-  function forgetUser(): void {
+  function clearUserState(): void {
     sip.endAllCalls();
     connection.disconnect();
     runInBackground(settings.save(DEFAULT_OPERATOR_SETTINGS));
@@ -45,7 +45,7 @@ export async function startOperator(core: OperatorSources) {
     sip.endAllCalls,
     connection.onInvite(sip.handleInvite),
     session.store.subscribe(
-      ({ user }, previous) => previous.user && user?.id !== previous.user.id && forgetUser(),
+      ({ user }, previous) => previous.user && user?.id !== previous.user.id && clearUserState(),
     ),
     await calls.registerTransport("sip", withSystemAudio(sip.transport, services.voipPlatform)),
   );

@@ -12,7 +12,7 @@ import {
 } from "./select-transport";
 import type { OperatorSettings } from "./settings";
 import { getSubscriberStatus } from "./subscriber-status";
-import { createWhereabouts } from "./whereabouts";
+import { createLocationContext } from "./location-context";
 
 interface WifiCallingSources {
   settings: StoreApi<OperatorSettings>;
@@ -24,12 +24,12 @@ interface WifiCallingSources {
 export function startWifiCalling(core: Core, { settings, connection, hasSipCalls }: WifiCallingSources) {
   const { services, session, permissions, network, calls } = core;
   const store = createStore<{ mode: WifiCallingMode | null }>(() => ({ mode: null }));
-  const whereabouts = createWhereabouts(core, settings);
+  const locationContext = createLocationContext(core, settings);
 
   function getConditions(): CallConditions {
     return {
       ...settings.getState(),
-      ...whereabouts.store.getState(),
+      ...locationContext.store.getState(),
       homeRegion: services.config.homeRegion,
       isSubscriber: getSubscriberStatus(session.store.getState().user, Date.now()).kind === "verified",
       hasMicrophoneAccess: permissions.isGranted("microphone"),
@@ -46,7 +46,7 @@ export function startWifiCalling(core: Core, { settings, connection, hasSipCalls
   }
 
   function refreshConditions(): void {
-    runInBackground(whereabouts.refreshWhereabouts());
+    runInBackground(locationContext.refreshContext());
   }
 
   /** Also follows a move between two Wi-Fi networks, after which the old socket is dead. */
@@ -55,14 +55,14 @@ export function startWifiCalling(core: Core, { settings, connection, hasSipCalls
     refreshConditions();
   }
 
-  function handleWakeUp(): void {
+  function handleHeartbeat(): void {
     connection.refreshRegistration();
     applyConditions();
   }
 
   core.addCleanup(
     connection.disconnect,
-    whereabouts.store.subscribe(applyConditions),
+    locationContext.store.subscribe(applyConditions),
     settings.subscribe(refreshConditions),
     permissions.store.subscribe(refreshConditions),
     session.store.subscribe(applyConditions),
@@ -73,14 +73,14 @@ export function startWifiCalling(core: Core, { settings, connection, hasSipCalls
     services.device.subscribeToResume(connection.refreshRegistration),
   );
   if (services.backgroundConnection)
-    core.addCleanup(services.backgroundConnection.subscribeToHeartbeat(handleWakeUp));
+    core.addCleanup(services.backgroundConnection.subscribeToHeartbeat(handleHeartbeat));
   refreshConditions();
 
   return {
     store,
     /** The mobile network is read again, because it changes on landing without any change of Wi-Fi. */
     async selectTransport(dialString: string) {
-      whereabouts.store.setState({ mobileRegion: await services.networkIdentity.getMobileRegion() });
+      await locationContext.refreshMobileRegion();
       return selectTransport(dialString, getConditions());
     },
   };

@@ -12,8 +12,8 @@ export interface Camera {
 }
 
 export interface CameraService {
-  /** Opens the front camera in `CAPTURE_FORMAT`. */
-  openCamera(): Promise<Camera>;
+  /** Opens a camera in `CAPTURE_FORMAT`. */
+  openCamera(facing: CameraFacing): Promise<Camera>;
   /** `beauty` is from 0 to 1. */
   setBeauty(beauty: number): void;
   /** `texture` is the asset of an AR item. Faces are tracked only while one is set. */
@@ -30,3 +30,12 @@ export interface VideoViewProps {
 
 /** Fills its parent with a stream's picture, cropped to cover it. */
 export type VideoView = ComponentType<VideoViewProps>;
+
+export interface RawCameraViewProps {
+  facing: CameraFacing;
+  accessibilityLabel: string;
+  onError(): void;
+}
+
+/** Fills its parent with a camera's picture, without effects. It holds the camera until it unmounts. */
+export type RawCameraView = ComponentType<RawCameraViewProps>;

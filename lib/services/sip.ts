@@ -19,7 +19,7 @@ export interface SipTermination {
 }
 
 export type SipSessionEvent =
-  | { type: "remoteAudio"; stream: MediaStream }
+  | { type: "remoteAudio"; track: MediaStreamTrack }
   /** `mediaConnected` also follows each recovery from `mediaInterrupted`. */
   | { type: "accepted" | "mediaConnected" | "mediaInterrupted" }
   | ({ type: "ended" } & SipTermination);
@@ -30,9 +30,10 @@ export interface SipSession {
   answer(media: SipMedia): void;
   /** Cancels, refuses or hangs up, as the session's state requires. A refusal is sent as `refusal`. */
   end(refusal?: "busy" | "declined"): void;
+  /** Takes effect after any renegotiation that is in progress. */
   setHeld(isHeld: boolean): void;
   setMuted(isMuted: boolean): void;
-  /** A comma in `digits` is a pause. */
+  /** `digits` holds only 0 to 9, `*`, `#`, and commas as pauses. */
   sendDtmf(digits: string): void;
   getPeerConnection(): RTCPeerConnection | undefined;
 }

@@ -6,5 +6,5 @@ export interface WebRtcService {
   openMicrophone(): Promise<MediaStream>;
   /** Stops the tracks of a local stream and frees their device. */
   releaseStream(stream: MediaStream): void;
-  playRemoteAudio(stream: MediaStream): Unsubscribe;
+  playRemoteAudio(track: MediaStreamTrack): Unsubscribe;
 }

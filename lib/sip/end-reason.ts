@@ -14,9 +14,9 @@ export function getEndReason(
   { direction, connectedAt }: Pick<Call, "direction" | "connectedAt">,
   { endedBy, statusCode = 0 }: SipTermination,
 ): EndReason {
-  if (endedBy === "error") return "failed";
-  if (connectedAt !== null) return statusCode ? "failed" : "completed";
+  if (connectedAt !== null) return endedBy === "error" || statusCode ? "failed" : "completed";
   if (direction === "in") return endedBy === "local" ? "declined" : "missed";
+  if (endedBy === "error") return "failed";
   if (endedBy === "remote") return REASONS_BY_STATUS_CODE[statusCode] ?? "failed";
   return endedBy === "local" ? "cancelled" : "noAnswer";
 }

@@ -1,12 +1,13 @@
 import pTimeout from "p-timeout";
 
 import type { Call } from "@/lib/calls/call";
+import { runInBackground } from "@/lib/runtime/background";
 import type { SipMedia, SipSession, SipSessionEvent, SipTermination, SipUserAgent } from "@/lib/services/sip";
 import type { WebRtcService } from "@/lib/services/web-rtc";
 
 import { getEndReason } from "./end-reason";
 
-/** Dialing and answering wait for the TURN credentials, so a slow API must not hold them up for long. */
+/** Dialing and answering wait for the TURN credentials, so a slow API must not delay them for long. */
 const ICE_CONFIGURATION_TIMEOUT_MS = 2_000;
 
 export interface SipCallDependencies {
@@ -22,12 +23,17 @@ export class SipCall {
   private session: SipSession | null = null;
   private isAnswering = false;
   private postDial = "";
+  private readonly iceConfiguration: Promise<RTCConfiguration>;
   private readonly cleanups: (() => void)[] = [];
 
   constructor(
     private readonly dependencies: SipCallDependencies,
     public call: Call,
-  ) {}
+  ) {
+    // Fetched while an incoming call rings, so that the answer does not wait for the API.
+    this.iceConfiguration = dependencies.fetchIceConfiguration();
+    runInBackground(this.iceConfiguration);
+  }
 
   get peerConnection(): RTCPeerConnection | undefined {
     return this.session?.getPeerConnection();
@@ -76,22 +82,31 @@ export class SipCall {
     if (this.call.connectedAt === null || isHeld === (this.call.state === "held")) return;
     this.session?.setHeld(isHeld);
     this.updateCall({ state: isHeld ? "held" : "active" });
+    this.applyMute();
   }
 
   setMuted(isMuted: boolean): void {
-    if (this.call.connectedAt !== null) this.session?.setMuted(isMuted);
     this.updateCall({ isMuted });
+    this.applyMute();
   }
 
-  sendDtmf(digits: string): void {
-    if (this.call.state === "active") this.session?.sendDtmf(digits);
+  /** Skips characters that have no tone, such as the `+` that a dial string may hold. */
+  sendDtmf(text: string): void {
+    const digits = text.replace(/[^\d*#,]/g, "");
+    if (digits && this.call.state === "active") this.session?.sendDtmf(digits);
+  }
+
+  /** A hold can wait for a renegotiation, during which the other party must hear nothing. */
+  private applyMute(): void {
+    const { connectedAt, isMuted, state } = this.call;
+    if (connectedAt !== null) this.session?.setMuted(isMuted || state === "held");
   }
 
   private async openMedia(): Promise<SipMedia> {
     const [microphone, iceConfiguration] = await Promise.all([
       this.openMicrophone(),
       // The gateway has a public address, so most networks need no TURN server.
-      pTimeout(this.dependencies.fetchIceConfiguration(), ICE_CONFIGURATION_TIMEOUT_MS).catch(() => ({})),
+      pTimeout(this.iceConfiguration, ICE_CONFIGURATION_TIMEOUT_MS).catch(() => ({})),
     ]);
     return { microphone, iceConfiguration };
   }
@@ -111,7 +126,7 @@ export class SipCall {
   private handleEvent(event: SipSessionEvent): void {
     switch (event.type) {
       case "remoteAudio":
-        this.addCleanup(this.dependencies.webRtc.playRemoteAudio(event.stream));
+        this.addCleanup(this.dependencies.webRtc.playRemoteAudio(event.track));
         this.hasRemoteAudio = true;
         return this.updateCall({});
       case "accepted":
@@ -128,10 +143,10 @@ export class SipCall {
   }
 
   private handleAccepted(): void {
-    if (this.call.isMuted) this.session?.setMuted(true);
     const capabilities = { ...this.call.capabilities, canHold: true, canSendDtmf: true };
     this.updateCall({ state: "active", connectedAt: Date.now(), capabilities });
-    if (this.postDial) this.sendDtmf(this.postDial);
+    this.applyMute();
+    this.sendDtmf(this.postDial);
   }
 
   private finishCall(termination: SipTermination): void {

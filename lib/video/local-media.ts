@@ -22,10 +22,10 @@ export async function openLocalMedia({ webRtc, camera, permissions }: MediaSourc
     }
   }
 
-  const cameraLease = permissions.isGranted("camera") ? camera.acquireLease() : null;
+  const releaseCamera = camera.acquireLease();
   const [microphoneStream, cameraStream] = await Promise.all([
     permissions.isGranted("microphone") ? webRtc.openMicrophone().catch(() => null) : null,
-    cameraLease?.stream ?? null,
+    permissions.isGranted("camera") ? camera.openStream() : null,
   ]);
 
   return {
@@ -37,7 +37,7 @@ export async function openLocalMedia({ webRtc, camera, permissions }: MediaSourc
     },
     release(): void {
       if (microphoneStream) webRtc.releaseStream(microphoneStream);
-      cameraLease?.release();
+      releaseCamera();
     },
   };
 }

@@ -6,7 +6,13 @@ import type { WebRtcService } from "@/lib/services/web-rtc";
 
 import type { LocalMedia } from "./local-media";
 import { createNegotiator, type NegotiationSignal, type Signal } from "./negotiator";
-import { adaptSendQuality, applyQualityLevel, HD_LEVEL, type SendQuality } from "./send-quality";
+import {
+  applyQualityLevel,
+  createQualityAdapter,
+  HD_LEVEL,
+  QUALITY_CHECK_INTERVAL_MS,
+  type SendQuality,
+} from "./send-quality";
 
 export const RECOVERY_INTERVAL_MS = 4_000;
 
@@ -32,7 +38,7 @@ export function createMediaLink(options: MediaLinkOptions) {
   const connection = webRtc.createPeerConnection({ ...options.configuration, ...BASE_CONFIGURATION });
   const negotiator = createNegotiator(connection, {
     sendSignal: options.sendSignal,
-    loadConfiguration: async () => ({ ...(await options.loadConfiguration()), ...BASE_CONFIGURATION }),
+    renewConfiguration,
   });
   const runExclusively = pLimit(1);
   const cleanups: Unsubscribe[] = [];
@@ -46,21 +52,31 @@ export function createMediaLink(options: MediaLinkOptions) {
     return undefined;
   }
 
+  async function renewConfiguration(): Promise<void> {
+    const configuration = await options.loadConfiguration();
+    // On Android, negotiating on a connection that react-native-webrtc has disposed of crashes the app.
+    if (isClosed) throw new Error("The connection closed while its configuration was loading");
+    connection.setConfiguration({ ...configuration, ...BASE_CONFIGURATION });
+  }
+
+  /** A step that the end of the call interrupts is expected to fail. */
   function enqueueStep(runStep: () => Promise<void>): void {
-    runInBackground(runExclusively(() => (isClosed ? undefined : runStep())));
+    const step = runExclusively(() => (isClosed ? undefined : runStep()));
+    runInBackground(step.catch((error: unknown) => isClosed || Promise.reject(error)));
   }
 
   addMedia("audio", localMedia.microphoneStream);
   const videoSender = addMedia("video", localMedia.cameraStream);
   if (videoSender) {
     enqueueStep(() => applyQualityLevel(videoSender, HD_LEVEL));
-    cleanups.push(adaptSendQuality(connection, videoSender, options.onQualityChange));
+    const adaptQuality = createQualityAdapter(connection, videoSender, options.onQualityChange);
+    const qualityTimer = setInterval(() => enqueueStep(adaptQuality), QUALITY_CHECK_INTERVAL_MS);
+    cleanups.push(() => clearInterval(qualityTimer));
   }
 
   connection.addEventListener("track", ({ track, streams: [stream] }) => {
-    if (!stream) return;
-    if (track.kind === "audio") cleanups.push(webRtc.playRemoteAudio(stream));
-    else options.onRemoteStream(stream);
+    if (track.kind === "audio") cleanups.push(webRtc.playRemoteAudio(track));
+    else if (stream) options.onRemoteStream(stream);
   });
   connection.addEventListener("connectionstatechange", () => {
     if (!isClosed) options.onConnectedChange(connection.connectionState === "connected");
@@ -85,7 +101,7 @@ export function createMediaLink(options: MediaLinkOptions) {
     close(): void {
       isClosed = true;
       clearInterval(recoveryTimer);
-      cleanups.forEach((cleanUp) => cleanUp());
+      cleanups.forEach((cleanup) => cleanup());
       connection.close();
     },
   };

@@ -5,8 +5,8 @@ export type NegotiationSignal = Exclude<Signal, { kind: "media" | "media_request
 
 interface NegotiatorOptions {
   sendSignal(signal: Signal): void;
-  /** Fetches new TURN credentials, since those of the call's start may have expired. */
-  loadConfiguration(): Promise<RTCConfiguration>;
+  /** Gives the connection new TURN credentials, since those of the call's start may have expired. */
+  renewConfiguration(): Promise<void>;
 }
 
 /**
@@ -15,7 +15,7 @@ interface NegotiatorOptions {
  */
 export function createNegotiator(
   connection: RTCPeerConnection,
-  { sendSignal, loadConfiguration }: NegotiatorOptions,
+  { sendSignal, renewConfiguration }: NegotiatorOptions,
 ) {
   let sequence = 0;
 
@@ -43,7 +43,7 @@ export function createNegotiator(
   async function answerOffer(offer: { sequence: number; sdp: string }): Promise<void> {
     if (offer.sequence < sequence) return;
     if (offer.sequence === sequence) return resendDescription("answer");
-    if (sequence > 0) connection.setConfiguration(await loadConfiguration());
+    if (sequence > 0) await renewConfiguration();
     await connection.setRemoteDescription({ type: "offer", sdp: offer.sdp });
     sequence = offer.sequence;
     await publishDescription("answer", await connection.createAnswer());
@@ -58,7 +58,7 @@ export function createNegotiator(
     async recoverConnection(): Promise<void> {
       if (isAwaitingAnswer()) return resendDescription("offer");
       if (!["disconnected", "failed"].includes(connection.connectionState)) return;
-      connection.setConfiguration(await loadConfiguration());
+      await renewConfiguration();
       await sendOffer({ iceRestart: true });
     },
 

@@ -1,6 +1,3 @@
-import { runInBackground } from "@/lib/runtime/background";
-import type { Unsubscribe } from "@/lib/services/subscription";
-
 export const QUALITY_CHECK_INTERVAL_MS = 3_000;
 
 export type SendQuality = "hd" | "reduced" | "weak";
@@ -48,15 +45,15 @@ export async function applyQualityLevel(sender: RTCRtpSender, level: QualityLeve
   await sender.setParameters(parameters);
 }
 
-/** Matches the resolution that `sender` sends to the connection's bandwidth estimate. */
-export function adaptSendQuality(
+/** Returns a function that matches the resolution that `sender` sends to the connection's bandwidth estimate. */
+export function createQualityAdapter(
   connection: RTCPeerConnection,
   sender: RTCRtpSender,
   onChange: (quality: SendQuality) => void,
-): Unsubscribe {
+): () => Promise<void> {
   let level = HD_LEVEL;
 
-  async function checkBandwidth(): Promise<void> {
+  return async () => {
     // Without video, the estimate does not reflect the link.
     if (connection.connectionState !== "connected" || !sender.track?.enabled) return;
     const bitrate = await readAvailableBitrate(connection);
@@ -65,8 +62,5 @@ export function adaptSendQuality(
     await applyQualityLevel(sender, nextLevel);
     level = nextLevel;
     onChange(level.quality);
-  }
-
-  const timer = setInterval(() => runInBackground(checkBandwidth()), QUALITY_CHECK_INTERVAL_MS);
-  return () => clearInterval(timer);
+  };
 }

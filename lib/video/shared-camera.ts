@@ -7,33 +7,31 @@ import type { Camera, CameraFacing, CameraService } from "@/lib/services/camera"
 import type { Effects } from "./effects/effects";
 
 interface CameraState {
+  status: "closed" | "opening" | "open" | "failed";
   stream: MediaStream | null;
   facing: CameraFacing;
-  hasFailed: boolean;
 }
 
-const CLOSED_STATE: CameraState = { stream: null, facing: "user", hasFailed: false };
+const CLOSED_STATE: CameraState = { status: "closed", stream: null, facing: "user" };
 
-export interface CameraLease {
-  /** Null if the camera could not be opened. */
-  stream: Promise<MediaStream | null>;
-  release(): void;
-}
-
-/** Keeps the camera open while any lease exists, so that a call takes over the preview's picture without a gap. */
+/** The camera's stream, facing and AR item last while any lease exists, so a call takes them over from the preview. */
 export function createSharedCamera(service: CameraService, effects: Effects) {
   const store = createStore(() => CLOSED_STATE);
   const runExclusively = pLimit(1);
-  const leases = new Set<CameraLease>();
+  const leases = new Set<symbol>();
   let camera: Camera | null = null;
 
-  async function openCamera(): Promise<MediaStream | null> {
+  async function openStream(): Promise<MediaStream | null> {
     effects.applyBeautyLevel();
-    camera ??= await service.openCamera().catch(() => null);
-    // The previous lease may have turned the picture off.
-    camera?.stream.getTracks().forEach((track) => (track.enabled = true));
-    store.setState({ stream: camera?.stream ?? null, hasFailed: camera === null });
-    return store.getState().stream;
+    if (!camera) {
+      store.setState({ status: "opening" });
+      camera = await service.openCamera(store.getState().facing).catch(() => null);
+    }
+    const stream = camera?.stream ?? null;
+    // The previous call may have disabled the track.
+    stream?.getTracks().forEach((track) => (track.enabled = true));
+    store.setState({ stream, status: stream ? "open" : "failed" });
+    return stream;
   }
 
   async function closeCameraIfUnused(): Promise<void> {
@@ -45,26 +43,28 @@ export function createSharedCamera(service: CameraService, effects: Effects) {
     await unusedCamera?.close();
   }
 
+  async function flipCamera(): Promise<void> {
+    const facing = store.getState().facing === "user" ? "environment" : "user";
+    await camera?.setFacing(facing);
+    store.setState({ facing });
+  }
+
   return {
     store,
-    acquireLease(): CameraLease {
-      const lease: CameraLease = {
-        stream: runExclusively(openCamera),
-        release() {
-          leases.delete(lease);
-          runInBackground(runExclusively(closeCameraIfUnused));
-        },
-      };
+    /** Returns the function that releases the lease. */
+    acquireLease(): () => void {
+      const lease = Symbol("camera lease");
       leases.add(lease);
-      return lease;
+      return () => {
+        leases.delete(lease);
+        runInBackground(runExclusively(closeCameraIfUnused));
+      };
     },
-    flipCamera: () =>
-      runExclusively(async () => {
-        if (!camera) return;
-        const facing = store.getState().facing === "user" ? "environment" : "user";
-        await camera.setFacing(facing);
-        store.setState({ facing });
-      }),
+    /** The caller must hold a lease. Resolves to null if the camera cannot be opened. */
+    openStream: () => runExclusively(openStream),
+    flipCamera: () => runExclusively(flipCamera),
+    reportFailure: () => store.setState({ status: "failed" }),
+    clearFailure: () => store.setState({ status: "closed" }),
   };
 }
 

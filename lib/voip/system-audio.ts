@@ -42,8 +42,10 @@ export function withSystemAudio(
       const unsubscribeFromCalls = transport.subscribe((call) => {
         // The state of an earlier call says nothing about this one.
         if (callsInProgress.size === 0) audioState = null;
-        if (call.state === "ended") callsInProgress.delete(call.id);
-        else callsInProgress.set(call.id, call);
+        if (call.state === "ended") {
+          callsInProgress.delete(call.id);
+          routedCallIds.delete(call.id);
+        } else callsInProgress.set(call.id, call);
         reportCall(call);
       });
       return () => {

@@ -20,19 +20,19 @@ const SYSTEM_END_REASONS: Record<EndReason, SystemEndReason> = {
   failed: "failed",
 };
 
-interface CallSurroundings {
+interface CallContext {
   hasOtherCall: boolean;
   /** The remote side plays its own ringback or an announcement. */
   hasEarlyMedia: boolean;
 }
 
-function selectTone(call: Call, { hasOtherCall, hasEarlyMedia }: CallSurroundings): CallTone {
+function selectTone(call: Call, { hasOtherCall, hasEarlyMedia }: CallContext): CallTone {
   if (call.state === "dialing") return hasEarlyMedia ? "silence" : "ringback";
   if (call.state !== "ringing" || call.screening?.decision.action === "silence") return "silence";
   return hasOtherCall ? "callWaiting" : "ringtone";
 }
 
-export function createSystemCall(call: Call, caller: Caller, surroundings: CallSurroundings): SystemCall {
+export function createSystemCall(call: Call, caller: Caller, context: CallContext): SystemCall {
   const isVideo = call.transport === "video";
   const warning =
     call.direction === "in" && caller.spam && SPAM_CATEGORY_DETAILS[caller.spam.category].warning;
@@ -46,7 +46,7 @@ export function createSystemCall(call: Call, caller: Caller, surroundings: CallS
     isVideo,
     isMuted: call.isMuted,
     state: SYSTEM_STATES[call.state] ?? "active",
-    tone: selectTone(call, surroundings),
+    tone: selectTone(call, context),
     connectedAt: call.connectedAt,
   };
 }

@@ -50,6 +50,15 @@ test("a call uses Wi-Fi as soon as the mobile network is foreign", async () => {
   expect(await runtime.operator.selectTransport(REMOTE_NUMBER)).toBe("sip");
 });
 
+test("a call can be placed when the mobile network's region cannot be read", async () => {
+  const { runtime, networkIdentity, waitForStatus } = await startWifiPhone();
+  await runtime.operator.settings.save({ isHomeEnabled: false });
+  await waitForStatus("off");
+  jest.spyOn(networkIdentity, "getMobileRegion").mockRejectedValue(new Error("No telephony service"));
+
+  expect(await runtime.operator.selectTransport(REMOTE_NUMBER)).toBe("cellular");
+});
+
 test("Wi-Fi calling stops when the server has revoked the verification", async () => {
   const { runtime, api, network, waitForStatus } = await startWifiPhone();
   const { user } = runtime.session.store.getState();

@@ -62,7 +62,7 @@ test("does not register with credentials that arrive after a disconnect", async 
   expect(sip.store.getState().registrationCount).toBe(0);
 });
 
-test("gives up waiting for a registration after 8 seconds", async () => {
+test("times out after waiting 8 seconds for a registration", async () => {
   const { connection, fetchCredentials } = createConnection();
   fetchCredentials.mockReturnValue(new Promise(() => {}));
   connection.connect();

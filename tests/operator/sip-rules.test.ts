@@ -10,6 +10,8 @@ test.each([
   { direction: "in", connectedAt: null, endedBy: "local", expected: "declined" },
   { direction: "in", connectedAt: null, endedBy: "remote", expected: "missed" },
   { direction: "in", connectedAt: null, endedBy: "timeout", expected: "missed" },
+  { direction: "in", connectedAt: null, endedBy: "error", expected: "missed" },
+  { direction: "out", connectedAt: null, endedBy: "error", expected: "failed" },
   { direction: "in", connectedAt: 1, endedBy: "remote", expected: "completed" },
   { direction: "out", connectedAt: 1, endedBy: "error", expected: "failed" },
 ])(

@@ -54,12 +54,12 @@ describe("the system's view of a call", () => {
     const { session } = await dialNumber();
     expect(getSystemCalls()[0].tone).toBe("ringback");
 
-    session.simulateEvent({ type: "remoteAudio", stream: {} });
+    session.simulateEvent({ type: "remoteAudio", track: {} });
 
     expect(getSystemCalls()[0].tone).toBe("silence");
   });
 
-  test("ends as missed when the caller gives up", async () => {
+  test("ends as missed when the caller cancels", async () => {
     const { ringPhone, voipPlatform } = await startWifiPhone();
     const { session } = await ringPhone();
 
@@ -102,7 +102,7 @@ describe("an action from the system", () => {
     await waitFor(() => expect(session.requests).toMatchObject(expected));
   });
 
-  test("ends a dialing call that must give up the audio", async () => {
+  test("ends a dialing call that loses the audio", async () => {
     const { dialNumber, voipPlatform, getEndReason } = await startWifiPhone();
     const { id } = await dialNumber();
 

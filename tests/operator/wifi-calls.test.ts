@@ -15,6 +15,12 @@ describe("an outgoing call", () => {
     expect((await connectCall("2025550143,123")).session.requests.dtmfDigits).toBe(",123");
   });
 
+  test("skips a character after the pause that has no tone", async () => {
+    const { connectCall } = await startWifiPhone();
+
+    expect((await connectCall("2025550143,+44")).session.requests.dtmfDigits).toBe(",44");
+  });
+
   test("stays muted when it was muted before the answer", async () => {
     const { dialNumber, transport } = await startWifiPhone();
     const { id, session } = await dialNumber();
@@ -143,6 +149,26 @@ describe("a connected call", () => {
     await telephony.answerCall(await telephony.simulateIncomingCall("+12025550190"));
 
     await waitFor(() => expect(session.requests.isHeld).toBe(true));
+  });
+
+  test("mutes the microphone without waiting for a hold to be negotiated", async () => {
+    const { connectCall, transport } = await startWifiPhone();
+    const { id, session } = await connectCall();
+
+    await transport.holdCall(id);
+
+    expect(session.requests.isMuted).toBe(true);
+  });
+
+  test.each([true, false])("has isMuted %s again after a hold", async (isMuted) => {
+    const { connectCall, transport } = await startWifiPhone();
+    const { id, session } = await connectCall();
+    await transport.setMuted(id, isMuted);
+    await transport.holdCall(id);
+
+    await transport.resumeCall(id);
+
+    expect(session.requests.isMuted).toBe(isMuted);
   });
 
   test("frees the microphone when the other party hangs up", async () => {

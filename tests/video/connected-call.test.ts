@@ -86,6 +86,22 @@ describe("recovery", () => {
     expect(phone.connection.configuration.iceServers).toEqual(iceServers);
   });
 
+  test("makes no offer with credentials that arrive after the call has ended", async () => {
+    const phone = await createConnectedPhone();
+    let resolveConfiguration;
+    phone.signalling.loadConfiguration.mockReturnValue(
+      new Promise((resolve) => (resolveConfiguration = resolve)),
+    );
+    phone.connection.simulateConnectionState("disconnected");
+    await advanceTime(RECOVERY_INTERVAL_MS);
+    await phone.transport.hangUpCall(phone.callId);
+
+    resolveConfiguration({ iceServers: [] });
+    await advanceTime();
+
+    expect(phone.listSignals("offer")).toHaveLength(1);
+  });
+
   test("ignores the answer to an earlier offer", async () => {
     const phone = await createConnectedPhone();
     phone.connection.simulateConnectionState("disconnected");

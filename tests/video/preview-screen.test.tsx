@@ -54,6 +54,31 @@ test("opens a camera that failed at first on the next attempt", async () => {
   expect(await screen.findByLabelText("Your video")).toBeVisible();
 });
 
+test("shows the camera's own view while no effect is chosen", async () => {
+  const { camera } = await renderPreview();
+
+  expect(await screen.findByTestId("raw-camera-view")).toBeVisible();
+  expect(camera.state.stream).toBeNull();
+});
+
+test("replaces the camera's own view with the processed stream once an effect is chosen", async () => {
+  const { camera } = await renderPreview();
+
+  fireEvent(await screen.findByLabelText("Beauty level"), "valueChange", 60);
+
+  await waitFor(() => expect(camera.state.stream).not.toBeNull());
+  expect(screen.queryByTestId("raw-camera-view")).toBeNull();
+});
+
+test("starts the call on the camera that the preview was flipped to", async () => {
+  const { camera } = await renderPreview();
+  await pressControl("button", "Flip camera");
+
+  await pressControl("button", "Start video call");
+
+  await waitFor(() => expect(camera.state.facing).toBe("environment"));
+});
+
 test("applies the chosen AR item to the camera", async () => {
   const { camera } = await renderPreview();
 
@@ -81,7 +106,8 @@ test("closes the camera and drops the AR item when the user goes back", async ()
 
 test("closes the camera when another screen opens over the preview", async () => {
   const { camera, navigateTo } = await renderPreview();
-  await screen.findByLabelText("Your video");
+  await pressControl("radio", "Crown");
+  await waitFor(() => expect(camera.state.stream).not.toBeNull());
 
   await navigateTo("Recordings");
 
@@ -90,7 +116,8 @@ test("closes the camera when another screen opens over the preview", async () =>
 
 test("hands the open camera over to the call", async () => {
   const { camera } = await renderPreview();
-  await screen.findByLabelText("Your video");
+  await pressControl("radio", "Crown");
+  await waitFor(() => expect(camera.state.stream).not.toBeNull());
   const previewStream = camera.state.stream;
 
   await pressControl("button", "Start video call");

@@ -1,7 +1,7 @@
-import { createElement } from "react";
+import { createElement, useEffect } from "react";
 import { View } from "react-native";
 
-import type { CameraFacing, VideoViewProps } from "@/lib/services/camera";
+import type { CameraFacing, RawCameraViewProps, VideoViewProps } from "@/lib/services/camera";
 import type { VideoServices } from "@/lib/services/video-services";
 
 import { FakePeerConnection } from "./peer-connection";
@@ -37,8 +37,9 @@ function createFakeCamera() {
   };
   return {
     state,
-    async openCamera() {
+    async openCamera(initialFacing: CameraFacing) {
       if (state.isBroken) throw new Error("The fake camera is broken");
+      state.facing = initialFacing;
       state.stream = createFakeStream("video");
       return {
         stream: state.stream,
@@ -56,9 +57,19 @@ function FakeVideoView({ accessibilityLabel }: VideoViewProps) {
 }
 
 export function createVideoFakes() {
+  const camera = createFakeCamera();
+
+  function FakeRawCameraView({ accessibilityLabel, onError }: RawCameraViewProps) {
+    useEffect(() => {
+      if (camera.state.isBroken) onError();
+    }, [onError]);
+    return createElement(View, { accessible: true, accessibilityLabel, testID: "raw-camera-view" });
+  }
+
   return {
     webRtc: createFakeWebRtc(),
-    camera: createFakeCamera(),
+    camera,
     VideoView: FakeVideoView,
+    RawCameraView: FakeRawCameraView,
   } satisfies VideoServices;
 }

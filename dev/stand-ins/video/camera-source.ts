@@ -8,7 +8,7 @@ import { createFacePainter, PORTRAITS, type FacePose, type Portrait } from "./dr
 const DRAWN_FRAME_RATE = 12;
 const SWAY_PERIOD_MS = 7_000;
 
-export const FACE_POSITIONS = { left: 0.33, centre: 0.5, right: 0.67 };
+export const FACE_POSITIONS = { left: 0.33, center: 0.5, right: 0.67 };
 
 interface CameraSourceState {
   usesWebcam: boolean;
@@ -18,7 +18,7 @@ interface CameraSourceState {
 /** What the simulator panel points the camera at. */
 export const cameraSourceStore = createStore<CameraSourceState>(() => ({
   usesWebcam: false,
-  facePosition: "centre",
+  facePosition: "center",
 }));
 
 /** Raw frames. Cancelling the stream closes the source. */

@@ -36,7 +36,7 @@ export function createBrowserCamera(
   }
 
   return {
-    async openCamera() {
+    async openCamera(initialFacing) {
       const track = new MediaStreamTrackGenerator({ kind: "video" });
       const writer = track.writable.getWriter();
       let reader: ReadableStreamDefaultReader<VideoFrame> | undefined;
@@ -59,7 +59,7 @@ export function createBrowserCamera(
         runInBackground(forwardFrames(reader));
       }
 
-      await setFacing("user");
+      await setFacing(initialFacing);
       return {
         stream: new MediaStream([track]),
         setFacing,

@@ -4,6 +4,7 @@ import type { VideoServices } from "@/lib/services/video-services";
 
 import { createBrowserCamera } from "./camera";
 import { openSelectedSource } from "./camera-source";
+import { BrowserRawCameraView } from "./raw-camera-view";
 import { BrowserVideoView } from "./video-view";
 import { browserWebRtc } from "./web-rtc";
 
@@ -13,5 +14,6 @@ export function createVideoStandIns(): Partial<VideoServices> {
     webRtc: browserWebRtc,
     camera: createBrowserCamera(openSelectedSource),
     VideoView: BrowserVideoView,
+    RawCameraView: BrowserRawCameraView,
   };
 }

@@ -54,7 +54,7 @@ export async function startSamplePeer(apiUrl: string) {
     playRemoteAudio: () => () => undefined,
   };
   const cameraService = createBrowserCamera(async () =>
-    openDrawnSource(PORTRAITS.peer, () => FACE_POSITIONS.centre),
+    openDrawnSource(PORTRAITS.peer, () => FACE_POSITIONS.center),
   );
   const camera = createSharedCamera(cameraService, await loadEffects(createFakeStorage(), cameraService));
   const permissions = await loadPermissions(createFakePermissions());

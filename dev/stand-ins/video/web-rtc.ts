@@ -9,10 +9,10 @@ export const browserWebRtc: WebRtcService = {
   createPeerConnection: (configuration) => new RTCPeerConnection(configuration),
   openMicrophone: () => navigator.mediaDevices.getUserMedia({ audio: true }).catch(createSilentStream),
   releaseStream: (stream) => stream.getTracks().forEach((track) => track.stop()),
-  playRemoteAudio(stream) {
+  playRemoteAudio(track) {
     const audio = new Audio();
     audio.autoplay = true;
-    audio.srcObject = stream;
+    audio.srcObject = new MediaStream([track]);
     return () => void (audio.srcObject = null);
   },
 };

@@ -65,7 +65,7 @@ varying vec2 frameCoordinate;
 varying vec2 itemCoordinate;
 varying vec2 kernelRadius;
 
-// Samples that differ from the centre by this RGB distance have no weight, which keeps eyes and lips sharp.
+// Samples that differ from the center by this RGB distance have no weight, which keeps eyes and lips sharp.
 const float EDGE_DISTANCE = 0.3;
 const float GLOW_STRENGTH = 0.22;
 // Skin tones differ mostly in luma, and share this ellipse of the CbCr plane.

@@ -11,25 +11,25 @@ import { cn } from "@/lib/styles/cn";
 
 import { LocalVideo } from "./local-video";
 
-interface PictureProps {
+interface CallVideoProps {
   call: Call;
   caller: Caller;
   side: "local" | "remote";
 }
 
 /** The other side's picture, or their avatar with the reason why there is none. */
-function RemotePicture({ call, caller, isOverlay }: Omit<PictureProps, "side"> & { isOverlay: boolean }) {
+function RemoteVideo({ call, caller, isOverlay }: Omit<CallVideoProps, "side"> & { isOverlay: boolean }) {
   const { services, video } = useRuntime();
   const { remoteStream, remoteStatus } = useStore(video.store);
   const isShortScreen = useIsShortScreen();
 
-  function describeMissingPicture(): string | null {
+  function describeMissingVideo(): string | null {
     if (call.state === "held") return "They can’t see or hear you";
     if (remoteStatus.isHeld) return "They paused the call";
     return remoteStatus.isCameraOn ? null : "Their camera is off";
   }
 
-  const reason = describeMissingPicture();
+  const reason = describeMissingVideo();
   if (remoteStream && call.connectedAt !== null && !reason) {
     return (
       <services.VideoView
@@ -52,15 +52,15 @@ function RemotePicture({ call, caller, isOverlay }: Omit<PictureProps, "side"> &
   );
 }
 
-export function MainPicture({ side, ...props }: PictureProps) {
+export function MainVideo({ side, ...props }: CallVideoProps) {
   return (
     <View className="absolute inset-0">
-      {side === "local" ? <LocalVideo /> : <RemotePicture {...props} isOverlay={false} />}
+      {side === "local" ? <LocalVideo /> : <RemoteVideo {...props} isOverlay={false} />}
     </View>
   );
 }
 
-export function CornerPicture({ side, onPress, ...props }: PictureProps & { onPress(): void }) {
+export function InsetVideo({ side, onPress, ...props }: CallVideoProps & { onPress(): void }) {
   const isShortScreen = useIsShortScreen();
   return (
     <Pressable
@@ -72,7 +72,7 @@ export function CornerPicture({ side, onPress, ...props }: PictureProps & { onPr
         isShortScreen ? "h-[112px] w-[80px]" : "h-[152px] w-[104px]",
       )}
     >
-      {side === "local" ? <LocalVideo isOverlay /> : <RemotePicture {...props} isOverlay />}
+      {side === "local" ? <LocalVideo isOverlay /> : <RemoteVideo {...props} isOverlay />}
     </Pressable>
   );
 }
