@@ -6,5 +6,10 @@ import { NativeVideoView } from "./video-view";
 import { webRtcAdapter } from "./web-rtc";
 
 export function createVideoAdapters(): VideoServices {
-  return { webRtc: webRtcAdapter, camera: createCameraAdapter(), VideoView: NativeVideoView, RawCameraView: NativeRawCameraView };
+  return {
+    webRtc: webRtcAdapter,
+    camera: createCameraAdapter(),
+    VideoView: NativeVideoView,
+    RawCameraView: NativeRawCameraView,
+  };
 }

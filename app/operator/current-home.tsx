@@ -1,13 +1,14 @@
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { useEffect } from "react";
 
-import { Button } from "@/components/ui/button";
 import { CardRow } from "@/components/ui/card-row";
 import { Icon } from "@/components/ui/icon";
 import { useNetworkType } from "@/hooks/use-network-type";
 import { HOME_RADIUS_M } from "@/lib/operator/select-transport";
 import { useRuntime } from "@/lib/runtime/context";
 import type { Position } from "@/lib/services/location";
+
+import { RetryRow } from "./retry-row";
 
 /** The Wi-Fi network and position of this moment. Nothing is cached, since an older answer would save a wrong home. */
 export function useCurrentHome(hasLocationAccess: boolean) {
@@ -33,10 +34,6 @@ export function useCurrentHome(hasLocationAccess: boolean) {
 
 const checkMark = <Icon name="check-circle" color="success" />;
 
-function RetryButton({ query }: { query: UseQueryResult }) {
-  return <Button label="Try again" variant="plain" isCompact onPress={() => query.refetch()} />;
-}
-
 export function NetworkRow({ query }: { query: UseQueryResult<string | null> }) {
   if (useNetworkType() !== "wifi") {
     return (
@@ -52,12 +49,11 @@ export function NetworkRow({ query }: { query: UseQueryResult<string | null> }) 
   if (query.data)
     return <CardRow icon="wifi" title={query.data} subtitle="Connected now" trailing={checkMark} />;
   return (
-    <CardRow
+    <RetryRow
       icon="wifi-find"
-      tone="warning"
       title="Can’t see the network’s name"
       subtitle="Turn on precise location for Ringwell"
-      trailing={<RetryButton query={query} />}
+      onRetry={query.refetch}
     />
   );
 }
@@ -75,12 +71,11 @@ export function PositionRow({ query }: { query: UseQueryResult<Position> }) {
     );
   }
   return (
-    <CardRow
+    <RetryRow
       icon="location-disabled"
-      tone="warning"
       title="Can’t find your location"
       subtitle="Check that location is turned on"
-      trailing={<RetryButton query={query} />}
+      onRetry={query.refetch}
     />
   );
 }

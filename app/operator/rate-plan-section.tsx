@@ -3,9 +3,7 @@ import { parseISO } from "date-fns/parseISO";
 import { View } from "react-native";
 
 import { Badge } from "@/components/ui/badge";
-import { Button } from "@/components/ui/button";
 import { CardSection } from "@/components/ui/card";
-import { CardRow } from "@/components/ui/card-row";
 import { Skeleton, SkeletonBlock } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import { FILL_CLASSES } from "@/components/ui/tone-classes";
@@ -13,6 +11,8 @@ import { ConnectionError } from "@/lib/api/errors";
 import type { Schemas } from "@/lib/api/types";
 import { formatPrice, formatUsage, measureUsage } from "@/lib/operator/plan-text";
 import { formatDay, formatDayAndTime } from "@/lib/text/format";
+
+import { RetryRow } from "./retry-row";
 
 interface UsageMeterProps {
   title: string;
@@ -66,16 +66,15 @@ export function RatePlanSection({ query }: { query: UseQueryResult<Schemas["Rate
     return (
       <CardSection title="Your plan">
         {query.isError ? (
-          <CardRow
+          <RetryRow
             icon="cloud-off"
-            tone="warning"
             title="Your plan didn’t load"
             subtitle={
               query.error instanceof ConnectionError
                 ? "Check your connection"
                 : "Your operator isn’t answering"
             }
-            trailing={<Button label="Try again" variant="plain" isCompact onPress={() => query.refetch()} />}
+            onRetry={query.refetch}
           />
         ) : (
           <PlanSkeleton />

@@ -1,12 +1,13 @@
 import { useStore } from "zustand";
 
 import { PermissionRow } from "@/components/permission-notice";
-import { Button } from "@/components/ui/button";
 import { CardSection } from "@/components/ui/card";
 import { CardRow } from "@/components/ui/card-row";
 import { useNetworkType } from "@/hooks/use-network-type";
 import { usePermission } from "@/hooks/use-permission";
 import { useRuntime } from "@/lib/runtime/context";
+
+import { RetryRow } from "./retry-row";
 
 function StatusRow() {
   const { operator } = useRuntime();
@@ -35,12 +36,11 @@ function StatusRow() {
   }
   if (status === "failed") {
     return (
-      <CardRow
+      <RetryRow
         icon="wifi-off"
-        tone="warning"
         title="Can’t connect over Wi-Fi"
         subtitle="This network may not allow calls"
-        trailing={<Button label="Try again" variant="plain" isCompact onPress={operator.retryRegistration} />}
+        onRetry={operator.retryRegistration}
       />
     );
   }

@@ -26,7 +26,11 @@ export function PreviewVideo() {
   if (status === "open") return <LocalVideo />;
   if (status === "closed" && !hasEffect) {
     return (
-      <services.RawCameraView facing={facing} accessibilityLabel={LOCAL_VIDEO_LABEL} onError={camera.reportFailure} />
+      <services.RawCameraView
+        facing={facing}
+        accessibilityLabel={LOCAL_VIDEO_LABEL}
+        onError={camera.reportFailure}
+      />
     );
   }
   return <ActivityIndicator color={FIXED_COLORS.white} aria-label="Starting the camera" />;

@@ -84,7 +84,7 @@ export function VideoCallScreen({ call, caller }: { call: Call; caller: Caller }
         <View className="items-center">
           <RecordingIndicator call={call} />
         </View>
-        <VideoNotices call={call} />
+        {!showsEffects && <VideoNotices call={call} />}
         <VideoControls
           call={call}
           isSendingVideo={isSendingVideo}

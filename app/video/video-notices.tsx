@@ -39,7 +39,7 @@ export function VideoNotices({ call }: { call: Call }) {
   ];
 
   return (
-    <View aria-live="polite" pointerEvents="box-none" className="items-center gap-2">
+    <View aria-live="polite" className="items-center gap-2">
       {notices
         .filter(({ isShown }) => isShown)
         .map(({ icon, label, onPress }) => (
@@ -48,7 +48,7 @@ export function VideoNotices({ call }: { call: Call }) {
           </View>
         ))}
       {heldCall && (
-        <View className="self-stretch rounded-2xl bg-ink/85">
+        <View className="self-stretch rounded-[20px] bg-ink/85 py-1">
           <HeldCallCard call={heldCall} foregroundCall={call} />
         </View>
       )}

@@ -1,10 +1,12 @@
 import { useQuery } from "@tanstack/react-query";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStore } from "zustand";
 
 import type { RouteProps } from "@/app/navigation/area";
 import { PermissionState } from "@/components/permission-notice";
 import { SignedOutState } from "@/components/signed-out-state";
+import { Button } from "@/components/ui/button";
 import { EmptyState, ErrorState } from "@/components/ui/empty-state";
 import { Screen } from "@/components/ui/screen";
 import { Skeleton, SkeletonBlock } from "@/components/ui/skeleton";
@@ -18,11 +20,18 @@ import { getRegistrationQueryOptions } from "@/lib/video/registration";
 
 import { CameraPreview } from "./camera-preview";
 
+/** The header, the button and their spacing. */
+const CONTROLS_HEIGHT = 136;
+
 function PreviewSkeleton() {
+  const { top, bottom } = useSafeAreaInsets();
+  const videoHeight = useWindowDimensions().height - top - bottom - CONTROLS_HEIGHT;
   return (
     <Skeleton>
       <View className="gap-3 px-4">
-        <SkeletonBlock className="h-[420px] rounded-3xl" />
+        <View style={{ height: videoHeight }}>
+          <SkeletonBlock className="flex-1 rounded-3xl" />
+        </View>
         <SkeletonBlock className="h-[52px] rounded-2xl" />
       </View>
     </Skeleton>
@@ -37,6 +46,7 @@ function PreviewContent({ caller }: { caller: Caller }) {
   const microphone = usePermission("microphone");
   const isInCall = useStore(calls.store, (state) => state.calls.length > 0);
   const registration = useQuery(getRegistrationQueryOptions(api, caller.number));
+  const voiceCallAction = { label: "Make a normal call", onPress: () => placeVoiceCall(caller.dialString) };
 
   if (isInCall) {
     const action = { label: "Return to call", onPress: () => services.callPresenter.showCallScreen() };
@@ -50,14 +60,21 @@ function PreviewContent({ caller }: { caller: Caller }) {
     );
   }
   if (registration.isPending) return <PreviewSkeleton />;
-  if (!registration.data) return <ErrorState error={registration.error} onRetry={registration.refetch} />;
+  if (!registration.data) {
+    return (
+      <>
+        <ErrorState error={registration.error} onRetry={registration.refetch} />
+        <Button {...voiceCallAction} variant="plain" className="mx-4 mb-3" />
+      </>
+    );
+  }
   if (!caller.number || !registration.data.isRegistered) {
     return (
       <EmptyState
         icon="videocam-off"
         title="Video isn’t available"
-        message={`${caller.title} isn’t signed in to Ringwell. You can still make a normal call.`}
-        action={{ label: "Make a normal call", onPress: () => placeVoiceCall(caller.dialString) }}
+        message="They aren’t signed in to Ringwell. You can still make a normal call."
+        action={voiceCallAction}
       />
     );
   }
@@ -70,7 +87,7 @@ function PreviewContent({ caller }: { caller: Caller }) {
   return <CameraPreview number={caller.number} spam={caller.spam} />;
 }
 
-export function VideoPreviewScreen({ route }: RouteProps<"VideoPreview">) {
+export function VideoPreviewScreen({ route, navigation }: RouteProps<"VideoPreview">) {
   const user = useUser();
   const { caller } = useCaller({ dialString: route.params.number, presentation: "allowed" });
 
@@ -83,6 +100,7 @@ export function VideoPreviewScreen({ route }: RouteProps<"VideoPreview">) {
           icon="person"
           title="That’s your number"
           message="Choose someone else to start a video call."
+          action={{ label: "Open Contacts", onPress: () => navigation.popTo("Tabs", { screen: "Contacts" }) }}
         />
       );
     }

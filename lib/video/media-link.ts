@@ -43,6 +43,7 @@ export function createMediaLink(options: MediaLinkOptions) {
   const runExclusively = pLimit(1);
   const cleanups: Unsubscribe[] = [];
   let isClosed = false;
+  let qualityTimer: ReturnType<typeof setInterval> | undefined;
 
   function addMedia(kind: "audio" | "video", stream: MediaStream | null): RTCRtpSender | undefined {
     const track = stream?.getTracks()[0];
@@ -67,19 +68,21 @@ export function createMediaLink(options: MediaLinkOptions) {
 
   addMedia("audio", localMedia.microphoneStream);
   const videoSender = addMedia("video", localMedia.cameraStream);
-  if (videoSender) {
-    enqueueStep(() => applyQualityLevel(videoSender, HD_LEVEL));
-    const adaptQuality = createQualityAdapter(connection, videoSender, options.onQualityChange);
-    const qualityTimer = setInterval(() => enqueueStep(adaptQuality), QUALITY_CHECK_INTERVAL_MS);
-    cleanups.push(() => clearInterval(qualityTimer));
-  }
+  const adaptQuality = videoSender && createQualityAdapter(connection, videoSender, options.onQualityChange);
+  if (videoSender) enqueueStep(() => applyQualityLevel(videoSender, HD_LEVEL));
 
   connection.addEventListener("track", ({ track, streams: [stream] }) => {
     if (track.kind === "audio") cleanups.push(webRtc.playRemoteAudio(track));
     else if (stream) options.onRemoteStream(stream);
   });
   connection.addEventListener("connectionstatechange", () => {
-    if (!isClosed) options.onConnectedChange(connection.connectionState === "connected");
+    if (isClosed) return;
+    const isConnected = connection.connectionState === "connected";
+    // The bandwidth estimate of a new route starts low, so the first check waits a full interval.
+    clearInterval(qualityTimer);
+    if (isConnected && adaptQuality)
+      qualityTimer = setInterval(() => enqueueStep(adaptQuality), QUALITY_CHECK_INTERVAL_MS);
+    options.onConnectedChange(isConnected);
   });
 
   function recoverConnection(): void {
@@ -101,6 +104,7 @@ export function createMediaLink(options: MediaLinkOptions) {
     close(): void {
       isClosed = true;
       clearInterval(recoveryTimer);
+      clearInterval(qualityTimer);
       cleanups.forEach((cleanup) => cleanup());
       connection.close();
     },

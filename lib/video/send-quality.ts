@@ -55,7 +55,7 @@ export function createQualityAdapter(
 
   return async () => {
     // Without video, the estimate does not reflect the link.
-    if (connection.connectionState !== "connected" || !sender.track?.enabled) return;
+    if (!sender.track?.enabled) return;
     const bitrate = await readAvailableBitrate(connection);
     const nextLevel = bitrate === undefined ? level : chooseLevel(level, bitrate);
     if (nextLevel === level) return;

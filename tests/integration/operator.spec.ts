@@ -93,6 +93,28 @@ test("a hold reaches the other party, and the call then resumes", async ({ openP
   await expect.poll(readDirection).toBe("sendrecv");
 });
 
+test("a call stays connected when it is held and resumed at once", async ({ openPhone }) => {
+  const { caller, callee } = await ringCallee(openPhone);
+  await callee.pressButton("Answer");
+  await expect.poll(() => listCallStates(caller)).toEqual(["active"]);
+
+  const directions = await caller.evaluateOnPhone(async ({ runtime: { calls, operator } }) => {
+    const [{ id }] = calls.store.getState().calls;
+    const connection = operator.getPeerConnection(id);
+    const readNextDirection = () =>
+      new Promise((resolve) => {
+        connection.onsignalingstatechange = () =>
+          connection.signalingState === "stable" && resolve(connection.getTransceivers()[0].currentDirection);
+      });
+    await calls.getTransport("sip").holdCall(id);
+    await calls.getTransport("sip").resumeCall(id);
+    return [await readNextDirection(), await readNextDirection()];
+  });
+
+  expect(directions).toEqual(["sendonly", "sendrecv"]);
+  expect(await listCallStates(callee)).toEqual(["active"]);
+});
+
 test("a declined call is logged on both phones", async ({ openPhone }) => {
   const { caller, callee } = await ringCallee(openPhone);
 

@@ -93,6 +93,26 @@ test("operator services while the plan is slow, then unavailable", async ({ open
   await captureText(phone, "Your plan didn’t load", "plan-offline");
 });
 
+test("operator services without permissions, then abroad", async ({ openPhone }) => {
+  const phone = await openPhone({
+    signedInAs: true,
+    permissions: { location: "denied", microphone: "denied" },
+  });
+  await verifySubscriber(phone);
+  await phone.evaluateOnPhone(({ runtime }) => runtime.operator.settings.save({ isRoamingEnabled: true }));
+  await expect(phone.getByText("Verified. You can")).toHaveCount(0);
+  await captureText(phone, "Allow the microphone", "microphone-permission");
+  await phone.evaluateOnPhone(({ fakes }) =>
+    fakes.networkIdentity.store.setState({ wifiName: null, mobileRegion: "FR" }),
+  );
+  await phone.pressButton("Allow");
+  await captureText(phone, "away from your operator", "abroad");
+  await phone.navigateTo("HomeWifi");
+  await captureText(phone, "Permission needed", "home-setup-permission");
+  await phone.pressButton("Allow");
+  await captureText(phone, "Can’t see the network’s name", "home-setup-no-name");
+});
+
 test("Wi-Fi calls", async ({ openPhone }) => {
   const phone = await openWifiPhone(openPhone);
   await phone.evaluateOnPhone(({ fakes }) => void fakes.sip.simulateIncomingCall("+14155550142"));

@@ -5,17 +5,14 @@ import {
   getRemoteVideo,
   openSignedInPhone,
   pressSwitch,
+  setContacts,
   startVideoCall,
   waitForNewFrame,
 } from "../support/browser/video";
 
-/** Sample contacts, so that the screens show names. Each test has its own, since tests run in parallel. */
-const NUMBERS = {
-  jonah: "+14155550143",
-  priya: "+14155550144",
-  lukasz: "+14155550145",
-  nora: "+14155550147",
-};
+const LONG_NAME = "Maximiliana Wolfeschlegelsteinhausen-Bergerdorff de la Cruz y Fernández Montgomery";
+const REPORTER_COUNT = 3;
+/** Loading the face model has no visible end. */
 const ITEM_LOAD_DELAY_MS = 5_000;
 
 async function chooseItem({ page }, name) {
@@ -25,69 +22,134 @@ async function chooseItem({ page }, name) {
 
 async function captureWithText(phone, text, name) {
   await expect(phone.getByText(text)).toBeVisible();
-  await captureScreen(phone, name);
+  await captureScreen(phone, `video-${name}`);
 }
 
-test("video preview states", async ({ openPhone }) => {
-  const guest = await openPhone();
-  await guest.navigateTo("VideoPreview", { number: NUMBERS.lukasz });
-  await captureWithText(guest, "Sign in to continue", "video-signed-out");
+/** Opens the preview of a call to a new registered user, who is a contact if `name` is given. */
+async function openPreview(phone, name?) {
+  const number = (await createCredentials()).user.authSubject;
+  if (name) await setContacts(phone, [{ name, number }]);
+  await phone.navigateTo("VideoPreview", { number });
+}
 
+async function reportAsScam(number) {
+  for (let index = 0; index < REPORTER_COUNT; index += 1) {
+    const { token } = await createCredentials();
+    await fetch(`${process.env.TEST_API_URL}/reports`, {
+      method: "POST",
+      headers: { "Content-Type": "application/json", Authorization: `Bearer ${token}` },
+      body: JSON.stringify({ number, category: "scam" }),
+    });
+  }
+}
+
+async function ringCallee(openPhone, { callerName = "Jonah Okafor", calleeOptions = {} } = {}) {
+  const caller = await openSignedInPhone(openPhone);
+  const callee = await openSignedInPhone(openPhone, calleeOptions);
+  await setContacts(caller, [{ name: "Priya Shah", number: getNumber(callee) }]);
+  await setContacts(callee, [{ name: callerName, number: getNumber(caller) }]);
+  await startVideoCall(caller, getNumber(callee));
+  return { caller, callee };
+}
+
+test("video preview of a call that cannot be placed", async ({ openPhone }) => {
+  const phone = await openSignedInPhone(openPhone);
+  const number = createTestNumber();
+  await setContacts(phone, [{ name: LONG_NAME, number }]);
+  await phone.navigateTo("VideoPreview", { number });
+  await captureWithText(phone, "Video isn’t available", "unregistered");
+
+  await phone.navigateTo("VideoPreview", { number: getNumber(phone) });
+  await captureWithText(phone, "That’s your number", "own-number");
+
+  const pendingRoutes = [];
+  await phone.page.route("**/video-registrations/*", (route) => void pendingRoutes.push(route));
+  await openPreview(phone, "Nora O’Connor");
+  await captureScreen(phone, "video-loading");
+  await phone.setNetworkType("none");
+  await Promise.all(pendingRoutes.map((route) => route.abort()));
+  await captureWithText(phone, "Try again", "offline");
+
+  await phone.evaluateOnPhone(({ runtime }) => runtime.session.signOut());
+  await captureWithText(phone, "Sign in to continue", "signed-out");
+});
+
+test("video preview", async ({ openPhone }) => {
   const phone = await openSignedInPhone(openPhone, { permissions: { camera: "denied" } });
-  await phone.navigateTo("VideoPreview", { number: createTestNumber() });
-  await captureWithText(phone, "Video isn’t available", "video-unregistered");
-
-  await createCredentials(NUMBERS.lukasz);
-  await phone.navigateTo("VideoPreview", { number: NUMBERS.lukasz });
-  await captureWithText(phone, "Permission needed", "video-permission");
+  await openPreview(phone, "Łukasz Nowak");
+  await captureWithText(phone, "Permission needed", "permission");
 
   await phone.pressButton("Allow");
+  await expect(phone.page.getByLabel("Your video")).toBeVisible();
+  await phone.evaluateOnPhone(({ runtime }) => runtime.video.camera.reportFailure());
+  await captureWithText(phone, "The camera didn’t start", "camera-failed");
+
+  await phone.pressButton("Try again");
   await chooseItem(phone, "Crown");
   await captureScreen(phone, "video-preview");
 });
 
+test("video preview of a reported number, then during another call", async ({ openPhone }) => {
+  const phone = await openSignedInPhone(openPhone);
+  const number = (await createCredentials()).user.authSubject;
+  await reportAsScam(number);
+  await phone.navigateTo("VideoPreview", { number });
+  await captureWithText(phone, "They will see your face", "preview-spam");
+
+  await phone.ringFrom("+14155550142");
+  await phone.pressButton("Answer");
+  await phone.evaluateOnPhone(({ runtime }) => runtime.services.callPresenter.showMainScreen());
+  await captureWithText(phone, "You’re on a call", "preview-in-call");
+});
+
 test("unanswered video call", async ({ openPhone }) => {
-  const caller = await openSignedInPhone(openPhone);
-  const callee = await openSignedInPhone(openPhone, { signedInAs: NUMBERS.nora });
-  await startVideoCall(caller, getNumber(callee));
-  await captureWithText(caller, "Ringing…", "video-ringing");
+  const { caller, callee } = await ringCallee(openPhone);
+  await captureWithText(caller, "Ringing…", "ringing");
+  await captureWithText(callee, "Incoming video call", "incoming");
 
   await callee.pressButton("Decline");
-  await captureWithText(caller, "Call declined", "video-declined");
+  await captureWithText(caller, "Call declined", "declined");
 });
 
 test("connected video call", async ({ openPhone }) => {
-  const caller = await openSignedInPhone(openPhone, { signedInAs: NUMBERS.jonah });
-  const callee = await openSignedInPhone(openPhone, { signedInAs: NUMBERS.priya });
-  await startVideoCall(caller, getNumber(callee));
+  const { caller, callee } = await ringCallee(openPhone);
   await callee.pressButton("Answer");
   await waitForNewFrame(caller);
   await callee.pressButton("Flip camera");
   await captureScreen(caller, "video-call");
 
-  await pressSwitch(caller, "Effects");
-  await chooseItem(caller, "Hearts");
-  await captureScreen(caller, "video-call-effects");
-  await chooseItem(caller, "None");
-  await pressSwitch(caller, "Effects");
-
   await caller.evaluateOnPhone(({ runtime: { calls, recordings, video } }) => {
     video.store.setState({ sendQuality: "weak" });
     recordings.recorder.startRecording(calls.store.getState().calls[0].id);
   });
-  await captureWithText(caller, /^Recording \d/, "video-call-recording");
-
   await pressSwitch(callee, "Camera off");
   await pressSwitch(callee, "Mute");
   await expect(getRemoteVideo(caller)).toBeHidden();
-  await captureWithText(caller, "They’re muted", "video-call-camera-off");
+  await captureWithText(caller, "They’re muted", "call-camera-off");
+
+  await pressSwitch(caller, "Effects");
+  await chooseItem(caller, "Hearts");
+  await captureScreen(caller, "video-call-effects");
+});
+
+test("interrupted video call, without camera access", async ({ openPhone }) => {
+  const calleeOptions = { permissions: { camera: "blocked" } };
+  const { caller, callee } = await ringCallee(openPhone, { callerName: LONG_NAME, calleeOptions });
+  await callee.pressButton("Answer");
+  await waitForNewFrame(callee);
+  await captureWithText(callee, "can’t use your camera", "call-no-camera");
 
   await callee.evaluateOnPhone(({ runtime: { calls } }) =>
     calls.getTransport("video").holdCall(calls.store.getState().calls[0].id),
   );
-  await captureWithText(callee, "Resume call", "video-call-paused");
+  await captureWithText(callee, "Resume call", "call-paused");
+
+  await callee.pressButton("Resume call");
+  await callee.ringFrom("+12025550190");
+  await callee.pressButton(/^(Hold (and|&) )?answer$/i);
+  await callee.pressButton("Swap");
+  await captureWithText(callee, "can’t use your camera", "call-with-held-call");
 
   await caller.page.close();
-  await callee.pressButton("Resume call");
-  await captureWithText(callee, "Reconnecting…", "video-call-reconnecting");
+  await captureWithText(callee, "Reconnecting…", "call-reconnecting");
 });

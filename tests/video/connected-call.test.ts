@@ -154,6 +154,17 @@ describe("recovery", () => {
 });
 
 describe("send quality", () => {
+  test("ignores the low estimate of a connection that has just opened", async () => {
+    const { connection } = await createAnsweredPhone();
+    connection.availableOutgoingBitrate = 300_000;
+    await advanceTime(QUALITY_CHECK_INTERVAL_MS - 1);
+
+    connection.simulateConnectionState("connected");
+    await advanceTime(1);
+
+    expect(connection.sendParameters.encodings[0].scaleResolutionDownBy).toBe(1);
+  });
+
   test.each([
     { bitrates: [800_000], expected: 720 },
     { bitrates: [600_000], expected: 480 },

@@ -30,11 +30,22 @@ test("refuses the user's own number", async () => {
   expect(await screen.findByText("That’s your number")).toBeVisible();
 });
 
-test("offers to try again when the server cannot be reached", async () => {
-  await renderPreview({ prepare: ({ api }) => api.setReachable(false) });
+test("offers the contacts instead of the user's own number", async () => {
+  await renderPreview({ user: { authSubject: NUMBER } });
 
-  expect(await screen.findByRole("button", { name: "Try again" })).toBeVisible();
+  await pressControl("button", "Open Contacts");
+
+  expect(await screen.findByRole("heading", { name: "Contacts" })).toBeVisible();
 });
+
+test.each(["Try again", "Make a normal call"])(
+  "offers “%s” when the server cannot be reached",
+  async (name) => {
+    await renderPreview({ prepare: ({ api }) => api.setReachable(false) });
+
+    expect(await screen.findByRole("button", { name })).toBeVisible();
+  },
+);
 
 test.each(["camera", "microphone"])("shows the picture once the %s is allowed", async (permission) => {
   await renderPreview({ permissions: { [permission]: "denied" } });

@@ -10,6 +10,14 @@ export async function openSignedInPhone(openPhone, options = {}) {
   return phone;
 }
 
+/** Replaces the phone's address book. Each contact is `{ name, number }`. */
+export function setContacts(phone, contacts) {
+  return phone.evaluateOnPhone(
+    ({ fakes }, sampleContacts) => fakes.contacts.setContacts(sampleContacts),
+    contacts.map(({ name, number }) => ({ id: number, name, phones: [{ label: "Mobile", number }] })),
+  );
+}
+
 export async function startVideoCall(caller, number) {
   await caller.navigateTo("VideoPreview", { number });
   await caller.pressButton("Start video call");
