@@ -1,5 +1,5 @@
 import { createCredentials, createTestNumber, expect, test } from "../support/browser/fixtures";
-import { captureScreen } from "../support/browser/screenshots";
+import { captureScreen, captureWithText } from "../support/browser/screenshots";
 import {
   getNumber,
   getRemoteVideo,
@@ -18,11 +18,6 @@ const ITEM_LOAD_DELAY_MS = 5_000;
 async function chooseItem({ page }, name) {
   await page.getByRole("radio", { name }).click();
   await page.waitForTimeout(ITEM_LOAD_DELAY_MS);
-}
-
-async function captureWithText(phone, text, name) {
-  await expect(phone.getByText(text)).toBeVisible();
-  await captureScreen(phone, `video-${name}`);
 }
 
 /** Opens the preview of a call to a new registered user, who is a contact if `name` is given. */
@@ -57,10 +52,10 @@ test("video preview of a call that cannot be placed", async ({ openPhone }) => {
   const number = createTestNumber();
   await setContacts(phone, [{ name: LONG_NAME, number }]);
   await phone.navigateTo("VideoPreview", { number });
-  await captureWithText(phone, "Video isn’t available", "unregistered");
+  await captureWithText(phone, "Video isn’t available", "video-unregistered");
 
   await phone.navigateTo("VideoPreview", { number: getNumber(phone) });
-  await captureWithText(phone, "That’s your number", "own-number");
+  await captureWithText(phone, "That’s your number", "video-own-number");
 
   const pendingRoutes = [];
   await phone.page.route("**/video-registrations/*", (route) => void pendingRoutes.push(route));
@@ -68,21 +63,21 @@ test("video preview of a call that cannot be placed", async ({ openPhone }) => {
   await captureScreen(phone, "video-loading");
   await phone.setNetworkType("none");
   await Promise.all(pendingRoutes.map((route) => route.abort()));
-  await captureWithText(phone, "Try again", "offline");
+  await captureWithText(phone, "Try again", "video-offline");
 
   await phone.evaluateOnPhone(({ runtime }) => runtime.session.signOut());
-  await captureWithText(phone, "Sign in to continue", "signed-out");
+  await captureWithText(phone, "Sign in to continue", "video-signed-out");
 });
 
 test("video preview", async ({ openPhone }) => {
   const phone = await openSignedInPhone(openPhone, { permissions: { camera: "denied" } });
   await openPreview(phone, "Łukasz Nowak");
-  await captureWithText(phone, "Permission needed", "permission");
+  await captureWithText(phone, "Permission needed", "video-permission");
 
   await phone.pressButton("Allow");
   await expect(phone.page.getByLabel("Your video")).toBeVisible();
   await phone.evaluateOnPhone(({ runtime }) => runtime.video.camera.reportFailure());
-  await captureWithText(phone, "The camera didn’t start", "camera-failed");
+  await captureWithText(phone, "The camera didn’t start", "video-camera-failed");
 
   await phone.pressButton("Try again");
   await chooseItem(phone, "Crown");
@@ -94,21 +89,21 @@ test("video preview of a reported number, then during another call", async ({ op
   const number = (await createCredentials()).user.authSubject;
   await reportAsScam(number);
   await phone.navigateTo("VideoPreview", { number });
-  await captureWithText(phone, "They will see your face", "preview-spam");
+  await captureWithText(phone, "They will see your face", "video-preview-spam");
 
   await phone.ringFrom("+14155550142");
   await phone.pressButton("Answer");
   await phone.evaluateOnPhone(({ runtime }) => runtime.services.callPresenter.showMainScreen());
-  await captureWithText(phone, "You’re on a call", "preview-in-call");
+  await captureWithText(phone, "You’re on a call", "video-preview-in-call");
 });
 
 test("unanswered video call", async ({ openPhone }) => {
   const { caller, callee } = await ringCallee(openPhone);
-  await captureWithText(caller, "Ringing…", "ringing");
-  await captureWithText(callee, "Incoming video call", "incoming");
+  await captureWithText(caller, "Ringing…", "video-ringing");
+  await captureWithText(callee, "Incoming video call", "video-incoming");
 
   await callee.pressButton("Decline");
-  await captureWithText(caller, "Call declined", "declined");
+  await captureWithText(caller, "Call declined", "video-declined");
 });
 
 test("connected video call", async ({ openPhone }) => {
@@ -125,7 +120,7 @@ test("connected video call", async ({ openPhone }) => {
   await pressSwitch(callee, "Camera off");
   await pressSwitch(callee, "Mute");
   await expect(getRemoteVideo(caller)).toBeHidden();
-  await captureWithText(caller, "They’re muted", "call-camera-off");
+  await captureWithText(caller, "They’re muted", "video-call-camera-off");
 
   await pressSwitch(caller, "Effects");
   await chooseItem(caller, "Hearts");
@@ -137,19 +132,19 @@ test("interrupted video call, without camera access", async ({ openPhone }) => {
   const { caller, callee } = await ringCallee(openPhone, { callerName: LONG_NAME, calleeOptions });
   await callee.pressButton("Answer");
   await waitForNewFrame(callee);
-  await captureWithText(callee, "can’t use your camera", "call-no-camera");
+  await captureWithText(callee, "can’t use your camera", "video-call-no-camera");
 
   await callee.evaluateOnPhone(({ runtime: { calls } }) =>
     calls.getTransport("video").holdCall(calls.store.getState().calls[0].id),
   );
-  await captureWithText(callee, "Resume call", "call-paused");
+  await captureWithText(callee, "Resume call", "video-call-paused");
 
   await callee.pressButton("Resume call");
   await callee.ringFrom("+12025550190");
   await callee.pressButton(/^(Hold (and|&) )?answer$/i);
   await callee.pressButton("Swap");
-  await captureWithText(callee, "can’t use your camera", "call-with-held-call");
+  await captureWithText(callee, "can’t use your camera", "video-call-with-held-call");
 
   await caller.page.close();
-  await captureWithText(callee, "Reconnecting…", "call-reconnecting");
+  await captureWithText(callee, "Reconnecting…", "video-call-reconnecting");
 });
