@@ -44,6 +44,8 @@ const config: ExpoConfig = {
           "Ringwell uses your location for nearby businesses, directions, the weather and home Wi-Fi calling.",
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
+        // Never shown. The App Store requires the text because expo-location links Core Motion.
+        motionUsagePermission: "Ringwell does not use your motion activity.",
       },
     ],
     [

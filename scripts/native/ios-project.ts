@@ -12,8 +12,10 @@ const WIFI_INFO_KEY = "com.apple.developer.networking.wifi-info";
 const REQUIRED_USAGE_DESCRIPTIONS = [
   "NSCameraUsageDescription",
   "NSContactsUsageDescription",
+  "NSLocalNetworkUsageDescription",
   "NSLocationWhenInUseUsageDescription",
   "NSMicrophoneUsageDescription",
+  "NSMotionUsageDescription",
   "NSPhotoLibraryUsageDescription",
   "NSSpeechRecognitionUsageDescription",
 ];
@@ -29,11 +31,11 @@ function readPlist(projectDirectory: string, relativePath: string) {
 function checkAppPlist(projectDirectory: string): void {
   const info = readPlist(projectDirectory, `${APP_NAME}/Info.plist`);
   // A library's default text starts with "Allow $(PRODUCT_NAME)", and gives no reason.
-  const unexplainedKeys = REQUIRED_USAGE_DESCRIPTIONS.filter((key) => !info[key]?.includes(APP_NAME));
+  const keysWithDefaultText = REQUIRED_USAGE_DESCRIPTIONS.filter((key) => !info[key]?.includes(APP_NAME));
   assert.deepEqual(
-    unexplainedKeys,
+    keysWithDefaultText,
     [],
-    `Info.plist has no text of the app's own for ${unexplainedKeys.join(", ")}`,
+    `Info.plist has no text of the app's own for ${keysWithDefaultText.join(", ")}`,
   );
   for (const mode of ["audio", "processing", "voip"]) {
     assert(info.UIBackgroundModes.includes(mode), `UIBackgroundModes lacks ${mode}`);
