@@ -1,3 +1,5 @@
+import { useRef } from "react";
+
 import { useConfirm } from "@/components/ui/dialog";
 import { UserFacingError } from "@/lib/api/error-message";
 import { placeEmergencyCall } from "@/lib/calls/emergency";
@@ -16,12 +18,15 @@ export function useDialer() {
   const identifyParty = useIdentifyCaller();
   const confirm = useConfirm();
   const runAction = useAction();
+  const isPlacingCall = useRef(false);
 
   /** Uses only what is on the phone, so that dialing never waits for the server. */
   async function confirmIfFlagged(dialString: string): Promise<boolean> {
     const number = toE164(dialString, services.config.homeRegion);
     if (!number) return true;
-    const reputation = reputations.getCached(number) ?? (await callLog.readHistory(number)).storedReputation;
+    // An unreadable call log must not prevent the call.
+    const history = await callLog.readHistory(number).catch(() => null);
+    const reputation = reputations.getCached(number) ?? history?.storedReputation;
     const { spam, formattedNumber } = identifyParty({ dialString, presentation: "allowed" }, reputation);
     if (!spam) return true;
     return confirm({
@@ -33,7 +38,7 @@ export function useDialer() {
   }
 
   async function placeCall(dialString: string): Promise<void> {
-    if (isEmergencyNumber(dialString)) return placeEmergencyCall(runtime, dialString);
+    if (!dialString) throw new UserFacingError("That isn’t a number that can be called.");
     if (!(await confirmIfFlagged(dialString))) return;
 
     const transport = await operator.selectTransport(dialString);
@@ -44,5 +49,12 @@ export function useDialer() {
     await calls.getTransport(transport).placeCall(dialString);
   }
 
-  return (dialString: string) => runAction(placeCall(convertToDialString(dialString)));
+  return function dialNumber(writtenNumber: string): void {
+    const dialString = convertToDialString(writtenNumber);
+    if (isEmergencyNumber(dialString)) return runAction(placeEmergencyCall(runtime, dialString));
+    // Choosing the transport can take a moment, in which a second tap would place a second call.
+    if (isPlacingCall.current) return;
+    isPlacingCall.current = true;
+    runAction(placeCall(dialString).finally(() => (isPlacingCall.current = false)));
+  };
 }

@@ -49,8 +49,8 @@ interface CallerFactsProps {
 
 /** What helps the user decide whether to answer: the score, the listing and the carrier's check. */
 export function CallerFacts({ call, caller, reputation, isCompact }: CallerFactsProps) {
-  const { spam, business, contactMatch } = caller;
-  const lowScoreCategory = !spam && !contactMatch && reputation?.topCategory;
+  const { spam, business, isTrusted } = caller;
+  const lowScoreCategory = !spam && !isTrusted && reputation?.topCategory;
   return (
     <View className="items-center gap-2 self-stretch">
       {spam && <SpamScoreCard spam={spam} isCompact={isCompact} />}

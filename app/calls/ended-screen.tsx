@@ -6,9 +6,11 @@ import { CallPill } from "@/components/calls/call-pill";
 import { FollowUpCard } from "@/components/calls/follow-up-card";
 import { useAction } from "@/hooks/use-action";
 import { useIsShortScreen } from "@/hooks/use-is-short-screen";
+import { useUser } from "@/hooks/use-user";
 import type { Caller } from "@/lib/callers/caller";
 import type { Call } from "@/lib/calls/call";
 import { getFollowUp, type FollowUp } from "@/lib/calls/follow-up";
+import { getReportConfirmation } from "@/lib/reports/confirmations";
 import { useRuntime } from "@/lib/runtime/context";
 
 import { CallFrame } from "./call-frame";
@@ -25,6 +27,7 @@ const DISMISS_DELAYS_MS: Record<FollowUp, number> = {
 export function EndedScreen({ call, caller }: { call: Call; caller: Caller }) {
   const { calls, reports, services } = useRuntime();
   const runAction = useAction();
+  const user = useUser();
   const isShort = useIsShortScreen();
   const followUp = getFollowUp(call, caller);
   const { number } = caller;
@@ -36,7 +39,7 @@ export function EndedScreen({ call, caller }: { call: Call; caller: Caller }) {
 
   function reportCaller(reportedNumber: string) {
     const report = { number: reportedNumber, category: caller.spam?.category ?? "other", note: "" } as const;
-    runAction(reports.reportNumber(report), { message: "Reported. Thank you." });
+    runAction(reports.reportNumber(report), { message: getReportConfirmation(user !== null) });
   }
 
   return (

@@ -48,7 +48,7 @@ export function InCallScreen({ call, caller, heldCall }: InCallScreenProps) {
       <View className={cn("flex-1 items-center self-stretch overflow-hidden", isShort ? "gap-2" : "gap-5")}>
         <CallHeading call={call} caller={caller} showsEmblem={showsEmblem} />
         {heldCall && !showsTonePad && <HeldCallCard call={heldCall} foregroundCall={call} />}
-        {isHeld && !heldCall && (
+        {isHeld && !showsTonePad && (
           <CallPill
             icon="play-arrow"
             label="Resume call"

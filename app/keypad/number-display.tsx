@@ -9,7 +9,7 @@ import { Text } from "@/components/ui/text";
 import { useAction } from "@/hooks/use-action";
 import { useIsShortScreen } from "@/hooks/use-is-short-screen";
 import { UserFacingError } from "@/lib/api/error-message";
-import { convertToDialString } from "@/lib/keypad/dial-text";
+import { extractDialString } from "@/lib/keypad/dial-text";
 import { formatAsYouType } from "@/lib/numbers/phone-number";
 import { useRuntime } from "@/lib/runtime/context";
 import { cn } from "@/lib/styles/cn";
@@ -22,12 +22,13 @@ const DIGIT_WIDTH_RATIO = 0.55;
 /** The typed number, which shrinks to fit, with its menu and the voice button. */
 export function NumberDisplay({ input }: { input: string }) {
   const { keypad, services } = useRuntime();
+  const { homeRegion } = services.config;
   const navigation = useNavigation();
   const runAction = useAction();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [width, setWidth] = useState(0);
 
-  const text = formatAsYouType(input, services.config.homeRegion);
+  const text = formatAsYouType(input, homeRegion);
   const fontSize = Math.max(
     MIN_FONT_SIZE,
     Math.min(MAX_FONT_SIZE, width / (Math.max(1, text.length) * DIGIT_WIDTH_RATIO)),
@@ -35,7 +36,7 @@ export function NumberDisplay({ input }: { input: string }) {
   const hasInput = input !== "";
 
   async function pasteNumber(): Promise<void> {
-    const dialString = convertToDialString(await services.device.readClipboard());
+    const dialString = extractDialString(await services.device.readClipboard(), homeRegion);
     if (!dialString) throw new UserFacingError("There’s no phone number to paste.");
     keypad.setInput(dialString);
   }

@@ -54,7 +54,7 @@ export function NumberNotices({
           icon="schedule-send"
           tone="primary"
           className="mt-3"
-          message="Your report will be sent as soon as Ringwell is in reach."
+          message="Your report will be sent as soon as possible."
         />
       )}
       {hasUnsentReport && !user && (

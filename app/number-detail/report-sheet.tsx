@@ -13,6 +13,7 @@ import { useToast } from "@/components/ui/toast";
 import { DISCARD_DIALOG } from "@/hooks/use-discard-guard";
 import { useUser } from "@/hooks/use-user";
 import { getErrorMessage } from "@/lib/api/error-message";
+import { getReportConfirmation } from "@/lib/reports/confirmations";
 import { MAX_NOTE_LENGTH, reportFormSchema, type ReportForm } from "@/lib/reports/report-form";
 import { SPAM_CATEGORIES, SPAM_CATEGORY_DETAILS } from "@/lib/reputation/categories";
 import { useRuntime } from "@/lib/runtime/context";
@@ -48,9 +49,7 @@ export function ReportSheet({ number, formattedNumber, onClose }: ReportSheetPro
       return setError("root", { message: getErrorMessage(error) });
     }
     onClose();
-    showToast({
-      message: user ? "Reported. Thank you." : "Reported on this phone. Sign in to warn others too.",
-    });
+    showToast({ message: getReportConfirmation(user !== null) });
   }
 
   const footer = (

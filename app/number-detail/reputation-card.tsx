@@ -1,6 +1,5 @@
 import type { UseQueryResult } from "@tanstack/react-query";
 import { View } from "react-native";
-import { useStore } from "zustand";
 
 import { ScoreRing } from "@/components/score-ring";
 import { Button } from "@/components/ui/button";
@@ -11,13 +10,15 @@ import { Text } from "@/components/ui/text";
 import { FILL_CLASSES } from "@/components/ui/tone-classes";
 import type { Tone } from "@/constants/tokens";
 import { useAction } from "@/hooks/use-action";
+import { useUser } from "@/hooks/use-user";
 import type { Reputation } from "@/lib/api/types";
 import type { Caller } from "@/lib/callers/caller";
 import type { KnownReputation } from "@/lib/calls/call";
+import { getDisputeConfirmation } from "@/lib/reports/confirmations";
 import { SPAM_CATEGORIES, SPAM_CATEGORY_DETAILS } from "@/lib/reputation/categories";
 import { useRuntime } from "@/lib/runtime/context";
 import { cn } from "@/lib/styles/cn";
-import { formatCount } from "@/lib/text/format";
+import { formatCount, joinDetails } from "@/lib/text/format";
 
 function CategoryBars({
   reputation: { categoryCounts, reportCount },
@@ -63,6 +64,20 @@ function CardSkeleton() {
   );
 }
 
+function getVerdict({ spam, isTrusted }: Caller, reportCount: number): { title: string; tone: Tone } {
+  if (spam) {
+    const { warning, tone } = SPAM_CATEGORY_DETAILS[spam.category];
+    return { title: warning, tone };
+  }
+  if (reportCount === 0) return { title: "No spam reports", tone: "success" };
+  return { title: isTrusted ? "You trust this number" : "Below your warning level", tone: "muted" };
+}
+
+function describeReports({ spam }: Caller, reportCount: number): string {
+  const sharedReports = reportCount > 0 && `${formatCount(reportCount, "report")} in 90 days`;
+  return joinDetails(spam?.isOwnReport && "You reported it", sharedReports) || "In the last 90 days";
+}
+
 interface ReputationCardProps {
   caller: Caller;
   number: string;
@@ -71,9 +86,10 @@ interface ReputationCardProps {
   reputation: KnownReputation | null;
 }
 
-export function ReputationCard({ caller: { spam }, number, lookup, reputation }: ReputationCardProps) {
-  const { reports, lists } = useRuntime();
-  const isAllowed = useStore(lists.store, (state) => state.allowedNumbers.has(number));
+export function ReputationCard({ caller, number, lookup, reputation }: ReputationCardProps) {
+  const { spam } = caller;
+  const { reports } = useRuntime();
+  const user = useUser();
   const runAction = useAction();
   const retryButton = (
     <Button
@@ -102,12 +118,7 @@ export function ReputationCard({ caller: { spam }, number, lookup, reputation }:
   }
 
   const { score = 0, reportCount = 0 } = reputation ?? {};
-  const unflaggedTitle = isAllowed ? "You trust this number" : "Below your warning level";
-  const unflagged =
-    reportCount === 0
-      ? ({ warning: "No spam reports", tone: "success" } as const)
-      : ({ warning: unflaggedTitle, tone: "muted" } as const);
-  const { warning, tone } = spam ? SPAM_CATEGORY_DETAILS[spam.category] : unflagged;
+  const { title, tone } = getVerdict(caller, reportCount);
 
   return (
     <Card className="mt-3 gap-2 p-4">
@@ -115,10 +126,10 @@ export function ReputationCard({ caller: { spam }, number, lookup, reputation }:
         <ScoreRing score={score} tone={tone} />
         <View className="min-w-32 flex-1">
           <Text variant="label" color={tone === "muted" ? "foreground" : tone} className="font-bold">
-            {warning}
+            {title}
           </Text>
           <Text variant="detail" color="muted">
-            {formatCount(reportCount, "report")} in 90 days
+            {describeReports(caller, reportCount)}
           </Text>
         </View>
         {spam && (
@@ -127,11 +138,7 @@ export function ReputationCard({ caller: { spam }, number, lookup, reputation }:
             variant="plain"
             isCompact
             className="-mr-3 ml-auto px-2"
-            onPress={() =>
-              runAction(reports.markNotSpam(number), {
-                message: "No more warnings for this number. Our moderators will review it.",
-              })
-            }
+            onPress={() => runAction(reports.markNotSpam(number), { message: getDisputeConfirmation(user !== null) })}
           />
         )}
       </View>

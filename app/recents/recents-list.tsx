@@ -6,14 +6,14 @@ import { SectionTitle } from "@/components/ui/card";
 import { useIdentifyCaller } from "@/hooks/use-caller";
 import { getSimLabel, useSims } from "@/hooks/use-sims";
 import { getStoredReputation } from "@/lib/call-log/entry";
-import type { RecentsItem } from "@/lib/call-log/grouping";
+import type { CallGroup, RecentsItem } from "@/lib/call-log/grouping";
 import { formatDay } from "@/lib/text/format";
 
 import { RecentsRow, type RecentsRowHandlers } from "./recents-row";
 
 interface RecentsListProps extends RecentsRowHandlers {
   items: RecentsItem[];
-  selectedKeys: ReadonlySet<string>;
+  selectedGroups: CallGroup[];
   /** The time that "Today" and "Yesterday" are relative to. */
   now: number;
   header: ReactElement | null;
@@ -22,7 +22,7 @@ interface RecentsListProps extends RecentsRowHandlers {
 
 export function RecentsList({
   items,
-  selectedKeys,
+  selectedGroups,
   now,
   header,
   onEndReached,
@@ -38,8 +38,8 @@ export function RecentsList({
         group={item}
         caller={identifyParty(item.entry, getStoredReputation(item.entry))}
         simLabel={getSimLabel(sims, item.entry.simId)}
-        isSelecting={selectedKeys.size > 0}
-        isSelected={selectedKeys.has(item.key)}
+        isSelecting={selectedGroups.length > 0}
+        isSelected={selectedGroups.includes(item)}
         {...handlers}
       />
     );

@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { CallerMark, CallerRow } from "@/components/caller-row";
 import { SwipeableRow } from "@/components/swipe-to-delete";
 import { Icon } from "@/components/ui/icon";
+import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
 import type { CallGroup } from "@/lib/call-log/grouping";
 import { getOutcome, getStoppingRule, OUTCOME_DETAILS } from "@/lib/call-log/outcome";
@@ -38,7 +39,7 @@ function describeEntry(entry: CallLogEntry, caller: Caller, simLabel: string | u
 }
 
 export interface RecentsRowHandlers {
-  onOpen(group: CallGroup, caller: Caller): void;
+  onOpen(caller: Caller): void;
   onCall(group: CallGroup, caller: Caller): void;
   onSelect(group: CallGroup): void;
   onDelete(group: CallGroup): void;
@@ -68,7 +69,6 @@ export function RecentsRow({
   const description = describeEntry(entry, caller, simLabel);
   const time = formatTime(entry.startedAt);
   const warning = caller.spam && SPAM_CATEGORY_DETAILS[caller.spam.category].warning;
-  const canCall = !caller.isHidden && !isSelecting;
   const spokenParts = [
     isSelected && "Selected",
     caller.title,
@@ -79,16 +79,20 @@ export function RecentsRow({
     time,
   ];
 
+  function renderAction() {
+    if (caller.isHidden || isSelecting) return <View className="w-12" />;
+    const callButton = (
+      <IconButton icon="call" label={`Call ${caller.title}`} color="primary" onPress={() => onCall(group, caller)} />
+    );
+    return getStoppingRule(entry) ? <StoppedCallAction caller={caller} callButton={callButton} /> : callButton;
+  }
+
   return (
     <SwipeableRow itemKey={group.key} onDelete={() => onDelete(group)}>
       <CallerRow
         caller={caller}
         {...(isSelected && { leading: <Icon name="check-circle" size={44} color="primary" /> })}
-        {...(!canCall && { action: <View className="w-12" /> })}
-        {...(canCall &&
-          getStoppingRule(entry) && {
-            action: <StoppedCallAction caller={caller} onCall={() => onCall(group, caller)} />,
-          })}
+        action={renderAction()}
         titleSuffix={
           <>
             {entryIds.length > 1 && <Text color="muted">({entryIds.length})</Text>}
@@ -108,9 +112,8 @@ export function RecentsRow({
         accessibilityLabel={spokenParts.filter(Boolean).join(", ")}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={() => onDelete(group)}
-        onPress={() => (isSelecting ? onSelect(group) : onOpen(group, caller))}
+        onPress={() => (isSelecting ? onSelect(group) : onOpen(caller))}
         onLongPress={() => onSelect(group)}
-        onCall={() => onCall(group, caller)}
       />
     </SwipeableRow>
   );

@@ -18,9 +18,9 @@ import { SearchHeader, SelectionHeader, VoiceMessagesButton } from "./recents-he
 import { RecentsList } from "./recents-list";
 import { StoppedCallsCard } from "./stopped-calls-card";
 import { useRowActions } from "./use-row-actions";
+import { useSelection } from "./use-selection";
 
 const DAY_CHECK_INTERVAL_MS = 60_000;
-const NO_SELECTION: ReadonlySet<string> = new Set();
 
 const FILTERS: { filter: RecentsFilter; label: string }[] = [
   { filter: "all", label: "All" },
@@ -33,43 +33,37 @@ export function RecentsScreen() {
   const isFocused = useIsFocused();
   const [filter, setFilter] = useState<RecentsFilter>("all");
   const [searchInput, setSearchInput] = useState<string | null>(null);
-  const [selectedKeys, setSelectedKeys] = useState(NO_SELECTION);
   const { openDetail, callBack, deleteGroups } = useRowActions();
   const now = useNow(DAY_CHECK_INTERVAL_MS);
 
   const searchText = searchInput?.trim() ?? "";
   const recents = useRecents(filter, searchText);
   const items = groupEntries(recents.data?.pages.flat() ?? []);
-  const selectedGroups = items.filter((item): item is CallGroup => selectedKeys.has(item.key));
+  const { selectedGroups, toggleGroup, clearSelection } = useSelection(items);
+  const showsWholeLog = filter === "all" && searchInput === null;
 
   useEffect(() => {
     if (isFocused) runInBackground(system.clearMissedCalls());
   }, [isFocused, system]);
 
-  function toggleSelection({ key }: CallGroup) {
-    setSelectedKeys(
-      (keys) => new Set(keys.has(key) ? [...keys].filter((other) => other !== key) : [...keys, key]),
-    );
-  }
-
   function deleteAndDeselect(groups: CallGroup[]) {
     deleteGroups(groups);
-    setSelectedKeys(NO_SELECTION);
+    clearSelection();
   }
 
   function showCalls(nextFilter: RecentsFilter, nextSearchInput: string | null) {
     setFilter(nextFilter);
     setSearchInput(nextSearchInput);
-    setSelectedKeys(NO_SELECTION);
+    clearSelection();
   }
 
   function renderHeader() {
-    if (selectedKeys.size > 0) {
+    if (selectedGroups.length > 0) {
       return (
         <SelectionHeader
           selectedCount={selectedGroups.length}
           onDelete={() => deleteAndDeselect(selectedGroups)}
-          onClose={() => setSelectedKeys(NO_SELECTION)}
+          onClose={clearSelection}
         />
       );
     }
@@ -85,7 +79,10 @@ export function RecentsScreen() {
     if (recents.isLoadingError) return <ErrorState error={recents.error} onRetry={recents.refetch} />;
     if (items.length === 0)
       return (
+        <>
+        {showsWholeLog && <VerificationReminder />}
         <RecentsEmptyState filter={filter} searchText={searchText} onShowAll={() => showCalls("all", null)} />
+        </>
       );
     const summary = (
       <>
@@ -97,13 +94,13 @@ export function RecentsScreen() {
       <RecentsList
         key={filter}
         items={items}
-        selectedKeys={selectedKeys}
+        selectedGroups={selectedGroups}
         now={now}
-        header={filter === "all" && searchInput === null ? summary : null}
+        header={showsWholeLog ? summary : null}
         onEndReached={() => recents.fetchNextPage({ cancelRefetch: false })}
         onOpen={openDetail}
         onCall={callBack}
-        onSelect={toggleSelection}
+        onSelect={toggleGroup}
         onDelete={(group) => deleteAndDeselect([group])}
       />
     );

@@ -1,10 +1,12 @@
+import type { ReactNode } from "react";
+
 import { useConfirm } from "@/components/ui/dialog";
 import { IconButton } from "@/components/ui/icon-button";
 import { useNumberLists } from "@/hooks/use-number-lists";
 import type { Caller } from "@/lib/callers/caller";
 
-/** The button of a blocked or silenced row: "Always allow", and once the number is allowed, the call button. */
-export function StoppedCallAction({ caller, onCall }: { caller: Caller; onCall(): void }) {
+/** The button of a blocked or silenced row: "Always allow", and once the number is allowed, `callButton`. */
+export function StoppedCallAction({ caller, callButton }: { caller: Caller; callButton: ReactNode }) {
   const { isAllowed, allowNumber } = useNumberLists(caller.dialString);
   const confirm = useConfirm();
 
@@ -14,8 +16,7 @@ export function StoppedCallAction({ caller, onCall }: { caller: Caller; onCall()
       allowNumber();
   }
 
-  if (isAllowed)
-    return <IconButton icon="call" label={`Call ${caller.title}`} color="primary" onPress={onCall} />;
+  if (isAllowed) return callButton;
   return (
     <IconButton
       icon="add-moderator"

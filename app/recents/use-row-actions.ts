@@ -17,10 +17,10 @@ export function useRowActions() {
   const runAction = useAction();
   const confirm = useConfirm();
 
-  async function explainHiddenNumber(): Promise<void> {
+  async function explainHiddenNumber(title: string): Promise<void> {
     const opensRules = await confirm({
-      title: "Private number",
-      message: "This caller hid their number, so you can’t call back or report it.",
+      title,
+      message: "This call came without a number, so you can’t call back or report it.",
       confirmLabel: "Rules for hidden numbers",
       cancelLabel: "Close",
     });
@@ -28,8 +28,8 @@ export function useRowActions() {
   }
 
   return {
-    openDetail(_group: CallGroup, { isHidden, dialString }: Caller): void {
-      if (isHidden) runAction(explainHiddenNumber());
+    openDetail({ isHidden, dialString, title }: Caller): void {
+      if (isHidden) runAction(explainHiddenNumber(title));
       else navigation.navigate("NumberDetail", { dialString });
     },
     callBack({ entry }: CallGroup, { number, dialString }: Caller): void {

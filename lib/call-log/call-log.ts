@@ -76,10 +76,12 @@ export function createCallLog(database: Database, queryClient: QueryClient, home
       const hasNumber = eq(entries.number, number);
       const [outgoing] = await readEntries(and(hasNumber, eq(entries.direction, "out")), 1);
       const [incoming] = await readEntries(and(hasNumber, ne(entries.direction, "out")), 1);
+      const storedReputation =
+        (incoming && getStoredReputation(incoming)) ?? (outgoing && getStoredReputation(outgoing));
       return {
         lastOutgoingCallAt: outgoing?.startedAt ?? null,
         lastIncomingCallAt: incoming?.startedAt ?? null,
-        storedReputation: incoming ? getStoredReputation(incoming) : null,
+        storedReputation: storedReputation ?? null,
       };
     },
   };

@@ -26,6 +26,8 @@ export interface Caller {
   title: string;
   contactMatch: ContactMatch | null;
   business: BusinessSummary | null;
+  /** A contact or a number on the allow list, neither of which is ever shown as spam. */
+  isTrusted: boolean;
   spam: SpamLabel | null;
 }
 
@@ -66,6 +68,7 @@ export function identifyCaller(party: CallParty, facts: CallerFacts): Caller {
     title: name ?? formattedNumber,
     contactMatch,
     business,
+    isTrusted: isContact || (number !== null && facts.rules.allowedNumbers.has(number)),
     spam: flag && {
       category: flag.category,
       score: reputation?.score ?? 0,

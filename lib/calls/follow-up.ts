@@ -14,7 +14,7 @@ export function getFollowUp(call: Call, caller: Caller): FollowUp {
     return call.transport === "video" && call.endReason !== "completed" ? "retryVideo" : "showStatus";
   }
   if (call.connectedAt === null) return "none";
-  const isUnknownNumber = caller.number !== null && !caller.contactMatch && !caller.business?.verified;
+  const isUnknownNumber = caller.number !== null && !caller.isTrusted && !caller.business?.verified;
   const isShortCall = getDurationSec(call) <= MAX_SUSPICIOUS_DURATION_SEC;
   return isUnknownNumber && isShortCall && !caller.spam?.isOwnReport ? "askIfSpam" : "showStatus";
 }

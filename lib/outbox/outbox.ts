@@ -19,12 +19,6 @@ interface OutboxSources {
   generateUuid(): string;
 }
 
-interface SettledRow {
-  row: OutboxRow;
-  /** Null if the server accepted the row. */
-  refusal: ApiError | null;
-}
-
 /**
  * Holds reports, withdrawals and disputes until the server has answered them, and sends them in order. The rows
  * of a user who signed out wait for that user's next sign-in.
@@ -33,7 +27,7 @@ export async function loadOutbox({ database, api, session, generateUuid }: Outbo
   const readRows = () => database.select().from(outboxRows).orderBy(asc(outboxRows.sequence));
   const initialRows = await readRows();
   const store = createStore(() => ({ rows: initialRows }));
-  const settledRows = createEmitter<SettledRow>();
+  const settledRows = createEmitter<{ row: OutboxRow }>();
   const enqueue = pLimit(1);
 
   const getUserId = () => session.store.getState().user?.id ?? null;
@@ -44,17 +38,15 @@ export async function loadOutbox({ database, api, session, generateUuid }: Outbo
     await reloadRows();
   }
 
-  /** Rejects, and keeps the row, if a later attempt can succeed. */
+  /** Removes the row once the server has accepted or permanently refused it. Otherwise rejects, and keeps it. */
   async function settleRow(row: OutboxRow): Promise<void> {
-    let refusal: ApiError | null = null;
     try {
       await sendRow(api, row);
     } catch (error) {
       if (!(error instanceof ApiError) || isRetryable(error) || error.status === 401) throw error;
-      refusal = error;
     }
     await removeRows(eq(outboxRows.sequence, row.sequence));
-    settledRows.emit({ row, refusal });
+    settledRows.emit({ row });
   }
 
   async function sendRows(): Promise<void> {
@@ -83,14 +75,9 @@ export async function loadOutbox({ database, api, session, generateUuid }: Outbo
     onRowSettled: settledRows.subscribe,
     flushRows: () => enqueue(sendRows),
 
-    async addRow(number: string, request: OutboxRequest): Promise<void> {
-      const row = {
-        number,
-        request,
-        idempotencyKey: generateUuid(),
-        userId: getUserId(),
-        createdAt: Date.now(),
-      };
+    /** The row is sent only as `userId`. A null `userId` stands for the next user to sign in. */
+    async addRow(number: string, request: OutboxRequest, userId: string | null): Promise<void> {
+      const row = { number, request, userId, idempotencyKey: generateUuid(), createdAt: Date.now() };
       await database.insert(outboxRows).values(row);
       await reloadRows();
     },

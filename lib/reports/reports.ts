@@ -1,4 +1,4 @@
-import { desc, eq } from "drizzle-orm";
+import { desc, eq, isNull } from "drizzle-orm";
 import { createStore } from "zustand";
 
 import type { Database } from "@/lib/database/database";
@@ -16,8 +16,12 @@ interface ReportSources {
   session: Session;
 }
 
+type NewReport = Pick<OwnReport, "number" | "category" | "note">;
+
 /** Each action takes effect on this phone at once, and reaches the server through the outbox. */
 export async function loadReports({ database, outbox, lists, session }: ReportSources) {
+  const getUserId = () => session.store.getState().user?.id ?? null;
+
   async function readState() {
     const reports = await database.select().from(ownReports).orderBy(desc(ownReports.createdAt));
     return {
@@ -29,10 +33,19 @@ export async function loadReports({ database, outbox, lists, session }: ReportSo
   const initialState = await readState();
   const store = createStore(() => initialState);
 
-  async function reportNumber({ number, category, note }: Omit<OwnReport, "createdAt">): Promise<void> {
-    const report = { number, category, note, createdAt: Date.now() };
+  /** The outbox sends a guest's reports as the next user to sign in, so they become that user's. */
+  async function assignGuestReports(userId: string): Promise<void> {
+    await database.update(ownReports).set({ userId }).where(isNull(ownReports.userId));
+  }
+
+  session.store.subscribe(({ user }, previous) => {
+    if (user && user.id !== previous.user?.id) runInBackground(assignGuestReports(user.id));
+  });
+
+  async function reportNumber({ number, category, note }: NewReport): Promise<void> {
+    const report = { number, category, note, userId: getUserId(), createdAt: Date.now() };
     await outbox.removeGuestRows(number);
-    await outbox.addRow(number, { kind: "report", category, note });
+    await outbox.addRow(number, { kind: "report", category, note }, report.userId);
     await database
       .insert(ownReports)
       .values(report)
@@ -43,12 +56,11 @@ export async function loadReports({ database, outbox, lists, session }: ReportSo
   }
 
   async function withdrawReport(number: string): Promise<void> {
-    // A guest's report has never been sent. Any other may be on the server, also after a sign-out.
-    const isGuestReport = outbox.store
-      .getState()
-      .rows.some((row) => row.number === number && row.userId === null && row.request.kind === "report");
+    const [report] = await database.select().from(ownReports).where(eq(ownReports.number, number));
+    // A guest's report has never been sent. After a sign-out, the withdrawal waits for the report's author.
+    const userId = getUserId() ?? report?.userId;
     await outbox.removeGuestRows(number);
-    if (session.store.getState().user || !isGuestReport) await outbox.addRow(number, { kind: "withdrawal" });
+    if (userId) await outbox.addRow(number, { kind: "withdrawal" }, userId);
     await database.delete(ownReports).where(eq(ownReports.number, number));
     store.setState(await readState());
     runInBackground(outbox.flushRows());
@@ -58,11 +70,18 @@ export async function loadReports({ database, outbox, lists, session }: ReportSo
   async function markNotSpam(number: string): Promise<void> {
     await lists.addNumbers("allowedNumbers", [number]);
     if (store.getState().categoriesByNumber.has(number)) await withdrawReport(number);
-    await outbox.addRow(number, { kind: "dispute" });
+    await outbox.addRow(number, { kind: "dispute" }, getUserId());
     runInBackground(outbox.flushRows());
   }
 
-  return { store, reportNumber, withdrawReport, markNotSpam };
+  /** Removes the reports and outbox rows of a deleted account. The server keeps its copies, anonymised. */
+  async function removeUserReports(userId: string): Promise<void> {
+    await outbox.removeUserRows(userId);
+    await database.delete(ownReports).where(eq(ownReports.userId, userId));
+    store.setState(await readState());
+  }
+
+  return { store, reportNumber, withdrawReport, markNotSpam, removeUserReports };
 }
 
 export type Reports = Awaited<ReturnType<typeof loadReports>>;

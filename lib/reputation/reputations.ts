@@ -1,4 +1,5 @@
 import { queryOptions, type QueryClient } from "@tanstack/react-query";
+import pTimeout from "p-timeout";
 
 import { readData, type ApiClient } from "@/lib/api/client";
 import type { EventData, Reputation } from "@/lib/api/types";
@@ -45,10 +46,8 @@ export function createReputations({ api, queryClient, offlineList, callLog }: Re
 
     /** Resolves when the lookup has ended, or after `LOOKUP_TIMEOUT_MS`. A late answer still reaches the cache. */
     waitForLookup(number: string): Promise<void> {
-      return new Promise((resolve) => {
-        setTimeout(resolve, LOOKUP_TIMEOUT_MS);
-        void queryClient.prefetchQuery({ ...getQueryOptions(number), retry: false }).then(resolve);
-      });
+      const lookup = queryClient.prefetchQuery({ ...getQueryOptions(number), retry: false });
+      return pTimeout(lookup, LOOKUP_TIMEOUT_MS, () => undefined);
     },
 
     applyUpdate(update: EventData<"reputation.updated">): void {

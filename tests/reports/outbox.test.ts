@@ -147,3 +147,16 @@ test("removes a user's rows when their account is deleted", async () => {
 
   await waitFor(() => expect(countRows(runtime)).toBe(0));
 });
+
+test("does not withdraw a signed-out user's report as the next user", async () => {
+  const { runtime, api } = await startTestPhone({ user: true });
+  await runtime.reports.reportNumber(REPORT);
+  await runtime.outbox.flushRows();
+  await runtime.session.signOut();
+  await runtime.reports.withdrawReport(NUMBER);
+
+  await runtime.session.saveCredentials(api.createCredentials());
+  await runtime.outbox.flushRows();
+
+  expect(listRequests(api, "DELETE /reports")).toEqual([]);
+});

@@ -56,6 +56,7 @@ CREATE TABLE `recordings` (
 CREATE INDEX `recordings_created_at` ON `recordings` (`created_at`);--> statement-breakpoint
 CREATE TABLE `own_reports` (
 	`number` text PRIMARY KEY NOT NULL,
+	`user_id` text,
 	`category` text NOT NULL,
 	`note` text NOT NULL,
 	`created_at` integer NOT NULL
