@@ -1,44 +1,15 @@
 import { View } from "react-native";
 
 import { CallPill } from "@/components/calls/call-pill";
-import { useCallStyle } from "@/components/calls/call-style";
-import { CallText } from "@/components/calls/call-text";
-import type { Caller, SpamLabel } from "@/lib/callers/caller";
-import { describeSpam, getCallerKind } from "@/lib/callers/labels";
+import type { Caller } from "@/lib/callers/caller";
+import { getCallerKind } from "@/lib/callers/labels";
 import type { Call, KnownReputation } from "@/lib/calls/call";
 import { SPAM_CATEGORY_DETAILS } from "@/lib/reputation/categories";
 import { formatCount, joinDetails } from "@/lib/text/format";
 
-import { getWarningColors } from "./warning-colors";
+import { SpamCard, SpamCardNotice } from "./spam-card";
 
-function SpamScoreCard({ spam, isCompact }: { spam: SpamLabel; isCompact: boolean }) {
-  const { glass } = useCallStyle();
-  if (spam.isOwnReport) return <CallPill icon="flag" label={describeSpam(spam)} />;
-  return (
-    <View
-      className={
-        isCompact
-          ? "gap-1 self-stretch rounded-2xl border px-4 py-2"
-          : "mx-3 gap-2.5 self-stretch rounded-2xl border p-4"
-      }
-      style={glass}
-    >
-      <View className="flex-row items-center justify-between">
-        <CallText className="font-medium">Spam score</CallText>
-        <CallText variant="title">{spam.score}</CallText>
-      </View>
-      <View className="h-1.5 rounded-full bg-white/20">
-        <View
-          className="h-1.5 rounded-full"
-          style={{ width: `${spam.score}%`, backgroundColor: getWarningColors(spam).meter }}
-        />
-      </View>
-      <CallText variant="detail" numberOfLines={1}>
-        {describeSpam(spam)}
-      </CallText>
-    </View>
-  );
-}
+const FAILED_VERIFICATION_TEXT = "Your carrier says this caller ID may be fake";
 
 interface CallerFactsProps {
   call: Call;
@@ -50,14 +21,22 @@ interface CallerFactsProps {
 /** What helps the user decide whether to answer: the score, the listing and the carrier's check. */
 export function CallerFacts({ call, caller, reputation, isCompact }: CallerFactsProps) {
   const { spam, business, isTrusted } = caller;
-  const lowScoreCategory = !spam && !isTrusted && reputation?.topCategory;
+  const hasFailedVerification = call.carrierVerification === "failed";
+  if (spam) {
+    return (
+      <SpamCard spam={spam} isCompact={isCompact}>
+        {business && (
+          <SpamCardNotice icon="storefront" text={`May be spoofed. Listed for ${business.name}`} />
+        )}
+        {hasFailedVerification && <SpamCardNotice icon="warning" text={FAILED_VERIFICATION_TEXT} />}
+      </SpamCard>
+    );
+  }
+
+  const lowScoreCategory = !isTrusted && reputation?.topCategory;
   return (
     <View className="items-center gap-2 self-stretch">
-      {spam && <SpamScoreCard spam={spam} isCompact={isCompact} />}
-      {spam && business && (
-        <CallPill icon="storefront" label={`Listed for ${business.name}. It may be spoofed.`} />
-      )}
-      {!spam && business && (
+      {business && (
         <CallPill
           icon={business.verified ? "verified" : "storefront"}
           label={joinDetails(business.verified ? "Verified business" : "Business", getCallerKind(caller))}
@@ -73,10 +52,8 @@ export function CallerFacts({ call, caller, reputation, isCompact }: CallerFacts
           )}
         />
       )}
-      {call.carrierVerification === "failed" && (
-        <CallPill icon="warning" label="Your carrier says this caller ID may be fake" />
-      )}
-      {call.carrierVerification === "passed" && !spam && (
+      {hasFailedVerification && <CallPill icon="warning" label={FAILED_VERIFICATION_TEXT} />}
+      {call.carrierVerification === "passed" && (
         <CallPill icon="check-circle" label="Number verified by your carrier" />
       )}
     </View>

@@ -35,6 +35,11 @@ export function InCallScreen({ call, caller, heldCall }: InCallScreenProps) {
   const runAction = useAction();
   const isShort = useIsShortScreen();
   const [panel, setPanel] = useState<"tones" | "messages" | null>(null);
+  const [handledRequestAt, setHandledRequestAt] = useState<number | null>(null);
+  if (call.dialpadRequestedAt !== handledRequestAt) {
+    setHandledRequestAt(call.dialpadRequestedAt);
+    setPanel("tones");
+  }
   useBackHandler(panel !== null, () => setPanel(null));
 
   const showsTonePad = panel === "tones";

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useWindowDimensions } from "react-native";
+import type { ReactNode } from "react";
 
 import { useFormatDistance } from "@/app/maps/use-format-distance";
 import { Icon } from "@/components/ui/icon";
@@ -7,34 +7,35 @@ import { IconButton } from "@/components/ui/icon-button";
 import { ListRow } from "@/components/ui/list-row";
 import { useDialer } from "@/hooks/use-dialer";
 import { describeBusiness, type Business } from "@/lib/directory/businesses";
-import { joinDetails } from "@/lib/text/format";
 
 import { CategoryAvatar } from "./category-avatar";
 
-/** Below this width, measured in unscaled text, the distance leaves too little room for the name beside it. */
-const MIN_DISTANCE_COLUMN_WIDTH = 360;
+interface BusinessRowProps {
+  business: Business;
+  title?: ReactNode;
+  subtitle?: string;
+  maxFontSizeMultiplier?: number;
+}
 
 export function BusinessRow({
   business,
+  title = business.name,
   subtitle = describeBusiness(business),
-}: {
-  business: Business;
-  subtitle?: string;
-}) {
+  maxFontSizeMultiplier,
+}: BusinessRowProps) {
   const navigation = useNavigation();
   const placeCall = useDialer();
   const formatDistance = useFormatDistance();
   const { id, name, number, category, verified, distanceM } = business;
   const distance = distanceM === undefined ? undefined : formatDistance(distanceM);
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_DISTANCE_COLUMN_WIDTH;
   return (
     <ListRow
       leading={<CategoryAvatar category={category} />}
-      title={name}
+      title={title}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       titleSuffix={verified && <Icon name="verified" size={16} color="primary" />}
-      subtitle={joinDetails(isNarrow && distance, subtitle)}
-      meta={isNarrow ? undefined : distance}
+      subtitle={subtitle}
+      meta={distance}
       accessibilityLabel={[name, verified && "verified", subtitle, distance].filter(Boolean).join(", ")}
       onPress={() => navigation.navigate("Business", { businessId: id })}
       action={

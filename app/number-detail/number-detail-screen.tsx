@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { RefreshControl, View } from "react-native";
 
 import { NumberBusinessCard } from "@/app/directory/number-business-card";
@@ -29,8 +30,16 @@ export function NumberDetailScreen({ route }: RouteProps<"NumberDetail">) {
     { dialString, presentation: "allowed" },
     lastEntry && getStoredReputation(lastEntry),
   );
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  async function refreshLookup(): Promise<void> {
+    setIsRefreshing(true);
+    await lookup.refetch();
+    setIsRefreshing(false);
+  }
+
   const refreshControl = lookup.isEnabled ? (
-    <RefreshControl refreshing={false} onRefresh={() => lookup.refetch()} />
+    <RefreshControl refreshing={isRefreshing} onRefresh={refreshLookup} />
   ) : undefined;
 
   return (
@@ -52,10 +61,12 @@ export function NumberDetailScreen({ route }: RouteProps<"NumberDetail">) {
         {number && !caller.contactMatch && (
           <ReputationCard caller={caller} number={number} lookup={lookup} reputation={reputation} />
         )}
-        <NumberBusinessCard caller={caller} />
+        {caller.business && <NumberBusinessCard caller={caller} />}
         <CallHistorySection entries={entries} />
         <NumberRecordingsSection caller={caller} />
         <MessageHistorySection caller={caller} />
+        {/* Without a listing, the card only offers to add one. */}
+        {!caller.business && <NumberBusinessCard caller={caller} />}
       </ScreenScrollView>
     </Screen>
   );

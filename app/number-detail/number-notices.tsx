@@ -62,8 +62,8 @@ export function NumberNotices({
           icon="schedule-send"
           tone="primary"
           className="mt-3"
-          message="Your report is only on this phone."
-          action={{ label: "Sign in to share", onPress: () => navigation.navigate("SignIn") }}
+          message="Your report isn’t shared yet."
+          action={{ label: "Sign in", onPress: () => navigation.navigate("SignIn") }}
         />
       )}
     </>

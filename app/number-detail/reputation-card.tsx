@@ -7,45 +7,35 @@ import { Card, CardSection } from "@/components/ui/card";
 import { CardRow } from "@/components/ui/card-row";
 import { Skeleton, SkeletonBlock } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
-import { FILL_CLASSES } from "@/components/ui/tone-classes";
 import type { Tone } from "@/constants/tokens";
 import { useAction } from "@/hooks/use-action";
+import { useIsNarrowScreen } from "@/hooks/use-is-narrow-screen";
 import { useUser } from "@/hooks/use-user";
 import type { Reputation } from "@/lib/api/types";
 import type { Caller } from "@/lib/callers/caller";
 import type { KnownReputation } from "@/lib/calls/call";
 import { getDisputeConfirmation } from "@/lib/reports/confirmations";
-import { SPAM_CATEGORIES, SPAM_CATEGORY_DETAILS } from "@/lib/reputation/categories";
+import { SPAM_CATEGORY_DETAILS } from "@/lib/reputation/categories";
 import { useRuntime } from "@/lib/runtime/context";
-import { cn } from "@/lib/styles/cn";
 import { formatCount, joinDetails } from "@/lib/text/format";
 
-function CategoryBars({
-  reputation: { categoryCounts, reportCount },
-  tone,
-}: {
-  reputation: Reputation;
-  tone: Tone;
-}) {
-  const categories = SPAM_CATEGORIES.filter((category) => categoryCounts[category] > 0).sort(
-    (first, second) => categoryCounts[second] - categoryCounts[first],
+import { CategoryBars } from "./category-bars";
+
+function NotSpamButton({ number, className }: { number: string; className: string }) {
+  const { reports } = useRuntime();
+  const user = useUser();
+  const runAction = useAction();
+  return (
+    <Button
+      label="Not spam?"
+      variant="plain"
+      isCompact
+      className={className}
+      onPress={() =>
+        runAction(reports.markNotSpam(number), { message: getDisputeConfirmation(user !== null) })
+      }
+    />
   );
-  return categories.map((category) => (
-    <View key={category} className="flex-row items-center gap-3">
-      <Text variant="detail" className="w-14" numberOfLines={1} maxFontSizeMultiplier={1.2}>
-        {SPAM_CATEGORY_DETAILS[category].label}
-      </Text>
-      <View className="h-1.5 flex-1 rounded-full bg-muted-tint">
-        <View
-          className={cn("h-1.5 rounded-full", FILL_CLASSES[tone])}
-          style={{ width: `${(100 * categoryCounts[category]) / reportCount}%` }}
-        />
-      </View>
-      <Text variant="detail" color="muted" className="min-w-6 text-right">
-        {categoryCounts[category]}
-      </Text>
-    </View>
-  ));
 }
 
 function CardSkeleton() {
@@ -88,9 +78,7 @@ interface ReputationCardProps {
 
 export function ReputationCard({ caller, number, lookup, reputation }: ReputationCardProps) {
   const { spam } = caller;
-  const { reports } = useRuntime();
-  const user = useUser();
-  const runAction = useAction();
+  const isNarrow = useIsNarrowScreen();
   const retryButton = (
     <Button
       label="Try again"
@@ -122,9 +110,9 @@ export function ReputationCard({ caller, number, lookup, reputation }: Reputatio
 
   return (
     <Card className="mt-3 gap-2 p-4">
-      <View className="flex-row flex-wrap items-center gap-x-4 pb-1">
+      <View className="flex-row items-center gap-4 pb-1">
         <ScoreRing score={score} tone={tone} />
-        <View className="min-w-32 flex-1">
+        <View className="flex-1">
           <Text variant="label" color={tone === "muted" ? "foreground" : tone} className="font-bold">
             {title}
           </Text>
@@ -132,17 +120,10 @@ export function ReputationCard({ caller, number, lookup, reputation }: Reputatio
             {describeReports(caller, reportCount)}
           </Text>
         </View>
-        {spam && (
-          <Button
-            label="Not spam?"
-            variant="plain"
-            isCompact
-            className="-mr-3 ml-auto px-2"
-            onPress={() => runAction(reports.markNotSpam(number), { message: getDisputeConfirmation(user !== null) })}
-          />
-        )}
+        {spam && !isNarrow && <NotSpamButton number={number} className="-mr-3 px-2" />}
       </View>
       {lookup.data && <CategoryBars reputation={lookup.data} tone={tone} />}
+      {spam && isNarrow && <NotSpamButton number={number} className="-mb-2" />}
       {lookup.isError && (
         <View className="flex-row items-center">
           <Text variant="detail" color="muted" className="flex-1">

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { Pressable, View, type PressableProps } from "react-native";
 
+import { useIsNarrowScreen } from "@/hooks/use-is-narrow-screen";
 import { cn } from "@/lib/styles/cn";
 
 import { Text } from "./text";
@@ -16,12 +17,12 @@ interface ListRowProps extends Pick<
   /** Precedes the subtitle: a small icon. */
   subtitlePrefix?: ReactNode;
   subtitle?: ReactNode;
-  /** A time or a distance. */
+  /** A time or a distance. On a narrow screen it ends the subtitle. */
   meta?: string;
   /** A control beside the pressable part of the row, usually an `IconButton`. */
   action?: ReactNode;
   accessibilityLabel?: string;
-  /** Caps the title and the subtitle, on a screen that does not scroll. */
+  /** Caps the title and the subtitle, and keeps each to one line, on a screen that does not scroll. */
   maxFontSizeMultiplier?: number;
   className?: string;
 }
@@ -40,6 +41,9 @@ export function ListRow({
   className,
   ...handlers
 }: ListRowProps) {
+  const isNarrow = useIsNarrowScreen();
+  const lineCount = isNarrow && maxFontSizeMultiplier === undefined ? 2 : 1;
+  const isMetaInSubtitle = isNarrow && Boolean(subtitle && meta);
   return (
     <View className={cn("flex-row items-center bg-background", action ? "pr-2" : "pr-5", className)}>
       <Pressable
@@ -54,7 +58,7 @@ export function ListRow({
           <View className="flex-row flex-wrap items-center gap-x-1.5">
             <Text
               variant="label"
-              numberOfLines={1}
+              numberOfLines={lineCount}
               maxFontSizeMultiplier={maxFontSizeMultiplier}
               className="shrink"
             >
@@ -68,16 +72,17 @@ export function ListRow({
               <Text
                 variant="detail"
                 color="muted"
-                numberOfLines={1}
+                numberOfLines={lineCount}
                 maxFontSizeMultiplier={maxFontSizeMultiplier}
                 className="shrink"
               >
                 {subtitle}
+                {isMetaInSubtitle && ` · ${meta}`}
               </Text>
             </View>
           ) : null}
         </View>
-        {meta ? (
+        {meta && !isMetaInSubtitle ? (
           <Text variant="caption" color="muted" maxFontSizeMultiplier={1.4}>
             {meta}
           </Text>

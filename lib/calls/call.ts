@@ -59,6 +59,8 @@ export interface Call extends CallParty {
   parentId: string | null;
   /** Digits after a wait (`;`) that the user has yet to confirm. */
   postDialDigits: string | null;
+  /** The last time that the system asked to show the in-call keypad. */
+  dialpadRequestedAt: number | null;
   /** Set by a transport that screens natively, and by the call manager otherwise. */
   screening: CallScreening | null;
 }
@@ -83,6 +85,7 @@ export function createCall(
     isConference: false,
     parentId: null,
     postDialDigits: null,
+    dialpadRequestedAt: null,
     screening: null,
     ...fields,
   };

@@ -21,6 +21,8 @@ const POSITION_DECIMAL_COUNT = 4;
 
 export interface BusinessSearch {
   query: string;
+  /** With `t9`, digits also match the names that they spell on a keypad. */
+  mode?: "text" | "t9";
   categories?: string[];
   position?: Position;
   sort?: "relevance" | "distance";
@@ -47,10 +49,11 @@ export function getBusinessQueryOptions(api: ApiClient, id: string) {
 
 export function getSearchQueryOptions(
   api: ApiClient,
-  { query, categories, position, sort, limit }: BusinessSearch,
+  { query, mode, categories, position, sort, limit }: BusinessSearch,
 ) {
   const parameters = {
     q: query.trim(),
+    mode,
     category: categories?.join(),
     lat: position?.lat.toFixed(POSITION_DECIMAL_COUNT),
     lon: position?.lon.toFixed(POSITION_DECIMAL_COUNT),

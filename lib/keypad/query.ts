@@ -1,7 +1,13 @@
 import { AsYouType, type CountryCode } from "libphonenumber-js";
 
-/** The digits to search for, or null if `input` is empty or a code. `nationalDigits` has no country or trunk prefix. */
-export function parseKeypadQuery(input: string, homeRegion: CountryCode) {
+export interface KeypadQuery {
+  digits: string;
+  /** `digits` without a country or trunk prefix. */
+  nationalDigits: string;
+}
+
+/** The digits to search for, or null if `input` is empty or a code. */
+export function parseKeypadQuery(input: string, homeRegion: CountryCode): KeypadQuery | null {
   if (!/^\+?\d+$/.test(input)) return null;
   const formatter = new AsYouType(homeRegion);
   formatter.input(input);

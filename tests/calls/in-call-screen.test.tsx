@@ -48,6 +48,23 @@ test("sends a tone for each key", async () => {
   expect(telephony.history.sentTones).toEqual(["4", "#"]);
 });
 
+test("opens the keypad when the system requests it", async () => {
+  const { telephony, callId } = await answerCallFrom(MAYA);
+
+  await act(async () => telephony.simulateCallUpdate(callId, { dialpadRequestedAt: Date.now() }));
+
+  expect(screen.getByRole("button", { name: "Hide keypad" })).toBeVisible();
+});
+
+test("hides the requested keypad on Hide keypad", async () => {
+  const { telephony, callId } = await answerCallFrom(MAYA);
+  await act(async () => telephony.simulateCallUpdate(callId, { dialpadRequestedAt: Date.now() }));
+
+  await pressButton("Hide keypad");
+
+  expect(screen.getByRole("switch", { name: "Mute" })).toBeVisible();
+});
+
 test("shows the audio route that the system reports", async () => {
   const { telephony, callId } = await answerCallFrom(MAYA);
   await pressControl("switch", "Speaker");
@@ -104,6 +121,32 @@ test("keeps the first call controllable after a swap and the end of the second",
   await pressButton("End call");
 
   expect(getCallStates(app)).toEqual({});
+});
+
+test("keeps the first call controllable after a second is added, swapped and ended", async () => {
+  const app = await answerCallFrom(MAYA);
+  await pressButton("More");
+  await pressButton("Add call");
+  await dialLink(app, JONAH);
+  await act(async () => app.telephony.simulateRemoteAnswer());
+  await pressButton("Swap");
+  await pressButton("Swap");
+  await pressButton("End call");
+
+  await pressButton("Resume call");
+
+  expect(getCallStates(app)).toEqual({ [MAYA]: "active" });
+});
+
+test("offers Resume while both calls are on hold", async () => {
+  const app = await answerCallFrom(MAYA);
+  await app.ringFrom(JONAH);
+  await pressButton("Answer");
+
+  await pressButton("More");
+  await pressButton("Hold");
+
+  expect(screen.getByRole("button", { name: "Resume call" })).toBeVisible();
 });
 
 test("stays on the call screen if the user does not unlock for Add call", async () => {
@@ -201,4 +244,23 @@ test("does not ask about spam after a call from a contact", async () => {
 
   expect(screen.getByText(/^Call ended/)).toBeVisible();
   expect(screen.queryByText("Was this spam?")).toBeNull();
+});
+
+test("does not ask about spam after a call from an allowed number", async () => {
+  const { runtime } = await answerCallFrom("+12025550143");
+  await act(() => runtime.lists.addNumbers("allowedNumbers", ["+12025550143"]));
+
+  await pressButton("End call");
+
+  expect(screen.getByText(/^Call ended/)).toBeVisible();
+  expect(screen.queryByText("Was this spam?")).toBeNull();
+});
+
+test("tells a guest that their one-tap report stays on the phone", async () => {
+  await answerCallFrom("+12025550143");
+  await pressButton("End call");
+
+  await pressButton("Yes, report");
+
+  expect(await screen.findByText(/^Reported on this phone/)).toBeVisible();
 });

@@ -65,12 +65,14 @@ test("waits for the lookup when a category is set to block", async () => {
 test("lets the call ring when the lookup does not answer in time", async () => {
   const phone = await startTestPhone();
   await phone.runtime.screeningSettings.save(BLOCK_SCAMS);
-  phone.api.setHandler(
-    "GET /reputation/{number}",
-    () => new Promise((resolve) => setTimeout(resolve, 2_000)),
-  );
+  let answerLookup;
+  const answer = new Promise((resolve) => (answerLookup = resolve));
+  phone.api.setHandler("GET /reputation/{number}", () => answer);
 
-  expect(await screenCallFrom(phone, NUMBER)).toEqual({ action: "allow", reason: "noRule" });
+  const decision = await screenCallFrom(phone, NUMBER);
+  answerLookup(phone.api.getReputation(NUMBER));
+
+  expect(decision).toEqual({ action: "allow", reason: "noRule" });
 });
 
 test("suspends blocking after an emergency call", async () => {
@@ -80,6 +82,14 @@ test("suspends blocking after an emergency call", async () => {
   phone.telephony.simulateRemoteHangUp();
 
   expect(await screenCallFrom(phone, "")).toEqual({ action: "allow", reason: "emergencyCallback" });
+});
+
+test("lets a high-score caller ring, with a warning, 10 minutes after an emergency call", async () => {
+  const phone = await startTestPhone({ prepare: ({ api }) => api.addReports(NUMBER, "scam", 5) });
+  await phone.runtime.offlineList.refreshList();
+  await phone.runtime.screeningSettings.save({ ...BLOCK_SCAMS, lastEmergencyCallAt: Date.now() - 600_000 });
+
+  expect(await screenCallFrom(phone, NUMBER)).toEqual({ action: "warn", reason: "emergencyCallback" });
 });
 
 test.each([

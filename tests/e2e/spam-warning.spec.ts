@@ -39,7 +39,7 @@ async function fetchScore(request, number) {
   return (await response.json()).score;
 }
 
-test("three users report a number, and its next call shows the scam warning on another phone", async ({
+test("acceptance check 2: three users report a number, and its next call shows the scam warning on another phone", async ({
   openPhone,
   request,
 }) => {
@@ -58,7 +58,10 @@ test("three users report a number, and its next call shows the scam warning on a
   await expect(recipient.getByText("3 reports, most of them for scams")).toBeVisible();
 });
 
-test("a saved contact with a score over 90 shows no warning", async ({ openPhone, request }) => {
+test("acceptance check 3: a saved contact with a score over 90 shows no warning", async ({
+  openPhone,
+  request,
+}) => {
   const number = createTestNumber();
   await reportThroughApi(request, number, 5);
   expect(await fetchScore(request, number)).toBe(92);

@@ -107,6 +107,38 @@ test("asks before dialing a flagged number", async () => {
   expect(telephony.history.placedNumbers).toEqual(["2025550173"]);
 });
 
+test("places one call on a double tap", async () => {
+  const { telephony } = await renderApp();
+  await typeDigits("4155550142");
+  const callButton = screen.getByRole("button", { name: "Call" });
+
+  await act(async () => {
+    fireEvent.press(callButton);
+    fireEvent.press(callButton);
+  });
+
+  expect(telephony.history.placedNumbers).toEqual(["4155550142"]);
+});
+
+test("places the call when the call log cannot be read", async () => {
+  const { runtime, telephony } = await renderApp();
+  jest.spyOn(runtime.callLog, "readHistory").mockRejectedValue(new Error("disk I/O error"));
+  await typeDigits("4155550142");
+
+  await pressButton("Call");
+
+  expect(telephony.history.placedNumbers).toEqual(["4155550142"]);
+});
+
+test("lists more matching contacts than fit above the dial pad", async () => {
+  const names = ["Maya A", "Maya B", "Maya C", "Maya D", "Maya E"];
+  await renderApp({ contacts: names.map((name, index) => createSampleContact(name, `415555010${index}`)) });
+
+  await typeDigits("629");
+
+  expect(await screen.findByText("Maya E")).toBeVisible();
+});
+
 test("fills the keypad from the link that opens the main root of a running app", async () => {
   const { runtime, device } = await startTestPhone();
   device.subscribeToLinks = (listener) => {

@@ -47,6 +47,15 @@ test("labels the number at once after a guest's report", async () => {
   expect(await screen.findByText("Likely survey")).toBeVisible();
 });
 
+test("says that the label comes from the user's own report", async () => {
+  await renderDetail();
+  await pressButton("Report");
+
+  await sendReport("Survey");
+
+  expect(await screen.findByText("You reported it")).toBeVisible();
+});
+
 test("asks for a category before it sends a report", async () => {
   await renderDetail();
   await pressButton("Report");

@@ -183,3 +183,29 @@ test("deletes several selected rows", async () => {
 
   expect(await readLogEntries(runtime)).toMatchObject([{ number: "+13125550118" }]);
 });
+
+test("keeps a row selected when its caller calls again", async () => {
+  const { runtime, entries } = await renderRecents([{ dialString: MAYA }]);
+  await longPressButton(/^Maya Álvarez, /);
+
+  await insertLogEntries(runtime, [
+    createLogEntry({ dialString: MAYA, startedAt: entries[0].startedAt + 1_000 }),
+  ]);
+
+  expect(await screen.findByRole("button", { name: /^Selected, Maya Álvarez, 2 calls/ })).toBeVisible();
+});
+
+test("explains that a hidden caller cannot be called back or reported", async () => {
+  await renderRecents([{ dialString: "" }]);
+
+  await pressButton(/^Private number, /);
+
+  expect(screen.getByText(/you can’t call back or report it/)).toBeVisible();
+});
+
+test("shows the subscriber verification reminder above an empty log", async () => {
+  await renderRecents([], { user: { subscriberExpiresAt: subDays(Date.now(), 1).toISOString() } });
+  await screen.findByText("No calls yet");
+
+  expect(screen.getByText("Your subscriber verification has expired")).toBeVisible();
+});

@@ -1,4 +1,5 @@
 import { expect, test } from "../support/browser/fixtures";
+import { LONG_NAME, saveContact } from "../support/browser/calls";
 import { captureScreen } from "../support/browser/screenshots";
 
 test("a reported number", async ({ openPhone }) => {
@@ -22,11 +23,23 @@ test("other numbers", async ({ openPhone }) => {
   await expect(phone.getByText("No spam reports")).toBeVisible();
   await captureScreen(phone, "number-business");
 
-  await phone.navigateTo("NumberDetail", { dialString: "+14155550142" });
+  await saveContact(phone, LONG_NAME, "+15105550133");
+  await phone.navigateTo("NumberDetail", { dialString: "+15105550133" });
   await captureScreen(phone, "number-contact");
+
+  await phone.pressButton("More actions");
+  await captureScreen(phone, "number-menu");
+  await phone.pressButton("Close");
 
   await phone.setNetworkType("none");
   await phone.navigateTo("NumberDetail", { dialString: "+12025550191" });
   await expect(phone.getByText("Can’t check reports")).toBeVisible();
   await captureScreen(phone, "number-offline");
+});
+
+test("a number while its lookup runs", async ({ openPhone }) => {
+  const phone = await openPhone();
+  await phone.page.route("**/reputation/*0191", () => {});
+  await phone.navigateTo("NumberDetail", { dialString: "+12025550191" });
+  await captureScreen(phone, "number-loading");
 });
