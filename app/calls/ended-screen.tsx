@@ -16,8 +16,7 @@ import { useRuntime } from "@/lib/runtime/context";
 import { CallFrame } from "./call-frame";
 import { CallHeading } from "./call-heading";
 
-const DISMISS_DELAYS_MS: Record<FollowUp, number> = {
-  none: 0,
+const DISMISS_DELAYS_MS: Record<Exclude<FollowUp, "none">, number> = {
   showStatus: 2_000,
   askIfSpam: 10_000,
   retryOnCellular: 30_000,
@@ -33,6 +32,7 @@ export function EndedScreen({ call, caller }: { call: Call; caller: Caller }) {
   const { number } = caller;
 
   useEffect(() => {
+    if (followUp === "none") return calls.dismissEndedCall();
     const timer = setTimeout(calls.dismissEndedCall, DISMISS_DELAYS_MS[followUp]);
     return () => clearTimeout(timer);
   }, [calls, followUp]);

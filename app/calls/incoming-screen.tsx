@@ -81,6 +81,7 @@ export function IncomingScreen({
     runAction(transport.silenceCall(call.id));
   }
 
+  const canReply = call.capabilities.canDeclineWithText || caller.number !== null;
   const spamNumber = caller.spam && caller.number;
   return (
     <CallFrame caller={caller} isRinging>
@@ -114,7 +115,7 @@ export function IncomingScreen({
 
       <View className={cn("items-center self-stretch", isShort ? "gap-3" : "gap-7")}>
         <View className="flex-row gap-2">
-          {call.capabilities.canDeclineWithText && (
+          {canReply && (
             <CallPill icon="chat" label="Message" onPress={() => setIsReplying(true)} />
           )}
           {spamNumber && <CallPill icon="block" label="Block" onPress={() => blockCaller(spamNumber)} />}

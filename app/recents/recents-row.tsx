@@ -1,6 +1,6 @@
 import { View } from "react-native";
 
-import { CallerMark, CallerRow } from "@/components/caller-row";
+import { CallerRow } from "@/components/caller-row";
 import { SwipeableRow } from "@/components/swipe-to-delete";
 import { Icon } from "@/components/ui/icon";
 import { IconButton } from "@/components/ui/icon-button";
@@ -82,9 +82,18 @@ export function RecentsRow({
   function renderAction() {
     if (caller.isHidden || isSelecting) return <View className="w-12" />;
     const callButton = (
-      <IconButton icon="call" label={`Call ${caller.title}`} color="primary" onPress={() => onCall(group, caller)} />
+      <IconButton
+        icon="call"
+        label={`Call ${caller.title}`}
+        color="primary"
+        onPress={() => onCall(group, caller)}
+      />
     );
-    return getStoppingRule(entry) ? <StoppedCallAction caller={caller} callButton={callButton} /> : callButton;
+    return getStoppingRule(entry) ? (
+      <StoppedCallAction caller={caller} callButton={callButton} />
+    ) : (
+      callButton
+    );
   }
 
   return (
@@ -93,12 +102,7 @@ export function RecentsRow({
         caller={caller}
         {...(isSelected && { leading: <Icon name="check-circle" size={44} color="primary" /> })}
         action={renderAction()}
-        titleSuffix={
-          <>
-            {entryIds.length > 1 && <Text color="muted">({entryIds.length})</Text>}
-            <CallerMark caller={caller} />
-          </>
-        }
+        titleSuffix={entryIds.length > 1 && <Text color="muted">({entryIds.length})</Text>}
         subtitlePrefix={
           <Icon
             name={entry.transport === "video" ? "videocam" : outcome.icon}

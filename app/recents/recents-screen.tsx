@@ -75,13 +75,19 @@ export function RecentsScreen() {
   }
 
   function renderContent() {
-    if (recents.isPending) return <ListSkeleton />;
+    // While a filter loads, the data is the previous filter's, whose being empty says nothing about this one.
+    const isFilterLoading = recents.isPlaceholderData && items.length === 0 && !searchText;
+    if (recents.isPending || isFilterLoading) return <ListSkeleton />;
     if (recents.isLoadingError) return <ErrorState error={recents.error} onRetry={recents.refetch} />;
     if (items.length === 0)
       return (
         <>
-        {showsWholeLog && <VerificationReminder />}
-        <RecentsEmptyState filter={filter} searchText={searchText} onShowAll={() => showCalls("all", null)} />
+          {showsWholeLog && <VerificationReminder />}
+          <RecentsEmptyState
+            filter={filter}
+            searchText={searchText}
+            onShowAll={() => showCalls("all", null)}
+          />
         </>
       );
     const summary = (

@@ -12,8 +12,10 @@ interface ListRowProps extends Pick<
 > {
   leading: ReactNode;
   title: ReactNode;
-  /** Follows the title: a badge, a count or a verified mark. */
+  /** Stays beside the title, also a truncated one: a count or a small icon. */
   titleSuffix?: ReactNode;
+  /** Follows the title, and moves to the next line rather than truncate it. */
+  badge?: ReactNode;
   /** Precedes the subtitle: a small icon. */
   subtitlePrefix?: ReactNode;
   subtitle?: ReactNode;
@@ -32,6 +34,7 @@ export function ListRow({
   leading,
   title,
   titleSuffix,
+  badge,
   subtitlePrefix,
   subtitle,
   meta,
@@ -56,15 +59,18 @@ export function ListRow({
         {leading}
         <View className="flex-1 gap-0.5">
           <View className="flex-row flex-wrap items-center gap-x-1.5">
-            <Text
-              variant="label"
-              numberOfLines={lineCount}
-              maxFontSizeMultiplier={maxFontSizeMultiplier}
-              className="shrink"
-            >
-              {title}
-            </Text>
-            {titleSuffix}
+            <View className="max-w-full flex-row items-center gap-1.5">
+              <Text
+                variant="label"
+                numberOfLines={lineCount}
+                maxFontSizeMultiplier={maxFontSizeMultiplier}
+                className="shrink"
+              >
+                {title}
+              </Text>
+              {titleSuffix}
+            </View>
+            {badge}
           </View>
           {subtitle ? (
             <View className="flex-row items-center gap-1">

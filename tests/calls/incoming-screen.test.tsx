@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { createSampleContact } from "@/dev/sample-data/contacts";
+import { createCall } from "@/lib/calls/call";
 
 import { readLogEntries } from "../support/call-log";
 import { listRequests, pressButton } from "../support/interactions";
@@ -165,6 +166,15 @@ test.each([0, 5])(
     expect(await screen.findByText("Your carrier says this caller ID may be fake")).toBeVisible();
   },
 );
+
+test("offers a message for a call whose transport cannot send it", async () => {
+  const { runtime, telephony } = await renderApp();
+  const call = createCall({ id: "call-1", transport: "sip", direction: "in", dialString: NUMBER });
+
+  await act(() => runtime.calls.registerTransport("sip", { ...telephony, getCalls: async () => [call] }));
+
+  expect(await screen.findByRole("button", { name: "Message" })).toBeVisible();
+});
 
 test("blocks a flagged caller from the incoming screen", async () => {
   const { runtime, ringFrom } = await renderApp({ prepare: addScamReports });

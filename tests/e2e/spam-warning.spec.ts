@@ -111,6 +111,8 @@ test("a guest's report reaches the server after sign-in", async ({ openPhone, re
 test("a swiped-away call stays deleted after a restart", async ({ openPhone }) => {
   const phone = await openPhone();
   await phone.openTab("Recents");
+  // This card moves the rows down when it appears.
+  await expect(phone.getByText(/spam calls stopped/)).toBeVisible();
   await phone.getByText("Private number").hover();
   const { y } = await phone.getByText("Private number").boundingBox();
 

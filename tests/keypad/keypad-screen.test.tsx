@@ -153,6 +153,7 @@ test("fills the keypad from the link that opens the main root of a running app",
 
 test.each([
   { savedNumber: "(202) 555-0143 ext. 12", expected: "2025550143,12" },
+  { savedNumber: "*123*1#", expected: "*123*1#" },
   { savedNumber: "1-202-555-01GD", expected: "12025550143" },
 ])("dials the saved number $savedNumber as $expected", async ({ savedNumber, expected }) => {
   const { telephony } = await renderApp({ contacts: [createSampleContact("Maya", savedNumber)] });

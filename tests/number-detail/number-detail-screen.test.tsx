@@ -24,6 +24,19 @@ test("shows the label and the report count", async () => {
   expect(screen.getByText("4 reports in 90 days")).toBeVisible();
 });
 
+test("polls every 30 seconds while the socket is down", async () => {
+  // Animated would later pass a fake immediate to the real clearImmediate, which stalls Node's immediate queue.
+  jest.useFakeTimers({ advanceTimers: true, doNotFake: ["setImmediate", "clearImmediate"] });
+  const { api, runtime } = await renderDetail();
+  await screen.findByText("No spam reports");
+  await act(async () => runtime.events.disconnect());
+  api.addReports(NUMBER, "scam", 3);
+
+  await act(() => jest.advanceTimersByTimeAsync(30_000));
+
+  expect(screen.getByText("Likely scam")).toBeVisible();
+});
+
 test("sends a report with its category and note", async () => {
   const { api } = await renderDetail({ user: true });
   await pressButton("Report");
@@ -143,16 +156,4 @@ test("does not show another user's unsent report as waiting", async () => {
   await act(() => runtime.session.saveCredentials(api.createCredentials()));
 
   expect(screen.queryByText(/Your report will be sent/)).toBeNull();
-});
-
-test("polls every 30 seconds while the socket is down", async () => {
-  jest.useFakeTimers({ advanceTimers: true });
-  const { api, runtime } = await renderDetail();
-  await screen.findByText("No spam reports");
-  await act(async () => runtime.events.disconnect());
-  api.addReports(NUMBER, "scam", 3);
-
-  await act(() => jest.advanceTimersByTimeAsync(30_000));
-
-  expect(screen.getByText("Likely scam")).toBeVisible();
 });
