@@ -38,7 +38,7 @@ export function CallHeading({ call, caller, showsEmblem }: CallHeadingProps) {
           size={isShort ? 64 : 112}
         />
       )}
-      <View className="items-center gap-1">
+      <View className="gap-1 self-stretch">
         <CallText
           role="heading"
           variant={isShort ? "title" : "headline"}
@@ -47,12 +47,12 @@ export function CallHeading({ call, caller, showsEmblem }: CallHeadingProps) {
         >
           {getCallTitle(call, caller)}
         </CallText>
-        <CallText variant="label" className="font-normal" hasTabularDigits>
+        <CallText variant="label" className="text-center font-normal" hasTabularDigits>
           {lineLabel && `${lineLabel} · `}
           <CallStatus call={call} />
         </CallText>
       </View>
-      {spamDetails && showsEmblem && <CallPill icon={spamDetails.icon} label={spamDetails.warning} />}
+      {spamDetails && <CallPill icon={spamDetails.icon} label={spamDetails.warning} />}
     </View>
   );
 }

@@ -18,8 +18,7 @@ import { cn } from "@/lib/styles/cn";
 import { joinDetails } from "@/lib/text/format";
 
 import { CallFrame } from "./call-frame";
-import { CallerEmblem } from "./caller-emblem";
-import { CallerFacts } from "./caller-facts";
+import { IncomingCaller } from "./incoming-caller";
 
 const HEADINGS: Record<TransportName, string> = {
   cellular: "Incoming call",
@@ -88,36 +87,11 @@ export function IncomingScreen({
       <CallText variant="detail" className={cn(!isShort && "pt-6")}>
         {joinDetails(HEADINGS[call.transport], simLabel)}
       </CallText>
-      <View
-        className={cn(
-          "flex-1 items-center self-stretch overflow-hidden",
-          isShort ? "gap-2 pt-4" : "gap-6 pt-9",
-        )}
-      >
-        <CallerEmblem caller={caller} size={isShort ? 64 : 112} isRinging />
-        <View className={cn("items-center gap-1", isShort ? "pt-1" : "pt-4")}>
-          <CallText
-            role="heading"
-            variant={isShort ? "title" : "headline"}
-            className="text-center"
-            numberOfLines={2}
-          >
-            {title}
-          </CallText>
-          {!caller.isHidden && (
-            <CallText variant="label" className="font-normal" numberOfLines={1}>
-              {joinDetails(caller.contactMatch?.phone.label, caller.formattedNumber)}
-            </CallText>
-          )}
-        </View>
-        <CallerFacts call={call} caller={caller} reputation={reputation} isCompact={isShort} />
-      </View>
+      <IncomingCaller call={call} caller={caller} title={title} reputation={reputation} />
 
       <View className={cn("items-center self-stretch", isShort ? "gap-3" : "gap-7")}>
         <View className="flex-row gap-2">
-          {canReply && (
-            <CallPill icon="chat" label="Message" onPress={() => setIsReplying(true)} />
-          )}
+          {canReply && <CallPill icon="chat" label="Message" onPress={() => setIsReplying(true)} />}
           {spamNumber && <CallPill icon="block" label="Block" onPress={() => blockCaller(spamNumber)} />}
           {!spamNumber && (
             <CallPill icon="volume-off" label={isSilenced ? "Silenced" : "Silence"} onPress={silenceRinger} />

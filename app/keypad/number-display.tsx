@@ -70,7 +70,8 @@ export function NumberDisplay({ input }: { input: string }) {
           variant="display"
           aria-live="polite"
           allowFontScaling={false}
-          numberOfLines={2}
+          // Android truncates at the head only on a single line.
+          numberOfLines={1}
           ellipsizeMode="head"
           className="text-center"
           style={{ fontSize, lineHeight: fontSize * 1.2 }}

@@ -3,6 +3,7 @@ import { useStore } from "zustand";
 import { CallerRow } from "@/components/caller-row";
 import { HighlightedText } from "@/components/ui/highlighted-text";
 import { useIdentifyCaller } from "@/hooks/use-caller";
+import { getCallerKind } from "@/lib/callers/labels";
 import { canSearchDirectory } from "@/lib/keypad/directory-search";
 import { findNameRange, findNumberRange } from "@/lib/keypad/highlight";
 import { parseKeypadQuery, type KeypadQuery } from "@/lib/keypad/query";
@@ -56,7 +57,10 @@ export function TypedMatches({ input }: { input: string }) {
       {query && matches.map((match) => renderMatch(match, query))}
       {searchesDirectory && <BusinessMatches input={input} query={query} />}
       {matches.length === 0 && typedCaller.number !== null && (
-        <CallerRow {...getRowProps(typedCaller)} subtitle="See reports, save or block" />
+        <CallerRow
+          {...getRowProps(typedCaller)}
+          subtitle={getCallerKind(typedCaller) ?? "See reports, save or block"}
+        />
       )}
     </>
   );

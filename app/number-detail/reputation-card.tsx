@@ -17,7 +17,7 @@ import type { KnownReputation } from "@/lib/calls/call";
 import { getDisputeConfirmation } from "@/lib/reports/confirmations";
 import { SPAM_CATEGORY_DETAILS } from "@/lib/reputation/categories";
 import { useRuntime } from "@/lib/runtime/context";
-import { formatCount, joinDetails } from "@/lib/text/format";
+import { formatCount } from "@/lib/text/format";
 
 import { CategoryBars } from "./category-bars";
 
@@ -64,8 +64,8 @@ function getVerdict({ spam, isTrusted }: Caller, reportCount: number): { title: 
 }
 
 function describeReports({ spam }: Caller, reportCount: number): string {
-  const sharedReports = reportCount > 0 && `${formatCount(reportCount, "report")} in 90 days`;
-  return joinDetails(spam?.isOwnReport && "You reported it", sharedReports) || "In the last 90 days";
+  if (reportCount > 0) return `${formatCount(reportCount, "report")} in 90 days`;
+  return spam?.isOwnReport ? "You reported it" : "In the last 90 days";
 }
 
 interface ReputationCardProps {

@@ -6,6 +6,8 @@ import { cn } from "@/lib/styles/cn";
 
 import { Text } from "./text";
 
+const NO_BREAK_SPACE = "\u00A0";
+
 interface ListRowProps extends Pick<
   PressableProps,
   "onPress" | "onLongPress" | "accessibilityActions" | "onAccessibilityAction"
@@ -45,7 +47,7 @@ export function ListRow({
   ...handlers
 }: ListRowProps) {
   const isNarrow = useIsNarrowScreen();
-  const lineCount = isNarrow && maxFontSizeMultiplier === undefined ? 2 : 1;
+  const canWrap = isNarrow && maxFontSizeMultiplier === undefined;
   const isMetaInSubtitle = isNarrow && Boolean(subtitle && meta);
   return (
     <View className={cn("flex-row items-center bg-background", action ? "pr-2" : "pr-5", className)}>
@@ -62,7 +64,7 @@ export function ListRow({
             <View className="max-w-full flex-row items-center gap-1.5">
               <Text
                 variant="label"
-                numberOfLines={lineCount}
+                numberOfLines={canWrap ? 2 : 1}
                 maxFontSizeMultiplier={maxFontSizeMultiplier}
                 className="shrink"
               >
@@ -78,12 +80,12 @@ export function ListRow({
               <Text
                 variant="detail"
                 color="muted"
-                numberOfLines={lineCount}
+                numberOfLines={canWrap ? 3 : 1}
                 maxFontSizeMultiplier={maxFontSizeMultiplier}
                 className="shrink"
               >
                 {subtitle}
-                {isMetaInSubtitle && ` · ${meta}`}
+                {isMetaInSubtitle && ` · ${meta?.replace(/\s/g, NO_BREAK_SPACE)}`}
               </Text>
             </View>
           ) : null}

@@ -25,8 +25,7 @@ test("shows the label and the report count", async () => {
 });
 
 test("polls every 30 seconds while the socket is down", async () => {
-  // Animated would later pass a fake immediate to the real clearImmediate, which stalls Node's immediate queue.
-  jest.useFakeTimers({ advanceTimers: true, doNotFake: ["setImmediate", "clearImmediate"] });
+  jest.useFakeTimers({ advanceTimers: true });
   const { api, runtime } = await renderDetail();
   await screen.findByText("No spam reports");
   await act(async () => runtime.events.disconnect());
@@ -149,7 +148,7 @@ test("offers Try again while the server is down", async () => {
 
 test("does not show another user's unsent report as waiting", async () => {
   const { runtime, api } = await renderDetail({ user: true });
-  api.setReachable(false);
+  await act(async () => api.setReachable(false));
   await act(() => runtime.reports.reportNumber({ number: NUMBER, category: "scam", note: "" }));
   await screen.findByText(/Your report will be sent/);
 

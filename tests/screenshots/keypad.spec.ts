@@ -35,8 +35,6 @@ test("keypad with a flagged number", async ({ openPhone }) => {
 test("keypad on iOS, with a long name and a long dial string", async ({ openPhone }) => {
   const phone = await openPhone({ platform: "ios" });
   await saveContact(phone, LONG_NAME, "+442079460958");
-  await phone.evaluateOnPhone(({ runtime }) =>
-    runtime.keypad.openKeypad("+442079460958,,123456789012;4567890#"),
-  );
+  await phone.evaluateOnPhone(({ runtime }) => runtime.keypad.openKeypad("+442079460958,123;4567#"));
   await captureScreen(phone, "keypad-long");
 });
