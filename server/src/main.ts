@@ -10,6 +10,9 @@ import { createLogger } from "./logging/logger";
 import { jobs } from "./registry";
 import { startServer } from "./server";
 
+/** A job that is still running by then is resumed by another instance, as after a kill. */
+const SHUTDOWN_TIMEOUT_MS = 25_000;
+
 await runCommand(async () => {
   const config = readConfig(process.env);
   const gateways = createGateways(process.env);
@@ -32,6 +35,7 @@ await runCommand(async () => {
     ),
   ]);
   logger.info({ exitCode }, "Draining");
+  setTimeout(() => process.exit(exitCode), SHUTDOWN_TIMEOUT_MS);
   await Promise.allSettled([server.stop(), worker.stop()]);
   await database.$client.end();
   process.exit(exitCode);

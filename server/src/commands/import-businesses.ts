@@ -1,7 +1,6 @@
 import { readDatabaseConfig } from "../config/config";
 import { OperatorError, runCommand } from "../config/operator-error";
-import { connectDatabase } from "../database/connection";
-import { migrateDatabase } from "../database/migrate";
+import { runWithMigratedDatabase } from "../database/migrate";
 import { importBusinesses } from "../directory/import/import-businesses";
 import { resolveArgumentPath } from "../imports/argument-path";
 import { createImportReporter, formatCount } from "../imports/reporter";
@@ -13,14 +12,16 @@ await runCommand(async () => {
   }
 
   const { databaseUrl, homeRegion } = readDatabaseConfig(process.env);
-  const database = await connectDatabase(databaseUrl);
-  await migrateDatabase(database);
-  const { addedCount, updatedCount, unchangedCount, skippedCount } = await importBusinesses(database, {
-    path: resolveArgumentPath(path),
-    homeRegion,
-    now: new Date(),
-    reporter: createImportReporter(),
-  }).finally(() => database.$client.end());
+  const { addedCount, updatedCount, unchangedCount, skippedCount } = await runWithMigratedDatabase(
+    databaseUrl,
+    (database) =>
+      importBusinesses(database, {
+        path: resolveArgumentPath(path),
+        homeRegion,
+        now: new Date(),
+        reporter: createImportReporter(),
+      }),
+  );
 
   console.log(
     `Added: ${formatCount(addedCount)}. Updated: ${formatCount(updatedCount)}. ` +

@@ -6,8 +6,7 @@ import { DATE_ORDERS } from "../complaints/dates";
 import { importComplaints } from "../complaints/import-complaints";
 import { readDatabaseConfig } from "../config/config";
 import { OperatorError, runCommand } from "../config/operator-error";
-import { connectDatabase } from "../database/connection";
-import { migrateDatabase } from "../database/migrate";
+import { runWithMigratedDatabase } from "../database/migrate";
 import { resolveArgumentPath } from "../imports/argument-path";
 import { createImportReporter, formatCount } from "../imports/reporter";
 import { REPORT_WINDOW_DAYS } from "../reputation/score";
@@ -27,15 +26,15 @@ await runCommand(async () => {
   const { positionals, values } = result.data;
 
   const { databaseUrl, homeRegion } = readDatabaseConfig(process.env);
-  const database = await connectDatabase(databaseUrl);
-  await migrateDatabase(database);
-  const summary = await importComplaints(database, {
-    path: resolveArgumentPath(positionals[0]),
-    dateOrder: values["date-order"],
-    homeRegion,
-    now: new Date(),
-    reporter: createImportReporter(),
-  }).finally(() => database.$client.end());
+  const summary = await runWithMigratedDatabase(databaseUrl, (database) =>
+    importComplaints(database, {
+      path: resolveArgumentPath(positionals[0]),
+      dateOrder: values["date-order"],
+      homeRegion,
+      now: new Date(),
+      reporter: createImportReporter(),
+    }),
+  );
 
   console.log(
     `Imported ${formatCount(summary.importedRowCount)} rows for ${formatCount(summary.numberCount)} numbers. ` +

@@ -2,7 +2,7 @@ import { drizzle } from "drizzle-orm/node-postgres";
 import { migrate } from "drizzle-orm/node-postgres/migrator";
 import { runMigrations } from "graphile-worker";
 
-import type { Database } from "./connection";
+import { connectDatabase, type Database } from "./connection";
 
 const MIGRATION_LOCK_ID = 7_464_935;
 
@@ -16,5 +16,19 @@ export async function migrateDatabase(database: Database, migrationsDirectory = 
   } finally {
     // Destroying the connection releases the lock.
     client.release(true);
+  }
+}
+
+/** Calls `action` with the migrated database at `databaseUrl`, and closes the connections afterwards. */
+export async function runWithMigratedDatabase<Result>(
+  databaseUrl: string,
+  action: (database: Database) => Promise<Result>,
+): Promise<Result> {
+  const database = await connectDatabase(databaseUrl);
+  try {
+    await migrateDatabase(database);
+    return await action(database);
+  } finally {
+    await database.$client.end();
   }
 }

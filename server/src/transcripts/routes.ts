@@ -18,7 +18,8 @@ import { transcribeRecordingJob } from "./transcribe-job";
 const UNDELIVERED_RETENTION_HOURS = 24;
 /** Lets the app ask again after a lost response. */
 const DELIVERED_RETENTION_MINUTES = 10;
-const MAX_JOB_ATTEMPTS = 3;
+/** Each restart of the instance that runs the job uses one attempt. */
+const MAX_JOB_ATTEMPTS = 6;
 
 const transcriptionSchema = z
   .object({ id: z.uuid(), status: z.enum(transcriptionStatus.enumValues), segments: z.array(segmentSchema) })

@@ -218,6 +218,8 @@ test.each([
   "sort=price",
   "cursor=abc",
   "limit=0",
+  "limit=51",
+  "mode=voice",
   "q=a%00",
   `q=${"a".repeat(101)}`,
 ])("refuses %s with a 400", async (queryText) => {

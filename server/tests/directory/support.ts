@@ -1,12 +1,10 @@
-import { mkdtemp, rm, writeFile } from "node:fs/promises";
-import { tmpdir } from "node:os";
+import { writeFile } from "node:fs/promises";
 import { join } from "node:path";
-
-import { onTestFinished } from "vitest";
 
 import { importListings } from "../../dev/directory/import-listings";
 import { importBusinesses } from "../../src/directory/import/import-businesses";
 import { createImportReporter } from "../../src/imports/reporter";
+import { createTemporaryDirectory } from "../support/temporary-directory";
 import { startTestServer } from "../support/test-server";
 
 export const DEFAULT_LISTING = {
@@ -18,12 +16,6 @@ export const DEFAULT_LISTING = {
   lon: -122.4,
   verified: false,
 };
-
-export async function createTemporaryDirectory() {
-  const directory = await mkdtemp(join(tmpdir(), "ringwell-test-"));
-  onTestFinished(() => rm(directory, { recursive: true }));
-  return directory;
-}
 
 /** Starts a server whose directory holds `listings`: names, or columns over `DEFAULT_LISTING`. */
 export async function startDirectoryServer(listings = []) {

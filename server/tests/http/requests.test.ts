@@ -102,6 +102,17 @@ describe("request IDs", () => {
   });
 });
 
+test("logs a request that the client abandons with status 499", async () => {
+  const { logger, lines } = createCapturedLog();
+  const controller = new AbortController();
+  const findRoute = () => new Promise(() => controller.abort());
+  const { url } = await startTestServer({ logger, router: { findRoute } });
+
+  await expect(fetch(`${url}/route?from=1,1&to=2,2`, { signal: controller.signal })).rejects.toThrow();
+
+  await expect.poll(() => JSON.parse(lines[0])).toMatchObject({ route: "/route", status: 499 });
+});
+
 describe("metrics", () => {
   test("count requests by route pattern, and open sockets", async () => {
     const server = await startTestServer({ environment: { METRICS_PORT: "0" } });

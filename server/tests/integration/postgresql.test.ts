@@ -3,7 +3,7 @@ import { once } from "node:events";
 import { promisify } from "node:util";
 
 import { sql } from "drizzle-orm";
-import { expect, test, vi } from "vitest";
+import { expect, onTestFinished, test, vi } from "vitest";
 
 import { createDatabaseIfMissing } from "../../dev/databases";
 import { createMigratedDatabase } from "../../dev/dependencies";
@@ -74,28 +74,27 @@ test("resumes jobs after PostgreSQL restarts", async () => {
   const { server, restartCluster } = await startServerOnOwnCluster();
   const job = { name: "sample", run: vi.fn() };
   const worker = await startWorker(server.dependencies, [job]);
+  onTestFinished(worker.stop);
   await restartCluster();
 
   await enqueueJob(server.database, job, {}, 1);
 
-  await vi
-    .waitFor(() => expect(job.run).toHaveBeenCalledOnce(), { timeout: 30_000 })
-    .finally(() => worker.stop());
+  await expect.poll(() => job.run).toHaveBeenCalledOnce();
 });
 
 test("completes a job that ends while PostgreSQL is down", async () => {
   const { cluster, server } = await startServerOnOwnCluster();
   const job = { name: "sample", run: vi.fn(cluster.crashCluster) };
   const worker = await startWorker(server.dependencies, [job]);
+  onTestFinished(worker.stop);
   await enqueueJob(server.database, job, {}, 1);
-  await vi.waitFor(() => expect(job.run).toHaveResolved(), { timeout: 30_000 });
+  await expect.poll(() => job.run).toHaveResolved();
 
   await cluster.startCluster();
 
   const countJobs = async () =>
     (await server.database.execute(sql`select from graphile_worker.jobs`)).rowCount;
   await expect.poll(countJobs, { timeout: 40_000 }).toBe(0);
-  await worker.stop();
 });
 
 test("gives the same rows and answers after pg_dump, restore and migration", async () => {

@@ -1,11 +1,11 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
 import { mkdtemp, rm, writeFile } from "node:fs/promises";
-import { createServer } from "node:net";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 
 import { CreateBucketCommand, PutObjectCommand, S3Client } from "@aws-sdk/client-s3";
+import getPort from "get-port";
 import { afterAll, beforeAll, vi } from "vitest";
 
 import { createMediaGateways } from "../../src/media/gateways";
@@ -23,14 +23,6 @@ let directory;
 let seaweed;
 let endpoint;
 
-async function findFreePorts(portCount) {
-  const servers = Array.from({ length: portCount }, () => createServer().listen(0, "127.0.0.1"));
-  await Promise.all(servers.map((server) => once(server, "listening")));
-  const ports = servers.map((server) => server.address().port);
-  await Promise.all(servers.map((server) => once(server.close(), "close")));
-  return ports;
-}
-
 beforeAll(async () => {
   directory = await mkdtemp(join(tmpdir(), "ringwell-seaweedfs-"));
   const identity = {
@@ -39,7 +31,7 @@ beforeAll(async () => {
     actions: ["Admin", "Read", "Write"],
   };
   await writeFile(join(directory, "s3.json"), JSON.stringify({ identities: [identity] }));
-  const ports = await findFreePorts(PORT_OPTIONS.length);
+  const ports = await Promise.all(PORT_OPTIONS.map(() => getPort({ host: "127.0.0.1" })));
   seaweed = spawn(
     "weed",
     [

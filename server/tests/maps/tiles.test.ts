@@ -7,7 +7,7 @@ import { expect, test } from "vitest";
 import { createMapsGateways } from "../../src/maps/gateways";
 import { bundleTiles } from "../../src/maps/tiles/bundle";
 import { openTileSource } from "../../src/maps/tiles/open-tile-source";
-import { createTemporaryDirectory } from "../directory/support";
+import { createTemporaryDirectory } from "../support/temporary-directory";
 import { startTestServer } from "../support/test-server";
 
 const TILE_PATHS = ["1/0/0.png", "2/0/1.png", "2/1/1.png"];

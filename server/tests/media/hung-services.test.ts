@@ -1,13 +1,13 @@
-import { once } from "node:events";
-import { createServer } from "node:http";
+import { buffer } from "node:stream/consumers";
 
 import { pino } from "pino";
-import { expect, onTestFinished, test, vi } from "vitest";
+import { expect, test, vi } from "vitest";
 
 import { createSampleWav } from "../../dev/media/sample-audio";
 import { createS3Store } from "../../src/media/s3-store";
 import { media } from "../../src/media/tables";
 import { createWhisperEngine } from "../../src/transcripts/whisper-engine";
+import { startUpstreamServer } from "../support/upstream-server";
 import { putTheme, uploadBackground } from "../themes/support";
 import { transcribeThroughApi } from "../transcripts/support";
 import { startMediaServer, uploadFile } from "./support";
@@ -17,22 +17,17 @@ const audio = createSampleWav({ durationSec: 1 });
 const logger = pino({ level: "silent" });
 
 /** Returns the URL of a server that accepts requests and never answers. */
-async function startHungServer() {
-  const server = createServer((request) => request.resume());
-  await once(server.listen(0, "127.0.0.1"), "listening");
-  onTestFinished(() => server.close().closeAllConnections());
-  return `http://127.0.0.1:${server.address().port}`;
+function startHungServer() {
+  return startUpstreamServer((request) => request.resume());
+}
+
+function connectStore(endpoint) {
+  const options = { endpoint, region: "test", bucket: "test", accessKeyId: "a", secretAccessKey: "b" };
+  return createS3Store(options, TIMEOUT_MS);
 }
 
 test("fails an upload to a hung object store, and frees its quota", async () => {
-  const options = {
-    endpoint: await startHungServer(),
-    region: "test",
-    bucket: "test",
-    accessKeyId: "a",
-    secretAccessKey: "b",
-  };
-  const server = await startMediaServer({ mediaStore: createS3Store(options, TIMEOUT_MS), logger });
+  const server = await startMediaServer({ mediaStore: connectStore(await startHungServer()), logger });
 
   const [upload, health] = await Promise.all([
     uploadFile(await server.createUser(), audio),
@@ -41,6 +36,16 @@ test("fails an upload to a hung object store, and frees its quota", async () => 
 
   expect([upload.status, health.status]).toEqual([503, 200]);
   expect(await server.database.select().from(media)).toMatchObject([{ ownerId: null }]);
+});
+
+test("fails a download that the object store stops sending", async () => {
+  const endpoint = await startUpstreamServer((_request, response) =>
+    response.writeHead(200, { "Content-Length": 2 }).write("a"),
+  );
+
+  const content = connectStore(endpoint).readFile("id").then(buffer);
+
+  await expect(content).rejects.toMatchObject({ name: "TimeoutError" });
 });
 
 test("holds no database connection while a theme waits for a hung object store", async () => {

@@ -1,19 +1,16 @@
 import { randomUUID } from "node:crypto";
-import { mkdtemp, readdir, rm } from "node:fs/promises";
-import { tmpdir } from "node:os";
-import { join } from "node:path";
+import { readdir } from "node:fs/promises";
 
 import sharp from "sharp";
-import { onTestFinished } from "vitest";
 
 import { createSampleWav } from "../../dev/media/sample-audio";
 import { createDirectoryStore } from "../../src/media/directory-store";
+import { createTemporaryDirectory } from "../support/temporary-directory";
 import { startTestServer } from "../support/test-server";
 
 /** A test server with its own media directory. `listStoredFiles` returns the IDs of the files in it. */
 export async function startMediaServer(options = {}) {
-  const directory = await mkdtemp(join(tmpdir(), "ringwell-test-"));
-  onTestFinished(() => rm(directory, { recursive: true }));
+  const directory = await createTemporaryDirectory();
   const server = await startTestServer({ mediaStore: createDirectoryStore(directory), ...options });
 
   async function listStoredFiles() {

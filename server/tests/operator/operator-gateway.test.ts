@@ -1,25 +1,20 @@
-import { once } from "node:events";
-
 import express from "express";
-import { expect, onTestFinished, test } from "vitest";
+import { expect, test } from "vitest";
 
 import { findSampleRatePlan } from "../../dev/operator/rate-plans";
 import { createOperatorGateways } from "../../src/operator/gateways";
 import { createHttpOperatorGateway } from "../../src/operator/operator-gateway";
+import { startUpstreamServer } from "../support/upstream-server";
 
 const NUMBER = "+14155550142";
 
 async function startOperatorApi(sendResponse, options = {}) {
   const requests = [];
-  const server = express()
-    .use(express.json(), ({ path, headers, body }, response) => {
-      requests.push({ path, authorization: headers.authorization, body });
-      sendResponse(response);
-    })
-    .listen(0, "127.0.0.1");
-  await once(server, "listening");
-  onTestFinished(() => server.close().closeAllConnections());
-  const baseUrl = `http://127.0.0.1:${server.address().port}/v1/`;
+  const app = express().use(express.json(), ({ path, headers, body }, response) => {
+    requests.push({ path, authorization: headers.authorization, body });
+    sendResponse(response);
+  });
+  const baseUrl = `${await startUpstreamServer(app)}/v1/`;
   return { requests, gateway: createHttpOperatorGateway({ baseUrl, token: "api-token", ...options }) };
 }
 

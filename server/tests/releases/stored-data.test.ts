@@ -1,6 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { cp, mkdtemp, readFile, rm, writeFile } from "node:fs/promises";
-import { tmpdir } from "node:os";
+import { cp, readFile, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 
 import { expect, onTestFinished, test } from "vitest";
@@ -10,14 +9,14 @@ import { devEnvironment } from "../../dev/environment";
 import { DEV_CODE } from "../../dev/logins";
 import { connectDatabase } from "../../src/database/connection";
 import { migrateDatabase } from "../../src/database/migrate";
+import { createTemporaryDirectory } from "../support/temporary-directory";
 import { startTestServer } from "../support/test-server";
 
 const RELEASE = { rowsPath: "tests/releases/release-1.0.0.sql", migrationCount: 2 };
 
 /** Copies the migrations, with a journal that ends at the release. */
 async function copyReleasedMigrations() {
-  const directory = await mkdtemp(join(tmpdir(), "ringwell-release-"));
-  onTestFinished(() => rm(directory, { recursive: true }));
+  const directory = await createTemporaryDirectory();
   await cp("drizzle", directory, { recursive: true });
   const journalPath = join(directory, "meta/_journal.json");
   const journal = JSON.parse(await readFile(journalPath, "utf8"));

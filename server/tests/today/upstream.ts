@@ -1,11 +1,7 @@
-import { once } from "node:events";
-import { createServer } from "node:http";
-
-import { onTestFinished } from "vitest";
-
 import { createTodayGateways } from "../../src/today/gateways";
 import { refreshFeeds } from "../../src/today/refresh-feeds";
 import { startTestServer } from "../support/test-server";
+import { startUpstreamServer } from "../support/upstream-server";
 
 /**
  * Starts a server whose real Today gateways read from a loopback upstream, and runs the feed job once.
@@ -14,17 +10,13 @@ import { startTestServer } from "../support/test-server";
  */
 export async function startTodayServer(bodies) {
   const upstreamRequests = [];
-  const upstream = createServer((request, response) => {
+  const upstreamUrl = await startUpstreamServer((request, response) => {
     const url = new URL(request.url, "http://upstream");
     upstreamRequests.push(url);
     const body = bodies[url.pathname];
     if (typeof body === "function") body(response);
     else response.writeHead(body ? 200 : 503).end(body);
   });
-  await once(upstream.listen(0, "127.0.0.1"), "listening");
-  onTestFinished(() => void upstream.close().closeAllConnections());
-
-  const upstreamUrl = `http://127.0.0.1:${upstream.address().port}`;
   const server = await startTestServer({
     environment: { LOG_LEVEL: "silent" },
     ...createTodayGateways({

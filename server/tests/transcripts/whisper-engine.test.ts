@@ -1,24 +1,21 @@
-import { once } from "node:events";
-import { createServer } from "node:http";
 import { buffer } from "node:stream/consumers";
 import { fileURLToPath } from "node:url";
 
-import { expect, onTestFinished, test } from "vitest";
+import { expect, test } from "vitest";
 
 import { createWhisperEngine } from "../../src/transcripts/whisper-engine";
+import { startUpstreamServer } from "../support/upstream-server";
 
 const clipPath = fileURLToPath(import.meta.url);
 
 /** Starts a stand-in for whisper-server that gives every request the same response. */
 async function startEngine(status, responseBody) {
   const forms = [];
-  const server = createServer(async (request, response) => {
+  const serverUrl = await startUpstreamServer(async (request, response) => {
     forms.push(await new Response(await buffer(request), { headers: request.headers }).formData());
     response.writeHead(status).end(JSON.stringify(responseBody));
   });
-  await once(server.listen(0, "127.0.0.1"), "listening");
-  onTestFinished(() => void server.close());
-  const engine = createWhisperEngine(`http://127.0.0.1:${server.address().port}/inference`);
+  const engine = createWhisperEngine(`${serverUrl}/inference`);
   return { forms, recognizeClip: () => engine.recognizeClips([clipPath], new AbortController().signal) };
 }
 
@@ -28,6 +25,14 @@ test("posts the clip in the file field", async () => {
   await recognizeClip();
 
   expect(await forms[0].get("file").text()).toContain("posts the clip in the file field");
+});
+
+test("asks for line breaks between words only", async () => {
+  const { forms, recognizeClip } = await startEngine(200, { text: "Hello" });
+
+  await recognizeClip();
+
+  expect(forms[0].get("split_on_word")).toBe("true");
 });
 
 test("leaves out descriptions of sounds", async () => {
