@@ -6,9 +6,11 @@ import { act, configure } from "@testing-library/react-native";
 notifyManager.setNotifyFunction((notify) => act(notify));
 configure({ asyncUtilTimeout: 15_000 });
 
-// The tab navigator sets its own state on a 32 ms timer after each mount and tab change, outside any `act`.
+/** These library components set their own state on a timer after they mount, outside any `act`. */
+const SELF_UPDATING_COMPONENTS = ["BottomTabView", "ForwardRef(FlashList)", "ViewHolderCollection"];
+
 const printError = console.error;
 console.error = (message, ...args) => {
-  if (String(message).includes("not wrapped in act") && args[0] === "BottomTabView") return;
+  if (String(message).includes("not wrapped in act") && SELF_UPDATING_COMPONENTS.includes(args[0])) return;
   printError(message, ...args);
 };
