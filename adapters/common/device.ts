@@ -2,6 +2,7 @@ import * as Clipboard from "expo-clipboard";
 import { randomUUID } from "expo-crypto";
 import { AppState, BackHandler, Linking } from "react-native";
 
+import { runInBackground } from "@/lib/runtime/background";
 import type { DeviceService } from "@/lib/services/device";
 
 export const device: DeviceService = {
@@ -10,7 +11,7 @@ export const device: DeviceService = {
   writeClipboard: async (text) => void (await Clipboard.setStringAsync(text)),
   openUrl: (url) => Linking.openURL(url),
   subscribeToLinks(listener) {
-    void Linking.getInitialURL().then((url) => url && listener(url));
+    runInBackground(Linking.getInitialURL().then((url) => url && listener(url)));
     const subscription = Linking.addEventListener("url", ({ url }) => listener(url));
     return () => subscription.remove();
   },

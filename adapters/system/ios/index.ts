@@ -4,8 +4,8 @@ import { device } from "@/adapters/common/device";
 import { openComposer } from "@/adapters/system/sms-composer";
 import { UserFacingError } from "@/lib/api/error-message";
 import { IOS_CAPABILITIES } from "@/lib/services/capabilities";
-import type { SmsService } from "@/lib/services/sms";
 import type { SystemServices } from "@/lib/services/system-services";
+import { createComposerOnlySms } from "@/lib/system/composer-only-sms";
 import { createOverlayPresenter } from "@/lib/system/overlay-presenter";
 import { createSystemDialer } from "@/lib/system/system-dialer";
 import { loadCallDirectoryModule } from "@/modules/call-directory";
@@ -14,19 +14,14 @@ import { iosPermissions } from "./permissions";
 
 /** `openURL` rejects in the same way whether the user cancels or the device cannot call. */
 async function openTelUrl(url: string): Promise<boolean> {
-  if (!(await Linking.canOpenURL(url))) throw new UserFacingError("This device can’t make phone calls.");
+  // For a scheme that is not in LSApplicationQueriesSchemes, `canOpenURL` rejects instead of resolving to false.
+  const canCall = await Linking.canOpenURL(url).catch(() => false);
+  if (!canCall) throw new UserFacingError("This device can’t make phone calls.");
   return Linking.openURL(url).then(
     () => true,
     () => false,
   );
 }
-
-const composerOnlySms: SmsService = {
-  getMessages: () => Promise.reject(new Error("getMessages requires capabilities.readsSms")),
-  sendMessage: () => Promise.reject(new Error("sendMessage requires capabilities.sendsSms")),
-  openComposer,
-  subscribe: () => () => {},
-};
 
 export function createIosAdapters(): Omit<SystemServices, "backgroundRefresh"> {
   return {
@@ -34,7 +29,7 @@ export function createIosAdapters(): Omit<SystemServices, "backgroundRefresh"> {
     permissions: iosPermissions,
     telephony: createSystemDialer({ openTelUrl, generateUuid: device.generateUuid }),
     callPresenter: createOverlayPresenter(),
-    sms: composerOnlySms,
+    sms: createComposerOnlySms(openComposer),
     systemCallLog: null,
     nativeScreening: null,
     callDirectory: loadCallDirectoryModule(),

@@ -11,20 +11,23 @@ import type { PermissionName, PermissionService } from "@/lib/services/permissio
 
 interface Prompt {
   getStatus(): Promise<PermissionResponse>;
-  request(): Promise<PermissionResponse>;
+  requestPermission(): Promise<PermissionResponse>;
 }
 
 const PROMPTS: Partial<Record<PermissionName, Prompt>> = {
-  contacts: { getStatus: Contacts.getPermissionsAsync, request: Contacts.requestPermissionsAsync },
+  contacts: { getStatus: Contacts.getPermissionsAsync, requestPermission: Contacts.requestPermissionsAsync },
   location: {
     getStatus: Location.getForegroundPermissionsAsync,
-    request: Location.requestForegroundPermissionsAsync,
+    requestPermission: Location.requestForegroundPermissionsAsync,
   },
   microphone: {
     getStatus: Audio.getRecordingPermissionsAsync,
-    request: Audio.requestRecordingPermissionsAsync,
+    requestPermission: Audio.requestRecordingPermissionsAsync,
   },
-  camera: { getStatus: Camera.getCameraPermissionsAsync, request: Camera.requestCameraPermissionsAsync },
+  camera: {
+    getStatus: Camera.getCameraPermissionsAsync,
+    requestPermission: Camera.requestCameraPermissionsAsync,
+  },
 };
 
 export const iosPermissions: PermissionService = {
@@ -35,6 +38,6 @@ export const iosPermissions: PermissionService = {
         ? toPermissionStatus(await prompt.getStatus())
         : (IOS_FIXED_STATUSES[name] ?? "unavailable");
     }),
-  requestPermission: async (name) => void (await PROMPTS[name]?.request()),
+  requestPermission: async (name) => void (await PROMPTS[name]?.requestPermission()),
   openSystemSettings: () => Linking.openSettings(),
 };

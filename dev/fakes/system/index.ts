@@ -10,15 +10,16 @@ import { createFakeSystemCallLog } from "./system-call-log";
 import { createFakeTelephony } from "./telephony";
 
 export function createSystemFakes() {
-  const sms = createFakeSms();
+  const permissions = createFakePermissions();
+  const sms = createFakeSms(permissions);
   return {
     capabilities: { ...ANDROID_CAPABILITIES },
-    permissions: createFakePermissions(),
-    telephony: createFakeTelephony(sms),
+    permissions,
+    telephony: createFakeTelephony(sms, permissions),
     callPresenter: createFakeCallPresenter(),
     sms,
     backgroundRefresh: createFakeBackgroundRefresh(),
-    systemCallLog: createFakeSystemCallLog(),
+    systemCallLog: createFakeSystemCallLog(permissions),
     nativeScreening: createFakeNativeScreening(),
     callDirectory: null,
     /** `createIosServices` makes this the `callDirectory`. */

@@ -19,8 +19,19 @@ export function createFakePermissions() {
   const counts = { systemSettingsOpened: 0 };
   const service: PermissionService = {
     getStatuses: async () => store.getState(),
-    requestPermission: async (name) => store.setState({ [name]: promptAnswers[name] ?? "granted" }),
+    async requestPermission(name) {
+      const showsPrompt = ["undetermined", "denied"].includes(store.getState()[name]);
+      if (showsPrompt) store.setState({ [name]: promptAnswers[name] ?? "granted" });
+    },
     openSystemSettings: async () => void (counts.systemSettingsOpened += 1),
   };
-  return { ...service, store, promptAnswers, counts };
+
+  /** Throws as a native function does without its permission. */
+  function requirePermission(name: PermissionName): void {
+    if (store.getState()[name] !== "granted") throw new Error(`The permission "${name}" is not granted`);
+  }
+
+  return { ...service, store, promptAnswers, counts, requirePermission };
 }
+
+export type FakePermissions = ReturnType<typeof createFakePermissions>;

@@ -4,7 +4,9 @@ import { generateFakeUuid } from "@/dev/fakes/common/device";
 import { getNumberKey } from "@/lib/numbers/phone-number";
 import type { SmsMessage, SmsService } from "@/lib/services/sms";
 
-export function createFakeSms() {
+import type { FakePermissions } from "./permissions";
+
+export function createFakeSms({ requirePermission }: FakePermissions) {
   const store = createStore(() => ({ messages: [] as (SmsMessage & { number: string })[] }));
   const composerDrafts: { number: string; text: string }[] = [];
 
@@ -25,7 +27,10 @@ export function createFakeSms() {
         .messages.filter((message) => message.number === getNumberKey(number, "US"))
         .slice(-limit);
     },
-    sendMessage: async (number, text) => addMessage(number, "out", text),
+    async sendMessage(number, text) {
+      requirePermission("sms");
+      addMessage(number, "out", text);
+    },
     openComposer: async (number, text) => void composerDrafts.push({ number, text }),
     subscribe: (listener) => store.subscribe(() => listener()),
   };

@@ -2,10 +2,12 @@ import { createStore } from "zustand";
 
 import type { SystemCallLog, SystemLogRow } from "@/lib/services/system-call-log";
 
+import type { FakePermissions } from "./permissions";
+
 export type NewRow = Pick<SystemLogRow, "dialString" | "startedAt"> & Partial<SystemLogRow>;
 
 /** `rows` are in the order of their IDs. Tests and the simulator play the system and other apps. */
-export function createFakeSystemCallLog() {
+export function createFakeSystemCallLog({ requirePermission }: FakePermissions) {
   const store = createStore(() => ({ rows: [] as SystemLogRow[], nextId: 1 }));
   const counts = { missedCallsCleared: 0 };
 
@@ -24,6 +26,7 @@ export function createFakeSystemCallLog() {
 
   const service: SystemCallLog = {
     async readRows(beforeId, limit) {
+      requirePermission("callLog");
       const earlierRows = store.getState().rows.filter((row) => beforeId === null || row.id < beforeId);
       return earlierRows.slice(-limit).reverse();
     },

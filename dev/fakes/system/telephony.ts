@@ -6,12 +6,13 @@ import { isEmergencyNumber } from "@/lib/numbers/phone-number";
 import { createEmitter } from "@/lib/services/subscription";
 import type { Sim, TelephonyService } from "@/lib/services/telephony";
 
+import type { FakePermissions } from "./permissions";
 import type { FakeSms } from "./sms";
 
 const VOICEMAIL_NUMBER = "*86";
 
 /** Behaves as Android's Telecom does. The `simulate` functions play the remote party and the system. */
-export function createFakeTelephony(sms: FakeSms) {
+export function createFakeTelephony(sms: FakeSms, { requirePermission }: FakePermissions) {
   const store = createStore(() => ({
     calls: [] as Call[],
     sims: [{ id: "sim-1", label: "SIM 1" }] as Sim[],
@@ -37,7 +38,7 @@ export function createFakeTelephony(sms: FakeSms) {
     const capabilities = {
       canHold: isConnected,
       canMerge: isConnected,
-      canSendDtmf: isConnected,
+      canSendDtmf: true,
       canDeclineWithText,
     };
     const report = { ...call, capabilities };
@@ -52,7 +53,15 @@ export function createFakeTelephony(sms: FakeSms) {
 
   function startCall(fields: Pick<Call, "direction" | "dialString"> & Partial<Call>): string {
     const simId = store.getState().sims[0]?.id ?? null;
-    const call = createCall({ id: generateFakeUuid(), transport: "cellular", simId, ...fields });
+    const [otherCall] = store.getState().calls;
+    const audioState = otherCall && { isMuted: otherCall.isMuted, audioRoute: otherCall.audioRoute };
+    const call = createCall({
+      id: generateFakeUuid(),
+      transport: "cellular",
+      simId,
+      ...audioState,
+      ...fields,
+    });
     reportCall(call);
     return call.id;
   }
@@ -90,40 +99,57 @@ export function createFakeTelephony(sms: FakeSms) {
     startCall({ direction: "out", dialString, ...(needsSim && { state: "selectingSim", simId: null }) });
   }
 
+  function mergeCall({ connectedAt }: Call): void {
+    const participants = listCalls((call) => call.connectedAt !== null && !call.isConference);
+    const [conference] = listCalls((call) => call.isConference);
+    const parentId =
+      conference?.id ??
+      startCall({ direction: "out", dialString: "", isConference: true, state: "active", connectedAt });
+    updateCall(parentId, { state: "active" });
+    participants.forEach(({ id }) => updateCall(id, { parentId, state: "active" }));
+  }
+
+  /** All calls share one microphone and one audio route. */
+  async function updateAllCalls(changes: Partial<Call>): Promise<void> {
+    store.getState().calls.forEach(({ id }) => updateCall(id, changes));
+  }
+
+  /** As in the native module, a command for a call that has ended does nothing. */
+  function createCommand<Args extends unknown[]>(runCommand: (call: Call, ...args: Args) => void) {
+    return async (callId: string, ...args: Args) =>
+      listCalls(({ id }) => id === callId).forEach((call) => runCommand(call, ...args));
+  }
+
   const service: TelephonyService = {
     getCalls: async () => store.getState().calls,
-    getSims: async () => store.getState().sims,
+    async getSims() {
+      requirePermission("phone");
+      return store.getState().sims;
+    },
     subscribe: reports.subscribe,
     placeCall,
     callVoicemail: () => placeCall(VOICEMAIL_NUMBER),
-    selectSim: async (callId, simId) => updateCall(callId, { state: "dialing", simId }),
-    answerCall: async (callId) => connectCall(callId),
-    async declineCall(callId, replyText) {
-      if (replyText) sms.addMessage(getCall(callId).dialString, "out", replyText);
-      endCall(callId, "declined");
-    },
+    selectSim: createCommand(({ id }, simId: string) => updateCall(id, { state: "dialing", simId })),
+    answerCall: createCommand(({ id }) => connectCall(id)),
+    declineCall: createCommand(({ id, dialString }, replyText?: string) => {
+      if (replyText) sms.addMessage(dialString, "out", replyText);
+      endCall(id, "declined");
+    }),
     silenceCall: async (callId) => void history.silencedCallIds.push(callId),
-    hangUpCall: async (callId) =>
-      endCall(callId, getCall(callId).connectedAt === null ? "cancelled" : "completed"),
-    holdCall: async (callId) => updateCall(callId, { state: "held" }),
-    resumeCall: async (callId) => connectCall(callId),
-    async mergeCall(callId) {
-      const participants = listCalls((call) => call.connectedAt !== null && !call.isConference);
-      const [conference] = listCalls((call) => call.isConference);
-      const { connectedAt } = getCall(callId);
-      const parentId =
-        conference?.id ??
-        startCall({ direction: "out", dialString: "", isConference: true, state: "active", connectedAt });
-      updateCall(parentId, { state: "active" });
-      participants.forEach(({ id }) => updateCall(id, { parentId, state: "active" }));
-    },
-    sendDtmf: async (_callId, digit) => void history.sentTones.push(digit),
-    async continuePostDial(callId, shouldSend) {
-      if (shouldSend) history.sentTones.push(...(getCall(callId).postDialDigits ?? ""));
-      updateCall(callId, { postDialDigits: null });
-    },
-    setMuted: async (callId, isMuted) => updateCall(callId, { isMuted }),
-    setAudioRoute: async (callId, audioRoute) => updateCall(callId, { audioRoute }),
+    hangUpCall: createCommand(({ id, direction, connectedAt }) => {
+      const unansweredReason = direction === "in" ? "declined" : "cancelled";
+      endCall(id, connectedAt === null ? unansweredReason : "completed");
+    }),
+    holdCall: createCommand(({ id }) => updateCall(id, { state: "held" })),
+    resumeCall: createCommand(({ id }) => connectCall(id)),
+    mergeCall: createCommand(mergeCall),
+    sendDtmf: createCommand((_call, digit: string) => history.sentTones.push(digit)),
+    continuePostDial: createCommand(({ id, postDialDigits }, shouldSend: boolean) => {
+      if (shouldSend) history.sentTones.push(...(postDialDigits ?? ""));
+      updateCall(id, { postDialDigits: null });
+    }),
+    setMuted: (_callId, isMuted) => updateAllCalls({ isMuted }),
+    setAudioRoute: (_callId, audioRoute) => updateAllCalls({ audioRoute }),
   };
 
   return {
