@@ -21,4 +21,6 @@ export async function migrateDatabase(connection: SqlConnection): Promise<void> 
     });
   }
   await connection.execute("pragma foreign_keys = on", []);
+  // Otherwise a deleted note, call or transcript stays readable in the file's free pages.
+  await connection.execute("pragma secure_delete = on", []);
 }
