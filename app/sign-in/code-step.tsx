@@ -1,42 +1,17 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useState } from "react";
 import { useForm } from "react-hook-form";
 import { View } from "react-native";
 
 import { Button } from "@/components/ui/button";
 import { FormField } from "@/components/ui/text-field";
-import { useToast } from "@/components/ui/toast";
-import { useNow } from "@/hooks/use-now";
 import { readData } from "@/lib/api/client";
 import { getErrorMessage } from "@/lib/api/error-message";
 import { formatNumber } from "@/lib/numbers/phone-number";
 import { useRuntime } from "@/lib/runtime/context";
 import { CODE_LENGTH, codeFormSchema, SIGN_IN_ERROR_MESSAGES } from "@/lib/session/sign-in-form";
 
+import { ResendButton } from "./resend-button";
 import { SignInLayout } from "./sign-in-layout";
-
-const RESEND_DELAY_SEC = 30;
-
-function ResendButton({ onResend }: { onResend(): void }) {
-  const now = useNow(1_000);
-  const [sentAt, setSentAt] = useState(now);
-  const remainingSec = RESEND_DELAY_SEC - Math.floor((now - sentAt) / 1_000);
-
-  function resendCode() {
-    setSentAt(now);
-    onResend();
-  }
-
-  return (
-    <Button
-      label={remainingSec > 0 ? `Send again in ${remainingSec} s` : "Send again"}
-      variant="plain"
-      isCompact
-      isDisabled={remainingSec > 0}
-      onPress={resendCode}
-    />
-  );
-}
 
 interface CodeStepProps {
   number: string;
@@ -46,7 +21,6 @@ interface CodeStepProps {
 
 export function CodeStep({ number, onChangeNumber, onSignedIn }: CodeStepProps) {
   const { api, session, services } = useRuntime();
-  const showToast = useToast();
   const { control, handleSubmit, setError, formState } = useForm({
     resolver: zodResolver(codeFormSchema),
     defaultValues: { code: "" },
@@ -59,12 +33,6 @@ export function CodeStep({ number, onChangeNumber, onSignedIn }: CodeStepProps) 
       .then(session.saveCredentials)
       .then(onSignedIn, showError),
   );
-
-  function resendCode() {
-    api
-      .POST("/auth/code", { body: { number } })
-      .then(() => showToast({ message: "We sent a new code." }), showError);
-  }
 
   return (
     <SignInLayout
@@ -84,9 +52,9 @@ export function CodeStep({ number, onChangeNumber, onSignedIn }: CodeStepProps) 
         onSubmitEditing={verifyCode}
         className="text-center text-[28px] tracking-[8px]"
       />
-      <View className="-mx-3 flex-row flex-wrap justify-between">
+      <View className="-mx-3 flex-row flex-wrap items-center justify-between">
         <Button label="Change number" variant="plain" isCompact onPress={onChangeNumber} />
-        <ResendButton onResend={resendCode} />
+        <ResendButton number={number} onError={showError} />
       </View>
     </SignInLayout>
   );

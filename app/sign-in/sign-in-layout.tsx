@@ -26,7 +26,7 @@ export function SignInLayout({ icon, title, message, footer, children }: SignInL
               <Illustration icon={icon} tone="primary" />
             </View>
           )}
-          <Text role="heading" variant="headline">
+          <Text role="heading" variant="headline" maxFontSizeMultiplier={1.5}>
             {title}
           </Text>
           <Text color="muted" className="pb-3">

@@ -1,9 +1,12 @@
 import { act, screen } from "@testing-library/react-native";
 
+import { RESEND_DELAY_SEC } from "@/app/sign-in/resend-button";
 import { DEV_CODE } from "@/dev/logins";
 
 import { pressButton, typeText } from "../support/interactions";
 import { renderApp } from "../support/render-app";
+
+afterEach(() => jest.restoreAllMocks());
 
 async function requestCode(number, options = {}) {
   const app = await renderApp({ route: "SignIn", ...options });
@@ -41,6 +44,19 @@ test("says Try again when the server is down", async () => {
   await requestCode("(415) 555-0188", { prepare: ({ api }) => api.setReachable(false) });
 
   expect(await screen.findByText("Can’t reach Ringwell. Try again.")).toBeVisible();
+});
+
+test("offers to send the code again at once if sending it again failed", async () => {
+  const { api } = await requestCode("(415) 555-0188");
+  await screen.findByText("Enter your code");
+  const getTime = Date.now;
+  jest.spyOn(Date, "now").mockImplementation(() => getTime() + RESEND_DELAY_SEC * 1_000);
+  api.setReachable(false);
+
+  await pressButton("Send again");
+  await screen.findByText("Can’t reach Ringwell. Try again.");
+
+  expect(screen.getByRole("button", { name: "Send again" })).toBeEnabled();
 });
 
 test("leaves another screen open when the sign-in finishes after the user went back", async () => {
