@@ -15,7 +15,7 @@ function Identity({ name, title, subtitle }: { name?: string; title: string; sub
     <View className="shrink grow flex-row items-center gap-4">
       <Avatar name={name} tone="primary" size={60} />
       <View className="flex-1">
-        <Text variant="title" numberOfLines={2}>
+        <Text variant="title" numberOfLines={2} maxFontSizeMultiplier={1.4}>
           {title}
         </Text>
         <Text color="muted">{subtitle}</Text>

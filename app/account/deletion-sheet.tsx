@@ -16,7 +16,7 @@ export function DeletionSheet({ onClose, onDeleted }: { onClose(): void; onDelet
     <Sheet
       title="Delete your account?"
       subtitle="This can’t be undone."
-      onClose={onClose}
+      onClose={() => deletion.isPending || onClose()}
       footer={
         <>
           {deletion.isError && (
@@ -31,9 +31,9 @@ export function DeletionSheet({ onClose, onDeleted }: { onClose(): void; onDelet
             label="Delete my account"
             tone="danger"
             isLoading={deletion.isPending}
-            onPress={deletion.mutate}
+            onPress={() => deletion.mutate()}
           />
-          <Button label="Keep my account" variant="plain" onPress={onClose} />
+          <Button label="Keep my account" variant="plain" isDisabled={deletion.isPending} onPress={onClose} />
         </>
       }
     >
@@ -47,13 +47,13 @@ export function DeletionSheet({ onClose, onDeleted }: { onClose(): void; onDelet
         icon="visibility-off"
         tone="warning"
         title="Made anonymous"
-        subtitle="Your spam reports keep protecting others, without your notes."
+        subtitle="Your spam reports keep protecting others, without your notes. They are erased from this phone."
       />
       <CardRow
         icon="smartphone"
         tone="success"
         title="Stays on this phone"
-        subtitle="Contacts, call history, recordings, blocked numbers and the spam labels you set."
+        subtitle="Contacts, call history, recordings, and blocked and allowed numbers."
       />
     </Sheet>
   );

@@ -26,13 +26,13 @@ export function NameSheet({ displayName, onClose }: { displayName: string; onClo
     mutationFn: (profile: { displayName: string }) => saveProfile(runtime, profile),
     onSuccess: onClose,
   });
-  const submit = handleSubmit((profile) => saving.mutate(profile));
+  const saveName = handleSubmit((profile) => saving.mutate(profile));
 
   return (
     <Sheet
       title="Your name"
       onClose={isDirty ? () => setIsConfirmingDiscard(true) : onClose}
-      footer={<Button label="Save" isLoading={saving.isPending} onPress={submit} />}
+      footer={<Button label="Save" isLoading={saving.isPending} onPress={saveName} />}
     >
       <View className="gap-3 px-4">
         <FormField
@@ -43,7 +43,7 @@ export function NameSheet({ displayName, onClose }: { displayName: string; onClo
           autoComplete="name"
           autoCapitalize="words"
           enterKeyHint="done"
-          onSubmitEditing={submit}
+          onSubmitEditing={saveName}
         />
         {saving.isError && (
           <Banner

@@ -62,7 +62,7 @@ export function ProfileScreen({ navigation }: RouteProps<"Profile">) {
       <ScreenScrollView>
         <View className="items-center px-6 pb-2">
           <Avatar name={user.displayName} tone="primary" size={88} />
-          <Text variant="title" className="pt-3 text-center">
+          <Text variant="title" className="self-stretch pt-3 text-center" maxFontSizeMultiplier={1.5}>
             {user.displayName || formattedNumber}
           </Text>
           {user.displayName !== "" && <Text color="muted">{formattedNumber}</Text>}
@@ -87,7 +87,7 @@ export function ProfileScreen({ navigation }: RouteProps<"Profile">) {
             trailing={
               dataExport.isPending ? <ActivityIndicator color={palette.primary} aria-hidden /> : undefined
             }
-            onPress={() => dataExport.isPending || dataExport.mutate()}
+            onPress={dataExport.isPending ? undefined : () => dataExport.mutate()}
           />
           <CardRow
             icon="delete-outline"

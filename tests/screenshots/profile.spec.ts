@@ -1,4 +1,4 @@
-import { test } from "../support/browser/fixtures";
+import { expect, test } from "../support/browser/fixtures";
 import { captureScreen } from "../support/browser/screenshots";
 
 test("profile", async ({ openPhone }) => {
@@ -9,11 +9,34 @@ test("profile", async ({ openPhone }) => {
   await captureScreen(phone, "profile-name");
   await phone.pressButton("Save");
   await captureScreen(phone, "profile");
-  await phone.navigateTo("Account");
-  await captureScreen(phone, "account-named");
-  await phone.pressButton("Back");
   await phone.pressButton("Delete account");
   await captureScreen(phone, "profile-deletion");
+});
+
+test("profile as a guest", async ({ openPhone }) => {
+  const phone = await openPhone();
+  await phone.navigateTo("Account");
+  await captureScreen(phone, "account-guest");
+  await phone.navigateTo("Profile");
+  await captureScreen(phone, "profile-signed-out");
+});
+
+test("a moderator with a long name, offline", async ({ openPhone }) => {
+  const phone = await openPhone({ signedInAs: true });
+  await phone.setNetworkType("none");
+  await phone.evaluateOnPhone(({ runtime }, user) => runtime.session.updateUser(user), {
+    ...phone.credentials.user,
+    role: "moderator",
+    displayName: "Maximiliana Wolfeschlegelsteinhausen-Bergerdorff Y",
+  });
+  await phone.navigateTo("Account");
+  await captureScreen(phone, "account-moderator");
+  await phone.navigateTo("Profile");
+  await captureScreen(phone, "profile-long-name");
+  await phone.pressButton("Delete account");
+  await phone.pressButton("Delete my account");
+  await expect(phone.getByText("Can’t reach Ringwell. Try again.")).toBeVisible();
+  await captureScreen(phone, "profile-deletion-offline");
 });
 
 test("about", async ({ openPhone }) => {
