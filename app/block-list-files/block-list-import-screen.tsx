@@ -6,18 +6,12 @@ import { SectionTitle } from "@/components/ui/card";
 import { Chip, ChipRow } from "@/components/ui/chip";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Screen } from "@/components/ui/screen";
-import { createImportPreview, MAX_FILE_SIZE_MB } from "@/lib/block-list-files/import-preview";
-import { readNumberTable, type NumberTable } from "@/lib/block-list-files/table";
+import { useAction } from "@/hooks/use-action";
+import { loadImportPreview, readImportSource, type ImportSource } from "@/lib/block-list-files/load-preview";
 import { useRuntime } from "@/lib/runtime/context";
-import { ImportFileError, readImportFile } from "@/lib/text/import-file";
+import type { PickedFile } from "@/lib/services/files";
 
 import { IMPORT_TITLE, ImportPreviewScreen } from "./import-preview-screen";
-
-interface ImportSource {
-  fileName: string;
-  table: NumberTable;
-  columnIndex: number;
-}
 
 function ColumnPicker({ source, onChange }: { source: ImportSource; onChange(source: ImportSource): void }) {
   const { numberColumns } = source.table;
@@ -40,41 +34,17 @@ function ColumnPicker({ source, onChange }: { source: ImportSource; onChange(sou
 }
 
 export function BlockListImportScreen() {
-  const { services, lists, addressBook } = useRuntime();
+  const runtime = useRuntime();
+  const runAction = useAction();
   const [fraction, setFraction] = useState(0);
-
-  async function pickSource(): Promise<ImportSource | null> {
-    const file = await services.files.pickFile();
-    if (!file) return null;
-    const table = readNumberTable(await readImportFile(file, MAX_FILE_SIZE_MB));
-    return { fileName: file.name, table, columnIndex: table.numberColumns[0].index };
-  }
-
-  /** Previews `knownSource`, or else a file that the user picks. */
-  async function loadPreview(knownSource: ImportSource | null) {
-    setFraction(0);
-    const source = knownSource ?? (await pickSource());
-    if (!source) return null;
-    await addressBook.firstLoad;
-    const { status, findContact } = addressBook.store.getState();
-    if (status !== "ready") {
-      throw new ImportFileError(
-        "Your contacts didn’t load, so this list could block one of them. Try again later.",
-      );
-    }
-    const context = {
-      ...lists.store.getState(),
-      homeRegion: services.config.homeRegion,
-      isContact: (number: string) => findContact(number) !== undefined,
-    };
-    return {
-      source,
-      preview: await createImportPreview(source.table, source.columnIndex, context, setFraction),
-    };
-  }
-
-  const { data, error, isPending, mutate } = useMutation({ mutationFn: loadPreview });
-  const chooseFile = () => mutate(null);
+  const { data, error, isPending, mutate } = useMutation({
+    async mutationFn(input: PickedFile | ImportSource) {
+      setFraction(0);
+      const source = "table" in input ? input : await readImportSource(input);
+      return { source, preview: await loadImportPreview(runtime, source, setFraction) };
+    },
+  });
+  const chooseFile = () => runAction(runtime.services.files.pickFile().then((file) => file && mutate(file)));
 
   if (data) {
     return (

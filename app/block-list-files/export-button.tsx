@@ -18,7 +18,7 @@ export function ExportButton() {
 
   return (
     <IconButton
-      icon="file-upload"
+      icon="share"
       label="Export block list"
       isDisabled={blockedNumbers.size + blockedPrefixes.size === 0}
       onPress={exportList}

@@ -13,6 +13,7 @@ import { useAction } from "@/hooks/use-action";
 import type { ImportPreview, SkippedRow, SkipReason } from "@/lib/block-list-files/import-preview";
 import { formatNumber } from "@/lib/numbers/phone-number";
 import { useRuntime } from "@/lib/runtime/context";
+import { formatEntryCounts } from "@/lib/screening/entry-counts";
 import { formatCount } from "@/lib/text/format";
 
 export const IMPORT_TITLE = "Import block list";
@@ -23,6 +24,7 @@ const REASON_TEXTS: Record<SkipReason, ReasonText> = {
   homeCountry: { title: "Prefix too short", subtitle: "It would block every number in your country" },
   emergency: { title: "Emergency number", subtitle: "Never blocked" },
   rounded: { title: "Rounded by a spreadsheet", subtitle: "Format the column as text and save again" },
+  unsupported: { title: "Prefix or short code", subtitle: "iPhone can block only full numbers" },
   duplicate: { title: "Repeated in the file" },
   alreadyBlocked: { title: "Already blocked" },
   allowed: { title: "On your allow list" },
@@ -50,12 +52,7 @@ export function ImportPreviewScreen({
   // Where most rows lack the plus sign, a spreadsheet removed it. A few such rows are more likely typos.
   const [addsPlus, setAddsPlus] = useState(numbersWithoutPlus.length > preview.numbers.length);
   const numbers = addsPlus ? [...preview.numbers, ...numbersWithoutPlus] : preview.numbers;
-  const countText = [
-    numbers.length > 0 && formatCount(numbers.length, "number"),
-    prefixes.length > 0 && formatCount(prefixes.length, "prefix", "prefixes"),
-  ]
-    .filter(Boolean)
-    .join(" and ");
+  const countText = formatEntryCounts(numbers.length, prefixes.length);
 
   async function removeEntries() {
     await lists.removeNumbers("blockedNumbers", numbers);
@@ -72,7 +69,7 @@ export function ImportPreviewScreen({
         message: `${countText} blocked`,
         action: { label: "Undo", onPress: () => runAction(removeEntries()) },
       });
-      navigation.goBack();
+      if (navigation.isFocused()) navigation.goBack();
     },
     onError: () => showToast({ message: "The list couldn’t be saved. Try again." }),
   });
@@ -113,7 +110,7 @@ export function ImportPreviewScreen({
         <ImportSample
           title="Prefixes to block"
           items={prefixes}
-          describeItem={(prefix) => ({ title: `Numbers that start with ${prefix}` })}
+          describeItem={(prefix) => ({ title: `Starts with ${prefix}` })}
         />
         <ImportSample
           title="Numbers to block"

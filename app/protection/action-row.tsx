@@ -2,24 +2,9 @@ import { useState, type ComponentProps } from "react";
 
 import { CardRow } from "@/components/ui/card-row";
 import { MenuSheet } from "@/components/ui/menu-sheet";
-import type { IconName } from "@/constants/icons";
-import type { Tone } from "@/constants/tokens";
 import type { ScreeningAction } from "@/lib/screening/evaluate-call";
 
-const ACTION_DETAILS: Record<
-  ScreeningAction,
-  { title: string; subtitle: string; icon: IconName; tone: Tone }
-> = {
-  allow: { title: "Ring", subtitle: "Rings as usual", icon: "ring-volume", tone: "success" },
-  warn: { title: "Warn", subtitle: "Rings, with a warning", icon: "gpp-maybe", tone: "warning" },
-  silence: {
-    title: "Silence",
-    subtitle: "Shows on screen without a sound",
-    icon: "notifications-off",
-    tone: "muted",
-  },
-  block: { title: "Block", subtitle: "Rejected, and listed in Recents", icon: "block", tone: "danger" },
-};
+import { ACTION_DETAILS } from "./action-details";
 
 interface ActionRowProps<Action extends ScreeningAction> extends Pick<
   ComponentProps<typeof CardRow>,
@@ -38,6 +23,19 @@ export function ActionRow<Action extends ScreeningAction>({
   ...rowProps
 }: ActionRowProps<Action>) {
   const [isOpen, setIsOpen] = useState(false);
+
+  function createMenuItem(action: Action) {
+    const { title, subtitle, icon, tone } = ACTION_DETAILS[action];
+    return {
+      title,
+      subtitle,
+      icon,
+      tone,
+      isSelected: action === selectedAction,
+      onPress: () => onSelect(action),
+    };
+  }
+
   return (
     <>
       <CardRow {...rowProps} value={ACTION_DETAILS[selectedAction].title} onPress={() => setIsOpen(true)} />
@@ -45,11 +43,7 @@ export function ActionRow<Action extends ScreeningAction>({
         <MenuSheet
           title={rowProps.title}
           onClose={() => setIsOpen(false)}
-          items={actions.map((action) => ({
-            ...ACTION_DETAILS[action],
-            isSelected: action === selectedAction,
-            onPress: () => onSelect(action),
-          }))}
+          items={actions.map(createMenuItem)}
         />
       )}
     </>

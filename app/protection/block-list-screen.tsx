@@ -2,6 +2,7 @@ import { useState } from "react";
 
 import { ExportButton } from "@/app/block-list-files/export-button";
 import type { RouteProps } from "@/app/navigation/area";
+import { CallDirectoryBanner } from "@/app/system/call-directory-banner";
 import { Button } from "@/components/ui/button";
 import { Chip, ChipRow } from "@/components/ui/chip";
 import { EmptyState } from "@/components/ui/empty-state";
@@ -36,7 +37,7 @@ export function BlockListScreen({ navigation }: RouteProps<"BlockList">) {
   const actions = (
     <>
       <IconButton
-        icon="file-download"
+        icon="playlist-add"
         label="Import block list"
         onPress={() => navigation.navigate("BlockListImport")}
       />
@@ -49,6 +50,7 @@ export function BlockListScreen({ navigation }: RouteProps<"BlockList">) {
       actions={actions}
       footer={<Button label={action} icon="add" onPress={() => setIsAdding(true)} />}
     >
+      <CallDirectoryBanner />
       {controlsCellularCalls && (
         <ChipRow>
           {(["blockedNumbers", "blockedPrefixes"] as const).map((name) => (

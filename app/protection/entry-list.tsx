@@ -15,6 +15,8 @@ import { useRuntime } from "@/lib/runtime/context";
 import type { ListName } from "@/lib/screening/tables";
 
 const MIN_SEARCHABLE_COUNT = 10;
+/** Keeps an international number on one line. */
+const MAX_ROW_FONT_SCALE = 1.6;
 
 const REMOVAL_TEXTS: Record<ListName, { verb: string; result: string }> = {
   blockedNumbers: { verb: "Unblock", result: "Unblocked" },
@@ -47,8 +49,8 @@ function EntryRow({ list, entry }: { list: ListName; entry: string }) {
     return (
       <ListRow
         leading={<Avatar icon="more-horiz" tone="danger" />}
-        title={`${entry}…`}
-        subtitle="Every number that starts like this"
+        title={`Starts with ${entry}`}
+        maxFontSizeMultiplier={MAX_ROW_FONT_SCALE}
         action={action}
       />
     );
@@ -56,6 +58,7 @@ function EntryRow({ list, entry }: { list: ListName; entry: string }) {
   return (
     <CallerRow
       caller={caller}
+      maxFontSizeMultiplier={MAX_ROW_FONT_SCALE}
       subtitle={caller.name && caller.formattedNumber}
       action={action}
       onPress={() => navigation.navigate("NumberDetail", { dialString: entry })}
@@ -67,8 +70,10 @@ function EntryRow({ list, entry }: { list: ListName; entry: string }) {
 export function EntryList({ list, emptyState }: { list: ListName; emptyState: ReactNode }) {
   const entries = useStore(useRuntime().lists.store, (state) => state[list]);
   const [searchText, setSearchText] = useState("");
-  const searchDigits = searchText.replace(/\D/g, "").replace(/^0+/, "");
-  const matches = [...entries].filter((entry) => entry.includes(searchDigits)).reverse();
+  const newestFirst = [...entries].reverse();
+  // Entries have neither formatting nor the leading zero of a national number.
+  const query = searchText.replace(/[\s().+-]/g, "").replace(/^0+/, "");
+  const matches = query ? newestFirst.filter((entry) => entry.includes(query)) : newestFirst;
 
   if (entries.size === 0) return emptyState;
   return (
@@ -82,7 +87,7 @@ export function EntryList({ list, emptyState }: { list: ListName; emptyState: Re
         />
       )}
       {matches.length === 0 ? (
-        <EmptyState icon="search-off" title="No matches" message="No entry has these digits." />
+        <EmptyState icon="search-off" title="No matches" message="No number on this list has these digits." />
       ) : (
         <FlashList
           data={matches}

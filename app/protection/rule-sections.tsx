@@ -75,14 +75,14 @@ export function RuleSections() {
         footer={
           controlsCellularCalls
             ? "Your contacts and numbers that you called in the last 7 days ring too, unless you block them. After an emergency call, everyone rings for two hours."
-            : "Your contacts always ring, unless you block them."
+            : "Your contacts always ring. To block one, use the Phone app."
         }
       >
         <CardRow
           icon="verified-user"
           tone="success"
           title="Allowed numbers"
-          subtitle={formatCount(allowedCount, "number")}
+          subtitle={allowedCount > 0 ? formatCount(allowedCount, "number") : "None yet"}
           onPress={() => navigation.navigate("AllowList")}
         />
         {controlsCellularCalls && (

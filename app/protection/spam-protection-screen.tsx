@@ -1,28 +1,22 @@
-import { useStore } from "zustand";
-
 import type { RouteProps } from "@/app/navigation/area";
+import { CallDirectoryBanner } from "@/app/system/call-directory-banner";
 import { CardSection } from "@/components/ui/card";
 import { CardRow } from "@/components/ui/card-row";
 import { Screen, ScreenScrollView } from "@/components/ui/screen";
 import { useRuntime } from "@/lib/runtime/context";
-import { formatCount, joinDetails } from "@/lib/text/format";
 
+import { BlockListRow } from "./block-list-row";
 import { OfflineListSection } from "./offline-list-section";
 import { RuleSections } from "./rule-sections";
 import { StoppedCallsChart } from "./stopped-calls-chart";
 
 export function SpamProtectionScreen({ navigation }: RouteProps<"SpamProtection">) {
-  const { lists, services } = useRuntime();
-  const { blockedNumbers, blockedPrefixes } = useStore(lists.store);
-  const { controlsCellularCalls, hasCallDirectory } = services.capabilities;
-  const blockedSummary = joinDetails(
-    formatCount(blockedNumbers.size, "number"),
-    blockedPrefixes.size > 0 && formatCount(blockedPrefixes.size, "prefix", "prefixes"),
-  );
+  const { controlsCellularCalls, hasCallDirectory } = useRuntime().services.capabilities;
 
   return (
     <Screen title="Spam protection">
       <ScreenScrollView>
+        <CallDirectoryBanner />
         {controlsCellularCalls && <StoppedCallsChart />}
         <CardSection>
           {hasCallDirectory && (
@@ -40,13 +34,7 @@ export function SpamProtectionScreen({ navigation }: RouteProps<"SpamProtection"
             subtitle="See what would happen, and why"
             onPress={() => navigation.navigate("CheckNumber")}
           />
-          <CardRow
-            icon="block"
-            tone="danger"
-            title="Block list"
-            subtitle={blockedSummary}
-            onPress={() => navigation.navigate("BlockList")}
-          />
+          <BlockListRow />
           <CardRow
             icon="flag"
             tone="warning"

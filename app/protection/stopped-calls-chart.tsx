@@ -3,6 +3,7 @@ import { View } from "react-native";
 
 import { Avatar } from "@/components/ui/avatar";
 import { Card } from "@/components/ui/card";
+import { ListSkeleton } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import { useStoppedCallCounts } from "@/lib/call-log/statistics";
 import { cn } from "@/lib/styles/cn";
@@ -15,7 +16,8 @@ const weekStartFormat = new Intl.DateTimeFormat(undefined, { month: "numeric", d
 
 /** Calls that were blocked or silenced in each of the last weeks, from the user's own log. */
 export function StoppedCallsChart() {
-  const { data: counts = [], dataUpdatedAt } = useStoppedCallCounts();
+  const { data: counts = [], dataUpdatedAt, isPending, isError } = useStoppedCallCounts();
+  const hasStoppedCalls = counts.some((callCount) => callCount > 0);
   const maxCount = Math.max(1, ...counts);
 
   function renderBar(callCount: number, weekIndex: number) {
@@ -47,18 +49,29 @@ export function StoppedCallsChart() {
     );
   }
 
+  if (isError) return null;
+  if (isPending)
+    return (
+      <Card>
+        <ListSkeleton rowCount={1} />
+      </Card>
+    );
   return (
     <Card className="gap-3 p-4">
       <View className="flex-row items-center gap-3">
         <Avatar icon="shield" tone="success" />
         <View className="flex-1">
-          <Text variant="title">{formatCount(counts[0] ?? 0, "call")} stopped</Text>
+          <Text variant="title" maxFontSizeMultiplier={1.5}>
+            {hasStoppedCalls ? `${formatCount(counts[0] ?? 0, "call")} stopped` : "No calls stopped"}
+          </Text>
           <Text variant="detail" color="muted">
-            Blocked or silenced in the last 7 days
+            {hasStoppedCalls
+              ? "Blocked or silenced in the last 7 days"
+              : "Blocked and silenced calls are counted here by week"}
           </Text>
         </View>
       </View>
-      <View className="flex-row gap-0.5">{counts.map(renderBar).reverse()}</View>
+      {hasStoppedCalls && <View className="flex-row gap-0.5">{counts.map(renderBar).reverse()}</View>}
     </Card>
   );
 }

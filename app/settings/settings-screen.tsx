@@ -1,8 +1,7 @@
-import { useStore } from "zustand";
-
 import type { RouteProps } from "@/app/navigation/area";
 import { BackgroundCallsSection } from "@/app/operator/background-calls-section";
 import { useMissingPermissionCount } from "@/app/permissions/use-missing-permission-count";
+import { BlockListRow } from "@/app/protection/block-list-row";
 import { RecordingSettingsSection } from "@/app/recordings/recording-settings-section";
 import { ThresholdRow } from "@/components/threshold-row";
 import { Badge } from "@/components/ui/badge";
@@ -12,12 +11,10 @@ import { Screen, ScreenScrollView } from "@/components/ui/screen";
 import { useUser } from "@/hooks/use-user";
 import { formatNumber } from "@/lib/numbers/phone-number";
 import { useRuntime } from "@/lib/runtime/context";
-import { formatCount } from "@/lib/text/format";
 
 export function SettingsScreen({ navigation }: RouteProps<"Settings">) {
-  const { lists, services } = useRuntime();
+  const { capabilities, config } = useRuntime().services;
   const user = useUser();
-  const blockedCount = useStore(lists.store, (state) => state.blockedNumbers.size);
   const missingPermissionCount = useMissingPermissionCount();
 
   return (
@@ -25,24 +22,18 @@ export function SettingsScreen({ navigation }: RouteProps<"Settings">) {
       <ScreenScrollView>
         <CardSection title="Spam">
           <ThresholdRow />
-          <CardRow
-            icon="block"
-            tone="danger"
-            title="Block list"
-            subtitle={formatCount(blockedCount, "number")}
-            onPress={() => navigation.navigate("BlockList")}
-          />
+          <BlockListRow />
           <CardRow
             icon="shield"
             tone="success"
             title="Spam protection"
-            subtitle="Warn, silence or block"
+            subtitle={capabilities.controlsCellularCalls ? "Warn, silence or block" : "Warn or block"}
             onPress={() => navigation.navigate("SpamProtection")}
           />
         </CardSection>
         <RecordingSettingsSection />
         <CardSection title="Calls">
-          {services.capabilities.controlsCellularCalls && (
+          {capabilities.controlsCellularCalls && (
             <CardRow
               icon="chat"
               title="Quick replies"
@@ -75,8 +66,8 @@ export function SettingsScreen({ navigation }: RouteProps<"Settings">) {
             <CardRow
               icon="person"
               title="Signed in"
-              subtitle={formatNumber(user.authSubject, services.config.homeRegion)}
-              onPress={() => navigation.popTo("Account")}
+              subtitle={formatNumber(user.authSubject, config.homeRegion)}
+              onPress={() => navigation.navigate("Profile")}
             />
           ) : (
             <CardRow

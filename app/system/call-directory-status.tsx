@@ -61,7 +61,7 @@ function SetupSteps() {
         <View key={step} role="listitem" className="flex-row items-center gap-3">
           <View className="w-11 items-center">
             <View className="min-h-7 min-w-7 items-center justify-center rounded-full bg-primary-tint">
-              <Text variant="detail" color="primary" className="font-bold">
+              <Text variant="detail" color="primary" className="font-bold" maxFontSizeMultiplier={1.4}>
                 {index + 1}
               </Text>
             </View>

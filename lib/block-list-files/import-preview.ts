@@ -7,7 +7,7 @@ import type { NumberTable } from "./table";
 
 export const MAX_FILE_SIZE_MB = 10;
 
-export type SkipReason = CellProblem | "duplicate" | "alreadyBlocked" | "allowed" | "contact";
+export type SkipReason = CellProblem | "unsupported" | "duplicate" | "alreadyBlocked" | "allowed" | "contact";
 
 export interface SkippedRow {
   rowNumber: number;
@@ -28,6 +28,8 @@ export interface ImportContext {
   blockedNumbers: ReadonlySet<string>;
   blockedPrefixes: ReadonlySet<string>;
   allowedNumbers: ReadonlySet<string>;
+  /** True on iOS, which blocks neither prefixes nor short codes. */
+  blocksFullNumbersOnly: boolean;
   isContact(number: string): boolean;
 }
 
@@ -54,6 +56,8 @@ export async function createImportPreview(
 
   function addCell(cell: ParsedCell): SkipReason | null {
     if (cell.type === "problem") return cell.problem;
+    const isFullNumber = cell.type === "number" && cell.value.startsWith("+");
+    if (context.blocksFullNumbersOnly && !isFullNumber) return "unsupported";
     const reason = values[cell.type].has(cell.value) ? "duplicate" : findConflict(cell, context);
     if (reason) return reason;
     values[cell.type].add(cell.value);

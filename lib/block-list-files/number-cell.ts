@@ -38,10 +38,8 @@ export function cleanCell(cell = ""): string {
 
 /** True for a cleaned cell that is meant as a number, valid or not. */
 export function isNumericCell(cell: string): boolean {
-  return (
-    SCIENTIFIC_PATTERN.test(cell) ||
-    (/^\P{L}*\d\P{L}*\d\P{L}*\d\P{L}*$/u.test(cell) && !DATE_PATTERN.test(cell))
-  );
+  if (SCIENTIFIC_PATTERN.test(cell)) return true;
+  return /\d\D*\d\D*\d/.test(cell) && !/\p{L}/u.test(cell) && !DATE_PATTERN.test(cell);
 }
 
 /** The digits of a number in scientific notation, or null if the spreadsheet has rounded some away. */

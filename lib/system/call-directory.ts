@@ -8,7 +8,13 @@ import type { Core } from "@/lib/runtime/core";
 import type { CallDirectoryService } from "@/lib/services/call-directory";
 
 import { coalesceRuns } from "./coalesce-runs";
-import { createEntries, formatEntries, type DirectoryFacts } from "./directory-entries";
+import {
+  createEntries,
+  evaluateListedCall,
+  formatEntries,
+  selectListRules,
+  type DirectoryFacts,
+} from "./directory-entries";
 
 export const STATUS_TIMEOUT_MS = 5_000;
 const RELOAD_TIMEOUT_MS = 60_000;
@@ -34,7 +40,7 @@ async function readFacts({
   const outgoingCalls = await callLog.readEntries(isOutgoing, MAX_OUTGOING_CALL_COUNT);
   const { status, findContact } = addressBook.store.getState();
   return {
-    rules: rules.getState(),
+    rules: selectListRules(rules.getState()),
     reputationsByNumber: offlineList.store.getState().reputationsByNumber,
     isContact: status === "ready" ? (number) => findContact(number) !== undefined : null,
     // The newest call of a number comes last, and so stays.
@@ -98,6 +104,8 @@ export function startCallDirectory(core: Core, service: CallDirectoryService) {
       store.setState({ status: "checking" });
       return updateList();
     },
+    /** What the list makes of a call from `number`, a key as `getNumberKey` returns it. */
+    checkNumber: async (number: string) => evaluateListedCall(number, await readFacts(core)),
     openSettings: () => service.openSettings(),
   };
 }

@@ -1,12 +1,19 @@
 import type { ReputationSummary } from "@/lib/api/types";
 import { SPAM_CATEGORY_DETAILS } from "@/lib/reputation/categories";
 import { mapInChunks } from "@/lib/runtime/chunks";
-import { evaluateCall, getSpamFlag, type ScreeningRules } from "@/lib/screening/evaluate-call";
+import {
+  evaluateCall,
+  getSpamFlag,
+  type CallContext,
+  type CallDecision,
+  type ScreeningRules,
+} from "@/lib/screening/evaluate-call";
 
 /** The extension takes whole numbers with a country code, so no short codes. */
 const E164_PATTERN = /^\+[1-9]\d{1,14}$/;
 
 export interface DirectoryFacts {
+  /** The result of `selectListRules`. */
   rules: ScreeningRules;
   reputationsByNumber: ReadonlyMap<string, ReputationSummary>;
   /** Null while the contacts cannot be read. */
@@ -23,14 +30,12 @@ interface DirectoryEntry {
 }
 
 /** Rules that match no list of whole numbers would apply to the listed ones only, so they are left out. */
-function selectListRules(rules: ScreeningRules): ScreeningRules {
+export function selectListRules(rules: ScreeningRules): ScreeningRules {
   return { ...rules, blockedPrefixes: new Set(), internationalAction: "allow", notInContactsAction: "allow" };
 }
 
-/** Decides in advance what `evaluateCall` would. iOS cannot silence a call, so such a number gets its label. */
-function createEntry(number: string, facts: DirectoryFacts): DirectoryEntry | null {
-  if (!E164_PATTERN.test(number) || facts.isContact?.(number)) return null;
-  const context = {
+function createContext(number: string, facts: DirectoryFacts): CallContext {
+  return {
     number,
     isContact: false,
     isInternational: false,
@@ -40,24 +45,34 @@ function createEntry(number: string, facts: DirectoryFacts): DirectoryEntry | nu
     lastEmergencyCallAt: facts.lastEmergencyCallAt,
     now: facts.now,
   };
-  const { action, reason } = evaluateCall(facts.rules, context);
+}
+
+/** What `evaluateCall` decides, within the limits of a list. iOS cannot silence a call, so such a call warns. */
+export function evaluateListedCall(number: string, facts: DirectoryFacts): CallDecision {
+  if (facts.isContact?.(number)) return { action: "allow", reason: "contact" };
+  if (!E164_PATTERN.test(number)) return { action: "allow", reason: "noRule" };
+  const { action, reason } = evaluateCall(facts.rules, createContext(number, facts));
   // Without the contacts, any reported number could be one, so only the user's own choices are blocked.
-  const isBlocked = action === "block" && (facts.isContact !== null || reason !== "spamScore");
-  if (isBlocked) return { digits: Number(number), label: null };
-  const flag = getSpamFlag(facts.rules, context);
+  const isUnsafeBlock = action === "block" && reason === "spamScore" && facts.isContact === null;
+  return { action: action === "silence" || isUnsafeBlock ? "warn" : action, reason };
+}
+
+function createEntry(number: string, facts: DirectoryFacts): DirectoryEntry | null {
+  const { action } = evaluateListedCall(number, facts);
+  if (action === "block") return { digits: Number(number), label: null };
+  const flag = action === "warn" ? getSpamFlag(facts.rules, createContext(number, facts)) : null;
   return flag && { digits: Number(number), label: SPAM_CATEGORY_DETAILS[flag.category].warning };
 }
 
 /** At most one entry for each blocked, reported or cached number. */
 export async function createEntries(facts: DirectoryFacts): Promise<DirectoryEntry[]> {
   const { rules, reputationsByNumber } = facts;
-  const listFacts = { ...facts, rules: selectListRules(rules) };
   const otherNumbers = new Set([...rules.ownReports.keys(), ...reputationsByNumber.keys()]);
   const numbers = [
     ...rules.blockedNumbers,
     ...[...otherNumbers].filter((number) => !rules.blockedNumbers.has(number)),
   ];
-  const entries = await mapInChunks(numbers, (number) => createEntry(number, listFacts));
+  const entries = await mapInChunks(numbers, (number) => createEntry(number, facts));
   return entries.filter((entry) => entry !== null);
 }
 

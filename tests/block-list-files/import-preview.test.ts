@@ -15,6 +15,7 @@ async function previewFile(file: PickedFile, context = {}) {
     blockedNumbers: new Set(),
     blockedPrefixes: new Set(),
     allowedNumbers: new Set(),
+    blocksFullNumbersOnly: false,
     isContact: () => false,
     ...context,
   });
@@ -86,6 +87,12 @@ test.each([
     numbers: [],
     skippedRows: [{ reason: expected }],
   });
+});
+
+test.each(["+1900*", "22395"])("skips %s where only full numbers can be blocked", async (cell) => {
+  const { skippedRows } = await previewText(`phone\n4155550142\n${cell}`, { blocksFullNumbersOnly: true });
+
+  expect(skippedRows).toMatchObject([{ text: cell, reason: "unsupported" }]);
 });
 
 test.each([

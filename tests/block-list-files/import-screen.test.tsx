@@ -1,9 +1,9 @@
-import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
 import { createSampleContact } from "@/dev/sample-data/contacts";
 
 import { createPickedFile } from "../contacts/picked-file";
-import { pressButton } from "../support/interactions";
+import { pressButton, pressControl } from "../support/interactions";
 import { renderApp } from "../support/render-app";
 
 const getBlockedNumbers = ({ runtime }) => [...runtime.lists.store.getState().blockedNumbers];
@@ -37,7 +37,8 @@ test("a reason lists its skipped rows", async () => {
 test("imports another column", async () => {
   const phone = await previewFile("Caller,Call-back\n2025550180,2025550190");
 
-  await userEvent.press(await screen.findByRole("radio", { name: "Call-back" }));
+  await pressControl("radio", "Call-back");
+  await screen.findByText("(202) 555-0190");
   await pressButton("Block 1 number");
 
   await waitFor(() => expect(getBlockedNumbers(phone)).toEqual(["+12025550190"]));
@@ -68,4 +69,14 @@ test("refuses a list while the contacts cannot be read", async () => {
   await pressButton("Choose a file");
 
   expect(await screen.findByText(/Your contacts didn’t load/)).toBeVisible();
+});
+
+test("keeps the preview when the user cancels the choice of another file", async () => {
+  const { files } = await previewFile("2025550180");
+  await screen.findByText("1 number to block");
+  files.nextPick.file = null;
+
+  await pressButton("Choose another file");
+
+  expect(screen.getByText("1 number to block")).toBeVisible();
 });

@@ -7,6 +7,12 @@ test("settings", async ({ openPhone }) => {
   await captureScreen(phone, "settings");
 });
 
+test("settings on iOS", async ({ openPhone }) => {
+  const phone = await openPhone({ platform: "ios", signedInAs: true });
+  await phone.navigateTo("Settings");
+  await captureScreen(phone, "settings-ios");
+});
+
 test("sign-in", async ({ openPhone }) => {
   const phone = await openPhone();
   await phone.navigateTo("SignIn");

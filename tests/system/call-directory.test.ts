@@ -140,6 +140,32 @@ describe("the list", () => {
   });
 });
 
+describe("checking a number", () => {
+  test.each([
+    { name: "a listed number", number: NUMBER, expected: { action: "warn", reason: "spamScore" } },
+    {
+      name: "a reported number that is not listed",
+      number: "+13125550118",
+      expected: { action: "allow", reason: "noRule" },
+    },
+  ])("$name gets $expected.action", async ({ number, expected }) => {
+    const { runtime, api } = await startWithScamNumber();
+    api.addReports(number, "scam", 7);
+
+    expect(await runtime.system.callDirectory.checkNumber(number)).toEqual(expected);
+  });
+
+  test("a blocked contact rings", async () => {
+    const { runtime } = await startWithScamNumber({ contacts: [CONTACT] });
+    await runtime.lists.addNumbers("blockedNumbers", [NUMBER]);
+
+    expect(await runtime.system.callDirectory.checkNumber(NUMBER)).toEqual({
+      action: "allow",
+      reason: "contact",
+    });
+  });
+});
+
 describe("the status", () => {
   afterEach(() => jest.useRealTimers());
 

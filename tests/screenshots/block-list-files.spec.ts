@@ -1,0 +1,31 @@
+import { chooseFile } from "../support/browser/files";
+import { expect, test } from "../support/browser/fixtures";
+import { captureScreen } from "../support/browser/screenshots";
+
+const ROWS = [
+  "2025550180,2025550190",
+  "2025550181",
+  "2025550180",
+  "4155550142",
+  "2.02555E+09",
+  "33199001234",
+  "+1900*",
+];
+
+test("block list import", async ({ openPhone }) => {
+  const phone = await openPhone();
+  await phone.navigateTo("BlockListImport");
+  await captureScreen(phone, "block-list-import");
+
+  await chooseFile(phone, "Choose a file", { name: "notes.txt", content: "No numbers here" });
+  await expect(phone.getByText("Can’t import this file")).toBeVisible();
+  await captureScreen(phone, "block-list-import-error");
+
+  const content = ["Caller,Call-back", ...ROWS].join("\n");
+  await chooseFile(phone, "Choose another file", { name: "spam.csv", content });
+  await expect(phone.getByText("Column to import")).toBeVisible();
+  await captureScreen(phone, "block-list-import-preview");
+
+  await phone.getByText("Rounded by a spreadsheet").click();
+  await captureScreen(phone, "block-list-import-skipped");
+});
