@@ -7,7 +7,7 @@ function getPlaybackState(status: AudioStatus): PlaybackStatus["state"] {
   if (status.error) return "failed";
   if (status.didJustFinish) return "finished";
   if (status.playing) return "playing";
-  return status.isBuffering ? "loading" : "paused";
+  return status.isBuffering || !status.isLoaded ? "loading" : "paused";
 }
 
 /** The mode is shared with recordings and voice messages, which change it. Lock screen controls need "doNotMix". */

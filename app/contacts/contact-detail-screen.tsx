@@ -1,4 +1,4 @@
-import { useNavigation } from "@react-navigation/native";
+import { StackActions, useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 
 import type { RouteProps } from "@/app/navigation/area";
@@ -64,7 +64,12 @@ function ContactDetail({ contact }: { contact: Contact }) {
       <ScreenScrollView>
         <View className="items-center gap-1 px-6 pb-5">
           <ContactAvatar contact={{ ...contact, photoUri: record?.photoUri ?? contact.photoUri }} size={96} />
-          <Text role="heading" variant="title" className="self-stretch pt-2 text-center">
+          <Text
+            role="heading"
+            variant="title"
+            className="self-stretch pt-2 text-center"
+            maxFontSizeMultiplier={1.5}
+          >
             {contact.name}
           </Text>
           {subtitle !== "" && (
@@ -111,6 +116,7 @@ function ContactDetail({ contact }: { contact: Contact }) {
 }
 
 export function ContactDetailScreen({ route }: RouteProps<"ContactDetail">) {
+  const navigation = useNavigation();
   const contact = useContacts().find(({ id }) => id === route.params.contactId);
   if (contact) return <ContactDetail contact={contact} />;
   return (
@@ -121,6 +127,10 @@ export function ContactDetailScreen({ route }: RouteProps<"ContactDetail">) {
           tone="muted"
           title="Contact not found"
           message="It was deleted or merged with another contact."
+          action={{
+            label: "See all contacts",
+            onPress: () => navigation.dispatch(StackActions.popTo("Tabs", { screen: "Contacts" })),
+          }}
         />
       </AddressBookGate>
     </Screen>

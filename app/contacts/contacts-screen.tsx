@@ -65,8 +65,10 @@ export function ContactsScreen() {
   return (
     <TabScreen title="Contacts" actions={actions}>
       <AddressBookGate>
-        <SearchField label="Search contacts" value={query} onChange={setQuery} className="mb-1.5" />
-        {query.trim() !== "" ? (
+        {index.length > 0 && (
+          <SearchField label="Search contacts" value={query} onChange={setQuery} className="mb-1.5" />
+        )}
+        {index.length > 0 && query.trim() !== "" ? (
           <SearchResults entries={index} query={query} onSelect={openContact} onCall={placeCall} />
         ) : (
           <View className="flex-1">

@@ -1,10 +1,12 @@
-import { Pressable, ScrollView, View } from "react-native";
+import { FlatList, Pressable, View } from "react-native";
 
 import { SectionTitle } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
 import type { Contact } from "@/lib/contacts/contact";
 
 import { ContactAvatar } from "./contact-avatar";
+
+const INITIAL_FAVORITE_COUNT = 6;
 
 interface FavoritesRowProps {
   favorites: Contact[];
@@ -16,14 +18,15 @@ export function FavoritesRow({ favorites, onSelect }: FavoritesRowProps) {
   return (
     <View>
       <SectionTitle title="Favorites" />
-      <ScrollView
+      <FlatList
+        data={favorites}
+        keyExtractor={({ id }) => id}
+        initialNumToRender={INITIAL_FAVORITE_COUNT}
         horizontal
         showsHorizontalScrollIndicator={false}
         contentContainerClassName="gap-1 px-3 pt-1"
-      >
-        {favorites.map((contact) => (
+        renderItem={({ item: contact }) => (
           <Pressable
-            key={contact.id}
             role="button"
             aria-label={`${contact.name}, favorite`}
             onPress={() => onSelect(contact)}
@@ -34,8 +37,8 @@ export function FavoritesRow({ favorites, onSelect }: FavoritesRowProps) {
               {contact.name.split(" ")[0]}
             </Text>
           </Pressable>
-        ))}
-      </ScrollView>
+        )}
+      />
     </View>
   );
 }

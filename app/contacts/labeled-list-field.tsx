@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useController, useFieldArray, type Control } from "react-hook-form";
-import { Pressable, View } from "react-native";
+import { Pressable, useWindowDimensions, View } from "react-native";
 
 import { Button } from "@/components/ui/button";
 import { Icon } from "@/components/ui/icon";
@@ -14,6 +14,9 @@ const LISTS = {
   phones: { title: "Phone", labels: PHONE_LABELS, keyboardType: "phone-pad" },
   emails: { title: "Email", labels: EMAIL_LABELS, keyboardType: "email-address" },
 } as const;
+
+/** The distance from the top of a field's label to its input, at the default font scale. */
+const FIELD_OFFSET = 26;
 
 interface LabeledListFieldProps {
   control: Control<ContactFormValues>;
@@ -33,6 +36,7 @@ function LabeledRow({
   }).field;
   const [initialLabel] = useState(label);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const { fontScale } = useWindowDimensions();
   const rowTitle = index === 0 ? title : `${title} ${index + 1}`;
 
   return (
@@ -59,13 +63,15 @@ function LabeledRow({
           <Icon name="arrow-drop-down" size={20} color="primary" />
         </Pressable>
       </View>
-      <IconButton
-        icon="remove-circle-outline"
-        color="muted"
-        label={`Remove ${rowTitle.toLowerCase()}`}
-        onPress={onRemove}
-        className="-mr-3 mt-[26px]"
-      />
+      <View style={{ marginTop: FIELD_OFFSET * fontScale }}>
+        <IconButton
+          icon="remove-circle-outline"
+          color="muted"
+          label={`Remove ${rowTitle.toLowerCase()}`}
+          onPress={onRemove}
+          className="-mr-3"
+        />
+      </View>
       {isMenuOpen && (
         <MenuSheet
           title="Label"

@@ -1,20 +1,18 @@
 import { useQuery } from "@tanstack/react-query";
-import { useMemo } from "react";
 import { useStore } from "zustand";
 
 import { isBusinessContact } from "@/lib/contacts/business";
 import type { Contact } from "@/lib/contacts/contact";
 import { CONTACT_QUERY_KEY } from "@/lib/contacts/contact-actions";
-import { createContactIndex } from "@/lib/contacts/contact-search";
+import { getContactIndex, type ContactEntry } from "@/lib/contacts/contact-search";
 import { useRuntime } from "@/lib/runtime/context";
 
 export function useContacts(): Contact[] {
   return useStore(useRuntime().addressBook.store, (state) => state.contacts);
 }
 
-export function useContactIndex() {
-  const contacts = useContacts();
-  return useMemo(() => createContactIndex(contacts), [contacts]);
+export function useContactIndex(): ContactEntry[] {
+  return getContactIndex(useContacts());
 }
 
 export function useIsBusiness(): (contact: Contact) => boolean {

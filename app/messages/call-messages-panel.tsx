@@ -62,13 +62,19 @@ export function CallMessagesPanel({ caller, onClose }: CallMessagesPanelProps) {
               className="flex-1 overflow-hidden rounded-l-3xl bg-background"
               style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
             >
-              <View className="min-h-[68px] flex-row items-center gap-3 border-b border-border pl-4 pr-2">
+              <View className="min-h-[68px] flex-row items-center gap-3 border-b border-border py-2 pl-4 pr-2">
                 <CallerAvatar caller={caller} size={40} />
                 <View className="flex-1">
-                  <Text role="heading" variant="label" className="font-semibold" numberOfLines={1}>
+                  <Text
+                    role="heading"
+                    variant="label"
+                    className="font-semibold"
+                    numberOfLines={1}
+                    maxFontSizeMultiplier={1.5}
+                  >
                     {caller.title}
                   </Text>
-                  <Text variant="detail" color="success">
+                  <Text variant="detail" color="success" maxFontSizeMultiplier={1.5}>
                     Call in progress
                   </Text>
                 </View>

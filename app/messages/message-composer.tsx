@@ -45,7 +45,7 @@ export function MessageComposer({ number, onSent }: MessageComposerProps) {
           onChangeText={setDraft}
           multiline
           numberOfLines={draft === "" ? 1 : undefined}
-          className="max-h-32 min-h-12 min-w-0 flex-1 rounded-3xl border border-border bg-surface px-4 py-3 text-[15px] text-foreground placeholder:text-muted"
+          className="max-h-40 min-h-12 min-w-0 flex-1 rounded-3xl border border-border bg-surface px-4 py-3.5 text-[15px] text-foreground placeholder:text-muted"
         />
         <IconButton
           icon="send"

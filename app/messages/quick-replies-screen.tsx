@@ -49,7 +49,7 @@ export function QuickRepliesScreen() {
       ) : (
         <ScreenScrollView>
           <CardSection
-            footer={`Tap Message on a ringing call to send one, or say “decline with ${replies[0]?.text}”.`}
+            footer={`Tap a reply to edit it. To send one, tap Message on a ringing call or say “decline with ${replies[0]?.text}”.`}
           >
             {replies.map((reply, index) => (
               <View key={reply.id} className="flex-row items-center pr-1">

@@ -28,11 +28,20 @@ export function QuickReplyEditor({ reply, onSave, onDelete, onClose }: QuickRepl
   const text = useWatch({ control, name: "text" });
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
+  // One row leaves the field visible above the keyboard on a small phone.
   const footer = (
-    <>
-      <Button label="Save" onPress={handleSubmit((values) => onSave(values.text))} />
-      {reply && <Button label="Delete" variant="plain" tone="danger" onPress={() => onDelete(reply)} />}
-    </>
+    <View className="flex-row gap-2">
+      {reply && (
+        <Button
+          label="Delete"
+          variant="tinted"
+          tone="danger"
+          className="flex-1"
+          onPress={() => onDelete(reply)}
+        />
+      )}
+      <Button label="Save" className="flex-1" onPress={handleSubmit((values) => onSave(values.text))} />
+    </View>
   );
 
   return (

@@ -2,17 +2,18 @@ import { View } from "react-native";
 import { useStore } from "zustand";
 
 import { PERMISSION_TEXTS } from "@/app/permissions/permission-texts";
+import { Avatar } from "@/components/ui/avatar";
 import { Button } from "@/components/ui/button";
 import { CardSection } from "@/components/ui/card";
 import { CardRow } from "@/components/ui/card-row";
 import { Illustration } from "@/components/ui/illustration";
 import { useAction } from "@/hooks/use-action";
-import { useIsShortScreen } from "@/hooks/use-is-short-screen";
 import { requestPermissions } from "@/lib/onboarding/steps";
 import { useRuntime } from "@/lib/runtime/context";
 import type { PermissionName } from "@/lib/services/permissions";
 
 import { OnboardingLayout } from "./onboarding-layout";
+import { useIsCompact } from "./use-is-compact";
 
 /** Covers the app while a required permission is missing. */
 export function BlockingScreen({ missingNames }: { missingNames: PermissionName[] }) {
@@ -20,7 +21,7 @@ export function BlockingScreen({ missingNames }: { missingNames: PermissionName[
   const canPrompt = useStore(permissions.store, (statuses) =>
     missingNames.some((name) => statuses[name] !== "blocked"),
   );
-  const isShortScreen = useIsShortScreen();
+  const isCompact = useIsCompact();
   const runAction = useAction();
 
   return (
@@ -28,8 +29,8 @@ export function BlockingScreen({ missingNames }: { missingNames: PermissionName[
       title="Ringwell can’t work without this"
       message="Open system settings, allow what’s listed below, then come back."
       picture={
-        <View className={isShortScreen ? "items-center pt-2" : "items-center pt-20"}>
-          <Illustration icon="lock" tone="warning" />
+        <View className={isCompact ? "px-6 pt-5" : "items-center pt-20"}>
+          {isCompact ? <Avatar icon="lock" tone="warning" /> : <Illustration icon="lock" tone="warning" />}
         </View>
       }
       footer={

@@ -3,7 +3,6 @@ import { View } from "react-native";
 import Animated, { FadeIn } from "react-native-reanimated";
 import { useStore } from "zustand";
 
-import { useIsShortScreen } from "@/hooks/use-is-short-screen";
 import { completeOnboarding } from "@/lib/onboarding/complete-onboarding";
 import {
   getMissingPermissions,
@@ -18,6 +17,7 @@ import { cn } from "@/lib/styles/cn";
 
 import { BlockingScreen } from "./blocking-screen";
 import { OnboardingStep } from "./onboarding-step";
+import { useIsCompact } from "./use-is-compact";
 
 function StepProgress({ stepNumber, stepCount }: { stepNumber: number; stepCount: number }) {
   return (
@@ -25,7 +25,7 @@ function StepProgress({ stepNumber, stepCount }: { stepNumber: number; stepCount
       accessible
       role="progressbar"
       aria-label={`Step ${stepNumber} of ${stepCount}`}
-      className={cn("flex-row gap-1.5 px-6", useIsShortScreen() ? "py-4" : "pb-10 pt-5")}
+      className={cn("flex-row gap-1.5 px-6", useIsCompact() ? "py-4" : "pb-10 pt-5")}
     >
       {Array.from({ length: stepCount }, (_, index) => (
         <View

@@ -3,7 +3,8 @@ import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Text } from "@/components/ui/text";
-import { useIsShortScreen } from "@/hooks/use-is-short-screen";
+
+import { useIsCompact } from "./use-is-compact";
 
 interface OnboardingLayoutProps {
   picture: ReactNode;
@@ -16,20 +17,20 @@ interface OnboardingLayoutProps {
 
 export function OnboardingLayout({ picture, title, message, children, footer }: OnboardingLayoutProps) {
   const insets = useSafeAreaInsets();
-  const isShortScreen = useIsShortScreen();
+  const isCompact = useIsCompact();
   return (
     <View className="flex-1" style={{ paddingBottom: insets.bottom }}>
       <ScrollView contentContainerClassName="pb-4">
         {picture}
-        <View className={isShortScreen ? "gap-1.5 px-6 pb-2 pt-4" : "gap-3 px-6 pb-3 pt-8"}>
-          <Text role="heading" variant={isShortScreen ? "title" : "headline"} maxFontSizeMultiplier={1.5}>
+        <View className={isCompact ? "gap-1.5 px-6 pb-2 pt-4" : "gap-3 px-6 pb-3 pt-8"}>
+          <Text role="heading" variant={isCompact ? "title" : "headline"} maxFontSizeMultiplier={1.5}>
             {title}
           </Text>
           <Text color="muted">{message}</Text>
         </View>
         {children}
       </ScrollView>
-      <View className={isShortScreen ? "px-6 py-2" : "gap-1 px-6 pb-6 pt-2"}>{footer}</View>
+      <View className={isCompact ? "px-6 py-2" : "gap-1 px-6 pb-6 pt-2"}>{footer}</View>
     </View>
   );
 }

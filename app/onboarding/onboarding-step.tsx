@@ -5,13 +5,13 @@ import { View } from "react-native";
 import { CallDirectoryStatus } from "@/app/system/call-directory-status";
 import { Button } from "@/components/ui/button";
 import { useToast } from "@/components/ui/toast";
-import { useIsShortScreen } from "@/hooks/use-is-short-screen";
 import { getErrorMessage } from "@/lib/api/error-message";
 import { getStepPermissions, requestPermissions, type StepName } from "@/lib/onboarding/steps";
 import { useRuntime } from "@/lib/runtime/context";
 
 import { OnboardingLayout } from "./onboarding-layout";
 import { STEP_CONTENTS } from "./step-contents";
+import { useIsCompact } from "./use-is-compact";
 
 const PICTURE_WIDTH = 284;
 const FRAME_HEIGHT = 296;
@@ -36,7 +36,7 @@ export function OnboardingStep({ step, onAnswered }: { step: StepName; onAnswere
   const { permissions } = useRuntime();
   const showToast = useToast();
   const { Picture, title, message, actionLabel } = STEP_CONTENTS[step];
-  const isShortScreen = useIsShortScreen();
+  const isCompact = useIsCompact();
   const isCallDirectory = step === "callDirectory";
   const names = getStepPermissions(step);
   const request = useMutation({
@@ -50,9 +50,9 @@ export function OnboardingStep({ step, onAnswered }: { step: StepName; onAnswere
       title={title}
       message={message}
       picture={
-        // The call directory's instructions need the picture's room.
-        !(isCallDirectory && isShortScreen) && (
-          <PictureFrame isCompact={isShortScreen || isCallDirectory}>
+        // The call directory's instructions need the picture's space.
+        !(isCallDirectory && isCompact) && (
+          <PictureFrame isCompact={isCompact || isCallDirectory}>
             <Picture />
           </PictureFrame>
         )

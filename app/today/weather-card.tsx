@@ -74,8 +74,8 @@ export function WeatherCard({ forecast, fetchedAt, now }: WeatherCardProps) {
         <Text color="white" className="font-medium">
           {joinDetails(
             getConditionLabel(current.condition, current.isDay),
-            today && `High ${formatDegrees(today.highC)}`,
-            today && `Low ${formatDegrees(today.lowC)}`,
+            today && `High\u00A0${formatDegrees(today.highC)}`,
+            today && `Low\u00A0${formatDegrees(today.lowC)}`,
           )}
         </Text>
         <Text variant="detail" color="white">
@@ -89,13 +89,13 @@ export function WeatherCard({ forecast, fetchedAt, now }: WeatherCardProps) {
             key={startsAt}
             accessible
             aria-label={joinDetails(label, getConditionLabel(condition, isDay), formatDegrees(temperatureC))}
-            className="min-w-[54px] items-center gap-1 px-1"
+            className="min-w-[54px] items-center gap-1 px-2"
           >
-            <Text variant="caption" color="white">
+            <Text variant="caption" color="white" maxFontSizeMultiplier={1.5}>
               {label}
             </Text>
             <WeatherIcon condition={condition} isDay={isDay} size={26} />
-            <Text variant="detail" color="white" className="font-semibold">
+            <Text variant="detail" color="white" className="font-semibold" maxFontSizeMultiplier={1.5}>
               {formatDegrees(temperatureC)}
             </Text>
           </View>

@@ -4,6 +4,7 @@ import { useStore } from "zustand";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { CardRow } from "@/components/ui/card-row";
+import { IconButton } from "@/components/ui/icon-button";
 import { Skeleton, SkeletonBlock } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import { usePermission } from "@/hooks/use-permission";
@@ -72,7 +73,7 @@ export function WeatherSection({ now, isLoading, onRetry }: WeatherSectionProps)
         tone="muted"
         title="No weather right now"
         subtitle="Check that location is on."
-        trailing={<Button label="Try again" variant="plain" isCompact onPress={onRetry} />}
+        trailing={<IconButton icon="refresh" color="primary" label="Try again" onPress={onRetry} />}
       />
     </Card>
   );

@@ -50,6 +50,15 @@ export function createContactIndex(contacts: Contact[]): ContactEntry[] {
     .sort(compareEntries);
 }
 
+const indexesByContacts = new WeakMap<Contact[], ContactEntry[]>();
+
+/** Creates the index once for each read of the address book, however many screens use it. */
+export function getContactIndex(contacts: Contact[]): ContactEntry[] {
+  const index = indexesByContacts.get(contacts) ?? createContactIndex(contacts);
+  indexesByContacts.set(contacts, index);
+  return index;
+}
+
 function searchNumbers(index: ContactEntry[], query: string, homeRegion: CountryCode): ContactEntry[] {
   const digits = parseNumber(query, homeRegion)?.nationalNumber ?? query.replace(/\D/g, "");
   const word = ` ${query.trim()}`;

@@ -104,6 +104,14 @@ describe("detail", () => {
     expect(await phone.contacts.getContacts()).toHaveLength(expected);
   });
 
+  test("a contact that no longer exists leads to the list", async () => {
+    await renderApp({ contacts: [maya], route: "ContactDetail", params: { contactId: "deleted" } });
+
+    await pressButton("See all contacts");
+
+    expect(await screen.findByText(maya.name)).toBeVisible();
+  });
+
   test("a shared card leaves out the private note", async () => {
     const phone = await openContact("ContactDetail", { ...maya, details: { note: "Owes me lunch" } });
 

@@ -1,5 +1,6 @@
 import { savePhoto } from "@/adapters/contacts/photos";
 import type { Fakes } from "@/dev/fakes/fakes";
+import { getPlatform } from "@/dev/stand-ins/system/platform";
 import type { ContactsServices } from "@/lib/services/contacts-services";
 
 /** A picked image's URI does not outlive the page, so the photo is stored as a data URI. */
@@ -13,6 +14,7 @@ export function createContactsStandIns({ contacts }: Fakes): Partial<ContactsSer
   return {
     contacts: {
       ...contacts,
+      supportsNotes: getPlatform() === "android",
       createContact: async (record) => contacts.createContact(await embedPhoto(record)),
       updateContact: async (contactId, changes) =>
         contacts.updateContact(contactId, await embedPhoto(changes)),
