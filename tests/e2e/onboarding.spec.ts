@@ -27,7 +27,8 @@ test("acceptance check 1: with SMS denied in onboarding, the Keypad opens and th
 
 test("onboarding resumes at its step after a restart", async ({ openPhone }) => {
   const phone = await openPhone({ skipsOnboarding: false });
-  for (const name of ["Get started", "Not now", "Allow access", "Not now"]) await phone.pressButton(name);
+  for (const name of ["Get started", "Not now", "Allow access", "Allow notifications"])
+    await phone.pressButton(name);
   await expect(phone.getByText("See messages beside your calls")).toBeVisible();
 
   await phone.page.reload();

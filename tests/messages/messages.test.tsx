@@ -1,7 +1,5 @@
 import { act, screen } from "@testing-library/react-native";
 
-import { IOS_CAPABILITIES } from "@/lib/services/capabilities";
-
 import { pressButton, typeText } from "../support/interactions";
 import { renderApp } from "../support/render-app";
 
@@ -74,7 +72,7 @@ describe("conversation", () => {
     { name: "without the permission", options: { permissions: { sms: "denied" } } },
     {
       name: "on iOS",
-      options: { prepare: ({ capabilities }) => Object.assign(capabilities, IOS_CAPABILITIES) },
+      options: { platform: "ios" },
     },
   ])("opens the system composer $name", async ({ options }) => {
     const phone = await openConversation(options);

@@ -1,7 +1,6 @@
 import { act, screen } from "@testing-library/react-native";
 
 import { createUniformStatuses } from "@/dev/fakes/system/permissions";
-import { IOS_CAPABILITIES } from "@/lib/services/capabilities";
 
 import { pressButton } from "../support/interactions";
 import { renderApp } from "../support/render-app";
@@ -94,7 +93,7 @@ test("a call can be answered while the app is blocked", async () => {
 test("iOS explains the call directory instead of the role", async () => {
   await startOnboarding([], {
     permissions: { dialerRole: "unavailable", phone: "unavailable", callLog: "unavailable" },
-    prepare: ({ capabilities }) => Object.assign(capabilities, IOS_CAPABILITIES),
+    platform: "ios",
   });
 
   expect(await screen.findByText("Label and block spam calls")).toBeVisible();
