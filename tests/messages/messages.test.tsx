@@ -196,7 +196,7 @@ test("declines the call and opens the composer for Write your own", async () => 
 
 test("keeps ringing when the unlock for Write your own is cancelled", async () => {
   const { telephony, callPresenter, ringFrom } = await renderApp();
-  callPresenter.store.setState({ acceptsUnlock: false });
+  act(() => callPresenter.store.setState({ acceptsUnlock: false }));
   await ringFrom(NUMBER);
   await pressButton("Message");
 
