@@ -1,6 +1,8 @@
+import { Readable } from "node:stream";
+
 import { addDays } from "date-fns";
 import { strFromU8, unzipSync } from "fflate";
-import { expect, test } from "vitest";
+import { expect, test, vi } from "vitest";
 
 import { users } from "../../src/auth/tables";
 import { SPAM_NUMBER, startServerWithActiveUser, USER_TEXT } from "./support";
@@ -59,4 +61,24 @@ test("holds nothing from an earlier holder of a recycled number", async () => {
 
   expect(Object.values(records).filter(Array.isArray).flat()).toEqual([]);
   expect(files).toEqual({});
+});
+
+test("closes the file that it is reading when the client disconnects", async () => {
+  const { url, user, dependencies } = await startServerWithActiveUser();
+  const controller = new AbortController();
+  const endlessFile = new Readable({
+    read() {
+      controller.abort();
+      this.push(Buffer.alloc(65_536));
+    },
+  });
+  vi.spyOn(dependencies.mediaStore, "readFile").mockResolvedValue(endlessFile);
+
+  const download = fetch(`${url}/me/export`, {
+    headers: { Authorization: `Bearer ${user.token}` },
+    signal: controller.signal,
+  });
+  await expect(download.then((response) => response.arrayBuffer())).rejects.toThrow("aborted");
+
+  await expect.poll(() => endlessFile.destroyed).toBe(true);
 });

@@ -1,3 +1,5 @@
+import { fileURLToPath } from "node:url";
+
 import { sql } from "drizzle-orm";
 import { expect, onTestFinished, test, vi } from "vitest";
 
@@ -8,6 +10,7 @@ import { workerHeartbeats } from "../../src/jobs/tables";
 import { startWorker } from "../../src/jobs/worker";
 import { startTestServer } from "../support/test-server";
 
+const INSTANCE_PATH = fileURLToPath(new URL("./endless-job-instance.ts", import.meta.url));
 /** No job is unlocked in PostgreSQL's first 45 seconds, which a test can fall into. */
 const RESUME_TIMEOUT_MS = 90_000;
 
@@ -15,11 +18,11 @@ async function countLockedJobs(database) {
   return (await database.execute(sql`select from graphile_worker.jobs where locked_by is not null`)).rowCount;
 }
 
-/** Starts another process, and waits until it has held a job for what looks like a minute. */
+/** Starts another process, waits until it runs a job, and backdates the job's lock by a minute. */
 async function startInstanceWithRunningJob() {
   const server = await startTestServer();
   const { database, dependencies } = server;
-  const instance = await startServerProcess(["--import", "tsx", "tests/jobs/endless-job-instance.ts"], {
+  const instance = await startServerProcess(["--import", "tsx", INSTANCE_PATH], {
     DATABASE_URL: dependencies.config.databaseUrl,
   });
   onTestFinished(() => instance.stopProcess("SIGKILL"));

@@ -21,9 +21,16 @@ function startHungServer() {
   return startUpstreamServer((request) => request.resume());
 }
 
-function connectStore(endpoint) {
+/** Returns the URL of a server that sends half of each response. */
+function startStalledServer() {
+  return startUpstreamServer((_request, response) =>
+    response.writeHead(200, { "Content-Length": 2 }).write("a"),
+  );
+}
+
+function connectStore(endpoint, timeoutMs = TIMEOUT_MS) {
   const options = { endpoint, region: "test", bucket: "test", accessKeyId: "a", secretAccessKey: "b" };
-  return createS3Store(options, TIMEOUT_MS);
+  return createS3Store(options, timeoutMs);
 }
 
 test("fails an upload to a hung object store, and frees its quota", async () => {
@@ -39,13 +46,19 @@ test("fails an upload to a hung object store, and frees its quota", async () => 
 });
 
 test("fails a download that the object store stops sending", async () => {
-  const endpoint = await startUpstreamServer((_request, response) =>
-    response.writeHead(200, { "Content-Length": 2 }).write("a"),
-  );
+  const store = connectStore(await startStalledServer());
 
-  const content = connectStore(endpoint).readFile("id").then(buffer);
+  const content = store.readFile("id").then(buffer);
 
   await expect(content).rejects.toMatchObject({ name: "TimeoutError" });
+});
+
+test("opens 100 downloads while none of them ends", async () => {
+  const store = connectStore(await startStalledServer(), 120_000);
+
+  const downloads = await Promise.all(Array.from({ length: 100 }, () => store.readFile("id")));
+
+  expect(downloads.filter((download) => download.readable)).toHaveLength(100);
 });
 
 test("holds no database connection while a theme waits for a hung object store", async () => {
