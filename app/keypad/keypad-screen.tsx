@@ -1,4 +1,4 @@
-import { useEffect, useState } from "react";
+import { useDeferredValue, useEffect, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { useStore } from "zustand";
 
@@ -38,6 +38,8 @@ function hasStartedDialing({ call, previous }: CallChange): boolean {
 export function KeypadScreen() {
   const { keypad, calls, callLog, services } = useRuntime();
   const input = useStore(keypad.store, (state) => state.input);
+  // The typed digit is drawn first, and its matches follow.
+  const deferredInput = useDeferredValue(input);
   const palette = usePalette();
   const dialNumber = useDialer();
   const dialSpeedDial = useSpeedDial();
@@ -77,7 +79,7 @@ export function KeypadScreen() {
   return (
     <TabScreen title="Ringwell" actions={<ProtectionBadge />}>
       <View className="flex-1" onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
-        <KeypadMatches input={input} />
+        <KeypadMatches input={deferredInput} />
         <NumberDisplay input={input} />
         <DialPad
           keySize={keySize}

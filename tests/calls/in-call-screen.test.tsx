@@ -169,9 +169,14 @@ test("continues the call after Back, with a bar that returns to it", async () =>
 });
 
 test("opens on a call that was answered before JavaScript started", async () => {
+  const screening = {
+    decision: { action: "allow", reason: "contact" },
+    contactName: "Maya",
+    reputation: null,
+  };
   await renderApp({
     contacts,
-    prepare: ({ telephony }) => telephony.answerCall(telephony.simulateIncomingCall(MAYA)),
+    prepare: ({ telephony }) => telephony.answerCall(telephony.simulateIncomingCall(MAYA, { screening })),
   });
 
   expect(await screen.findByRole("button", { name: "End call" })).toBeVisible();

@@ -20,6 +20,8 @@ function delayLookup(api) {
   return () => act(async () => releaseLookup());
 }
 
+afterEach(() => jest.restoreAllMocks());
+
 test("warns about a reported caller, with the score", async () => {
   const { api, ringFrom } = await renderApp();
   api.addReports(NUMBER, "scam", 3);
@@ -187,7 +189,7 @@ test("blocks a flagged caller from the incoming screen", async () => {
 });
 
 test("still lets the user answer when the call screen fails to render", async () => {
-  const consoleError = jest.spyOn(console, "error").mockImplementation(() => {});
+  jest.spyOn(console, "error").mockImplementation(() => {});
   const { api, telephony, ringFrom } = await renderApp();
   api.setHandler("GET /reputation/{number}", () => ({
     ...api.getReputation(NUMBER),
@@ -200,5 +202,4 @@ test("still lets the user answer when the call screen fails to render", async ()
   await pressButton("Answer");
 
   expect(telephony.store.getState().calls).toMatchObject([{ state: "active" }]);
-  consoleError.mockRestore();
 });

@@ -32,6 +32,15 @@ test("rejects a blocked number without showing it, and logs it as rejected", asy
   ]);
 });
 
+test("does not block a call that was answered while it was being screened", async () => {
+  const { runtime, telephony } = await startTestPhone();
+  await runtime.lists.addNumbers("blockedNumbers", [NUMBER]);
+
+  await telephony.answerCall(telephony.simulateIncomingCall(NUMBER));
+
+  await waitFor(() => expect(runtime.calls.store.getState().calls).toMatchObject([{ state: "active" }]));
+});
+
 test("keeps the block list across a restart", async () => {
   const phone = await startTestPhone();
   await phone.runtime.lists.addNumbers("blockedNumbers", [NUMBER]);
