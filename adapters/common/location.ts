@@ -18,13 +18,16 @@ function convertToPosition({ coords }: LocationObject): Position {
 export const location: LocationService = {
   async getPosition() {
     const recentLocation = await getLastKnownPositionAsync({ maxAge: MAX_POSITION_AGE_MS });
-    return convertToPosition(
-      recentLocation ?? (await getCurrentPositionAsync({ accuracy: Accuracy.Balanced })),
-    );
+    // Closing Android's settings dialog resumes the app, which would read the position and open it again.
+    const options = { accuracy: Accuracy.Balanced, mayShowUserSettingsDialog: false };
+    return convertToPosition(recentLocation ?? (await getCurrentPositionAsync(options)));
   },
-  async watchPosition(listener) {
-    const options = { accuracy: Accuracy.BestForNavigation, distanceInterval: WATCH_DISTANCE_M };
-    const subscription = await watchPositionAsync(options, (update) => listener(convertToPosition(update)));
+  async watchPosition(listener, onError) {
+    const subscription = await watchPositionAsync(
+      { accuracy: Accuracy.BestForNavigation, distanceInterval: WATCH_DISTANCE_M },
+      (update) => listener(convertToPosition(update)),
+      onError,
+    );
     return () => subscription.remove();
   },
 };

@@ -1,16 +1,18 @@
+import { skipToken, useQuery } from "@tanstack/react-query";
 import { useEffect, useRef, useState } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 import MapView, { Marker, Polyline, UrlTile, type Region } from "react-native-maps";
 
 import { FIXED_COLORS, PALETTES } from "@/constants/tokens";
-import { convertToCamera, convertToRegion } from "@/lib/maps/projection";
+import { convertToCamera, convertToRegion, zoomCamera } from "@/lib/maps/projection";
 import type { Position } from "@/lib/services/location";
 import type { MapCamera, MapSurfaceProps } from "@/lib/services/maps";
 
-import { tileCacheDirectory } from "./tile-cache";
+import { seedTileCache, tileCacheDirectory } from "./tile-cache";
 
 const CAMERA_ANIMATION_MS = 400;
-const TILE_MAX_AGE_SEC = 30 * 86_400;
+/** On iOS the library also caches the body of an error response, so a tile is requested again sooner. */
+const TILE_MAX_AGE_SEC = { android: 30 * 86_400, ios: 3_600 };
 
 function convertToCoordinate({ lat, lon }: Position) {
   return { latitude: lat, longitude: lon };
@@ -20,6 +22,7 @@ function convertToCoordinate({ lat, lon }: Position) {
 export function NativeMap({
   size,
   tileServer,
+  tileBundle,
   camera,
   onCameraChange,
   pin,
@@ -27,32 +30,50 @@ export function NativeMap({
   route,
 }: MapSurfaceProps) {
   const mapRef = useRef<MapView>(null);
-  const reportedCamera = useRef<MapCamera>(null);
-  const isMovedByUser = useRef(false);
+  const reportedCameraRef = useRef<MapCamera>(null);
+  const hasShownCameraRef = useRef(false);
+  const isMovedByUserRef = useRef(false);
   const [isMapReady, setIsMapReady] = useState(false);
+  const { isLoading: isSeedingCache } = useQuery({
+    queryKey: ["tile-cache"],
+    queryFn: tileBundle ? () => seedTileCache(tileBundle).then(() => null) : skipToken,
+    staleTime: Infinity,
+  });
+  const isAndroid = Platform.OS === "android";
   const isInteractive = onCameraChange !== undefined;
 
   useEffect(() => {
     // Android drops a camera move that is requested before the map is ready.
-    if (!isMapReady || camera === reportedCamera.current) return;
-    isMovedByUser.current = false;
-    mapRef.current?.animateToRegion(convertToRegion(camera, size), CAMERA_ANIMATION_MS);
-  }, [camera, size, isMapReady]);
+    if (!isMapReady || camera === reportedCameraRef.current) return;
+    const durationMs = isAndroid || hasShownCameraRef.current ? CAMERA_ANIMATION_MS : 0;
+    hasShownCameraRef.current = true;
+    isMovedByUserRef.current = false;
+    mapRef.current?.animateToRegion(convertToRegion(camera, size), durationMs);
+  }, [camera, size, isMapReady, isAndroid]);
+
+  /** Takes over the camera when a drag starts, so that the next position update does not move the map back. */
+  function handleDrag() {
+    isMovedByUserRef.current = true;
+    onCameraChange?.((current) => current);
+  }
 
   // Apple Maps does not say whether a gesture moved the map, so a touch marks the next move as the user's.
   function handleRegionChange(region: Region) {
-    if (!isMovedByUser.current) return;
-    const nextCamera = convertToCamera(region, size);
-    reportedCamera.current = nextCamera;
-    onCameraChange?.(() => nextCamera);
+    if (!isMovedByUserRef.current) return;
+    const shownCamera = convertToCamera(region, size);
+    const allowedCamera = zoomCamera(shownCamera, 0, tileServer);
+    // After a pinch past the tiles' zoom range, the effect moves the map back into it.
+    reportedCameraRef.current = allowedCamera.zoom === shownCamera.zoom ? allowedCamera : null;
+    onCameraChange?.(() => allowedCamera);
   }
 
   return (
     <MapView
       ref={mapRef}
       style={size}
-      initialRegion={convertToRegion(camera, size)}
-      mapType={Platform.OS === "android" ? "none" : "standard"}
+      // The library mounts the tiles only once Apple's map has started to load, which must not be the user's area.
+      initialRegion={isAndroid ? convertToRegion(camera, size) : undefined}
+      mapType={isAndroid ? "none" : "standard"}
       scrollEnabled={isInteractive}
       zoomEnabled={isInteractive}
       rotateEnabled={false}
@@ -60,31 +81,33 @@ export function NativeMap({
       toolbarEnabled={false}
       moveOnMarkerPress={false}
       onMapReady={() => setIsMapReady(true)}
-      onTouchStart={() => (isMovedByUser.current = true)}
-      onPanDrag={() => (isMovedByUser.current = true)}
+      onTouchStart={() => (isMovedByUserRef.current = true)}
+      onPanDrag={handleDrag}
       onRegionChangeComplete={handleRegionChange}
     >
+      {/* Children are in the order in which they appear: Android overwrites the one at an inserted child's index. */}
       <UrlTile
         urlTemplate={tileServer.urlTemplate}
         maximumNativeZ={tileServer.maxZoom}
         tileCachePath={tileCacheDirectory.uri}
-        tileCacheMaxAge={TILE_MAX_AGE_SEC}
-        offlineMode={tileServer.isOffline}
+        tileCacheMaxAge={TILE_MAX_AGE_SEC[isAndroid ? "android" : "ios"]}
+        // A change of mode reloads the tiles, which then include the seeded ones.
+        offlineMode={tileServer.isOffline && !isSeedingCache}
         shouldReplaceMapContent
         zIndex={-1}
       />
+      {pin && <Marker coordinate={convertToCoordinate(pin)} pinColor={FIXED_COLORS.end} />}
+      {userPosition && (
+        <Marker coordinate={convertToCoordinate(userPosition)} anchor={{ x: 0.5, y: 0.5 }}>
+          <View style={styles.userDot} />
+        </Marker>
+      )}
       {route && (
         <Polyline
           coordinates={route.map(convertToCoordinate)}
           strokeColor={PALETTES.light.primary}
           strokeWidth={6}
         />
-      )}
-      {pin && <Marker coordinate={convertToCoordinate(pin)} pinColor={FIXED_COLORS.end} />}
-      {userPosition && (
-        <Marker coordinate={convertToCoordinate(userPosition)} anchor={{ x: 0.5, y: 0.5 }}>
-          <View style={styles.userDot} />
-        </Marker>
       )}
     </MapView>
   );

@@ -6,17 +6,19 @@ const INFO_KEY = "./map.json";
 /** Metro includes whatever `npm run bundle:tiles` has written, which is nothing in a fresh clone. */
 const bundledFiles = require.context("../../assets/map-tiles", true, /\.(png|json)$/);
 
+/** It runs at every start, also for a ringing call, so a tile's module is evaluated only when it is drawn. */
 export function loadTileBundle(): TileBundle | null {
-  const keys = bundledFiles.keys();
-  if (!keys.includes(INFO_KEY)) return null;
+  const keys = new Set(bundledFiles.keys());
+  if (!keys.delete(INFO_KEY)) return null;
 
-  const tileKeys = keys.filter((key) => key !== INFO_KEY);
-  const tiles = new Map(
-    tileKeys.map((key) => [key.slice("./".length, -".png".length), bundledFiles<number>(key)]),
-  );
+  const addresses = [...keys].map((key) => key.slice("./".length, -".png".length));
   return {
     info: mapInfoSchema.parse(bundledFiles(INFO_KEY)),
-    maxZoom: Math.max(...[...tiles.keys()].map((address) => parseInt(address, 10))),
-    tiles,
+    maxZoom: Math.max(...addresses.map((address) => parseInt(address, 10))),
+    addresses,
+    findTile(address) {
+      const key = `./${address}.png`;
+      return keys.has(key) ? bundledFiles<number>(key) : undefined;
+    },
   };
 }

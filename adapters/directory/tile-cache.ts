@@ -16,10 +16,11 @@ function extractAsset(assetModule: number): Promise<Asset> {
 }
 
 /** Copies the bundled tiles that the cache lacks into it, since react-native-maps cannot read assets. */
-export async function seedTileCache({ tiles }: TileBundle): Promise<void> {
-  for (const [address, assetModule] of tiles) {
+export async function seedTileCache({ addresses, findTile }: TileBundle): Promise<void> {
+  for (const address of addresses) {
     const cachedFile = new File(tileCacheDirectory, address);
-    if (cachedFile.exists) continue;
+    const assetModule = cachedFile.exists ? undefined : findTile(address);
+    if (assetModule === undefined) continue;
     const { localUri } = await extractAsset(assetModule);
     if (!localUri) continue;
     cachedFile.parentDirectory.create({ intermediates: true, idempotent: true });

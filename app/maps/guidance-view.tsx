@@ -1,6 +1,5 @@
 import { useEffect } from "react";
 import { AccessibilityInfo, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Button } from "@/components/ui/button";
 import { Icon } from "@/components/ui/icon";
@@ -15,6 +14,7 @@ import { formatTravelTime, MANEUVER_ICONS, type Route, type TravelMode } from "@
 import { cn } from "@/lib/styles/cn";
 import { formatTime, joinDetails } from "@/lib/text/format";
 
+import { MapPanel } from "./map-panel";
 import { MapView } from "./map-view";
 import { useFormatDistance } from "./use-format-distance";
 import { useGuidance } from "./use-guidance";
@@ -62,7 +62,6 @@ interface GuidanceViewProps {
 }
 
 export function GuidanceView({ business, route, mode, onEnd, onArrive }: GuidanceViewProps) {
-  const insets = useSafeAreaInsets();
   const formatDistance = useFormatDistance();
   const now = useNow(CLOCK_INTERVAL_MS);
   const { position, progress, hasRerouteFailed, hasLostPosition } = useGuidance(route, business, mode);
@@ -91,7 +90,7 @@ export function GuidanceView({ business, route, mode, onEnd, onArrive }: Guidanc
   }
 
   return (
-    <View className="flex-1 bg-surface" style={{ paddingBottom: insets.bottom }}>
+    <View className="flex-1 bg-surface">
       <MapView
         label={`Map following you to ${business.name}`}
         focus={[position]}
@@ -101,29 +100,32 @@ export function GuidanceView({ business, route, mode, onEnd, onArrive }: Guidanc
         userPosition={position}
         route={hasArrived ? undefined : progress.remainingPoints}
         isInteractive
+        isAbovePanel
         className="flex-1"
       />
       <InstructionCard {...getInstruction()} />
-      <View className="flex-row items-center gap-3 border-t border-border py-4 pl-5 pr-4">
-        {hasArrived ? (
-          <Button label="Done" className="flex-1" onPress={onArrive} />
-        ) : (
-          <>
-            <View accessible className="flex-1">
-              <Text variant="title" color="success">
-                {formatTravelTime(remainingDurationS)}
-              </Text>
-              <Text color="muted">
-                {joinDetails(
-                  formatDistance(remainingDistanceM),
-                  formatTime(now + remainingDurationS * 1_000),
-                )}
-              </Text>
-            </View>
-            <Button label="End" variant="tinted" tone="danger" className="px-8" onPress={onEnd} />
-          </>
-        )}
-      </View>
+      <MapPanel>
+        <View className="flex-row items-center gap-3 py-4 pl-5 pr-4">
+          {hasArrived ? (
+            <Button label="Done" className="flex-1" onPress={onArrive} />
+          ) : (
+            <>
+              <View accessible className="flex-1">
+                <Text variant="title" color="success">
+                  {formatTravelTime(remainingDurationS)}
+                </Text>
+                <Text color="muted">
+                  {joinDetails(
+                    formatDistance(remainingDistanceM),
+                    formatTime(now + remainingDurationS * 1_000),
+                  )}
+                </Text>
+              </View>
+              <Button label="End" variant="tinted" tone="danger" className="px-8" onPress={onEnd} />
+            </>
+          )}
+        </View>
+      </MapPanel>
     </View>
   );
 }

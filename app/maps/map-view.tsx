@@ -26,6 +26,8 @@ interface MapViewProps extends Pick<MapSurfaceProps, "pin" | "userPosition" | "r
   focusInsets?: Insets;
   maxFocusZoom?: number;
   isInteractive?: boolean;
+  /** Extends the map under the rounded corners of the `MapPanel` that follows it. */
+  isAbovePanel?: boolean;
   /** Fixes a pin to the middle of the map, and reports the position under it once the user has moved the map. */
   onPickPosition?(position: Position | undefined): void;
   className?: string;
@@ -37,6 +39,7 @@ export function MapView({
   focusInsets = NO_INSETS,
   maxFocusZoom = STREET_ZOOM,
   isInteractive = false,
+  isAbovePanel = false,
   onPickPosition,
   className,
   ...overlays
@@ -62,21 +65,25 @@ export function MapView({
     changeCamera((current) => zoomCamera(current, levelCount, tileServer));
 
   return (
-    <View
-      className={cn("overflow-hidden bg-muted-tint", className)}
-      onLayout={({ nativeEvent: { layout } }) =>
-        layout.width > 0 && setSize({ width: layout.width, height: layout.height })
-      }
-    >
+    <View className={cn(!isAbovePanel && "overflow-hidden", className)}>
       <View
         role="img"
         aria-label={label}
-        className={cn("absolute inset-0", !isInteractive && "pointer-events-none")}
+        className={cn(
+          "absolute inset-x-0 top-0 overflow-hidden bg-muted-tint",
+          // A native map has its vendor's logo at the bottom edge, which must stay visible.
+          isAbovePanel && !NativeMap ? "-bottom-6" : "bottom-0",
+          !isInteractive && "pointer-events-none",
+        )}
+        onLayout={({ nativeEvent: { layout } }) =>
+          layout.width > 0 && setSize({ width: layout.width, height: layout.height })
+        }
       >
         {size && camera && (
           <Surface
             size={size}
             tileServer={tileServer}
+            tileBundle={tileBundle}
             camera={camera}
             onCameraChange={isInteractive ? changeCamera : undefined}
             {...overlays}

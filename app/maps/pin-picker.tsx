@@ -12,6 +12,7 @@ import { useRuntime } from "@/lib/runtime/context";
 import type { Position } from "@/lib/services/location";
 
 import { MapButton } from "./map-button";
+import { MapPanel } from "./map-panel";
 import { MapView } from "./map-view";
 import { usePosition } from "./use-position";
 
@@ -41,32 +42,32 @@ export function PinPicker({ initialPosition, onPick, onClose }: PinPickerProps) 
   return (
     <Overlay label="Place the pin" onBack={onClose}>
       <GestureHandlerRootView>
-        <MapView
-          label="Map with a pin in the middle"
-          focus={[knownPosition ?? anyListing.data?.pages[0]?.items[0] ?? WORLD_CENTER]}
-          maxFocusZoom={knownPosition ? undefined : REGION_ZOOM}
-          userPosition={userPosition}
-          isInteractive
-          onPickPosition={setPickedPosition}
-          className="flex-1"
-        />
-        <View className="absolute left-3" style={{ top: insets.top + 12 }}>
-          <MapButton icon="close" label="Close" onPress={onClose} />
-        </View>
-        <View
-          className="gap-1 border-t border-border bg-surface px-5 pt-4"
-          style={{ paddingBottom: insets.bottom + 16 }}
-        >
-          <Text role="heading" variant="title">
-            Place the pin
-          </Text>
-          <Text color="muted">Move the map until the pin is on the entrance.</Text>
-          <Button
-            label="Use this spot"
-            className="mt-3"
-            isDisabled={!position}
-            onPress={() => position && onPick({ lat: position.lat, lon: position.lon })}
+        <View className="flex-1 bg-surface">
+          <MapView
+            label="Map with a pin in the middle"
+            focus={[knownPosition ?? anyListing.data?.pages[0]?.items[0] ?? WORLD_CENTER]}
+            maxFocusZoom={knownPosition ? undefined : REGION_ZOOM}
+            userPosition={userPosition}
+            isInteractive
+            isAbovePanel
+            onPickPosition={setPickedPosition}
+            className="flex-1"
           />
+          <View className="absolute left-3" style={{ top: insets.top + 12 }}>
+            <MapButton icon="close" label="Close" onPress={onClose} />
+          </View>
+          <MapPanel className="gap-1 px-5 pt-4">
+            <Text role="heading" variant="title">
+              Place the pin
+            </Text>
+            <Text color="muted">Move the map until the pin is on the entrance.</Text>
+            <Button
+              label="Use this spot"
+              className="mb-4 mt-3"
+              isDisabled={!position}
+              onPress={() => position && onPick({ lat: position.lat, lon: position.lon })}
+            />
+          </MapPanel>
         </View>
       </GestureHandlerRootView>
     </Overlay>

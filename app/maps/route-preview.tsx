@@ -1,7 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { ScrollView, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Button } from "@/components/ui/button";
 import { Chip, ChipRow } from "@/components/ui/chip";
@@ -21,19 +20,19 @@ import {
   type TravelMode,
 } from "@/lib/maps/route";
 import { useRuntime } from "@/lib/runtime/context";
-import { cn } from "@/lib/styles/cn";
 import { joinDetails } from "@/lib/text/format";
 
 import { DirectionsNotice } from "./directions-notice";
 import { MapButton } from "./map-button";
+import { MapPanel } from "./map-panel";
 import { MapView } from "./map-view";
 import { RouteSteps } from "./route-steps";
 import { useFormatDistance } from "./use-format-distance";
 import { usePosition } from "./use-position";
 import { useRoutes } from "./use-routes";
 
-/** Clears the Back button, the pin's height and the zoom buttons. */
-const ROUTE_INSETS = { top: 72, right: 84, bottom: 44, left: 80 };
+/** Clears the Back button, the pin's height, the zoom buttons and the map's credit. */
+const ROUTE_INSETS = { top: 72, right: 84, bottom: 64, left: 80 };
 
 interface RoutePreviewProps {
   business: Business;
@@ -42,7 +41,6 @@ interface RoutePreviewProps {
 
 export function RoutePreview({ business, onStart }: RoutePreviewProps) {
   const navigation = useNavigation();
-  const insets = useSafeAreaInsets();
   const { maps, device } = useRuntime().services;
   const formatDistance = useFormatDistance();
   const placeCall = useDialer();
@@ -98,16 +96,14 @@ export function RoutePreview({ business, onStart }: RoutePreviewProps) {
         userPosition={position}
         route={route?.points}
         isInteractive
+        isAbovePanel
         className="flex-1"
       />
       <View className="absolute left-3 top-3">
         <MapButton icon="arrow-back" label="Back" onPress={() => navigation.goBack()} />
       </View>
-      <View
-        className={cn("border-t border-border", isUnavailable ? "max-h-[60%]" : "h-[46%] min-h-[290px]")}
-        style={{ paddingBottom: insets.bottom }}
-      >
-        <View className="flex-row items-center pl-5 pr-2 pt-3">
+      <MapPanel className={isUnavailable ? "max-h-[60%]" : "h-[46%] min-h-[290px]"}>
+        <View className="flex-row items-center pl-5 pr-2 pt-4">
           <View className="flex-1">
             <Text role="heading" variant="title" numberOfLines={1} maxFontSizeMultiplier={1.3}>
               {business.name}
@@ -128,7 +124,6 @@ export function RoutePreview({ business, onStart }: RoutePreviewProps) {
                   key={candidate}
                   icon={TRAVEL_MODES[candidate].icon}
                   label={describeMode(candidate)}
-
                   isSelected={candidate === mode}
                   onPress={() => setChosenMode(candidate)}
                 />
@@ -141,7 +136,13 @@ export function RoutePreview({ business, onStart }: RoutePreviewProps) {
           {route ? (
             <Button label="Start" icon="navigation" className="flex-1" onPress={() => onStart(route, mode)} />
           ) : (
-            <Button label="Maps app" icon="open-in-new" className="flex-1 px-2" onPress={openMapsApp} />
+            <Button
+              label="Maps"
+              accessibilityLabel="Open in maps app"
+              icon="open-in-new"
+              className="flex-1 px-2"
+              onPress={openMapsApp}
+            />
           )}
           <Button
             label="Call"
@@ -151,7 +152,7 @@ export function RoutePreview({ business, onStart }: RoutePreviewProps) {
             onPress={() => placeCall(business.number)}
           />
         </View>
-      </View>
+      </MapPanel>
     </View>
   );
 }

@@ -1,9 +1,11 @@
+import { useMemo } from "react";
 import { useColorScheme, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
-import Svg, { Circle, G, Polyline } from "react-native-svg";
+import Svg, { Circle, G, Path } from "react-native-svg";
 
 import { usePalette } from "@/hooks/use-palette";
 import { convertToScreen, panCamera, zoomCamera } from "@/lib/maps/projection";
+import { formatRoutePath, projectRoute } from "@/lib/maps/route-path";
 import type { MapSurfaceProps } from "@/lib/services/maps";
 
 import { MapPin } from "./map-pin";
@@ -44,6 +46,7 @@ function createMapGesture({
 export function TileMap({
   size,
   tileServer,
+  tileBundle,
   camera,
   onCameraChange,
   pin,
@@ -53,22 +56,20 @@ export function TileMap({
   const palette = usePalette();
   const isDark = useColorScheme() === "dark";
   const userPoint = userPosition && convertToScreen(userPosition, camera, size);
-  const routePoints = route
-    ?.map((position) => convertToScreen(position, camera, size))
-    .map(({ x, y }) => `${x.toFixed(1)},${y.toFixed(1)}`)
-    .join(" ");
+  const worldPoints = useMemo(() => route && projectRoute(route), [route]);
+  const routePath = worldPoints && formatRoutePath(worldPoints, camera, size);
 
   const content = (
     <View collapsable={false} className="overflow-hidden" style={size}>
       <View className="absolute inset-0" style={isDark && { filter: NIGHT_FILTER }}>
-        <TileLayer camera={camera} size={size} tileServer={tileServer} />
+        <TileLayer camera={camera} size={size} tileServer={tileServer} tileBundle={tileBundle} />
       </View>
       <View className="absolute inset-0">
         <Svg {...size}>
-          {routePoints && (
+          {routePath && (
             <G fill="none" strokeLinecap="round" strokeLinejoin="round">
-              <Polyline points={routePoints} stroke={palette.surface} strokeWidth={10} />
-              <Polyline testID="route-line" points={routePoints} stroke={palette.primary} strokeWidth={6} />
+              <Path d={routePath} stroke={palette.surface} strokeWidth={10} />
+              <Path testID="route-line" d={routePath} stroke={palette.primary} strokeWidth={6} />
             </G>
           )}
           {userPoint && (

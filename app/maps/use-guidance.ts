@@ -2,7 +2,7 @@ import { useKeepAwake } from "expo-keep-awake";
 import { useEffect, useState } from "react";
 import { useStore } from "zustand";
 
-import { createGuidance } from "@/lib/maps/guidance";
+import { createGuidance, REROUTE_INTERVAL_MS } from "@/lib/maps/guidance";
 import { getRouteQueryOptions, type Route, type TravelMode } from "@/lib/maps/route";
 import { useRuntime } from "@/lib/runtime/context";
 import type { Position } from "@/lib/services/location";
@@ -19,11 +19,17 @@ export function useGuidance(initialRoute: Route, destination: Position, mode: Tr
 
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   useEffect(() => {
+    const handleError = () => setHasLostPosition(true);
     const subscription = services.location
-      .watchPosition(guidance.updatePosition)
-      .catch(() => setHasLostPosition(true));
+      .watchPosition(guidance.updatePosition, handleError)
+      .catch(handleError);
     return () => void subscription.then((unsubscribe) => unsubscribe?.());
   }, [services, guidance]);
+  // A phone that stands still reports no position, so a postponed or failed route request needs a timer.
+  useEffect(() => {
+    const timer = setInterval(guidance.rerouteIfNeeded, REROUTE_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [guidance]);
 
   return { ...useStore(guidance.store), hasLostPosition };
 }

@@ -1,26 +1,13 @@
 import { useQuery } from "@tanstack/react-query";
+import pTimeout from "p-timeout";
 
 import { usePermission } from "@/hooks/use-permission";
 import { useRefetchOnFocus } from "@/hooks/use-refetch-on-focus";
 import { useRuntime } from "@/lib/runtime/context";
-import type { LocationService, Position } from "@/lib/services/location";
 
 const POSITION_QUERY_KEY = "directory-position";
 const POSITION_TIMEOUT_MS = 8_000;
 const POSITION_STALE_TIME_MS = 15_000;
-
-function readPosition(location: LocationService): Promise<Position> {
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(
-      () => reject(new Error(`No position within ${POSITION_TIMEOUT_MS} ms`)),
-      POSITION_TIMEOUT_MS,
-    );
-    location
-      .getPosition()
-      .then(resolve, reject)
-      .finally(() => clearTimeout(timer));
-  });
-}
 
 /** The phone's position. It is absent without the permission, while it is read, and if it cannot be found. */
 export function usePosition() {
@@ -28,7 +15,7 @@ export function usePosition() {
   const permission = usePermission("location");
   const query = useQuery({
     queryKey: [POSITION_QUERY_KEY],
-    queryFn: () => readPosition(location),
+    queryFn: () => pTimeout(location.getPosition(), POSITION_TIMEOUT_MS),
     enabled: permission.isGranted,
     staleTime: POSITION_STALE_TIME_MS,
     retry: false,

@@ -1,10 +1,8 @@
+import { getDistance } from "geolib";
 import type { CountryCode } from "libphonenumber-js";
 
 import type { Position } from "@/lib/services/location";
 
-import type { Point } from "./projection";
-
-const METERS_PER_DEGREE = 111_195;
 const METERS_PER_MILE = 1_609.344;
 const METERS_PER_FOOT = 0.3048;
 const MILE_REGIONS: CountryCode[] = ["US", "GB", "LR", "MM"];
@@ -12,17 +10,9 @@ const MILE_REGIONS: CountryCode[] = ["US", "GB", "LR", "MM"];
 const wholeFormat = new Intl.NumberFormat(undefined, { maximumFractionDigits: 0 });
 const tenthsFormat = new Intl.NumberFormat(undefined, { maximumFractionDigits: 1 });
 
-/** Metres east and north of `origin`, on a flat Earth, which is accurate across a city. */
-export function measureOffset(origin: Position, position: Position): Point {
-  return {
-    x: (position.lon - origin.lon) * METERS_PER_DEGREE * Math.cos((origin.lat * Math.PI) / 180),
-    y: (position.lat - origin.lat) * METERS_PER_DEGREE,
-  };
-}
-
+/** The great-circle distance, as in the server's search results. */
 export function measureDistanceM(from: Position, to: Position): number {
-  const { x, y } = measureOffset(from, to);
-  return Math.hypot(x, y);
+  return getDistance(from, to);
 }
 
 function formatShortDistance(value: number, unit: string): string {

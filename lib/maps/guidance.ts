@@ -5,7 +5,7 @@ import type { Position } from "@/lib/services/location";
 import { calculateProgress, type RouteProgress } from "./progress";
 import type { Route } from "./route";
 
-const REROUTE_INTERVAL_MS = 5_000;
+export const REROUTE_INTERVAL_MS = 5_000;
 
 export interface GuidanceState {
   route: Route;
@@ -24,7 +24,9 @@ export function createGuidance(initialRoute: Route, findRoute: (origin: Position
   }));
   let nextRerouteTime = 0;
 
-  async function replaceRoute(origin: Position): Promise<void> {
+  async function rerouteIfNeeded(): Promise<void> {
+    const { position: origin, progress } = store.getState();
+    if (!progress.isOffRoute || Date.now() < nextRerouteTime) return;
     nextRerouteTime = Infinity;
     try {
       const route = await findRoute(origin);
@@ -45,8 +47,8 @@ export function createGuidance(initialRoute: Route, findRoute: (origin: Position
       ? previous
       : calculateProgress(route, position, previous.segmentIndex);
     store.setState({ position, progress });
-    if (progress.isOffRoute && Date.now() >= nextRerouteTime) await replaceRoute(position);
+    await rerouteIfNeeded();
   }
 
-  return { store, updatePosition };
+  return { store, updatePosition, rerouteIfNeeded };
 }

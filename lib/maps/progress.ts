@@ -1,9 +1,9 @@
 import type { Position } from "@/lib/services/location";
 
-import { measureDistanceM, measureOffset } from "./distance";
-import { clampValue } from "./projection";
+import { clampValue, type Point } from "./projection";
 import type { Route, RouteStep } from "./route";
 
+const METERS_PER_DEGREE = 111_195;
 /** Wider than a phone's usual position error between buildings. */
 const OFF_ROUTE_DISTANCE_M = 40;
 const ARRIVAL_DISTANCE_M = 15;
@@ -23,6 +23,19 @@ export interface RouteProgress {
   hasArrived: boolean;
 }
 
+/** Metres east and north of `origin` in a local plane, which is accurate over the length of a segment. */
+function measureOffset(origin: Position, position: Position): Point {
+  return {
+    x: (position.lon - origin.lon) * METERS_PER_DEGREE * Math.cos((origin.lat * Math.PI) / 180),
+    y: (position.lat - origin.lat) * METERS_PER_DEGREE,
+  };
+}
+
+function measurePlanarDistanceM(from: Position, to: Position): number {
+  const { x, y } = measureOffset(from, to);
+  return Math.hypot(x, y);
+}
+
 function snapToSegment(position: Position, start: Position, end: Position): Position {
   const segment = measureOffset(start, end);
   const offset = measureOffset(start, position);
@@ -40,7 +53,7 @@ function findNearestSegment(points: Position[], position: Position, firstIndex: 
   let isSamePass = true;
   for (let index = firstIndex; index < points.length - 1; index += 1) {
     const snappedPosition = snapToSegment(position, points[index] ?? position, points[index + 1] ?? position);
-    const distanceM = measureDistanceM(position, snappedPosition);
+    const distanceM = measurePlanarDistanceM(position, snappedPosition);
     if (distanceM > nearest.distanceM + LATER_PASS_PENALTY_M) isSamePass = false;
     if (distanceM < nearest.distanceM - (isSamePass ? 0 : LATER_PASS_PENALTY_M)) {
       nearest = { segmentIndex: index, snappedPosition, distanceM };
@@ -52,7 +65,7 @@ function findNearestSegment(points: Position[], position: Position, firstIndex: 
 
 function measureLengthM(points: Position[]): number {
   return points.reduce(
-    (total, point, index) => total + measureDistanceM(points[index - 1] ?? point, point),
+    (total, point, index) => total + measurePlanarDistanceM(points[index - 1] ?? point, point),
     0,
   );
 }
@@ -86,7 +99,7 @@ export function calculateProgress(route: Route, position: Position, previousSegm
       distanceToNextStepM * secondsPerMeter,
     ),
     // Someone who starts away from any road has not left the route, and a new one would be the same.
-    isOffRoute: !isNearLine && measureDistanceM(position, route.origin) > OFF_ROUTE_DISTANCE_M,
+    isOffRoute: !isNearLine && measurePlanarDistanceM(position, route.origin) > OFF_ROUTE_DISTANCE_M,
     hasArrived: isNearLine && remainingDistanceM <= ARRIVAL_DISTANCE_M,
   };
 }

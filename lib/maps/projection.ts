@@ -22,7 +22,7 @@ export interface Insets {
 }
 
 /** Web Mercator, in points from the world's north-west corner. */
-function projectPosition({ lat, lon }: Position, zoom: number): Point {
+export function projectPosition({ lat, lon }: Position, zoom: number): Point {
   const worldSize = TILE_SIZE * 2 ** zoom;
   return {
     x: ((lon + 180) / 360) * worldSize,
@@ -84,12 +84,12 @@ function findRange(values: number[]): [min: number, max: number] {
   return [values.reduce((a, b) => Math.min(a, b)), values.reduce((a, b) => Math.max(a, b))];
 }
 
-export interface PlacedTile extends TileAddress {
+export interface FramedTile extends TileAddress {
   frame: { left: number; top: number; width: number; height: number };
 }
 
 /** The tiles of level `z` that cover the screen. Frames are whole points, so neighbours leave no seam. */
-export function listVisibleTiles({ center, zoom }: MapCamera, size: MapSize, z: number): PlacedTile[] {
+export function listVisibleTiles({ center, zoom }: MapCamera, size: MapSize, z: number): FramedTile[] {
   const tileSize = TILE_SIZE * 2 ** (zoom - z);
   const centerPoint = projectPosition(center, zoom);
 

@@ -32,6 +32,7 @@ export interface TileServer extends MapInfo {
 export interface MapSurfaceProps {
   size: MapSize;
   tileServer: TileServer;
+  tileBundle: TileBundle | null;
   camera: MapCamera;
   /**
    * Called when the user pans or zooms. It takes a function, because several gesture events can arrive between
@@ -48,8 +49,10 @@ export interface TileBundle {
   info: MapInfo;
   /** The highest bundled level. `info.maxZoom` is the server's. */
   maxZoom: number;
-  /** Asset modules by `z/x/y`. */
-  tiles: Map<string, number>;
+  /** The `z/x/y` of every tile. */
+  addresses: string[];
+  /** Returns the asset module of the tile at `z/x/y`. */
+  findTile(address: string): number | undefined;
 }
 
 export interface MapService {

@@ -80,6 +80,14 @@ test("says so when a new route cannot be fetched", async () => {
   expect(await screen.findByText(/Can’t get a new route/)).toBeVisible();
 });
 
+test("says so when location is switched off during guidance", async () => {
+  const { location } = await startGuidance();
+
+  act(() => location.setSwitchedOn(false));
+
+  expect(screen.getByText("No location")).toBeVisible();
+});
+
 test("announces the arrival", async () => {
   const { movePhone } = await startGuidance();
 
@@ -92,7 +100,7 @@ test("draws bundled tiles and their credit without a network", async () => {
   const tileBundle = {
     info: { attribution: "© Survey", minZoom: 12, maxZoom: 17 },
     maxZoom: 12,
-    tiles: new Map([["12/655/1582", "bundled.png"]]),
+    findTile: (address) => (address === "12/655/1582" ? "bundled.png" : undefined),
   };
   const { network } = await renderDirections({ prepare: ({ maps }) => Object.assign(maps, { tileBundle }) });
   await act(async () => network.setNetworkType("none"));

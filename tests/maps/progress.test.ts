@@ -1,4 +1,4 @@
-import { createGuidance } from "@/lib/maps/guidance";
+import { createGuidance, REROUTE_INTERVAL_MS } from "@/lib/maps/guidance";
 import { calculateProgress } from "@/lib/maps/progress";
 
 /** A position in metres east and north of 0°, 0°. */
@@ -87,4 +87,15 @@ test("does not repeat a failed route request for each new position", async () =>
   for (const eastM of [100, 101, 102]) await guidance.updatePosition(createPosition(eastM, 0));
 
   expect(findRoute).toHaveBeenCalledTimes(1);
+});
+
+test("repeats a failed route request after the interval, without a new position", async () => {
+  const findRoute = jest.fn().mockRejectedValue(new Error("Offline"));
+  const guidance = createGuidance(createRoute(CORNER_ROUTE), findRoute);
+  await guidance.updatePosition(createPosition(100, 0));
+  jest.spyOn(Date, "now").mockReturnValueOnce(Date.now() + REROUTE_INTERVAL_MS);
+
+  await guidance.rerouteIfNeeded();
+
+  expect(findRoute).toHaveBeenCalledTimes(2);
 });

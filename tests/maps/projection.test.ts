@@ -1,4 +1,4 @@
-import { formatDistance } from "@/lib/maps/distance";
+import { formatDistance, measureDistanceM } from "@/lib/maps/distance";
 import {
   convertToCamera,
   convertToRegion,
@@ -33,7 +33,7 @@ test("fits positions exactly between the insets", () => {
   ]);
 });
 
-test("keeps the pinched point in place while zooming", () => {
+test("keeps the focal point fixed while zooming", () => {
   const position = { lat: 37.795, lon: -122.395 };
   const { x, y } = convertToScreen(position, CAMERA, SIZE);
 
@@ -47,6 +47,12 @@ test("converts a camera to a native map's region and back", () => {
     ...CAMERA,
     zoom: expect.closeTo(16),
   });
+});
+
+test("measures a distance across the country on the sphere", () => {
+  const newYork = { lat: 40.7128, lon: -74.006 };
+
+  expect(measureDistanceM(CAMERA.center, newYork) / 1_000).toBeCloseTo(4_131, -1);
 });
 
 test.each([

@@ -35,7 +35,7 @@ jest.mock("expo-file-system", () => ({
 }));
 
 test("copies a bundled tile that Android holds as a resource into the cache", async () => {
-  await seedTileCache({ tiles: new Map([["0/0/0", 1]]) });
+  await seedTileCache({ addresses: ["0/0/0"], findTile: () => 1 });
 
   expect(mockCopies).toEqual([["file:///cache/assets_maptiles_0_0_0.png", "0/0/0"]]);
 });
