@@ -16,5 +16,6 @@ export function createThemeFiles(): ThemeFileStore {
       return file.uri;
     },
     deleteFile: async (name) => new File(directory, name).delete(),
+    deleteTemporaryFile: async (uri) => new File(uri).delete(),
   };
 }

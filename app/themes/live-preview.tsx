@@ -25,12 +25,12 @@ interface LivePreviewProps {
 
 /** The photo under a sample call, with the scrim that the saved theme will have. */
 export function LivePreview({ photo, framing, callStyle, onFramingChange }: LivePreviewProps) {
-  const { imageEditor } = useRuntime().services;
+  const { services } = useRuntime();
   const scale = (useWindowDimensions().height * WINDOW_HEIGHT_FRACTION) / SAMPLE_SIZE.height;
   const crop = calculateCropRect(photo, framing);
   const { data: pixels = [] } = useQuery({
     queryKey: ["theme-pixels", photo.uri, crop],
-    queryFn: () => measurePixels(imageEditor, photo.uri, crop),
+    queryFn: () => measurePixels(services, photo.uri, crop),
     placeholderData: keepPreviousData,
     structuralSharing: false,
     gcTime: 0,

@@ -6,7 +6,7 @@ import { EmptyState, ErrorState } from "@/components/ui/empty-state";
 import { Skeleton, SkeletonBlock } from "@/components/ui/skeleton";
 import { useUser } from "@/hooks/use-user";
 
-/** Stands for the user's own collection while it has no theme. */
+/** Replaces the user's own collection while it has no theme. */
 export function NoOwnThemes({ sync, onCreate }: { sync: UseQueryResult; onCreate(): void }) {
   const user = useUser();
   if (!user)

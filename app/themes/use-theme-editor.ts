@@ -8,6 +8,7 @@ import type { RouteParams } from "@/app/navigation/area";
 import { useToast } from "@/components/ui/toast";
 import { useDiscardGuard } from "@/hooks/use-discard-guard";
 import { getErrorMessage } from "@/lib/api/error-message";
+import { runInBackground } from "@/lib/runtime/background";
 import { useRuntime } from "@/lib/runtime/context";
 import type { PickedImage } from "@/lib/services/files";
 import { calculateCropRect, CENTERED_FRAMING } from "@/lib/themes/crop";
@@ -23,11 +24,12 @@ export function useThemeEditor({ themeId, contactId }: RouteParams["ThemeEditor"
   const navigation = useNavigation();
   const runtime = useRuntime();
   const { ownThemes, themeSelection } = runtime.today;
+  const { themeFiles, device } = runtime.services;
   const showToast = useToast();
   const themes = useThemes();
   const [savedTheme] = useState(() => themes.find(({ id }) => id === themeId));
   // A retry sends the same ID, so it cannot create a second theme.
-  const [id] = useState(() => themeId ?? runtime.services.device.generateUuid());
+  const [id] = useState(() => themeId ?? device.generateUuid());
   const [newPhoto, setNewPhoto] = useState<PickedImage | null>(null);
   const [framing, setFraming] = useState(CENTERED_FRAMING);
   const { control, handleSubmit, formState } = useForm({
@@ -58,6 +60,11 @@ export function useThemeEditor({ themeId, contactId }: RouteParams["ThemeEditor"
   useEffect(() => {
     if (isFinished) navigation.goBack();
   }, [isFinished, navigation]);
+
+  // The picker's copy of the photo still has its location metadata.
+  useEffect(() => {
+    if (newPhoto) return () => runInBackground(themeFiles.deleteTemporaryFile(newPhoto.uri));
+  }, [themeFiles, newPhoto]);
 
   async function choosePhoto() {
     const pickedPhoto = await pickThemePhoto(runtime);

@@ -10,15 +10,14 @@ export interface CropRect extends Size {
 }
 
 export interface JpegOptions {
-  /** Defaults to the whole image. */
-  crop?: CropRect;
+  crop: CropRect;
   size: Size;
   /** From 0 to 1. */
   quality: number;
 }
 
 export interface JpegFile {
-  /** A temporary file. */
+  /** A temporary file, which the caller deletes. */
   uri: string;
   bytes: Uint8Array;
 }

@@ -5,4 +5,6 @@ export interface ThemeFileStore {
   /** Resolves to the file's URI. The file is either complete or absent. */
   writeFile(name: string, bytes: Uint8Array): Promise<string>;
   deleteFile(name: string): Promise<void>;
+  /** Deletes a file that the photo picker or the image editor wrote into the cache directory. */
+  deleteTemporaryFile(uri: string): Promise<void>;
 }

@@ -9,9 +9,10 @@ import type { Core } from "@/lib/runtime/core";
 import type { CropRect } from "@/lib/services/image-editor";
 import { loadPersistedStore } from "@/lib/storage/persisted-store";
 
+import { THEME_IMAGE_SIZE } from "./image-size";
 import { calculateScrimOpacities } from "./scrim";
 import type { ThemeFields } from "./theme-form";
-import { measurePixels, renderThemeImage } from "./theme-image";
+import { createFullCrop, measurePixels, renderThemeImage } from "./theme-image";
 import { loadThemePictures } from "./theme-pictures";
 
 export type OwnTheme = Schemas["Theme"];
@@ -51,10 +52,11 @@ export async function loadOwnThemes({ services, api, session, addCleanup }: Core
   }
 
   async function uploadBackground(photoUri: string, crop: CropRect) {
-    const { uri, bytes } = await renderThemeImage(services.imageEditor, photoUri, crop);
-    const { id: mediaId } = await media.uploadFile(uri);
-    await pictures.savePictures(mediaId, bytes);
-    return { mediaId, uri };
+    const { uri, bytes } = await renderThemeImage(services, photoUri, crop);
+    const { id: mediaId } = await media
+      .uploadFile(uri)
+      .finally(() => runInBackground(services.themeFiles.deleteTemporaryFile(uri)));
+    return { mediaId, uri: await pictures.savePictures(mediaId, bytes) };
   }
 
   async function saveTheme({ id, photoUri, crop, ...fields }: ThemeDraft): Promise<void> {
@@ -65,7 +67,7 @@ export async function loadOwnThemes({ services, api, session, addCleanup }: Core
       : previous && { mediaId: previous.mediaId, uri: photoUri };
     if (!background) throw new RangeError(`crop is required for the new theme ${id}`);
 
-    const pixels = await measurePixels(services.imageEditor, background.uri);
+    const pixels = await measurePixels(services, background.uri, createFullCrop(THEME_IMAGE_SIZE));
     const body = {
       ...fields,
       ...calculateScrimOpacities(pixels, fields.textColor),

@@ -9,7 +9,8 @@ export function getPictureNames(mediaId: string) {
 }
 
 /** The backgrounds of the user's own themes, and their thumbnails, on the phone. `store` maps names to URIs. */
-export async function loadThemePictures({ themeFiles, imageEditor }: Services) {
+export async function loadThemePictures(services: Services) {
+  const { themeFiles } = services;
   // A call must ring even when the directory cannot be read; it then shows a built-in theme.
   const initialUris = await themeFiles.listFiles().catch(() => ({}));
   const store = createStore<Record<string, string>>(() => initialUris);
@@ -20,12 +21,14 @@ export async function loadThemePictures({ themeFiles, imageEditor }: Services) {
     hasPictures: (mediaId: string) =>
       Object.values(getPictureNames(mediaId)).every((name) => name in store.getState()),
 
-    async savePictures(mediaId: string, imageBytes: Uint8Array): Promise<void> {
+    /** Resolves to the URI of the full-size image. */
+    async savePictures(mediaId: string, imageBytes: Uint8Array): Promise<string> {
       const { imageName, thumbnailName } = getPictureNames(mediaId);
       const imageUri = await themeFiles.writeFile(imageName, imageBytes);
       store.setState({ [imageName]: imageUri });
-      const thumbnail = await renderThumbnail(imageEditor, imageUri);
-      store.setState({ [thumbnailName]: await themeFiles.writeFile(thumbnailName, thumbnail.bytes) });
+      const thumbnailBytes = await renderThumbnail(services, imageUri);
+      store.setState({ [thumbnailName]: await themeFiles.writeFile(thumbnailName, thumbnailBytes) });
+      return imageUri;
     },
 
     async deleteOtherPictures(keptMediaIds: string[]): Promise<void> {

@@ -20,12 +20,7 @@ export function useThemes(): CallTheme[] {
     const image = pictureUris[imageName];
     const thumbnail = pictureUris[thumbnailName];
     if (theme.ownerId !== userId || !image || !thumbnail) return [];
-    return {
-      ...theme,
-      collection: OWN_COLLECTION,
-      image,
-      thumbnail,
-    };
+    return { ...theme, collection: OWN_COLLECTION, image, thumbnail };
   });
   return [...ownThemes, ...BUILT_IN_THEMES];
 }

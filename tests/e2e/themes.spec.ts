@@ -107,7 +107,7 @@ test("the applied theme rings offline after a restart", async ({ openPhone }) =>
   const phone = await openPhone({ signedInAs: true });
   await createTheme(phone, photo, "Lake");
 
-  await phone.setNetworkType("none");
+  await phone.page.route(`${process.env.TEST_API_URL}/**`, (route) => route.abort());
   await phone.page.reload();
   await phone.ringFrom(CALLER_NUMBER);
 

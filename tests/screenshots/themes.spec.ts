@@ -21,6 +21,19 @@ test("gallery", async ({ openPhone }) => {
   await phone.pressButton("Close preview");
   await selectChoice(phone, "Mine");
   await captureScreen(phone, "themes-signed-out");
+  await phone.pressButton("Create");
+  await captureScreen(phone, "theme-editor-signed-out");
+});
+
+test("own themes that are loading or unreachable", async ({ openPhone }) => {
+  const phone = await openPhone({ signedInAs: true });
+  await phone.page.route("**/themes", () => {});
+  await phone.navigateTo("Themes");
+  await selectChoice(phone, "Mine");
+  await captureScreen(phone, "themes-loading");
+  await phone.page.route("**/themes", (route) => route.abort());
+  await expect(phone.getByText("Can’t reach Ringwell")).toBeVisible();
+  await captureScreen(phone, "themes-offline");
 });
 
 test("a contact's theme", async ({ openPhone }) => {

@@ -34,6 +34,20 @@ test("asks a guest to sign in", async () => {
   expect(screen.getByText("Sign in to continue")).toBeVisible();
 });
 
+test("opens no photo while the Storage permission is refused", async () => {
+  await renderApp({
+    route: "ThemeEditor",
+    params: {},
+    user: true,
+    permissions: { storage: "blocked" },
+    prepare: serveThemes,
+  });
+
+  await pressButton("Choose a photo");
+
+  expect(await screen.findByText("Allow Storage to choose a photo.")).toBeVisible();
+});
+
 test("saves the chosen text color and button style", async () => {
   const { listStoredThemes } = await openEditorWithPhoto();
 
@@ -81,6 +95,31 @@ test("asks before it discards a photo", async () => {
   await pressButton("Back");
 
   expect(await screen.findByText("Discard changes?")).toBeVisible();
+});
+
+test("deletes every temporary copy of the photo once the theme is saved", async () => {
+  const temporaryUris = new Set(["file:///photo.jpg"]);
+  await renderApp({
+    route: "Themes",
+    user: true,
+    prepare(fakes) {
+      serveThemes(fakes);
+      const { renderJpeg } = fakes.imageEditor;
+      fakes.imageEditor.renderJpeg = async (uri, options) => {
+        const file = await renderJpeg(uri, options);
+        temporaryUris.add(file.uri);
+        return file;
+      };
+      fakes.themeFiles.deleteTemporaryFile = async (uri) => void temporaryUris.delete(uri);
+    },
+  });
+  await pressButton("Create");
+  await pressButton("Choose a photo");
+
+  await saveAs("Lake");
+
+  await screen.findByRole("radio", { name: "Lake, in use" });
+  await waitFor(() => expect([...temporaryUris]).toEqual([]));
 });
 
 test("renames a theme without uploading its picture again", async () => {

@@ -1,10 +1,14 @@
+import { createFakeThemeFiles } from "@/dev/fakes/today/theme-files";
 import { renderThemeImage } from "@/lib/themes/theme-image";
 
-function createEditor(bytesAtFullQuality) {
+function createServices(bytesAtFullQuality) {
   return {
-    renderJpeg: async (_uri, { quality }) => ({
-      bytes: new Uint8Array(Math.round(bytesAtFullQuality * quality)),
-    }),
+    imageEditor: {
+      renderJpeg: async (_uri, { quality }) => ({
+        bytes: new Uint8Array(Math.round(bytesAtFullQuality * quality)),
+      }),
+    },
+    themeFiles: createFakeThemeFiles(),
   };
 }
 
@@ -14,12 +18,12 @@ test.each([
 ])(
   "uses the best quality that fits 2 MB, from $bytesAtFullQuality bytes",
   async ({ bytesAtFullQuality, expected }) => {
-    const { bytes } = await renderThemeImage(createEditor(bytesAtFullQuality), "photo", undefined);
+    const { bytes } = await renderThemeImage(createServices(bytesAtFullQuality), "photo", undefined);
 
     expect(bytes.length).toBe(expected);
   },
 );
 
 test("rejects an image that fits at no quality", async () => {
-  await expect(renderThemeImage(createEditor(9_000_000), "photo", undefined)).rejects.toThrow(/exceeds/);
+  await expect(renderThemeImage(createServices(9_000_000), "photo", undefined)).rejects.toThrow(/exceeds/);
 });

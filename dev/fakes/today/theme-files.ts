@@ -6,5 +6,7 @@ export function createFakeThemeFiles(): ThemeFileStore {
     listFiles: async () => ({ ...urisByName }),
     writeFile: async (name) => (urisByName[name] = `file:///themes/${name}`),
     deleteFile: async (name) => void delete urisByName[name],
+    // The fake picker and image editor write no files.
+    deleteTemporaryFile: async () => {},
   };
 }

@@ -21,4 +21,5 @@ export const browserThemeFiles: ThemeFileStore = {
   async deleteFile(name) {
     await (await caches.open(CACHE_NAME)).delete(`/${name}`);
   },
+  deleteTemporaryFile: async (uri) => URL.revokeObjectURL(uri),
 };
