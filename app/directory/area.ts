@@ -1,4 +1,5 @@
 import { DirectionsScreen } from "@/app/maps/directions-screen";
+import { AuditLogScreen } from "@/app/moderation/audit-log-screen";
 import { ModerationScreen } from "@/app/moderation/moderation-screen";
 import type { AppArea } from "@/app/navigation/area";
 
@@ -10,6 +11,7 @@ import { MyEditsScreen } from "./my-edits-screen";
 declare global {
   namespace ReactNavigation {
     interface RootParamList {
+      AuditLog: undefined;
       Business: { businessId: string };
       /** Without `businessId`, it adds a listing, which starts with `number` and `name`. */
       BusinessEdit: { businessId?: string; number?: string; name?: string };
@@ -23,6 +25,7 @@ declare global {
 export const directoryArea: AppArea = {
   tab: { name: "Directory", icon: "storefront", getComponent: () => DirectoryScreen },
   screens: {
+    AuditLog: () => AuditLogScreen,
     Business: () => BusinessScreen,
     BusinessEdit: () => BusinessEditScreen,
     Directions: () => DirectionsScreen,

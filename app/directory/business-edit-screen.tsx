@@ -63,11 +63,16 @@ function ListingForm({ business: liveBusiness, params }: ListingFormProps) {
     if (isSuccess) navigation.goBack();
   }, [isSuccess, navigation]);
 
+  // An invalid field can be below the screen's edge or under the keyboard.
+  const hasFieldErrors = Object.keys(formState.errors).length > 0;
+  const errorMessage = hasFieldErrors
+    ? "Some details need your attention."
+    : error && getErrorMessage(error, EDIT_ERROR_MESSAGES);
   const footer = (
     <>
-      {error && (
+      {errorMessage && (
         <Text role="alert" variant="detail" color="danger" className="text-center">
-          {getErrorMessage(error, EDIT_ERROR_MESSAGES)}
+          {errorMessage}
         </Text>
       )}
       {user ? (
@@ -108,7 +113,7 @@ function ListingForm({ business: liveBusiness, params }: ListingFormProps) {
           <FormField
             control={control}
             name="address"
-            label="Address"
+            label="Address (optional)"
             autoCapitalize="words"
             maxLength={MAX_ADDRESS_LENGTH}
           />

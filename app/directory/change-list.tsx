@@ -1,27 +1,30 @@
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
-import { describeChanges } from "@/lib/directory/changes";
-import type { ListingChange } from "@/lib/directory/edits";
-import { useRuntime } from "@/lib/runtime/context";
+import type { FieldChange } from "@/lib/directory/changes";
+import { cn } from "@/lib/styles/cn";
+
+/** Above this font scale, a label leaves too little room for the values beside it. */
+const MAX_INLINE_FONT_SCALE = 1.2;
 
 /** Each changed field, before and after. */
-export function ChangeList({ before, after }: { before: ListingChange | null; after: ListingChange }) {
-  const { homeRegion } = useRuntime().services.config;
+export function ChangeList({ changes }: { changes: FieldChange[] }) {
+  const isInline = useWindowDimensions().fontScale <= MAX_INLINE_FONT_SCALE;
+  if (changes.length === 0) return null;
   return (
     <View className="gap-2.5 px-4 pb-4">
-      {describeChanges(before, after, homeRegion).map((change) => (
+      {changes.map((change) => (
         <View
           key={change.label}
           accessible
           aria-label={`${change.label}: ${change.before ? `from ${change.before} to ` : ""}${change.after}`}
-          className="flex-row gap-3"
+          className={isInline ? "flex-row gap-3" : "gap-1"}
         >
           <Text variant="detail" color="muted" className="min-w-16 pt-1">
             {change.label}
           </Text>
-          <View className="flex-1 gap-1">
+          <View className={cn("gap-1", isInline && "flex-1")}>
             {change.before && (
               <View className="flex-row items-center gap-1.5 rounded-lg bg-danger-tint px-2 py-0.5">
                 <Icon name="remove" size={14} color="danger" />

@@ -37,11 +37,11 @@ export function DirectoryScreen() {
   const [text, setText] = useState("");
   const [group, setGroup] = useState<CategoryGroup>();
   const [hasChosenNearest, setHasChosenNearest] = useState<boolean>();
-  const wantsNearest = hasChosenNearest ?? permission.isGranted;
-  const sort = wantsNearest && position ? "distance" : "relevance";
+  const isNearestSelected = hasChosenNearest ?? permission.isGranted;
+  const sort = isNearestSelected && position ? "distance" : "relevance";
   const { results, businesses, query } = useBusinessSearch(
     { query: text, categories: group && listCategories(group), position, sort },
-    () => !(wantsNearest && isLocating),
+    () => !(isNearestSelected && isLocating),
   );
 
   function addBusiness() {
@@ -99,8 +99,8 @@ export function DirectoryScreen() {
         <Chip
           icon="near-me"
           label="Nearest"
-          isSelected={wantsNearest}
-          onPress={() => setHasChosenNearest(!wantsNearest)}
+          isSelected={isNearestSelected}
+          onPress={() => setHasChosenNearest(!isNearestSelected)}
         />
         <View className="my-1.5 w-px bg-border" />
         {CATEGORY_GROUP_NAMES.map((name) => (
@@ -113,7 +113,9 @@ export function DirectoryScreen() {
           />
         ))}
       </ChipRow>
-      {wantsNearest && !position && !isLocating && !isOffline && <LocationBanner onRetry={refreshPosition} />}
+      {isNearestSelected && !position && !isLocating && !isOffline && (
+        <LocationBanner onRetry={refreshPosition} />
+      )}
       {isOffline && recentBusinesses.length > 0 ? (
         <OfflineBusinesses businesses={recentBusinesses} onRetry={() => void results.refetch()} />
       ) : (

@@ -14,11 +14,13 @@ import { useAction } from "@/hooks/use-action";
 import { useLiveUpdates } from "@/hooks/use-live-updates";
 import { useUser } from "@/hooks/use-user";
 import { FALLBACK_CATEGORY } from "@/lib/directory/categories";
+import { describeChanges } from "@/lib/directory/changes";
 import { getEditsQueryOptions, withdrawEdit, type DirectoryEdit } from "@/lib/directory/edits";
 import { useRuntime } from "@/lib/runtime/context";
 import { formatDay, joinDetails } from "@/lib/text/format";
 
 import { CardHeading } from "./card-heading";
+import { CardListSkeleton } from "./card-list-skeleton";
 import { CategoryAvatar } from "./category-avatar";
 import { ChangeList } from "./change-list";
 import { PagedList } from "./paged-list";
@@ -53,12 +55,14 @@ function EditCard({ edit }: { edit: DirectoryEdit }) {
         subtitle={joinDetails(edit.previous ? "Edit" : "New listing", formatDay(new Date(edit.createdAt)))}
         businessId={edit.businessId}
       />
-      <ChangeList before={edit.previous} after={edit.proposed} />
-      <View className="min-h-12 flex-row items-center gap-2 border-t border-border py-1 pl-4 pr-1">
+      <ChangeList
+        changes={describeChanges(edit.previous, edit.proposed, runtime.services.config.homeRegion)}
+      />
+      <View className="min-h-12 flex-row flex-wrap content-center items-center gap-x-2 border-t border-border py-1 pl-4 pr-1">
         <Badge {...STATUS_BADGES[edit.status]} />
         {edit.status === "pending" && (
           <>
-            <Text variant="detail" color="muted" className="flex-1">
+            <Text variant="detail" color="muted" className="grow">
               {`${edit.authorCount} of ${edit.requiredAuthorCount} people`}
             </Text>
             <Button label="Withdraw" variant="plain" isCompact onPress={confirmWithdrawal} />
@@ -88,7 +92,14 @@ function EditList() {
       action={{ label: "Add a business", onPress: () => navigation.navigate("BusinessEdit", {}) }}
     />
   );
-  return <PagedList query={query} renderItem={(edit) => <EditCard edit={edit} />} emptyState={emptyState} />;
+  return (
+    <PagedList
+      query={query}
+      renderItem={(edit) => <EditCard edit={edit} />}
+      emptyState={emptyState}
+      skeleton={<CardListSkeleton />}
+    />
+  );
 }
 
 export function MyEditsScreen() {

@@ -9,7 +9,7 @@ import { useRuntime } from "@/lib/runtime/context";
 
 import { BusinessRow } from "./business-row";
 
-/** Stands for the search results while the server is out of reach. */
+/** Replaces the search results while the server is unreachable. */
 export function OfflineBusinesses({ businesses, onRetry }: { businesses: Business[]; onRetry(): void }) {
   const { recentBusinesses } = useRuntime().directory;
   const runAction = useAction();

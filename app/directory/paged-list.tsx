@@ -12,6 +12,8 @@ interface PagedListProps<Item> {
   query: UseInfiniteQueryResult<InfiniteData<{ items: Item[] }>>;
   renderItem(item: Item): ReactElement;
   emptyState: ReactElement;
+  /** Defaults to rows. */
+  skeleton?: ReactElement;
   header?: ReactElement;
   /** Follows the last page. */
   footer?: ReactElement;
@@ -23,6 +25,7 @@ export function PagedList<Item extends { id: string }>({
   query,
   renderItem,
   emptyState,
+  skeleton,
   header,
   footer,
   onRefresh,
@@ -40,7 +43,7 @@ export function PagedList<Item extends { id: string }>({
   const items = data?.pages.flatMap((page) => page.items) ?? [];
   if (items.length === 0) {
     if (error) return <ErrorState error={error} onRetry={refetch} />;
-    return data ? emptyState : <ListSkeleton />;
+    return data ? emptyState : (skeleton ?? <ListSkeleton />);
   }
 
   const retryAction = {

@@ -34,7 +34,7 @@ export function PickerField({ label, icon, text, isEmpty, error, preview, onPres
         )}
       >
         {preview}
-        <View className="min-h-[52px] flex-row items-center gap-3 pl-4 pr-3">
+        <View className="min-h-[52px] flex-row items-center gap-3 py-2 pl-4 pr-3">
           <Icon name={icon} size={20} color={isEmpty ? "muted" : "primary"} />
           <Text variant="label" color={isEmpty ? "muted" : "foreground"} className="flex-1 font-normal">
             {text}

@@ -5,14 +5,14 @@ import { useLiveUpdates } from "@/hooks/use-live-updates";
 import { getSearchQueryOptions, type BusinessSearch } from "@/lib/directory/businesses";
 import { useRuntime } from "@/lib/runtime/context";
 
-const TYPING_PAUSE_MS = 180;
+const DEBOUNCE_DELAY_MS = 180;
 
 /** Searches once the user pauses typing, and keeps the results live. Earlier results stay until new ones arrive. */
 export function useBusinessSearch(search: BusinessSearch, isEnabled: (query: string) => boolean) {
   const { api } = useRuntime();
   const [query, setQuery] = useState(search.query);
   useEffect(() => {
-    const timer = setTimeout(() => setQuery(search.query), TYPING_PAUSE_MS);
+    const timer = setTimeout(() => setQuery(search.query), DEBOUNCE_DELAY_MS);
     return () => clearTimeout(timer);
   }, [search.query]);
 

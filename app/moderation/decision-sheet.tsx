@@ -2,13 +2,17 @@ import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import { View } from "react-native";
 
+import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
+import { useConfirm } from "@/components/ui/dialog";
 import { Sheet } from "@/components/ui/sheet";
 import { TextField } from "@/components/ui/text-field";
+import { useToast } from "@/components/ui/toast";
+import { DISCARD_DIALOG } from "@/hooks/use-discard-guard";
 import { getErrorMessage } from "@/lib/api/error-message";
+import { getDecisionTexts } from "@/lib/moderation/decision-texts";
 import {
   DECISION_ERROR_MESSAGES,
-  getDecisionTexts,
   MAX_NOTE_LENGTH,
   sendDecision,
   type Decision,
@@ -24,25 +28,42 @@ interface DecisionSheetProps {
 
 export function DecisionSheet({ item, decision, onClose }: DecisionSheetProps) {
   const runtime = useRuntime();
+  const confirm = useConfirm();
+  const showToast = useToast();
   const [note, setNote] = useState("");
   const { question, consequence } = getDecisionTexts(item)[decision];
   const { mutate, isPending, error } = useMutation({
     mutationFn: () => sendDecision(runtime, item.id, { decision, note }),
-    onSuccess: onClose,
+    onSuccess() {
+      showToast({ message: "Decision saved" });
+      onClose();
+    },
   });
 
+  async function confirmClose() {
+    if (note.trim() === "" || (await confirm(DISCARD_DIALOG))) onClose();
+  }
+
+  const footer = (
+    <>
+      {error && (
+        <Banner
+          icon="error-outline"
+          tone="danger"
+          className="mx-0"
+          message={getErrorMessage(error, DECISION_ERROR_MESSAGES)}
+        />
+      )}
+      <Button label="Confirm" isLoading={isPending} onPress={() => mutate()} />
+    </>
+  );
+
   return (
-    <Sheet
-      title={question}
-      subtitle={consequence}
-      onClose={onClose}
-      footer={<Button label="Confirm" isLoading={isPending} onPress={() => mutate()} />}
-    >
+    <Sheet title={question} subtitle={consequence} onClose={confirmClose} footer={footer}>
       <View className="px-4">
         <TextField
           label="Note (optional)"
           hint="Only moderators see it."
-          error={error ? getErrorMessage(error, DECISION_ERROR_MESSAGES) : undefined}
           value={note}
           onChangeText={setNote}
           maxLength={MAX_NOTE_LENGTH}

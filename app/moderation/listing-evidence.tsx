@@ -5,10 +5,12 @@ import { MapView } from "@/app/maps/map-view";
 import { Banner } from "@/components/ui/banner";
 import type { Schemas } from "@/lib/api/types";
 import { FALLBACK_CATEGORY } from "@/lib/directory/categories";
-import { getChangePosition } from "@/lib/directory/changes";
+import { describeChanges, getChangePosition } from "@/lib/directory/changes";
+import { useRuntime } from "@/lib/runtime/context";
 import { formatCount, formatDay, joinDetails } from "@/lib/text/format";
 
 export function ListingEvidence({ item, title }: { item: Schemas["ListingQueueItem"]; title: string }) {
+  const { homeRegion } = useRuntime().services.config;
   const { kind, business, before, after, authorCount, wasVerified, reputation } = item;
   const { category = FALLBACK_CATEGORY } = business ?? after;
   const position = getChangePosition(after);
@@ -47,7 +49,7 @@ export function ListingEvidence({ item, title }: { item: Schemas["ListingQueueIt
           className="mb-3"
         />
       )}
-      <ChangeList before={before} after={after} />
+      <ChangeList changes={describeChanges(before, after, homeRegion)} />
       {position && (
         <MapView
           label="Map showing the suggested pin"

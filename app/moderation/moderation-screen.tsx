@@ -3,25 +3,20 @@ import { useInfiniteQuery } from "@tanstack/react-query";
 import { useState } from "react";
 import { View } from "react-native";
 
+import { CardListSkeleton } from "@/app/directory/card-list-skeleton";
 import { PagedList } from "@/app/directory/paged-list";
-import { SignedOutState } from "@/components/signed-out-state";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { EmptyState } from "@/components/ui/empty-state";
-import { Screen } from "@/components/ui/screen";
-import { useUser } from "@/hooks/use-user";
-import {
-  getDecisionTexts,
-  getItemTitle,
-  getQueueQueryOptions,
-  type Decision,
-  type QueueItem,
-} from "@/lib/moderation/queue";
+import { IconButton } from "@/components/ui/icon-button";
+import { getDecisionTexts } from "@/lib/moderation/decision-texts";
+import { getItemTitle, getQueueQueryOptions, type Decision, type QueueItem } from "@/lib/moderation/queue";
 import { useRuntime } from "@/lib/runtime/context";
 
 import { DecisionSheet } from "./decision-sheet";
 import { DisputeEvidence } from "./dispute-evidence";
 import { ListingEvidence } from "./listing-evidence";
+import { RestrictedScreen } from "./restricted-screen";
 
 function QueueCard({ item, onDecide }: { item: QueueItem; onDecide(decision: Decision): void }) {
   const title = getItemTitle(item, useRuntime().services.config.homeRegion);
@@ -69,6 +64,7 @@ function Queue() {
           <QueueCard item={item} onDecide={(decision) => setChoice({ item, decision })} />
         )}
         emptyState={emptyState}
+        skeleton={<CardListSkeleton />}
       />
       {choice && <DecisionSheet {...choice} onClose={() => setChoice(undefined)} />}
     </>
@@ -77,19 +73,14 @@ function Queue() {
 
 export function ModerationScreen() {
   const navigation = useNavigation();
-  const user = useUser();
   return (
-    <Screen title="Moderation">
-      {!user && <SignedOutState icon="gavel" message="Moderation needs a moderator’s account." />}
-      {user?.role === "moderator" && <Queue />}
-      {user?.role === "user" && (
-        <EmptyState
-          icon="lock"
-          title="For moderators only"
-          message="Your account can suggest edits, but not review them."
-          action={{ label: "Go back", onPress: () => navigation.goBack() }}
-        />
-      )}
-    </Screen>
+    <RestrictedScreen
+      title="Moderation"
+      actions={
+        <IconButton icon="history" label="Past decisions" onPress={() => navigation.navigate("AuditLog")} />
+      }
+    >
+      <Queue />
+    </RestrictedScreen>
   );
 }

@@ -1,11 +1,13 @@
 import type { CountryCode } from "libphonenumber-js";
 
+import type { Schemas } from "@/lib/api/types";
 import { formatDistance, measureDistanceM } from "@/lib/maps/distance";
 import { formatNumber } from "@/lib/numbers/phone-number";
 import type { Position } from "@/lib/services/location";
 
 import { getCategoryDetails } from "./categories";
-import type { ListingChange } from "./edits";
+
+export type ListingChange = Schemas["ListingChange"];
 
 export interface FieldChange {
   label: string;

@@ -10,9 +10,9 @@ import type { Core } from "@/lib/runtime/core";
 import type { Position } from "@/lib/services/location";
 
 import { invalidateBusiness, type Business } from "./businesses";
+import { getChangePosition, type ListingChange } from "./changes";
 
 export type DirectoryEdit = Schemas["DirectoryEdit"];
-export type ListingChange = Schemas["ListingChange"];
 
 export const EDITS_QUERY_KEY = [ACCOUNT_QUERY_KEY, "directory-edits"];
 export const MAX_NAME_LENGTH = 80;
@@ -52,8 +52,8 @@ export type ListingFormValues = z.input<ReturnType<typeof createListingFormSchem
 export type ListingFormResult = z.output<ReturnType<typeof createListingFormSchema>>;
 
 export function createFormValues(listing: ListingChange, homeRegion: CountryCode): ListingFormValues {
-  const { name = "", number = "", category = "", address = "", lat, lon } = listing;
-  const position = lat === undefined || lon === undefined ? null : { lat, lon };
+  const { name = "", number = "", category = "", address = "" } = listing;
+  const position = getChangePosition(listing) ?? null;
   return { name, number: formatNumber(number, homeRegion), category, address, position };
 }
 

@@ -34,3 +34,13 @@ export function waitForMap({ page }) {
     return tiles.length > 0 && tiles.every((tile) => tile.complete && tile.naturalWidth > 0);
   });
 }
+
+/** Replaces the server's answers to `path`. `handleRoute` is a Playwright route handler. */
+export function interceptPath({ page }, path, handleRoute) {
+  return page.route((url) => url.pathname === path, handleRoute);
+}
+
+/** Answers `path` with one page of `items`. */
+export function serveItems(phone, path, items) {
+  return interceptPath(phone, path, (route) => route.fulfill({ json: { items, nextCursor: null } }));
+}

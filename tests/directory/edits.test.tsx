@@ -81,6 +81,14 @@ test("sends a new listing with its category and pin", async () => {
   );
 });
 
+test("says beside the Send button that a field is invalid", async () => {
+  await renderForm({ params: { name: "Slack Tide", number: "+14155550170" } });
+
+  await pressButton("Send suggestion");
+
+  expect(await screen.findByText("Some details need your attention.")).toBeVisible();
+});
+
 test("keeps the typed text when the server refuses", async () => {
   await renderForm({ answer: createProblem(429, "rate_limited") });
 

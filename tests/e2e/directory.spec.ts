@@ -19,15 +19,32 @@ async function fetchResultNames(query) {
   return (await response.json()).items.map((business) => business.name);
 }
 
+/** Scrolls the list on screen down until `isRendered` resolves to true. */
+async function scrollUntil({ page }, isRendered) {
+  await page.mouse.move(195, 500);
+  await expect(async () => {
+    await page.mouse.wheel(0, 400);
+    expect(await isRendered()).toBe(true);
+  }).toPass();
+}
+
 async function decideQueueItem(moderator, title, decisionLabel) {
   await moderator.navigateTo("Moderation");
   const card = moderator.page.getByRole("group", { name: title });
-  await expect(async () => {
-    await moderator.page.mouse.move(195, 400);
-    await moderator.page.mouse.wheel(0, 500);
-    await card.getByRole("button", { name: decisionLabel }).click({ timeout: 1_000 });
-  }).toPass();
+  await scrollUntil(moderator, () => card.isVisible());
+  await card.getByRole("button", { name: decisionLabel }).click();
   await moderator.pressButton("Confirm");
+  await expect(card).toBeHidden();
+}
+
+/** Opens the business on `author`, and suggests `address` for it. */
+async function suggestAddress(author, name, address) {
+  await openBusiness(author, name);
+  await author.page.getByRole("button", { name: "Suggest an edit" }).click();
+  const addressField = author.page.getByLabel("Address (optional)");
+  await addressField.fill(address);
+  await author.pressButton("Send suggestion");
+  await expect(addressField).toBeHidden();
 }
 
 test("acceptance check 4: without location, sorting by distance gives relevance order and a banner", async ({
@@ -74,14 +91,14 @@ test("guides to the door after a wrong turn", async ({ openPhone }) => {
 
 test("loads further results while scrolling", async ({ openPhone }) => {
   const phone = await openPhone({ permissions: { location: "denied" } });
-  const laterName = (await fetchResultNames("limit=30")).at(-1);
+  const firstPageNames = await fetchResultNames("");
+  const hasLaterResult = async () =>
+    (await readResultNames(phone)).some((name) => !firstPageNames.includes(name));
   await phone.openTab("Directory");
-  await phone.page.mouse.move(195, 500);
 
-  await expect(async () => {
-    await phone.page.mouse.wheel(0, 400);
-    await expect(phone.getByText(laterName, { exact: true })).toBeVisible({ timeout: 500 });
-  }).toPass();
+  await scrollUntil(phone, hasLaterResult);
+
+  expect(await hasLaterResult()).toBe(true);
 });
 
 test("an edit that a moderator approves appears live on another phone", async ({ openPhone }) => {
@@ -91,17 +108,24 @@ test("an edit that a moderator approves appears live on another phone", async ({
     openPhone(),
   ]);
   await openBusiness(viewer, "The Salty Lantern");
-  await openBusiness(author, "The Salty Lantern");
-  await author.page.getByRole("button", { name: "Suggest an edit" }).click();
-  await author.page.getByLabel("Address", { exact: true }).fill("9 Lantern Walk");
-  await author.pressButton("Send suggestion");
-  await author.pressButton("View");
+  await suggestAddress(author, "The Salty Lantern", "9 Lantern Walk");
+  await author.navigateTo("MyEdits");
   await expect(author.getByText("1 of 3 people")).toBeVisible();
 
   await decideQueueItem(moderator, "The Salty Lantern", "Approve");
 
   await expect(viewer.getByText("9 Lantern Walk", { exact: true })).toBeVisible();
   await expect(author.getByText("Approved")).toBeVisible();
+});
+
+test("a moderator's decision appears in the audit log", async ({ openPhone }) => {
+  const moderator = await openPhone({ signedInAs: DEV_MODERATOR_NUMBER });
+  await suggestAddress(await openPhone({ signedInAs: true }), "Maya's Kitchen", "7 Ledger Row");
+  await decideQueueItem(moderator, "Maya's Kitchen", "Approve");
+
+  await moderator.pressButton("Past decisions");
+
+  await expect(moderator.getByText("7 Ledger Row", { exact: true })).toBeVisible();
 });
 
 test("a new listing gets the position that its author dragged under the pin", async ({ openPhone }) => {

@@ -50,6 +50,16 @@ test("says so when another moderator decided first", async () => {
   expect(await screen.findByText("Someone else has already dealt with this.")).toBeVisible();
 });
 
+test("asks before discarding a typed note", async () => {
+  await renderQueue([EDIT_ITEM]);
+  await pressButton("Reject");
+  fireEvent.changeText(screen.getByLabelText("Note (optional)"), "Still the old name");
+
+  await pressButton("Close");
+
+  expect(await screen.findByText("Discard changes?")).toBeVisible();
+});
+
 test("does not request the queue for a user who is not a moderator", async () => {
   const { listRequests } = await renderDirectory({ route: "Moderation", user: true });
 

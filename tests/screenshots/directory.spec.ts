@@ -1,7 +1,13 @@
 import { projectPoint } from "../../server/dev/maps/town-plan";
 import { DEV_MODERATOR_NUMBER } from "../../server/dev/logins";
 import { SAMPLE_EDITOR_NUMBERS } from "../../server/dev/moderation/seed";
-import { movePhone, openBusiness, searchDirectory, waitForMap } from "../directory/browser-steps";
+import {
+  interceptPath,
+  movePhone,
+  openBusiness,
+  searchDirectory,
+  waitForMap,
+} from "../directory/browser-steps";
 import { expect, test } from "../support/browser/fixtures";
 import { captureScreen } from "../support/browser/screenshots";
 
@@ -49,7 +55,19 @@ test("business and directions", async ({ openPhone }) => {
   await movePhone(phone, projectPoint([0, 1.8]));
   await captureMapScreen(phone, "directions-guidance");
   await movePhone(phone, projectPoint([-1.6, 3]));
+  await expect(phone.getByText("You’ve arrived")).toBeVisible();
   await captureMapScreen(phone, "directions-arrived");
+});
+
+test("guidance off the route", async ({ openPhone }) => {
+  const phone = await openPhone();
+  await openBusiness(phone, "Copper Kettle Coffee");
+  await phone.pressButton("Directions");
+  await phone.pressButton("Start");
+  await interceptPath(phone, "/route", (route) => route.abort());
+  await movePhone(phone, projectPoint([-1, 0.6]));
+  await expect(phone.getByText("Can’t get a new route")).toBeVisible();
+  await captureMapScreen(phone, "directions-off-route");
 });
 
 test("directions from outside the map", async ({ openPhone }) => {
