@@ -66,12 +66,12 @@ export function TileMap({
       </View>
       <View className="absolute inset-0">
         <Svg {...size}>
-          {routePath && (
+          {routePath ? (
             <G fill="none" strokeLinecap="round" strokeLinejoin="round">
               <Path d={routePath} stroke={palette.surface} strokeWidth={10} />
               <Path testID="route-line" d={routePath} stroke={palette.primary} strokeWidth={6} />
             </G>
-          )}
+          ) : null}
           {userPoint && (
             <G fill={palette.primary}>
               <Circle cx={userPoint.x} cy={userPoint.y} r={20} opacity={0.16} />

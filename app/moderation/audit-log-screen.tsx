@@ -53,9 +53,9 @@ function AuditCard({ record }: { record: AuditRecord }) {
       />
       <ChangeList changes={changes} />
       {scoreChange && <Text className="px-4 pb-3">{scoreChange}</Text>}
-      {record.note && (
+      {record.note ? (
         <Text className="mx-4 mb-4 rounded-xl bg-background px-3 py-2">{`“${record.note}”`}</Text>
-      )}
+      ) : null}
       <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1 border-t border-border px-4 py-3.5">
         <Badge label={outcome} {...DECISION_BADGES[record.decision]} />
         <Text variant="detail" color="muted">

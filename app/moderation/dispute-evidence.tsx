@@ -21,7 +21,7 @@ function NoteList({ title, notes }: NoteListProps) {
       </Text>
       {notes.map(({ note, source, createdAt }, index) => (
         <View key={index} accessible className="rounded-xl bg-background px-3 py-2">
-          {note && <Text>{`“${note}”`}</Text>}
+          {note ? <Text>{`“${note}”`}</Text> : null}
           <Text variant="caption" color="muted">
             {joinDetails(source, formatDay(new Date(createdAt)))}
           </Text>

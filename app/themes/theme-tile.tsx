@@ -8,6 +8,8 @@ import type { CallTheme } from "@/lib/themes/call-theme";
 
 import { Scrim } from "./scrim";
 
+const MAX_FONT_SCALE = 1.4;
+
 interface ThemeTileProps {
   theme: CallTheme;
   isSelected: boolean;
@@ -51,19 +53,21 @@ export function ThemeTile({ theme, isSelected, isInUse, onPress }: ThemeTileProp
           )}
         </View>
       </View>
-      <Text
-        variant="detail"
-        className="px-1 pt-0.5 text-center font-semibold"
-        numberOfLines={2}
-        maxFontSizeMultiplier={1.4}
-      >
-        {name}
+      <View className="flex-row flex-wrap justify-center gap-x-1.5 px-1 pt-0.5">
+        <Text
+          variant="detail"
+          className="shrink text-center font-semibold"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
+          {name}
+        </Text>
         {isInUse && (
-          <Text variant="detail" color="success" className="font-normal">
-            {" ·\u00A0In\u00A0use"}
+          <Text variant="detail" color="success" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            In use
           </Text>
         )}
-      </Text>
+      </View>
     </Pressable>
   );
 }

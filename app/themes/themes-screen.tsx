@@ -140,6 +140,8 @@ export function ThemesScreen({ navigation, route }: RouteProps<"Themes">) {
           key={collection}
           data={themes}
           numColumns={3}
+          refreshing={collection === OWN_COLLECTION && sync.isRefetching}
+          onRefresh={collection === OWN_COLLECTION ? () => void sync.refetch() : undefined}
           keyExtractor={(theme) => theme.id}
           maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={{ paddingHorizontal: 10, paddingTop: 6 }}
