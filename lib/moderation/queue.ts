@@ -16,6 +16,7 @@ export const MAX_NOTE_LENGTH = 200;
 export const DECISION_ERROR_MESSAGES = {
   already_decided: "Someone else has already dealt with this.",
   business_exists: "This business is already in the directory, so reject this suggestion.",
+  queue_item_not_found: "This suggestion was withdrawn.",
   moderator_required: "Only moderators can do this.",
 };
 
