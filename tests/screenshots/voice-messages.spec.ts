@@ -89,8 +89,8 @@ test("a new message", async ({ openPhone }) => {
   await phone.pressButton("Stop recording");
   await captureWithText(phone, /Listen back/, "voice-message-review");
   await phone.pressButton("Back");
-  await captureWithText(phone, "Discard this message?", "voice-message-discard");
-  await phone.pressButton("Keep it");
+  await captureWithText(phone, /^Discard .+\?$/, "voice-message-discard");
+  await phone.page.getByRole("button", { name: /^Keep/ }).click();
 
   await phone.setNetworkType("none");
   await phone.pressButton("Send");
