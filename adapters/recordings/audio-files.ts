@@ -14,19 +14,20 @@ function getUri(directoryName: AudioDirectory, fileName: string): string {
   return new File(directory, fileName).uri;
 }
 
-function accessFileAt<Result>(
-  file: File,
-  mode: FileMode,
-  offset: number,
-  access: (handle: FileHandle) => Result,
-): Result {
+function accessFile<Result>(file: File, mode: FileMode, access: (handle: FileHandle) => Result): Result {
   const handle = file.open(mode);
   try {
-    handle.offset = offset;
     return access(handle);
   } finally {
     handle.close();
   }
+}
+
+function readFromHandle(handle: FileHandle, offset: number, length: number): Uint8Array {
+  const availableLength = Math.min(length, (handle.size ?? 0) - offset);
+  if (availableLength <= 0) return new Uint8Array();
+  handle.offset = offset;
+  return handle.readBytes(availableLength);
 }
 
 export const audioFiles: AudioFileStore = {
@@ -36,15 +37,20 @@ export const audioFiles: AudioFileStore = {
     return file.exists ? file.size : 0;
   },
   async readBytes(uri, offset, length) {
-    const file = new File(uri);
-    const availableLength = Math.min(length, file.size - offset);
-    if (availableLength <= 0) return new Uint8Array();
-    return accessFileAt(file, FileMode.ReadOnly, offset, (handle) => handle.readBytes(availableLength));
+    return accessFile(new File(uri), FileMode.ReadOnly, (handle) => readFromHandle(handle, offset, length));
+  },
+  async readRanges(uri, offsets, length) {
+    return accessFile(new File(uri), FileMode.ReadOnly, (handle) =>
+      offsets.map((offset) => readFromHandle(handle, offset, length)),
+    );
   },
   async writeBytes(uri, offset, bytes) {
     const file = new File(uri);
     if (!file.exists) file.create();
-    accessFileAt(file, FileMode.ReadWrite, offset, (handle) => handle.writeBytes(bytes));
+    accessFile(file, FileMode.ReadWrite, (handle) => {
+      handle.offset = offset;
+      handle.writeBytes(bytes);
+    });
   },
   async deleteFile(uri) {
     const file = new File(uri);

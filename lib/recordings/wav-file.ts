@@ -18,9 +18,15 @@ const SCAN_CHUNK_BYTES = 256 * 1024;
 const PROBES_PER_BAR = 4;
 const PROBE_SIZE_BYTES = 2_048;
 
-async function readSamples(files: AudioFileStore, uri: string, dataOffset: number, length: number) {
-  const bytes = await files.readBytes(uri, HEADER_SIZE_BYTES + dataOffset, length);
+function convertToSamples(bytes: Uint8Array): Int16Array {
   return new Int16Array(bytes.slice().buffer, 0, Math.floor(bytes.length / BYTES_PER_SAMPLE));
+}
+
+function sumAmplitudes(bytes: Uint8Array): number {
+  const samples = convertToSamples(bytes);
+  let total = 0;
+  for (let index = 0; index < samples.length; index += 1) total += Math.abs(samples[index] ?? 0);
+  return total;
 }
 
 /** Writes the sizes that a capture leaves out of the header. Resolves to `null` for a file without samples. */
@@ -41,8 +47,8 @@ export async function completeWavFile(files: AudioFileStore, uri: string) {
 
 /** Reads until the first audible sample, so only a silent file is read to its end. */
 export async function containsSound(files: AudioFileStore, uri: string): Promise<boolean> {
-  for (let offset = 0; ; offset += SCAN_CHUNK_BYTES) {
-    const samples = await readSamples(files, uri, offset, SCAN_CHUNK_BYTES);
+  for (let offset = HEADER_SIZE_BYTES; ; offset += SCAN_CHUNK_BYTES) {
+    const samples = convertToSamples(await files.readBytes(uri, offset, SCAN_CHUNK_BYTES));
     if (samples.length === 0) return false;
     if (samples.some((sample) => Math.abs(sample) > MAX_SILENT_AMPLITUDE)) return true;
   }
@@ -53,18 +59,12 @@ export async function readWaveform(files: AudioFileStore, uri: string, barCount:
   const sizeBytes = await files.getSizeBytes(uri);
   if (sizeBytes <= HEADER_SIZE_BYTES) throw new RangeError(`${uri} has no samples`);
   const sampleCount = (sizeBytes - HEADER_SIZE_BYTES) / BYTES_PER_SAMPLE;
-
-  async function measureProbe(probeIndex: number): Promise<number> {
-    const sampleIndex = Math.floor((sampleCount * probeIndex) / (barCount * PROBES_PER_BAR));
-    const samples = await readSamples(files, uri, sampleIndex * BYTES_PER_SAMPLE, PROBE_SIZE_BYTES);
-    let total = 0;
-    for (let index = 0; index < samples.length; index += 1) total += Math.abs(samples[index] ?? 0);
-    return total;
-  }
-
-  const probes = await Promise.all(
-    Array.from({ length: barCount * PROBES_PER_BAR }, (_, index) => measureProbe(index)),
+  const probeCount = barCount * PROBES_PER_BAR;
+  const offsets = Array.from(
+    { length: probeCount },
+    (_, index) => HEADER_SIZE_BYTES + Math.floor((sampleCount * index) / probeCount) * BYTES_PER_SAMPLE,
   );
+  const probes = (await files.readRanges(uri, offsets, PROBE_SIZE_BYTES)).map(sumAmplitudes);
   const levels = Array.from({ length: barCount }, (_, barIndex) =>
     probes
       .slice(barIndex * PROBES_PER_BAR, (barIndex + 1) * PROBES_PER_BAR)

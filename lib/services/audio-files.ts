@@ -9,6 +9,8 @@ export interface AudioFileStore {
   getSizeBytes(uri: string): Promise<number>;
   /** Resolves to fewer than `length` bytes at the end of the file. */
   readBytes(uri: string, offset: number, length: number): Promise<Uint8Array>;
+  /** Like `readBytes` at each of `offsets`, but it opens the file once. */
+  readRanges(uri: string, offsets: number[], length: number): Promise<Uint8Array[]>;
   /** Creates the file if it is missing, and leaves its other bytes as they are. */
   writeBytes(uri: string, offset: number, bytes: Uint8Array): Promise<void>;
   /** Also resolves when the file is missing. */

@@ -9,6 +9,8 @@ export function createFakeAudioFiles() {
     getUri,
     getSizeBytes: async (uri) => getBytes(uri).length,
     readBytes: async (uri, offset, length) => getBytes(uri).slice(offset, offset + length),
+    readRanges: (uri, offsets, length) =>
+      Promise.all(offsets.map((offset) => store.readBytes(uri, offset, length))),
     async writeBytes(uri, offset, bytes) {
       const content = new Uint8Array(Math.max(getBytes(uri).length, offset + bytes.length));
       content.set(getBytes(uri));

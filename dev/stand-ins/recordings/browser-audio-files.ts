@@ -18,21 +18,10 @@ function ignoreMissingFile(error: DOMException): null {
   return null;
 }
 
-/** Opening is slow, and a waveform reads one file hundreds of times. */
-const openedFiles = new Map<string, Blob>();
-
 async function openFile(uri: string): Promise<Blob> {
-  const openedFile = openedFiles.get(uri);
-  if (openedFile) return openedFile;
   const { directory, fileName } = await locateFile(uri);
   const handle = await directory.getFileHandle(fileName).catch(ignoreMissingFile);
-  const file = handle ? await handle.getFile() : new Blob();
-  openedFiles.set(uri, file);
-  return file;
-}
-
-function enqueueChange(changeFiles: () => Promise<void>): Promise<void> {
-  return enqueue(() => changeFiles().finally(() => openedFiles.clear()));
+  return handle ? handle.getFile() : new Blob();
 }
 
 /** Also reads the `blob:` and `data:` URIs that other stand-ins create. */
@@ -46,8 +35,18 @@ export const browserAudioFiles: AudioFileStore = {
   getSizeBytes: async (uri) => (await readBlob(uri)).size,
   readBytes: async (uri, offset, length) =>
     new Uint8Array(await (await readBlob(uri)).slice(offset, offset + length).arrayBuffer()),
+  async readRanges(uri, offsets, length) {
+    const file = await readBlob(uri);
+    const slices = offsets.map((offset) => file.slice(offset, offset + length));
+    const content = await new Blob(slices).arrayBuffer();
+    let endOffset = 0;
+    return slices.map(({ size }) => {
+      endOffset += size;
+      return new Uint8Array(content, endOffset - size, size);
+    });
+  },
   writeBytes: (uri, offset, bytes) =>
-    enqueueChange(async () => {
+    enqueue(async () => {
       const { directory, fileName } = await locateFile(uri);
       const handle = await directory.getFileHandle(fileName, { create: true });
       const output = await handle.createWritable({ keepExistingData: true });
@@ -55,12 +54,12 @@ export const browserAudioFiles: AudioFileStore = {
       await output.close();
     }),
   deleteFile: (uri) =>
-    enqueueChange(async () => {
+    enqueue(async () => {
       const { directory, fileName } = await locateFile(uri);
       await directory.removeEntry(fileName).catch(ignoreMissingFile);
     }),
   deleteTemporaryFiles: () =>
-    enqueueChange(async () => {
+    enqueue(async () => {
       const root = await navigator.storage.getDirectory();
       await root.removeEntry("temporary", { recursive: true }).catch(ignoreMissingFile);
     }),
