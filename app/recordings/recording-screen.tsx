@@ -12,7 +12,7 @@ import { useAction } from "@/hooks/use-action";
 import { useIdentifyCaller } from "@/hooks/use-caller";
 import { useStopPlaybackOnBlur } from "@/hooks/use-playback";
 import type { Caller } from "@/lib/callers/caller";
-import { usePlayableRecording, useRecording, useSegments } from "@/lib/recordings/queries";
+import { useHasAudio, usePlayableRecording, useRecording, useSegments } from "@/lib/recordings/queries";
 import type { Recording } from "@/lib/recordings/tables";
 import { useRuntime } from "@/lib/runtime/context";
 import type { CaptureInterruption } from "@/lib/services/call-audio-capture";
@@ -55,6 +55,7 @@ function Transcript({ recording, caller, query }: TranscriptProps) {
 export function RecordingScreen({ route: { params }, navigation }: RouteProps<"Recording">) {
   const { library } = useRuntime().recordings;
   const { data: recording, error, refetch } = useRecording(params.recordingId);
+  const hasAudio = useHasAudio(recording);
   const identifyParty = useIdentifyCaller();
   const deleteRecording = useDeleteRecording();
   const runAction = useAction();
@@ -77,6 +78,8 @@ export function RecordingScreen({ route: { params }, navigation }: RouteProps<"R
         ) : (
           <Skeleton>
             <SkeletonBlock className="mx-4 h-40 rounded-2xl" />
+            <SkeletonBlock className="mx-5 mt-5 h-4 w-1/3" />
+            <SkeletonBlock className="mx-4 mt-4 h-12" />
           </Skeleton>
         )}
       </Screen>
@@ -84,20 +87,32 @@ export function RecordingScreen({ route: { params }, navigation }: RouteProps<"R
   }
 
   const caller = identifyParty(recording);
+  const handleDelete = () => deleteRecording(recording, navigation.goBack);
   const actions = (
     <>
-      <IconButton
-        icon="share"
-        label="Share recording"
-        onPress={() => runAction(library.shareRecording(recording))}
-      />
-      <IconButton
-        icon="delete-outline"
-        label="Delete recording"
-        onPress={() => deleteRecording(recording, navigation.goBack)}
-      />
+      {hasAudio && (
+        <IconButton
+          icon="share"
+          label="Share recording"
+          onPress={() => runAction(library.shareRecording(recording))}
+        />
+      )}
+      <IconButton icon="delete-outline" label="Delete recording" onPress={handleDelete} />
     </>
   );
+  if (!hasAudio && recording.transcriptStatus !== "done") {
+    return (
+      <Screen title={caller.title}>
+        <EmptyState
+          icon="volume-off"
+          tone="warning"
+          title="The audio is missing"
+          message="This recording’s audio is no longer on your phone."
+          action={{ label: "Delete recording", onPress: handleDelete }}
+        />
+      </Screen>
+    );
+  }
   return (
     <Screen title={caller.title} actions={actions}>
       {/* Above a keyboard, the player would leave no room for the matches. */}
@@ -111,7 +126,7 @@ export function RecordingScreen({ route: { params }, navigation }: RouteProps<"R
           />
         )}
         <View className="flex-row items-center gap-2 px-5 pb-2.5 pt-4">
-          <Text role="heading" variant="label" className="font-semibold">
+          <Text role="heading" variant="label" className="font-semibold" maxFontSizeMultiplier={1.5}>
             Transcript
           </Text>
           <Badge label="Beta" />

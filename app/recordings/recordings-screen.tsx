@@ -28,7 +28,7 @@ function RecordingList({ recordings }: { recordings: Recording[] }) {
   const [query, setQuery] = useState("");
   return (
     <>
-      <SearchField label="Search names and transcripts" value={query} onChange={setQuery} />
+      <SearchField label="Search recordings" value={query} onChange={setQuery} />
       {query.trim() ? (
         <SearchResults recordings={recordings} query={query.trim()} onClear={() => setQuery("")} />
       ) : (

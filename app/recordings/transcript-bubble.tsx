@@ -60,7 +60,7 @@ export function TranscriptBubble({
                 {speakerName}
               </Text>
             ) : null}
-            <Text variant="caption" color={detailColor}>
+            <Text variant="caption" color={detailColor} className="shrink-0">
               {speakerName ? `· ${startTime}` : startTime}
             </Text>
             {isPlaying && <Icon name="graphic-eq" size={14} color={isMine ? "on-fill" : "primary"} />}

@@ -15,7 +15,7 @@ import { Screen, ScreenScrollView } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
 import { useIdentifyCaller } from "@/hooks/use-caller";
 import { useDialer } from "@/hooks/use-dialer";
-import { useDiscardGuard } from "@/hooks/use-discard-guard";
+import { DISCARD_DIALOG, useDiscardGuard } from "@/hooks/use-discard-guard";
 import { useIsShortScreen } from "@/hooks/use-is-short-screen";
 import { usePermission } from "@/hooks/use-permission";
 import { useStopPlaybackOnBlur } from "@/hooks/use-playback";
@@ -31,6 +31,13 @@ import { useDraft } from "./use-draft";
 import { useSendDraft } from "./use-send-draft";
 
 const TITLE = "Voice message";
+
+const DISCARD_MESSAGE_DIALOG = {
+  ...DISCARD_DIALOG,
+  title: "Discard this message?",
+  message: "It hasn’t been sent.",
+  cancelLabel: "Keep it",
+};
 
 const SEND_ERROR_MESSAGES = {
   recipient_not_registered: "This person isn’t on Ringwell yet.",
@@ -101,7 +108,7 @@ export function ComposeScreen({ route: { params }, navigation }: RouteProps<"Voi
   const { sending, uploadFraction } = useSendDraft(params.number);
 
   useStopPlaybackOnBlur();
-  useDiscardGuard(hasDraft && !sending.isSuccess);
+  useDiscardGuard(hasDraft && !sending.isSuccess, DISCARD_MESSAGE_DIALOG);
   // Leaving in an effect lets the guard see the success first.
   useEffect(() => void (sending.isSuccess && navigation.goBack()), [navigation, sending.isSuccess]);
 

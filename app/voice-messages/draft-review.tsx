@@ -12,9 +12,9 @@ const BAR_COUNT = 32;
 export function DraftReview({ draft, fileUri }: { draft: Draft; fileUri: string }) {
   const { durationSec, levels } = useStore(draft.store);
   const audio = { id: fileUri, durationSec: Math.max(1, durationSec), loadUri: async () => fileUri };
-  const barLevels = Array.from(
-    { length: BAR_COUNT },
-    (_, index) => levels[Math.floor((index * levels.length) / BAR_COUNT)] ?? 0,
+  const levelsPerBar = levels.length / BAR_COUNT;
+  const barLevels = Array.from({ length: BAR_COUNT }, (_, index) =>
+    Math.max(0, ...levels.slice(Math.floor(index * levelsPerBar), Math.ceil((index + 1) * levelsPerBar))),
   );
   return (
     <View className="grow justify-center gap-3 pt-4">

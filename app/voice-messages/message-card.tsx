@@ -99,7 +99,7 @@ export function MessageCard({ message, isExpanded, onExpandedChange }: MessageCa
         >
           <CallerAvatar caller={caller} />
           <View className="flex-1 gap-0.5">
-            <View className="flex-row items-center gap-1.5">
+            <View className="flex-row flex-wrap items-center gap-x-1.5 gap-y-0.5">
               <Text
                 variant="label"
                 numberOfLines={1}
@@ -114,7 +114,7 @@ export function MessageCard({ message, isExpanded, onExpandedChange }: MessageCa
                 {spamDetails.warning}
               </Text>
             )}
-            <Text variant="detail" color="muted" numberOfLines={1}>
+            <Text variant="detail" color="muted">
               {joinDetails(
                 formatDuration(message.durationSec),
                 formatDayAndTime(new Date(message.createdAt)),

@@ -10,6 +10,8 @@ import { formatTimer } from "@/lib/text/format";
 import { Waveform } from "./waveform";
 
 const ACCESSIBLE_STEP_SEC = 5;
+/** The times and the caption share one line. */
+const MAX_FONT_SCALE = 1.3;
 const ADJUST_ACTIONS = [{ name: "increment" }, { name: "decrement" }];
 
 function Track({ progress }: { progress: number }) {
@@ -86,7 +88,7 @@ export function SeekBar({ audio, levels, caption }: SeekBarProps) {
         </View>
       </View>
       <View className="flex-row gap-2">
-        <Text variant="caption" color="muted" hasTabularDigits>
+        <Text variant="caption" color="muted" hasTabularDigits maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {formatTimer(positionSec)}
         </Text>
         <Text
@@ -94,10 +96,11 @@ export function SeekBar({ audio, levels, caption }: SeekBarProps) {
           color={hasFailed ? "danger" : "muted"}
           className="flex-1 text-center"
           numberOfLines={1}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
         >
           {hasFailed ? "Can’t be played" : caption}
         </Text>
-        <Text variant="caption" color="muted" hasTabularDigits>
+        <Text variant="caption" color="muted" hasTabularDigits maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {formatTimer(audio.durationSec)}
         </Text>
       </View>

@@ -1,4 +1,4 @@
-import { keepPreviousData, useQuery } from "@tanstack/react-query";
+import { keepPreviousData, skipToken, useQuery } from "@tanstack/react-query";
 import { eq } from "drizzle-orm";
 
 import type { PlayableAudio } from "@/lib/media/playback";
@@ -50,6 +50,18 @@ export function useWaveform(recording: Recording, barCount: number) {
     queryFn: () => readWaveform(services.audioFiles, area.library.getFileUri(recording), barCount),
     staleTime: Infinity,
   });
+}
+
+/** False once the recording's file is known to be missing or empty. */
+export function useHasAudio(recording: Recording | null | undefined): boolean {
+  const { services, recordings: area } = useRuntime();
+  const { data: sizeBytes } = useQuery({
+    queryKey: [RECORDINGS_QUERY_KEY, "size", recording?.id],
+    queryFn: recording
+      ? () => services.audioFiles.getSizeBytes(area.library.getFileUri(recording))
+      : skipToken,
+  });
+  return sizeBytes !== 0;
 }
 
 export function useSegments(recordingId: string) {

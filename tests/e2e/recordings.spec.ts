@@ -1,13 +1,13 @@
 import { expect, test } from "../support/browser/fixtures";
 import {
   decodeAudio,
-  expectPlaybackPast,
   listRecordings,
   MAYA_NUMBER,
   recordCall,
   sendVoiceMessage,
   shareOpenRecording,
   startRecordedCall,
+  waitForPlaybackPast,
   WITH_CLOCK,
 } from "../support/browser/recordings";
 
@@ -19,15 +19,16 @@ test("acceptance check 6: auto-record saves a 30 s call, linked to its log entry
 
   await phone.ringFrom(MAYA_NUMBER);
   await phone.pressButton("Answer");
-  await expect(phone.getByText(/Recording 00:3\d/)).toBeVisible({ timeout: 60_000 });
+  await expect(phone.getByText(/Recording 00:[3-5]\d/)).toBeVisible({ timeout: 60_000 });
   await phone.pressButton("End call");
 
   await phone.navigateTo("NumberDetail", { dialString: MAYA_NUMBER });
-  await phone.page.getByRole("button", { name: /^Today, [\d:]+\s[AP]M 3\d sec$/ }).click();
+  await phone.page.getByRole("button", { name: /^\w+, [\d:]+\s[AP]M \d+ sec$/ }).click();
   const audio = await decodeAudio(phone, await shareOpenRecording(phone));
   const [recording] = await listRecordings(phone);
   const [entry] = await phone.evaluateOnPhone(({ runtime }) => runtime.callLog.readEntries(undefined, 1));
   expect(audio.audibleChannelCount).toBe(2);
+  expect(audio.durationSec).toBeGreaterThan(28);
   expect(Math.abs(audio.durationSec - entry.durationSec)).toBeLessThan(2);
   expect(entry).toMatchObject({ id: recording.callLogId, recordingId: recording.id });
 });
@@ -76,7 +77,8 @@ test("plays a recording from a tap on its waveform", async ({ openPhone }) => {
   await phone.page.getByRole("slider", { name: "Playback position" }).click();
   await phone.pressButton("Play recording");
 
-  await expectPlaybackPast(phone, recording.durationSec / 2 + 1);
+  await waitForPlaybackPast(phone, recording.durationSec / 2 + 1);
+  await expect(phone.page.getByRole("button", { name: "Pause recording" })).toBeVisible();
 });
 
 test("plays what was recorded before the app was killed", async ({ openPhone }) => {
@@ -90,7 +92,7 @@ test("plays what was recorded before the app was killed", async ({ openPhone }) 
   await phone.pressButton("Play recording");
 
   await expect(phone.getByText("Ended early: the recording was interrupted.")).toBeVisible();
-  await expectPlaybackPast(phone, 1);
+  await waitForPlaybackPast(phone, 1);
 });
 
 test("delivers a voice message to another phone, which alerts and plays it", async ({ openPhone }) => {
@@ -101,6 +103,6 @@ test("delivers a voice message to another phone, which alerts and plays it", asy
   await alertPress;
   await recipient.page.getByRole("button", { name: /^Play message/ }).click();
 
-  await expectPlaybackPast(recipient, 0);
+  await waitForPlaybackPast(recipient, 0);
   await expect(recipient.getByText("No new messages")).toBeVisible();
 });

@@ -53,7 +53,7 @@ describe("Recordings", () => {
     const phone = await openRecording();
     await phone.navigateTo("Recordings");
 
-    await typeText("Search names and transcripts", "alvarez");
+    await typeText("Search recordings", "alvarez");
 
     expect(await screen.findByText("1 recording")).toBeVisible();
   });
@@ -62,7 +62,7 @@ describe("Recordings", () => {
     const phone = await openTranscript();
     await phone.navigateTo("Recordings");
 
-    await typeText("Search names and transcripts", "cafe");
+    await typeText("Search recordings", "cafe");
     fireEvent.press(await screen.findByText(/at the café/));
 
     expect(await screen.findByRole("button", { selected: true, name: /at the café/ })).toBeVisible();
@@ -155,6 +155,17 @@ describe("the player", () => {
     expect(files.sharedFiles).toEqual([
       { mimeType: "audio/wav", uri: expect.stringMatching(/Call-[\d-]+\.wav$/) },
     ]);
+  });
+
+  test("offers no transcript of a recording whose file is missing", async () => {
+    const phone = await renderApp({ user: true });
+    const recording = await act(() => recordCall(phone));
+    phone.audioFiles.bytesByUri.clear();
+
+    await phone.navigateTo("Recording", { recordingId: recording.id });
+
+    expect(await screen.findByText("The audio is missing")).toBeVisible();
+    expect(screen.queryByRole("button", { name: "Get transcript" })).toBeNull();
   });
 
   test("deletes the recording after a confirmation", async () => {

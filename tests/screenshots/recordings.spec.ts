@@ -1,14 +1,13 @@
 import { test } from "../support/browser/fixtures";
 import {
   addLongNameContact,
-  captureWithText,
   endRecordedCall,
   LONG_NAME_NUMBER,
   recordCall,
   startRecordedCall,
   WITH_CLOCK,
 } from "../support/browser/recordings";
-import { captureScreen } from "../support/browser/screenshots";
+import { captureScreen, captureWithText } from "../support/browser/screenshots";
 
 function updateRecording(phone, { id }, changes) {
   return phone.evaluateOnPhone(
@@ -106,7 +105,7 @@ test("a server without transcripts", async ({ openPhone }) => {
   );
   await recordCall(phone, 20);
   await phone.navigateTo("NumberDetail", { dialString: "+14155550142" });
-  const recordingRow = phone.page.getByRole("button", { name: /^Today, [\d:]+\s[AP]M \d+ sec$/ });
+  const recordingRow = phone.page.getByRole("button", { name: /^\w+, [\d:]+\s[AP]M \d+ sec$/ });
   await recordingRow.scrollIntoViewIfNeeded();
   await captureScreen(phone, "number-detail-recordings");
   await recordingRow.click();

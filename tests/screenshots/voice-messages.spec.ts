@@ -1,12 +1,11 @@
 import { createTestNumber, test } from "../support/browser/fixtures";
 import {
   addLongNameContact,
-  captureWithText,
   LONG_NAME_NUMBER,
   MAYA_NUMBER,
   sendVoiceMessage,
 } from "../support/browser/recordings";
-import { captureScreen } from "../support/browser/screenshots";
+import { captureScreen, captureWithText } from "../support/browser/screenshots";
 
 const REGISTERED_NUMBER = "+14155550171";
 const BLOCKED_NUMBER = "+14155550173";
@@ -55,6 +54,8 @@ test("the inbox with unusual senders and a failed refresh", async ({ openPhone }
   await phone.page.route("**/voice-messages", (route) =>
     route.fulfill({ json: { items, nextCursor: null } }),
   );
+  const unheardCounts = [{ senderNumber: LONG_NAME_NUMBER, unheardCount: 1 }];
+  await phone.page.route("**/unheard", (route) => route.fulfill({ json: { items: unheardCounts } }));
   await phone.navigateTo("VoiceMessages");
   await phone.getByText(/^Maximiliana/).click();
 
@@ -76,6 +77,7 @@ test("the inbox without messages to show", async ({ openPhone }) => {
   await captureScreen(phone, "voice-messages-loading");
   await phone.pressButton("Back");
   await phone.setNetworkType("none");
+  await phone.evaluateOnPhone(({ runtime }) => runtime.queryClient.cancelQueries());
   await phone.navigateTo("VoiceMessages");
   await captureWithText(phone, "Can’t reach Ringwell", "voice-messages-offline");
 });
@@ -89,8 +91,8 @@ test("a new message", async ({ openPhone }) => {
   await phone.pressButton("Stop recording");
   await captureWithText(phone, /Listen back/, "voice-message-review");
   await phone.pressButton("Back");
-  await captureWithText(phone, /^Discard .+\?$/, "voice-message-discard");
-  await phone.page.getByRole("button", { name: /^Keep/ }).click();
+  await captureWithText(phone, "Discard this message?", "voice-message-discard");
+  await phone.pressButton("Keep it");
 
   await phone.setNetworkType("none");
   await phone.pressButton("Send");

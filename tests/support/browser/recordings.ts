@@ -2,18 +2,12 @@ import { readFile } from "node:fs/promises";
 
 import { createSampleContact } from "../../../dev/sample-data/contacts";
 import { expect } from "./fixtures";
-import { captureScreen } from "./screenshots";
 
 export const MAYA_NUMBER = "+14155550142";
 export const LONG_NAME_NUMBER = "+14155550188";
 
 /** `openPhone` options that let a test skip through a call with `page.clock`. */
 export const WITH_CLOCK = { preparePage: (page) => page.clock.install() };
-
-export async function captureWithText(phone, text, name) {
-  await expect(phone.getByText(text).first()).toBeVisible();
-  await captureScreen(phone, name);
-}
 
 /** Replaces the contacts with Maya and one whose name has 80 characters. */
 export function addLongNameContact(phone) {
@@ -82,11 +76,13 @@ export async function shareOpenRecording(phone) {
   return readFile(await download.path());
 }
 
-export function expectPlaybackPast(phone, positionSec) {
-  const slider = phone.page.getByRole("slider", { name: "Playback position" });
-  return expect
-    .poll(async () => Number(await slider.getAttribute("aria-valuenow")))
-    .toBeGreaterThan(positionSec);
+/** Checks on every frame, because a short clip returns to 0 when it ends. */
+export async function waitForPlaybackPast(phone, positionSec) {
+  const slider = await phone.page.getByRole("slider", { name: "Playback position" }).elementHandle();
+  await phone.page.waitForFunction(
+    ([element, minPositionSec]) => Number(element.ariaValueNow) > minPositionSec,
+    [slider, positionSec],
+  );
 }
 
 /** Records a few seconds from the microphone and sends them. */
