@@ -102,7 +102,7 @@ export function MessageCard({ message, isExpanded, onExpandedChange }: MessageCa
             <View className="flex-row flex-wrap items-center gap-x-1.5 gap-y-0.5">
               <Text
                 variant="label"
-                numberOfLines={1}
+                numberOfLines={2}
                 className={message.heardAt ? "shrink" : "shrink font-bold"}
               >
                 {caller.title}
