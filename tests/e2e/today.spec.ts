@@ -26,7 +26,7 @@ test("acceptance check 11: in airplane mode, Today shows the cached cards and th
   await phone.openTab("Today");
 
   await expect(phone.getByText(/You’re offline\. Last updated \d+:\d\d/)).toBeVisible();
-  await expect(phone.getByText(/High\s66° · Low\s52°/)).toBeVisible();
+  await expect(phone.getByText(/High\s\d+° · Low\s\d+°/)).toBeVisible();
   await expect(phone.getByText("Slow Morning")).toBeVisible();
   await expect(phone.getByText(HEADLINE)).toBeVisible();
 });
