@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import { readData } from "@/lib/api/client";
 import { UserFacingError } from "@/lib/api/error-message";
+import { ApiError } from "@/lib/api/errors";
 import { runInBackground } from "@/lib/runtime/background";
 import type { Core } from "@/lib/runtime/core";
 import { signOutDeletedAccount } from "@/lib/session/deleted-account";
@@ -46,6 +47,9 @@ export function startExportCleanup({ services, session, addCleanup }: Core): voi
 }
 
 export async function deleteAccount(core: Core): Promise<void> {
-  await core.api.DELETE("/me");
+  await core.api.DELETE("/me").catch((error: unknown) => {
+    // An earlier attempt succeeded, but its response was lost.
+    if (!(error instanceof ApiError && error.code === "account_deleted")) throw error;
+  });
   await signOutDeletedAccount(core);
 }

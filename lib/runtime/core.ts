@@ -19,6 +19,7 @@ import { createScreener } from "@/lib/screening/screener";
 import { loadScreeningSettings } from "@/lib/screening/settings";
 import type { Services } from "@/lib/services/services";
 import { createEmitter } from "@/lib/services/subscription";
+import { signOutDeletedAccount } from "@/lib/session/deleted-account";
 import { loadSession } from "@/lib/session/session";
 
 import { runInBackground } from "./background";
@@ -41,7 +42,10 @@ export async function loadCore(services: Services) {
     baseUrl: apiUrl,
     network: services.network,
     getToken: () => session.store.getState().token,
-    onTokenRefused: (token) => token === session.store.getState().token && runInBackground(session.signOut()),
+    onTokenRefused(token, isAccountDeleted) {
+      if (token !== session.store.getState().token) return;
+      runInBackground(isAccountDeleted ? signOutDeletedAccount({ session, reports }) : session.signOut());
+    },
   });
   const addressBook = createAddressBook(services.contacts, permissions, homeRegion);
   const callLog = createCallLog(database, queryClient, homeRegion);

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
-import { pressButton } from "../support/interactions";
+import { pressButton, typeText } from "../support/interactions";
 import { renderApp } from "../support/render-app";
 
 function serveAccount({ api }) {
@@ -8,7 +8,6 @@ function serveAccount({ api }) {
     "PATCH /me",
     api.requireUser((user, { body }) => ({ ...user, ...body })),
   );
-  api.setHandler("DELETE /me", api.requireUser(api.revokeTokens));
 }
 
 async function openProfile() {
@@ -18,7 +17,7 @@ async function openProfile() {
 
 async function typeName(name) {
   await pressButton(/Display name/);
-  fireEvent.changeText(screen.getByLabelText("Display name"), name);
+  await typeText("Display name", name);
 }
 
 test("saves the display name", async () => {
@@ -45,7 +44,7 @@ test("signs out after a confirmation", async () => {
   const { getUser } = await openProfile();
 
   await pressButton("Sign out");
-  fireEvent.press(screen.getAllByRole("button", { name: "Sign out" }).at(-1));
+  await act(async () => fireEvent.press(screen.getAllByRole("button", { name: "Sign out" }).at(-1)));
 
   await waitFor(() => expect(getUser()).toBeNull());
 });
@@ -76,6 +75,16 @@ test("signs out once the account is deleted", async () => {
 
   expect(await screen.findByText("Your account is deleted")).toBeVisible();
   expect(getUser()).toBeNull();
+});
+
+test("confirms a deletion whose first response was lost", async () => {
+  const { api, getUser } = await openProfile();
+  await pressButton("Delete account");
+  api.deleteUser(getUser());
+
+  await pressButton("Delete my account");
+
+  expect(await screen.findByText("Your account is deleted")).toBeVisible();
 });
 
 test("stays signed in, and says so, when the deletion fails", async () => {

@@ -1,6 +1,34 @@
 import { readFile } from "node:fs/promises";
 
-import { expect, test } from "../support/browser/fixtures";
+import { createTestNumber, expect, test } from "../support/browser/fixtures";
+
+const REPORT_NOTE = "Asked for my card number";
+
+function reportNumber(phone) {
+  const report = { number: createTestNumber(), category: "scam", note: REPORT_NOTE };
+  return phone.evaluateOnPhone(({ runtime }, values) => runtime.reports.reportNumber(values), report);
+}
+
+async function deleteAccount(phone) {
+  await phone.navigateTo("Profile");
+  await phone.pressButton("Delete account");
+  await phone.pressButton("Delete my account");
+  await expect(phone.getByText("Your account is deleted")).toBeVisible();
+}
+
+/** Every key-value entry and every SQLite row of the phone, as one text. */
+function readStoredData(phone) {
+  return phone.evaluateOnPhone(async ({ runtime: { database } }) => {
+    const tableNames = await database.values("select name from sqlite_master where type = 'table'");
+    const rows = await Promise.all(tableNames.map(([name]) => database.values(`select * from ${name}`)));
+    return JSON.stringify([{ ...localStorage }, rows]);
+  });
+}
+
+async function expectNoTrace(phone, { id, authSubject }) {
+  const pattern = new RegExp([id, authSubject.slice(-10), REPORT_NOTE].join("|"));
+  await expect.poll(async () => (await readStoredData(phone)).match(pattern)?.[0]).toBeUndefined();
+}
 
 test("the export is a ZIP file with the account's records", async ({ openPhone }) => {
   const phone = await openPhone({ signedInAs: true });
@@ -29,11 +57,36 @@ test("deleting the account signs the user's other phone out at once", async ({ o
     phone.credentials,
   );
   await otherPhone.navigateTo("Profile");
-  await phone.navigateTo("Profile");
 
-  await phone.pressButton("Delete account");
-  await phone.pressButton("Delete my account");
+  await deleteAccount(phone);
 
-  await expect(phone.getByText("Your account is deleted")).toBeVisible();
   await expect(otherPhone.getByText("Sign in to continue")).toBeVisible();
+});
+
+test("deleting the account leaves no trace of the user on the phone", async ({ openPhone }) => {
+  const phone = await openPhone({ signedInAs: true, hasSampleData: false });
+  await reportNumber(phone);
+  expect(await readStoredData(phone)).toContain(REPORT_NOTE);
+
+  await deleteAccount(phone);
+
+  await expectNoTrace(phone, phone.credentials.user);
+});
+
+test("a phone that was offline during the deletion erases the user once it is online", async ({
+  openPhone,
+}) => {
+  const phone = await openPhone({ signedInAs: true, hasSampleData: false });
+  const offlinePhone = await openPhone({ hasSampleData: false });
+  await offlinePhone.setNetworkType("none");
+  await offlinePhone.evaluateOnPhone(
+    ({ runtime }, credentials) => runtime.session.saveCredentials(credentials),
+    phone.credentials,
+  );
+  await reportNumber(offlinePhone);
+  await deleteAccount(phone);
+
+  await offlinePhone.setNetworkType("wifi");
+
+  await expectNoTrace(offlinePhone, phone.credentials.user);
 });

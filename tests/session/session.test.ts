@@ -16,6 +16,16 @@ test("clears the session when the server refuses the token", async () => {
   expect(await secureStorage.getItem("session")).toBeNull();
 });
 
+test("removes the user's reports when the server says that their account is deleted", async () => {
+  const { runtime, api } = await startTestPhone({ user: true });
+  await runtime.reports.reportNumber({ number: "+12025550143", category: "scam", note: "" });
+  api.deleteUser(runtime.session.store.getState().user);
+
+  await expect(runtime.api.GET("/me")).rejects.toMatchObject({ status: 401 });
+
+  await waitFor(() => expect(runtime.reports.store.getState().reports).toEqual([]));
+});
+
 test("keeps the session when a captive portal answers 401", async () => {
   const { runtime, api } = await startTestPhone({ user: true });
   api.setHandler(

@@ -16,6 +16,7 @@ function createUnsignedToken(userId: string): string {
 
 export function addAuthRoutes(server: FakeServer) {
   const usersByToken = new Map<string, User>();
+  const deletedUserIds = new Set<string>();
 
   function issueCredentials(user: User): Credentials {
     const token = createUnsignedToken(user.id);
@@ -37,10 +38,15 @@ export function addAuthRoutes(server: FakeServer) {
     });
   }
 
+  function deleteUser({ id }: User): void {
+    deletedUserIds.add(id);
+  }
+
   function requireUser<Body>(handler: (user: User, request: FakeRequest<Body>) => unknown) {
     return (request: FakeRequest<Body>) => {
       const user = usersByToken.get(request.token ?? "");
-      return user ? handler(user, request) : createProblem(401, "unauthenticated");
+      if (!user) return createProblem(401, "unauthenticated");
+      return deletedUserIds.has(user.id) ? createProblem(401, "account_deleted") : handler(user, request);
     };
   }
 
@@ -55,5 +61,7 @@ export function addAuthRoutes(server: FakeServer) {
     requireUser((user) => user),
   );
 
-  return { createCredentials, requireUser, revokeTokens: () => usersByToken.clear() };
+  server.setHandler("DELETE /me", requireUser(deleteUser));
+
+  return { createCredentials, requireUser, deleteUser, revokeTokens: () => usersByToken.clear() };
 }
