@@ -15,8 +15,6 @@ import { useRuntime } from "@/lib/runtime/context";
 import type { ListName } from "@/lib/screening/tables";
 
 const MIN_SEARCHABLE_COUNT = 10;
-/** Keeps an international number on one line. */
-const MAX_ROW_FONT_SCALE = 1.6;
 
 const REMOVAL_TEXTS: Record<ListName, { verb: string; result: string }> = {
   blockedNumbers: { verb: "Unblock", result: "Unblocked" },
@@ -50,7 +48,6 @@ function EntryRow({ list, entry }: { list: ListName; entry: string }) {
       <ListRow
         leading={<Avatar icon="more-horiz" tone="danger" />}
         title={`Starts with ${entry}`}
-        maxFontSizeMultiplier={MAX_ROW_FONT_SCALE}
         action={action}
       />
     );
@@ -58,7 +55,6 @@ function EntryRow({ list, entry }: { list: ListName; entry: string }) {
   return (
     <CallerRow
       caller={caller}
-      maxFontSizeMultiplier={MAX_ROW_FONT_SCALE}
       subtitle={caller.name && caller.formattedNumber}
       action={action}
       onPress={() => navigation.navigate("NumberDetail", { dialString: entry })}

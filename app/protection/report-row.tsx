@@ -42,9 +42,8 @@ export function ReportRow({ report }: { report: ListedReport }) {
     <ListRow
       leading={<Avatar icon={icon} tone={tone} />}
       title={title}
-      titleSuffix={<Badge label={label} tone={tone} />}
+      badge={<Badge label={label} tone={tone} />}
       subtitle={joinDetails(STATUS_LABELS[report.status], formatDay(report.createdAt))}
-      maxFontSizeMultiplier={1.6}
       onPress={() => navigation.navigate("NumberDetail", { dialString: report.number })}
       action={
         <IconButton
