@@ -31,7 +31,7 @@ test("Recents follows the system's log", async ({ openPhone }) => {
 test("on iOS, a call goes through the system and appears in Recents", async ({ openPhone }) => {
   const phone = await openPhone({ platform: "ios", hasSampleData: false });
   await phone.evaluateOnPhone(({ runtime }, number) => runtime.keypad.openKeypad(number), NUMBER);
-  await expect(phone.getByText(/646.*555.*0187/)).toBeVisible();
+  await expect(phone.getByText("+1 646 555 0187")).toBeVisible();
 
   await phone.pressButton("Call");
   await expect

@@ -96,6 +96,12 @@ test("saves the warning threshold from Settings", async () => {
   expect((await restartRuntime()).screeningSettings.getState().spamThreshold).toBe(80);
 });
 
+test("explains the chart until a call has been stopped", async () => {
+  await renderApp({ route: "SpamProtection" });
+
+  expect(await screen.findByText("No calls stopped")).toBeVisible();
+});
+
 test("counts stopped calls by week", async () => {
   const { runtime } = await renderApp({ route: "SpamProtection" });
   const blocked = { direction: "rejected", screeningAction: "block" };

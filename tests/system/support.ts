@@ -1,20 +1,13 @@
-import { createIosServices } from "@/dev/fakes/system/ios-services";
-import { startRuntime } from "@/lib/runtime/runtime";
-
 import { startTestPhone } from "../support/test-phone";
-
-const runtimes = [];
-
-afterEach(() => runtimes.splice(0).forEach((runtime) => runtime.stop()));
 
 /** A test phone with the services of iOS. `behavior` is that of its Call Directory extension. */
 export async function startTestIphone({ behavior = "enabled", ...options } = {}) {
-  const phone = await startTestPhone(options);
-  phone.runtime.stop();
-  phone.callDirectoryExtension.store.setState({ behavior });
-  const runtime = await startRuntime({ ...phone.runtime.services, ...createIosServices(phone.fakes) });
-  runtimes.push(runtime);
-  return { ...phone, runtime, extension: phone.callDirectoryExtension };
+  const phone = await startTestPhone({
+    ...options,
+    platform: "ios",
+    prepare: ({ callDirectoryExtension }) => callDirectoryExtension.store.setState({ behavior }),
+  });
+  return { ...phone, extension: phone.callDirectoryExtension };
 }
 
 export function createReputation(number, score = 90, topCategory = "scam") {
