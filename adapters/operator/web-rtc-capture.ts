@@ -18,7 +18,12 @@ export const webRtcCapture: CallAudioCapture = {
       onInterrupted(event.interruption);
     });
     subscriptionsByCallId.set(callId, subscription);
-    await voipModule.startCapture(callId, fileUri);
+    try {
+      await voipModule.startCapture(callId, fileUri);
+    } catch (error) {
+      removeSubscription(callId);
+      throw error;
+    }
   },
   async stopCapture(callId) {
     removeSubscription(callId);

@@ -35,8 +35,11 @@ export function createCameraAdapter(): CameraService {
     },
     setBeauty: (beauty) => videoEffectsModule.setBeauty(beauty),
     setItemTexture: (texture) =>
-      runInOrder(async () =>
-        videoEffectsModule.setItem(texture === null ? null : await Image.loadAsync(texture)),
-      ),
+      runInOrder(async () => {
+        const image = texture === null ? null : await Image.loadAsync(texture);
+        videoEffectsModule.setItem(image);
+        // The module keeps its own reference to the pixels.
+        image?.release();
+      }),
   };
 }
