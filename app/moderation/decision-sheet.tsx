@@ -4,7 +4,7 @@ import { View } from "react-native";
 
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
-import { useConfirm } from "@/components/ui/dialog";
+import { Dialog } from "@/components/ui/dialog";
 import { Sheet } from "@/components/ui/sheet";
 import { TextField } from "@/components/ui/text-field";
 import { useToast } from "@/components/ui/toast";
@@ -28,9 +28,9 @@ interface DecisionSheetProps {
 
 export function DecisionSheet({ item, decision, onClose }: DecisionSheetProps) {
   const runtime = useRuntime();
-  const confirm = useConfirm();
   const showToast = useToast();
   const [note, setNote] = useState("");
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const { question, consequence } = getDecisionTexts(item)[decision];
   const { mutate, isPending, error } = useMutation({
     mutationFn: () => sendDecision(runtime, item.id, { decision, note }),
@@ -40,8 +40,9 @@ export function DecisionSheet({ item, decision, onClose }: DecisionSheetProps) {
     },
   });
 
-  async function confirmClose() {
-    if (note.trim() === "" || (await confirm(DISCARD_DIALOG))) onClose();
+  function handleClose() {
+    if (note.trim() === "") onClose();
+    else setIsConfirmingDiscard(true);
   }
 
   const footer = (
@@ -59,7 +60,7 @@ export function DecisionSheet({ item, decision, onClose }: DecisionSheetProps) {
   );
 
   return (
-    <Sheet title={question} subtitle={consequence} onClose={confirmClose} footer={footer}>
+    <Sheet title={question} subtitle={consequence} onClose={handleClose} footer={footer}>
       <View className="px-4">
         <TextField
           label="Note (optional)"
@@ -70,6 +71,12 @@ export function DecisionSheet({ item, decision, onClose }: DecisionSheetProps) {
           multiline
         />
       </View>
+      {isConfirmingDiscard && (
+        <Dialog
+          {...DISCARD_DIALOG}
+          onAnswer={(isConfirmed) => (isConfirmed ? onClose() : setIsConfirmingDiscard(false))}
+        />
+      )}
     </Sheet>
   );
 }

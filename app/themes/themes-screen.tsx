@@ -32,7 +32,7 @@ const COLLECTIONS = [
 
 export function ThemesScreen({ navigation, route }: RouteProps<"Themes">) {
   const contactId = route.params?.contactId;
-  const { addressBook, today } = useRuntime();
+  const { addressBook, services, today } = useRuntime();
   const runAction = useAction();
   const contact = useStore(addressBook.store, (state) => state.contacts.find(({ id }) => id === contactId));
   const contactTheme = useContactTheme(contactId);
@@ -121,6 +121,14 @@ export function ThemesScreen({ navigation, route }: RouteProps<"Themes">) {
           />
         ))}
       </ChipRow>
+      {!services.capabilities.controlsCellularCalls && (
+        <Banner
+          icon="info-outline"
+          tone="primary"
+          className="my-1.5"
+          message="On this phone, themes show only on calls that Ringwell carries, such as Wi-Fi calls."
+        />
+      )}
       {contactId && contactTheme && (
         <Banner
           icon="person"

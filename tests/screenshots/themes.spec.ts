@@ -25,6 +25,12 @@ test("gallery", async ({ openPhone }) => {
   await captureScreen(phone, "theme-editor-signed-out");
 });
 
+test("the gallery on iOS", async ({ openPhone }) => {
+  const phone = await openPhone({ platform: "ios" });
+  await phone.navigateTo("Themes");
+  await captureScreen(phone, "themes-ios");
+});
+
 test("own themes that are loading or unreachable", async ({ openPhone }) => {
   const phone = await openPhone({ signedInAs: true });
   await phone.page.route("**/themes", () => {});

@@ -72,3 +72,9 @@ test("the preview steps to the next theme and applies it", async () => {
 
   expect(await screen.findByRole("radio", { name: "Ember, in use" })).toBeVisible();
 });
+
+test("says on iOS that a cellular call shows no theme", async () => {
+  await renderApp({ route: "Themes", platform: "ios" });
+
+  expect(await screen.findByText(/themes show only on calls that Ringwell carries/)).toBeVisible();
+});
