@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { FlashList } from "@shopify/flash-list";
 import { useState } from "react";
 import { ScrollView, View } from "react-native";
 
@@ -26,7 +27,7 @@ import { DirectionsNotice } from "./directions-notice";
 import { MapButton } from "./map-button";
 import { MapPanel } from "./map-panel";
 import { MapView } from "./map-view";
-import { RouteSteps } from "./route-steps";
+import { RouteStepRow } from "./route-step-row";
 import { useFormatDistance } from "./use-format-distance";
 import { usePosition } from "./use-position";
 import { useRoutes } from "./use-routes";
@@ -65,8 +66,7 @@ export function RoutePreview({ business, onStart }: RoutePreviewProps) {
     );
   }
 
-  function renderSteps() {
-    if (route) return <RouteSteps steps={route.steps} />;
+  function renderRouteStatus() {
     if (!isUnavailable) return <ListSkeleton rowCount={2} />;
     if (!permission.isGranted) {
       const action = { label: "Allow location", onPress: permission.requestPermission };
@@ -86,6 +86,20 @@ export function RoutePreview({ business, onStart }: RoutePreviewProps) {
     return <DirectionsNotice reason={getErrorMessage(error, ROUTE_ERROR_MESSAGES)} action={action} />;
   }
 
+  const modeChips = position && (
+    <ChipRow>
+      {(["walking", "driving"] as const).map((candidate) => (
+        <Chip
+          key={candidate}
+          icon={TRAVEL_MODES[candidate].icon}
+          label={describeMode(candidate)}
+          isSelected={candidate === mode}
+          onPress={() => setChosenMode(candidate)}
+        />
+      ))}
+    </ChipRow>
+  );
+
   return (
     <View className="flex-1 bg-surface">
       <MapView
@@ -103,7 +117,7 @@ export function RoutePreview({ business, onStart }: RoutePreviewProps) {
         <MapButton icon="arrow-back" label="Back" onPress={() => navigation.goBack()} />
       </View>
       <MapPanel className={isUnavailable ? "max-h-[60%]" : "h-[46%] min-h-[290px]"}>
-        <View className="flex-row items-center pl-5 pr-2 pt-4">
+        <View className="flex-row items-center pb-1.5 pl-5 pr-2 pt-4">
           <View className="flex-1">
             <Text role="heading" variant="title" numberOfLines={1} maxFontSizeMultiplier={1.3}>
               {business.name}
@@ -116,22 +130,19 @@ export function RoutePreview({ business, onStart }: RoutePreviewProps) {
             <IconButton icon="open-in-new" label="Open in maps app" color="primary" onPress={openMapsApp} />
           )}
         </View>
-        <ScrollView contentContainerClassName="pt-1.5">
-          {position && (
-            <ChipRow>
-              {(["walking", "driving"] as const).map((candidate) => (
-                <Chip
-                  key={candidate}
-                  icon={TRAVEL_MODES[candidate].icon}
-                  label={describeMode(candidate)}
-                  isSelected={candidate === mode}
-                  onPress={() => setChosenMode(candidate)}
-                />
-              ))}
-            </ChipRow>
-          )}
-          {renderSteps()}
-        </ScrollView>
+        {route ? (
+          <FlashList
+            data={route.steps}
+            renderItem={({ item }) => <RouteStepRow step={item} />}
+            ListHeaderComponent={modeChips}
+            maintainVisibleContentPosition={{ disabled: true }}
+          />
+        ) : (
+          <ScrollView>
+            {modeChips}
+            {renderRouteStatus()}
+          </ScrollView>
+        )}
         <View className="flex-row gap-2 px-4 py-3">
           {route ? (
             <Button label="Start" icon="navigation" className="flex-1" onPress={() => onStart(route, mode)} />

@@ -6,10 +6,10 @@ import { MANEUVER_ICONS, type RouteStep } from "@/lib/maps/route";
 
 import { useFormatDistance } from "./use-format-distance";
 
-export function RouteSteps({ steps }: { steps: RouteStep[] }) {
+export function RouteStepRow({ step: { instruction, maneuver, distanceM } }: { step: RouteStep }) {
   const formatDistance = useFormatDistance();
-  return steps.map(({ instruction, maneuver, distanceM }, index) => (
-    <View key={index} accessible className="min-h-14 flex-row items-center gap-3 px-5 py-1.5">
+  return (
+    <View accessible className="min-h-14 flex-row items-center gap-3 px-5 py-1.5">
       <Avatar icon={MANEUVER_ICONS[maneuver]} tone={maneuver === "arrive" ? "danger" : "primary"} size={40} />
       <View className="flex-1">
         <Text className="font-medium">{instruction}</Text>
@@ -20,5 +20,5 @@ export function RouteSteps({ steps }: { steps: RouteStep[] }) {
         )}
       </View>
     </View>
-  ));
+  );
 }
