@@ -123,7 +123,7 @@ test("moderation", async ({ openPhone }) => {
 test("the directory on other screens", async ({ openPhone }) => {
   const phone = await openPhone();
   await phone.evaluateOnPhone(({ runtime }) => runtime.keypad.openKeypad("669555019"));
-  await expect(phone.getByText(/^Directory · /).first()).toBeVisible();
+  await expect(phone.getByText(" · (669) 555-019").first()).toBeVisible();
   await captureScreen(phone, "keypad-businesses");
   await phone.navigateTo("NumberDetail", { dialString: "+16695550190" });
   await expect(phone.getByText("Possibly spoofed")).toBeVisible();
