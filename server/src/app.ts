@@ -8,7 +8,7 @@ import { jsonBodyHandlers } from "./http/json-body";
 import { ProblemError } from "./http/problem";
 import { createRequestLog, REQUEST_ID_HEADER } from "./http/request-log";
 import type { Metrics } from "./metrics/metrics";
-import { createAddressLimit } from "./rate-limits/address-limit";
+import { createAddressLimiter } from "./rate-limits/address-limit";
 import { routes } from "./registry";
 
 /** Headers that only govern the display of HTML pages are left out, since no route serves one. */
@@ -44,7 +44,8 @@ export function createApp(dependencies: Dependencies, metrics: Metrics): Express
       cors({ origin: config.corsOrigin, exposedHeaders: ["Date", "ETag", "Retry-After", REQUEST_ID_HEADER] }),
     );
   }
-  app.use(createAddressLimit(config.requestsPerAddressPerMinute));
+  const countRequest = createAddressLimiter("requests-per-address", config.requestsPerAddressPerMinute);
+  app.use((request, _response, next) => void countRequest(request).then(() => next(), next));
 
   for (const { contract, createRequestHandler } of routes) {
     const bodyParsers = contract.body ? jsonBodyHandlers : [];

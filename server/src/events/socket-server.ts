@@ -1,11 +1,13 @@
 import type { Server } from "node:http";
 
 import { millisecondsInDay } from "date-fns/constants";
+import resolveProxiedAddress from "proxy-addr";
 import { WebSocketServer, type WebSocket } from "ws";
 
 import type { Dependencies } from "../dependencies";
 import { MAX_JSON_BYTES } from "../http/json-body";
 import type { Metrics } from "../metrics/metrics";
+import { createAddressLimiter } from "../rate-limits/address-limit";
 import { CLOSE_CODES } from "./close-codes";
 import { createConnectionHandler } from "./connection";
 import { heartbeatEvent, sessionEndedEvent } from "./contracts";
@@ -27,10 +29,20 @@ export async function startSocketServer(
   messages: ClientMessage[],
   { openSockets }: Metrics,
 ) {
+  const { requestsPerAddressPerMinute, trustedProxyCount } = dependencies.config;
+  const countConnection = createAddressLimiter("connections-per-address", requestsPerAddressPerMinute);
   const socketServer = new WebSocketServer({
     noServer: true,
     path: "/events",
     maxPayload: MAX_JSON_BYTES,
+    // An upgrade does not pass through Express's middleware.
+    verifyClient({ req: request }, respond) {
+      const ip = resolveProxiedAddress(request, (_address, hopIndex) => hopIndex < trustedProxyCount);
+      countConnection({ ip }).then(
+        () => respond(true),
+        () => respond(false, 429),
+      );
+    },
   });
   const subscriptions = new Subscriptions<WebSocket>();
   const handleConnection = createConnectionHandler(dependencies, messages, subscriptions);
