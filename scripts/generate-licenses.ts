@@ -29,7 +29,8 @@ function describePackage(directory: string) {
   return {
     name: String(name),
     license,
-    text: text || `${name} is distributed under the ${license} license.`,
+    // Hermes stores equal strings once, and most paragraphs are the same in many packages.
+    paragraphs: (text || `${name} is distributed under the ${license} license.`).split("\n\n"),
   };
 }
 

@@ -21,7 +21,7 @@ export function LicensesScreen() {
       {selected && (
         <Sheet title={selected.name} subtitle={selected.license} onClose={() => setSelected(null)}>
           <Text variant="detail" className="px-4 pb-2" selectable>
-            {selected.text}
+            {selected.paragraphs.join("\n\n")}
           </Text>
         </Sheet>
       )}
