@@ -9,6 +9,10 @@ export function getSmsAddress({ number, dialString }: Caller): string | null {
   return number ?? (/^\d+$/.test(dialString) ? dialString : null);
 }
 
+function canSendSms({ services, permissions }: Core): boolean {
+  return services.capabilities.sendsSms && permissions.isGranted("sms");
+}
+
 async function composeMessage({ services }: Core, number: string, text: string): Promise<SendResult> {
   if (!(await services.callPresenter.requestUnlock())) return "cancelled";
   await services.sms.openComposer(number, text);
@@ -17,9 +21,8 @@ async function composeMessage({ services }: Core, number: string, text: string):
 
 /** Sends `text` if the app may, and otherwise hands it to the system composer, which needs an unlocked phone. */
 export async function sendOrComposeMessage(core: Core, number: string, text: string): Promise<SendResult> {
-  const { capabilities, sms } = core.services;
-  if (!capabilities.sendsSms || !core.permissions.isGranted("sms")) return composeMessage(core, number, text);
-  await sms.sendMessage(number, text);
+  if (!canSendSms(core)) return composeMessage(core, number, text);
+  await core.services.sms.sendMessage(number, text);
   return "sent";
 }
 
@@ -27,6 +30,8 @@ export async function sendOrComposeMessage(core: Core, number: string, text: str
 export async function declineWithReply(core: Core, call: Call, text: string): Promise<void> {
   const transport = core.calls.getTransport(call.transport);
   if (call.capabilities.canDeclineWithText) return transport.declineCall(call.id, text);
+  // Declining closes the call screen, which alone can ask for the unlock that the composer needs.
+  if (!canSendSms(core) && !(await core.services.callPresenter.requestUnlock())) return;
   await transport.declineCall(call.id);
   await sendOrComposeMessage(core, call.dialString, text);
 }

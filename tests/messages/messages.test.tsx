@@ -1,5 +1,7 @@
 import { act, screen } from "@testing-library/react-native";
 
+import { declineWithReply } from "@/lib/messages/send-message";
+
 import { pressButton, typeText } from "../support/interactions";
 import { renderApp } from "../support/render-app";
 
@@ -201,6 +203,17 @@ test("keeps ringing when the unlock for Write your own is cancelled", async () =
   await pressButton("Message");
 
   await pressButton("Write your own");
+
+  expect(telephony.store.getState().calls).toMatchObject([{ state: "ringing" }]);
+});
+
+test("keeps ringing when a reply needs the composer and the unlock is cancelled", async () => {
+  const { runtime, telephony, callPresenter, ringFrom } = await renderApp({ permissions: { sms: "denied" } });
+  act(() => callPresenter.store.setState({ acceptsUnlock: false }));
+  await ringFrom(NUMBER);
+  const [call] = runtime.calls.store.getState().calls;
+
+  await act(() => declineWithReply(runtime, { ...call, capabilities: { canDeclineWithText: false } }, "Later"));
 
   expect(telephony.store.getState().calls).toMatchObject([{ state: "ringing" }]);
 });
