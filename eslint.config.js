@@ -29,6 +29,16 @@ module.exports = defineConfig([
       "import/default": "off",
     },
   },
+  {
+    files: ["{adapters,app,components,hooks,lib}/**"],
+    rules: {
+      "no-restricted-imports": [
+        "error",
+        { name: "zod", message: "Import zod/v3. Metro would bundle all of zod 4's locales, and load it before a call rings." },
+        { name: "date-fns", message: "Import one function, such as date-fns/format. Metro would bundle all of them." },
+      ],
+    },
+  },
   { files: ["**/*.js"], languageOptions: { globals: globals.node } },
   // These rules describe how Metro inlines variables, which does not apply outside the app.
   {

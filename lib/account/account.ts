@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import { readData } from "@/lib/api/client";
 import { UserFacingError } from "@/lib/api/error-message";

@@ -1,5 +1,5 @@
 import type { CountryCode } from "libphonenumber-js";
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import { formatNumber, getNumberKey } from "@/lib/numbers/phone-number";
 
@@ -9,6 +9,7 @@ export const PHONE_LABELS = ["Mobile", "Home", "Work", "Main", "Other"];
 export const EMAIL_LABELS = ["Home", "Work", "Other"];
 
 const PHONE_PATTERN = /^[\d\s()+*#,;./-]*\d[\d\s()+*#,;./-]*$/;
+const EMAIL_PATTERN = /^[^\s@"]{1,64}@[^\s@]{1,255}$/;
 
 export interface ContactFormValues extends Required<Omit<ContactChanges, "isFavorite">> {
   isBusiness: boolean;
@@ -62,7 +63,7 @@ export function createContactFormSchema(stored: ContactRecord) {
       phones: createListSchema(stored.phones, (value) => PHONE_PATTERN.test(value), "Enter a phone number"),
       emails: createListSchema(
         stored.emails,
-        (value) => z.regexes.unicodeEmail.test(value),
+        (value) => EMAIL_PATTERN.test(value),
         "Enter an address like name@example.com",
       ),
     })

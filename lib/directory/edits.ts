@@ -1,6 +1,6 @@
 import { infiniteQueryOptions } from "@tanstack/react-query";
 import { parsePhoneNumberFromString, getCountryCallingCode, type CountryCode } from "libphonenumber-js";
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import { readData, type ApiClient } from "@/lib/api/client";
 import { ACCOUNT_QUERY_KEY } from "@/lib/api/query-client";
@@ -36,7 +36,7 @@ export function createListingFormSchema(homeRegion: CountryCode) {
   const numberSchema = z
     .string()
     .transform((text) => parseNationalNumber(text, homeRegion))
-    .pipe(z.string("Enter a full national number, with its area code."));
+    .pipe(z.string({ message: "Enter a full national number, with its area code." }));
   return z.object({
     name: z.string().trim().min(1, "Enter the business’s name."),
     number: numberSchema,
@@ -44,7 +44,7 @@ export function createListingFormSchema(homeRegion: CountryCode) {
     address: z.string().trim(),
     position: z
       .custom<Position | null>()
-      .pipe(z.object({ lat: z.number(), lon: z.number() }, "Place the pin on the map.")),
+      .pipe(z.object({ lat: z.number(), lon: z.number() }, { message: "Place the pin on the map." })),
   });
 }
 

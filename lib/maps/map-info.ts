@@ -1,5 +1,5 @@
 import { queryOptions } from "@tanstack/react-query";
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import { readData } from "@/lib/api/client";
 import type { Core } from "@/lib/runtime/core";

@@ -1,6 +1,6 @@
 import { infiniteQueryOptions } from "@tanstack/react-query";
 import type { CountryCode } from "libphonenumber-js";
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import { readData, type ApiClient } from "@/lib/api/client";
 import { ACCOUNT_QUERY_KEY } from "@/lib/api/query-client";

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import type { KeyValueStorage } from "@/lib/services/storage";
 import { loadPersistedStore } from "@/lib/storage/persisted-store";

@@ -1,5 +1,5 @@
 import { millisecondsInDay } from "date-fns/constants";
-import { z } from "zod";
+import { z } from "zod/v3";
 import { createStore } from "zustand";
 
 import { readData, type ApiClient } from "@/lib/api/client";

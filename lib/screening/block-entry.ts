@@ -1,5 +1,5 @@
 import { AsYouType, getCountryCallingCode, type CountryCode } from "libphonenumber-js";
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import { isEmergencyNumber, toE164 } from "@/lib/numbers/phone-number";
 
@@ -29,7 +29,7 @@ export function createPrefixEntrySchema(homeRegion: CountryCode) {
       .transform((text) => normalizePrefix(text.trim(), homeRegion))
       .pipe(
         z
-          .string("Enter the first digits, such as an area code or + and a country code.")
+          .string({ message: "Enter the first digits, such as an area code or + and a country code." })
           .refine(
             (prefix) => !coversHomeRegion(prefix, homeRegion),
             "That would block every number in your country.",
@@ -46,6 +46,6 @@ export function createNumberEntrySchema(homeRegion: CountryCode) {
       .trim()
       .refine((text) => !isEmergencyNumber(text), "Emergency numbers always ring.")
       .transform((text) => toE164(text, homeRegion) ?? (SHORT_CODE_PATTERN.test(text) ? text : null))
-      .pipe(z.string("Enter the full number, with its area code.")),
+      .pipe(z.string({ message: "Enter the full number, with its area code." })),
   });
 }

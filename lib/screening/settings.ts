@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import type { KeyValueStorage } from "@/lib/services/storage";
 import { loadPersistedStore } from "@/lib/storage/persisted-store";
@@ -19,7 +19,7 @@ const categoryActionsSchema = z.object({
 });
 
 const screeningSettingsSchema = z.object({
-  spamThreshold: z.int().min(MIN_SPAM_THRESHOLD).max(MAX_SPAM_THRESHOLD).catch(DEFAULT_SPAM_THRESHOLD),
+  spamThreshold: z.number().int().min(MIN_SPAM_THRESHOLD).max(MAX_SPAM_THRESHOLD).catch(DEFAULT_SPAM_THRESHOLD),
   categoryActions: categoryActionsSchema.catch(categoryActionsSchema.parse({})),
   hiddenAction: ruleActionSchema,
   internationalAction: ruleActionSchema,

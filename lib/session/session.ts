@@ -1,5 +1,5 @@
 import { decodeJwt } from "jose/jwt/decode";
-import { z } from "zod";
+import { z } from "zod/v3";
 import { createStore } from "zustand";
 
 import type { User } from "@/lib/api/types";

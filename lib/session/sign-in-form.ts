@@ -1,5 +1,5 @@
 import type { CountryCode } from "libphonenumber-js";
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import { parseNumber } from "@/lib/numbers/phone-number";
 
@@ -17,7 +17,7 @@ export function createNumberFormSchema(homeRegion: CountryCode) {
     number: z.string().transform((text, context) => {
       const phoneNumber = parseNumber(text.trim(), homeRegion);
       if (phoneNumber?.isValid()) return phoneNumber.number as string;
-      context.addIssue("Enter the full number, with its area code.");
+      context.addIssue({ code: "custom", message: "Enter the full number, with its area code." });
       return z.NEVER;
     }),
   });

@@ -1,9 +1,8 @@
-import type { z } from "zod";
 import { createStore, type StoreApi } from "zustand";
 
 import type { KeyValueStorage } from "@/lib/services/storage";
 
-import { readStoredValue } from "./stored-value";
+import { readStoredValue, type StoredSchema } from "./stored-value";
 
 export interface PersistedStore<State> extends StoreApi<State> {
   /** Applies `changes` at once, and rejects if they could not be written. */
@@ -14,7 +13,7 @@ export interface PersistedStore<State> extends StoreApi<State> {
 export async function loadPersistedStore<State extends object>(
   storage: KeyValueStorage,
   key: string,
-  schema: z.ZodType<State>,
+  schema: StoredSchema<State>,
 ): Promise<PersistedStore<State>> {
   const initialState = (await readStoredValue(storage, key, schema)) ?? schema.parse({});
   const store = createStore<State>(() => initialState);

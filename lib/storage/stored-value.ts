@@ -1,12 +1,14 @@
-import type { z } from "zod";
+import type { z } from "zod/v3";
 
 import type { KeyValueStorage } from "@/lib/services/storage";
+
+export type StoredSchema<Value> = z.ZodType<Value, z.ZodTypeDef, unknown>;
 
 /** Resolves to `undefined` if the value is missing, unreadable or does not match `schema`. */
 export async function readStoredValue<Value>(
   storage: KeyValueStorage,
   key: string,
-  schema: z.ZodType<Value>,
+  schema: StoredSchema<Value>,
 ): Promise<Value | undefined> {
   try {
     const text = await storage.getItem(key);

@@ -1,5 +1,5 @@
 import pLimit from "p-limit";
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import { readData } from "@/lib/api/client";
 import type { Schemas } from "@/lib/api/types";

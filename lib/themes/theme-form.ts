@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 
 const MAX_NAME_LENGTH = 30;
 

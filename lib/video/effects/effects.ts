@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 import { createStore } from "zustand";
 
 import { runInBackground } from "@/lib/runtime/background";
@@ -10,7 +10,7 @@ import type { ArItem } from "./ar-items";
 
 export const MAX_BEAUTY_LEVEL = 100;
 
-const beautySchema = z.object({ level: z.int().min(0).max(MAX_BEAUTY_LEVEL).catch(0) });
+const beautySchema = z.object({ level: z.number().int().min(0).max(MAX_BEAUTY_LEVEL).catch(0) });
 
 /** The beauty level is kept between calls. The AR item is not, because the next caller may be someone else. */
 export async function loadEffects(storage: KeyValueStorage, camera: CameraService) {
