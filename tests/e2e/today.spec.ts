@@ -20,13 +20,14 @@ test("acceptance check 11: in airplane mode, Today shows the cached cards and th
   const phone = await openPhone();
   await phone.openTab("Today");
   await expect(phone.getByText(HEADLINE)).toBeVisible();
+  const temperatureRange = await phone.getByText(/High\s\d+° · Low\s\d+°/).textContent();
 
   await phone.setNetworkType("none");
   await phone.page.reload();
   await phone.openTab("Today");
 
   await expect(phone.getByText(/You’re offline\. Last updated \d+:\d\d/)).toBeVisible();
-  await expect(phone.getByText(/High\s\d+° · Low\s\d+°/)).toBeVisible();
+  await expect(phone.getByText(temperatureRange)).toBeVisible();
   await expect(phone.getByText("Slow Morning")).toBeVisible();
   await expect(phone.getByText(HEADLINE)).toBeVisible();
 });

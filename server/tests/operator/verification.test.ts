@@ -66,6 +66,22 @@ describe("requesting a code", () => {
     expect((await requestCode()).body).toMatchObject({ status: 503, code: "operator_unavailable" });
   });
 
+  test("serves the user's other requests while the operator hangs", async () => {
+    const { requestCode, user, dependencies } = await startWithUser({ environment: { LOG_LEVEL: "silent" } });
+    let failOperatorRequest;
+    vi.spyOn(dependencies.operatorGateway, "findRatePlan").mockImplementation(
+      () => new Promise((_resolve, reject) => (failOperatorRequest = reject)),
+    );
+    const hungRequest = requestCode().then((response) => response);
+    await vi.waitUntil(() => failOperatorRequest, { timeout: 15_000 });
+
+    const { status } = await user.client.get("/me");
+
+    failOperatorRequest(new Error("timeout"));
+    await hungRequest;
+    expect(status).toBe(200);
+  });
+
   test("reports a server without an operator connection", async () => {
     const { requestCode } = await startWithUser({ operatorGateway: undefined });
 

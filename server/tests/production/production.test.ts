@@ -131,4 +131,17 @@ describe("instances", () => {
     expect((await getReputation(server)).reportCount).toBe(users.length);
     expect(await server.database.$count(reportSubmissions)).toBe(users.length);
   });
+
+  test("resume events on the other one when one is killed", async () => {
+    const server = await startTestServer();
+    const instance = await startInstance({ DATABASE_URL: server.dependencies.config.databaseUrl });
+    const { socket } = await openTestSocket(instance.url);
+    await Promise.all([once(socket, "close"), instance.stopProcess("SIGKILL")]);
+    const { subscribeTo, takeEvent } = await server.openSocket();
+    await subscribeTo({ numbers: [SPAM_NUMBER] });
+
+    await postReport(await server.createUser()).expect(201);
+
+    expect(await takeEvent("reputation.updated")).toMatchObject({ number: SPAM_NUMBER, reportCount: 1 });
+  });
 });
