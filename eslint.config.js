@@ -34,8 +34,15 @@ module.exports = defineConfig([
     rules: {
       "no-restricted-imports": [
         "error",
-        { name: "zod", message: "Import zod/v3. Metro would bundle all of zod 4's locales, and load it before a call rings." },
-        { name: "date-fns", message: "Import one function, such as date-fns/format. Metro would bundle all of them." },
+        {
+          name: "zod",
+          message:
+            "Import zod/v3. Metro would bundle all of zod 4's locales, and load it before a call rings.",
+        },
+        {
+          name: "date-fns",
+          message: "Import one function, such as date-fns/format. Metro would bundle all of them.",
+        },
       ],
     },
   },

@@ -19,7 +19,12 @@ const categoryActionsSchema = z.object({
 });
 
 const screeningSettingsSchema = z.object({
-  spamThreshold: z.number().int().min(MIN_SPAM_THRESHOLD).max(MAX_SPAM_THRESHOLD).catch(DEFAULT_SPAM_THRESHOLD),
+  spamThreshold: z
+    .number()
+    .int()
+    .min(MIN_SPAM_THRESHOLD)
+    .max(MAX_SPAM_THRESHOLD)
+    .catch(DEFAULT_SPAM_THRESHOLD),
   categoryActions: categoryActionsSchema.catch(categoryActionsSchema.parse({})),
   hiddenAction: ruleActionSchema,
   internationalAction: ruleActionSchema,

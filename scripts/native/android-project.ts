@@ -109,10 +109,10 @@ function checkDialerRole(manifest: Element): void {
 
 function checkExposure(component: Element): void {
   const name = getAttribute(component, "name");
-  const isExported = getAttribute(component, "exported");
-  assert(isExported, `${name} does not declare android:exported`);
+  const exportedValue = getAttribute(component, "exported");
+  assert(exportedValue, `${name} does not declare android:exported`);
   assert(
-    isExported === "false" || getAttribute(component, "showWhenLocked") !== "true",
+    exportedValue === "false" || getAttribute(component, "showWhenLocked") !== "true",
     `${name} is exported and shows over the lock screen`,
   );
 }

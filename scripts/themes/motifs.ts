@@ -9,10 +9,10 @@ export function drawGlow(
   radius: number,
   color: string,
   opacity = 1,
-  aspect = 1,
+  aspectRatio = 1,
 ) {
   const fill = canvas.createRadialGradient(GLOW_ALPHAS.map((alpha) => color + alpha));
-  canvas.drawEllipse(center, radius, radius * aspect, { fill, opacity });
+  canvas.drawEllipse(center, radius, radius * aspectRatio, { fill, opacity });
 }
 
 export function drawStars(canvas: Canvas, count: number, maxY: number) {

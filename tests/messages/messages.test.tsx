@@ -213,7 +213,9 @@ test("keeps ringing when a reply needs the composer and the unlock is cancelled"
   await ringFrom(NUMBER);
   const [call] = runtime.calls.store.getState().calls;
 
-  await act(() => declineWithReply(runtime, { ...call, capabilities: { canDeclineWithText: false } }, "Later"));
+  await act(() =>
+    declineWithReply(runtime, { ...call, capabilities: { canDeclineWithText: false } }, "Later"),
+  );
 
   expect(telephony.store.getState().calls).toMatchObject([{ state: "ringing" }]);
 });
