@@ -53,7 +53,7 @@ export function ImportSummary({ icon, title, detail }: { icon: IconName; title: 
     <Card className="flex-row items-center gap-4 p-4">
       <Avatar icon={icon} tone="primary" shape="square" size={56} />
       <View className="flex-1">
-        <Text role="heading" variant="title">
+        <Text role="heading" variant="title" maxFontSizeMultiplier={1.5}>
           {title}
         </Text>
         <Text variant="detail" color="muted">

@@ -23,7 +23,12 @@ interface RowContentProps {
 function RowContent({ title, subtitle, icon, tone = "primary" }: RowContentProps) {
   return (
     <>
-      {icon && <Avatar icon={icon} tone={tone} shape="square" size={36} />}
+      {icon && (
+        // Centred on a short row, and near the title of a tall one.
+        <View className="max-h-24 justify-center self-stretch">
+          <Avatar icon={icon} tone={tone} shape="square" size={36} />
+        </View>
+      )}
       <View className="min-w-[35%] flex-1">
         <Text className="font-medium">{title}</Text>
         {subtitle ? (

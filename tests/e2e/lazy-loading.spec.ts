@@ -7,7 +7,7 @@ function listLoadedScreens() {
     .flatMap(({ verboseName }) => verboseName?.match(/\bapp\/([\w-]+\/[\w-]+-screen)\.tsx$/)?.[1] ?? []);
 }
 
-test("a ringing call loads no screen but its own", async ({ openPhone }) => {
+test("a ringing call loads only its own screen and the error fallbacks", async ({ openPhone }) => {
   const phone = await openPhone();
   await expect(phone.page.getByRole("tab", { name: "Keypad" })).toBeVisible();
 
@@ -15,7 +15,9 @@ test("a ringing call loads no screen but its own", async ({ openPhone }) => {
   await expect(phone.getByText("Likely scam")).toBeVisible();
 
   expect((await phone.page.evaluate(listLoadedScreens)).sort()).toEqual([
+    "calls/basic-call-screen",
     "calls/incoming-screen",
     "keypad/keypad-screen",
+    "roots/failure-screen",
   ]);
 });
