@@ -3,11 +3,11 @@ import { listMissingPermissions, type RecordingPermission } from "@/lib/recordin
 import { useRuntime } from "@/lib/runtime/context";
 
 const PERMISSION_LABELS: Record<RecordingPermission, string> = {
-  microphone: "Microphone",
-  storage: "Storage",
+  microphone: "the microphone",
+  storage: "storage",
 };
 
-/** "Allow Microphone and Storage to record calls" */
+/** "Allow the microphone and storage to record calls" */
 export function describeMissingPermissions(names: RecordingPermission[]): string {
   return `Allow ${names.map((name) => PERMISSION_LABELS[name]).join(" and ")} to record calls`;
 }

@@ -85,7 +85,9 @@ function useUnavailableState(caller: Caller, hasDraft: boolean) {
     );
   }
   if (!microphone.isGranted)
-    return <PermissionState permission="microphone" message="Allow Microphone to record voice messages." />;
+    return (
+      <PermissionState permission="microphone" message="Allow the microphone to record voice messages." />
+    );
   if (isInCall)
     return (
       <EmptyState

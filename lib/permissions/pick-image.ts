@@ -9,6 +9,6 @@ export async function pickImage(
   const isAllowed =
     permissions.store.getState().storage === "unavailable" ||
     (await permissions.requestPermission("storage"));
-  if (!isAllowed) throw new UserFacingError("Allow Storage to choose a photo.");
+  if (!isAllowed) throw new UserFacingError("Allow storage to choose a photo.");
   return services.files.pickImage(options);
 }

@@ -288,7 +288,7 @@ describe("during a call", () => {
 
     await pressRecord();
 
-    expect(await screen.findByText("Allow Microphone to record calls.")).toBeVisible();
+    expect(await screen.findByText("Allow the microphone to record calls.")).toBeVisible();
   });
 
   test("shows the unsupported-handset notice only once", async () => {

@@ -88,7 +88,7 @@ test("recording without the microphone permission", async ({ openPhone }) => {
   const phone = await openPhone({ signedInAs: true, permissions: { microphone: "denied" } });
   await phone.navigateTo("Settings");
   await phone.getByText(/Emergency calls are never recorded/).scrollIntoViewIfNeeded();
-  await captureWithText(phone, "Allow Microphone to record calls", "settings-recording-permission");
+  await captureWithText(phone, "Allow the microphone to record calls", "settings-recording-permission");
 
   await phone.ringFrom("+14155550142");
   await phone.pressButton("Answer");

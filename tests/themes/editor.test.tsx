@@ -45,7 +45,7 @@ test("opens no photo while the Storage permission is refused", async () => {
 
   await pressButton("Choose a photo");
 
-  expect(await screen.findByText("Allow Storage to choose a photo.")).toBeVisible();
+  expect(await screen.findByText("Allow storage to choose a photo.")).toBeVisible();
 });
 
 test("saves the chosen text color and button style", async () => {

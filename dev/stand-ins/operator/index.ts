@@ -1,6 +1,6 @@
 import { jsSipService } from "@/adapters/operator/jssip-service";
 import type { Fakes } from "@/dev/fakes/fakes";
-import { devOptions } from "@/dev/options";
+import { getPlatform } from "@/dev/stand-ins/system/platform";
 import type { OperatorServices } from "@/lib/services/operator-services";
 
 import { createBrowserWebRtcCapture } from "./web-rtc-capture";
@@ -15,7 +15,7 @@ export function createOperatorStandIns(fakes: Fakes): Partial<OperatorServices> 
         return service.startUserAgent(credentials, listener);
       },
     },
-    backgroundConnection: devOptions.platform === "ios" ? null : fakes.backgroundConnection,
+    backgroundConnection: getPlatform() === "ios" ? null : fakes.backgroundConnection,
     createWebRtcCapture: (getPeerConnection) =>
       createBrowserWebRtcCapture(getPeerConnection, fakes.simulatedCapture),
   };

@@ -5,7 +5,7 @@ import { createPhoneAudioPlayer } from "@/adapters/recordings/audio-player";
 import { fileUploader } from "@/adapters/recordings/file-uploader";
 import { voiceRecorder } from "@/adapters/recordings/voice-recorder";
 import type { Fakes } from "@/dev/fakes/fakes";
-import { devOptions } from "@/dev/options";
+import { getPlatform } from "@/dev/stand-ins/system/platform";
 import type { AudioPlayer } from "@/lib/services/audio-player";
 import type { RecordingsServices } from "@/lib/services/recordings-services";
 
@@ -35,5 +35,5 @@ export function createRecordingsStandIns(fakes: Fakes): Partial<RecordingsServic
       : { audioFiles, audioPlayer: createPhoneAudioPlayer(), fileUploader, voiceRecorder };
   // The dev entry's cellular calls are simulated, and so is their audio.
   fakes.cellularCapture.store.setState({ files: services.audioFiles });
-  return { ...services, cellularCapture: devOptions.platform === "ios" ? null : fakes.cellularCapture };
+  return { ...services, cellularCapture: getPlatform() === "ios" ? null : fakes.cellularCapture };
 }
