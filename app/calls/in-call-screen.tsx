@@ -4,8 +4,9 @@ import { View } from "react-native";
 import { CallMessagesPanel } from "@/app/messages/call-messages-panel";
 import { RecordButton } from "@/app/recordings/record-button";
 import { RecordingIndicator } from "@/app/recordings/recording-indicator";
-import { CallButton } from "@/components/calls/call-button";
+import { CallButton, useCallButtonSize } from "@/components/calls/call-button";
 import { CallPill } from "@/components/calls/call-pill";
+import { DialPadRow } from "@/components/dial-pad";
 import { useAction } from "@/hooks/use-action";
 import { useBackHandler } from "@/hooks/use-back-handler";
 import { useIsShortScreen } from "@/hooks/use-is-short-screen";
@@ -34,6 +35,7 @@ export function InCallScreen({ call, caller, heldCall }: InCallScreenProps) {
   const transport = useRuntime().calls.getTransport(call.transport);
   const runAction = useAction();
   const isShort = useIsShortScreen();
+  const buttonSize = useCallButtonSize();
   const [panel, setPanel] = useState<"tones" | "messages" | null>(null);
   const [handledRequestAt, setHandledRequestAt] = useState<number | null>(null);
   if (call.dialpadRequestedAt !== handledRequestAt) {
@@ -50,7 +52,7 @@ export function InCallScreen({ call, caller, heldCall }: InCallScreenProps) {
       <View className={cn("justify-center", isShort ? "min-h-8" : "min-h-14")}>
         <RecordingIndicator call={call} />
       </View>
-      <View className={cn("flex-1 items-center self-stretch overflow-hidden", isShort ? "gap-2" : "gap-5")}>
+      <View className={cn("flex-1 items-center self-stretch overflow-hidden", isShort ? "gap-3" : "gap-5")}>
         <CallHeading call={call} caller={caller} showsEmblem={showsEmblem} />
         {heldCall && !showsTonePad && <HeldCallCard call={heldCall} foregroundCall={call} />}
         {isHeld && !showsTonePad && (
@@ -94,16 +96,17 @@ export function InCallScreen({ call, caller, heldCall }: InCallScreenProps) {
             </View>
           </>
         )}
-        <View className={cn(CONTROL_ROW_CLASSES, "items-center justify-center", !isShort && "py-2")}>
-          <CallButton
-            icon="call-end"
-            label="End call"
-            fill="end"
-            hidesLabel
-            onPress={() => runAction(transport.hangUpCall(call.id))}
-          />
-          {showsTonePad && (
-            <View className="absolute right-6">
+        <View className={cn(!isShort && "py-2")}>
+          <DialPadRow keySize={buttonSize}>
+            <View />
+            <CallButton
+              icon="call-end"
+              label="End call"
+              fill="end"
+              hidesLabel
+              onPress={() => runAction(transport.hangUpCall(call.id))}
+            />
+            {showsTonePad && (
               <CallButton
                 icon="keyboard-hide"
                 label="Hide keypad"
@@ -111,8 +114,8 @@ export function InCallScreen({ call, caller, heldCall }: InCallScreenProps) {
                 size={52}
                 onPress={() => setPanel(null)}
               />
-            </View>
-          )}
+            )}
+          </DialPadRow>
         </View>
       </View>
       <CallPrompts call={call} />

@@ -23,16 +23,17 @@ export function IncomingCaller({ call, caller, title, reputation }: IncomingCall
   const hasSpamNotice =
     caller.spam !== null && (caller.business !== null || call.carrierVerification === "failed");
   const isCompact = isShort || hasSpamNotice;
+  const showsEmblem = !(isShort && hasSpamNotice);
   return (
     <View
       className={cn(
         "flex-1 items-center self-stretch overflow-hidden",
-        isCompact ? "gap-2" : "gap-6",
-        isShort ? "pt-4" : "pt-9",
+        isCompact ? "gap-3 pt-6" : "gap-6 pt-9",
+        !showsEmblem && "pt-2",
       )}
     >
-      {!(isShort && hasSpamNotice) && <CallerEmblem caller={caller} size={isCompact ? 64 : 112} isRinging />}
-      <View className={cn("gap-1 self-stretch", isShort ? "pt-1" : "pt-4")}>
+      {showsEmblem && <CallerEmblem caller={caller} size={isCompact ? 64 : 112} isRinging />}
+      <View className={cn("gap-1 self-stretch", isCompact ? "pt-2" : "pt-4")}>
         <CallText
           role="heading"
           variant={isShort ? "title" : "headline"}

@@ -111,9 +111,12 @@ export function IncomingScreen({
             onPress={() => runAction(transport.answerCall(call.id))}
           />
         </View>
-        <View className="min-h-5 items-center">
+        {/* Two lines high, so that the buttons stay in position when the hint changes. */}
+        <View className="min-h-9 items-center justify-center self-stretch">
           {isCallWaiting ? (
-            <CallText variant="detail">Answering puts your current call on hold</CallText>
+            <CallText variant="detail" className="text-center">
+              Answering puts your current call on hold
+            </CallText>
           ) : (
             <RingingVoiceHint call={call} />
           )}

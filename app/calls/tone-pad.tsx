@@ -1,11 +1,11 @@
 import { useState } from "react";
 import { View } from "react-native";
 
+import { useCallButtonSize } from "@/components/calls/call-button";
 import { useCallStyle } from "@/components/calls/call-style";
 import { CallText } from "@/components/calls/call-text";
 import { DialPad } from "@/components/dial-pad";
 import { useAction } from "@/hooks/use-action";
-import { useIsShortScreen } from "@/hooks/use-is-short-screen";
 import type { Call } from "@/lib/calls/call";
 import { useRuntime } from "@/lib/runtime/context";
 
@@ -14,7 +14,7 @@ export function TonePad({ call }: { call: Call }) {
   const transport = useRuntime().calls.getTransport(call.transport);
   const { textColor, glass } = useCallStyle();
   const runAction = useAction();
-  const keySize = useIsShortScreen() ? 56 : 72;
+  const keySize = useCallButtonSize();
   const [sentDigits, setSentDigits] = useState("");
 
   function sendDigit(digit: string) {

@@ -73,7 +73,7 @@ function ContactDetail({ contact }: { contact: Contact }) {
             {contact.name}
           </Text>
           {subtitle !== "" && (
-            <Text color="muted" className="self-stretch text-center">
+            <Text color="muted" className="self-stretch text-center" maxFontSizeMultiplier={1.5}>
               {subtitle}
             </Text>
           )}

@@ -17,6 +17,11 @@ import { ContactAvatar } from "./contact-avatar";
 
 const MIN_INDEXED_SECTION_COUNT = 5;
 
+/** Makes `number` wrap as a whole, with no-break spaces and a word joiner after each hyphen. */
+function preventLineBreaks(number: string): string {
+  return number.replaceAll(" ", "\u00A0").replaceAll("-", "-\u2060");
+}
+
 interface ContactRowProps {
   contact: Contact;
   onSelect(contact: Contact): void;
@@ -33,7 +38,9 @@ function ContactRow({ contact, onSelect, onCall }: ContactRowProps) {
       leading={<ContactAvatar contact={contact} />}
       title={contact.name}
       subtitle={
-        shownPhone ? joinDetails(shownPhone.label, formatNumber(shownPhone.number, homeRegion)) : "No number"
+        shownPhone
+          ? joinDetails(shownPhone.label, preventLineBreaks(formatNumber(shownPhone.number, homeRegion)))
+          : "No number"
       }
       accessibilityLabel={contact.name}
       onPress={() => onSelect(contact)}

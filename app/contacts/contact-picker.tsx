@@ -33,7 +33,7 @@ export function ContactPicker({ entries, onSelect, onCreate }: ContactPickerProp
           {query.trim() === "" ? (
             <ContactList entries={entries} hasSections onSelect={onSelect} />
           ) : (
-            <SearchResults entries={entries} query={query} onSelect={onSelect} />
+            <SearchResults entries={entries} query={query} onClear={() => setQuery("")} onSelect={onSelect} />
           )}
         </>
       )}

@@ -27,7 +27,7 @@ function NoContactsState({ isBusiness }: { isBusiness: boolean }) {
       message={
         isBusiness
           ? "Keep shops and services here, apart from your friends."
-          : "People you save show up by name when they call."
+          : "Save people to see who’s calling."
       }
       action={{
         label: isBusiness ? "Add a business" : "Add a contact",
@@ -69,7 +69,13 @@ export function ContactsScreen() {
           <SearchField label="Search contacts" value={query} onChange={setQuery} className="mb-1.5" />
         )}
         {index.length > 0 && query.trim() !== "" ? (
-          <SearchResults entries={index} query={query} onSelect={openContact} onCall={placeCall} />
+          <SearchResults
+            entries={index}
+            query={query}
+            onClear={() => setQuery("")}
+            onSelect={openContact}
+            onCall={placeCall}
+          />
         ) : (
           <View className="flex-1">
             <KindSwitch isBusiness={showsBusinesses} onChange={setShowsBusinesses} />

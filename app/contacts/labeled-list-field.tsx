@@ -53,14 +53,14 @@ function LabeledRow({
         <Pressable
           role="button"
           aria-label={`${rowTitle} label: ${label}`}
-          hitSlop={{ top: 16, bottom: 12, left: 16, right: 4 }}
+          hitSlop={{ top: 18, bottom: 12, left: 16, right: 4 }}
           onPress={() => setIsMenuOpen(true)}
-          className="absolute -top-1 right-0 min-h-6 max-w-[55%] flex-row items-center active:opacity-60"
+          className="absolute right-0 top-0 max-w-[55%] flex-row items-center active:opacity-60"
         >
           <Text variant="detail" color="primary" numberOfLines={1} className="shrink font-semibold">
             {label}
           </Text>
-          <Icon name="arrow-drop-down" size={20} color="primary" />
+          <Icon name="arrow-drop-down" size={18} color="primary" />
         </Pressable>
       </View>
       <View style={{ marginTop: FIELD_OFFSET * fontScale }}>

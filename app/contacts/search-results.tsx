@@ -11,9 +11,10 @@ interface SearchResultsProps extends Pick<
   "entries" | "onSelect" | "onCall"
 > {
   query: string;
+  onClear(): void;
 }
 
-export function SearchResults({ entries, query, ...rowProps }: SearchResultsProps) {
+export function SearchResults({ entries, query, onClear, ...rowProps }: SearchResultsProps) {
   const { homeRegion } = useRuntime().services.config;
   const matches = searchContacts(entries, query, homeRegion);
   if (matches.length === 0) {
@@ -22,6 +23,7 @@ export function SearchResults({ entries, query, ...rowProps }: SearchResultsProp
         icon="person-search"
         title="No contacts found"
         message="Try another name, company or number."
+        action={{ label: "Show all contacts", onPress: onClear }}
       />
     );
   }

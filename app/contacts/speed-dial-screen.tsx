@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { View } from "react-native";
+import { Text as NativeText, View } from "react-native";
 import { useStore } from "zustand";
 
 import { IconButton } from "@/components/ui/icon-button";
@@ -50,13 +50,7 @@ function SpeedDialRow({ digit }: { digit: string }) {
           </Text>
         </View>
       }
-      title={
-        name ?? (
-          <Text variant="label" color="primary">
-            Choose a contact
-          </Text>
-        )
-      }
+      title={name ?? <NativeText className="text-primary">Choose a contact</NativeText>}
       subtitle={match && joinDetails(match.phone.label, formattedNumber)}
       accessibilityLabel={`Key ${digit}: ${name ?? "choose a contact"}`}
       onPress={() => navigation.navigate("SpeedDialPicker", { digit })}
@@ -79,7 +73,7 @@ export function SpeedDialScreen() {
     <Screen title="Speed dial">
       <ScreenScrollView>
         <Text color="muted" className="px-5 pb-2">
-          Touch and hold a key on the keypad to call its contact.
+          Hold a key on the Keypad to call its contact.
         </Text>
         {SPEED_DIAL_KEYS.map((digit) => (
           <SpeedDialRow key={digit} digit={digit} />

@@ -2,6 +2,7 @@ import { useEffect, useRef, useState } from "react";
 import { ScrollView, View } from "react-native";
 
 import { CallerRow } from "@/components/caller-row";
+import { Avatar } from "@/components/ui/avatar";
 import { Text } from "@/components/ui/text";
 import { useIdentifyCaller } from "@/hooks/use-caller";
 import { getStoredReputation } from "@/lib/call-log/entry";
@@ -21,14 +22,17 @@ function RecentlyCalled({ rowCount }: { rowCount: number }) {
 
   if (entries?.length === 0) {
     return (
-      <Text
-        color="muted"
-        className="my-auto px-10 text-center"
-        numberOfLines={2}
-        maxFontSizeMultiplier={MAX_ROW_FONT_SCALE}
-      >
-        Type a number, or spell a name with the keys.
-      </Text>
+      <View className="flex-1 items-center justify-center gap-3 px-8">
+        {rowCount > 1 && <Avatar icon="history" tone="primary" size={56} />}
+        <Text
+          color="muted"
+          className="text-center"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_ROW_FONT_SCALE}
+        >
+          People you call appear here.
+        </Text>
+      </View>
     );
   }
   return entries?.slice(0, rowCount).map((entry) => {

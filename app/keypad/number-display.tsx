@@ -15,6 +15,7 @@ import { useRuntime } from "@/lib/runtime/context";
 import { cn } from "@/lib/styles/cn";
 
 const MAX_FONT_SIZE = 36;
+const SHORT_SCREEN_MAX_FONT_SIZE = 28;
 const MIN_FONT_SIZE = 17;
 /** The average width of a digit, as a share of the font size. */
 const DIGIT_WIDTH_RATIO = 0.55;
@@ -25,13 +26,15 @@ export function NumberDisplay({ input }: { input: string }) {
   const { homeRegion } = services.config;
   const navigation = useNavigation();
   const runAction = useAction();
+  const isShort = useIsShortScreen();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [width, setWidth] = useState(0);
 
   const text = formatAsYouType(input, homeRegion);
+  const maxFontSize = isShort ? SHORT_SCREEN_MAX_FONT_SIZE : MAX_FONT_SIZE;
   const fontSize = Math.max(
     MIN_FONT_SIZE,
-    Math.min(MAX_FONT_SIZE, width / (Math.max(1, text.length) * DIGIT_WIDTH_RATIO)),
+    Math.min(maxFontSize, width / (Math.max(1, text.length) * DIGIT_WIDTH_RATIO)),
   );
   const hasInput = input !== "";
 
@@ -42,7 +45,7 @@ export function NumberDisplay({ input }: { input: string }) {
   }
 
   return (
-    <View className={cn("flex-row items-center px-2", useIsShortScreen() ? "h-12" : "h-[72px]")}>
+    <View className={cn("flex-row items-center px-2", isShort ? "h-12" : "h-[72px]")}>
       {hasInput ? (
         <IconButton
           icon="more-vert"
@@ -78,6 +81,16 @@ export function NumberDisplay({ input }: { input: string }) {
         >
           {text}
         </Text>
+        {!hasInput && (
+          <Text
+            color="muted"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.2}
+            className="absolute inset-x-0 text-center"
+          >
+            Type a number or a name
+          </Text>
+        )}
       </Pressable>
       <View className="w-12 items-center">
         <VoiceDialButton />

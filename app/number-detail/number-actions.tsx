@@ -89,7 +89,7 @@ export function NumberMenuButton({ caller }: { caller: Caller }) {
             },
             number !== null && {
               icon: "voicemail",
-              title: "Leave a voice message",
+              title: "Send a voice message",
               onPress: () => navigation.navigate("VoiceMessageCompose", { number }),
             },
             {

@@ -47,7 +47,13 @@ export function NumberDetailScreen({ route }: RouteProps<"NumberDetail">) {
       <ScreenScrollView refreshControl={refreshControl}>
         <View className="items-center gap-0.5 px-5 pb-4">
           <CallerAvatar caller={caller} size={80} />
-          <Text role="heading" variant="title" className="self-stretch pt-2.5 text-center" selectable>
+          <Text
+            role="heading"
+            variant="title"
+            className="self-stretch pt-2.5 text-center"
+            maxFontSizeMultiplier={1.5}
+            selectable
+          >
             {caller.title}
           </Text>
           <Text variant="detail" color="muted" className="text-center">

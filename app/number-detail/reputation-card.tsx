@@ -17,6 +17,7 @@ import type { KnownReputation } from "@/lib/calls/call";
 import { getDisputeConfirmation } from "@/lib/reports/confirmations";
 import { SPAM_CATEGORY_DETAILS } from "@/lib/reputation/categories";
 import { useRuntime } from "@/lib/runtime/context";
+import { cn } from "@/lib/styles/cn";
 import { formatCount } from "@/lib/text/format";
 
 import { CategoryBars } from "./category-bars";
@@ -98,7 +99,7 @@ export function ReputationCard({ caller, number, lookup, reputation }: Reputatio
           icon="cloud-off"
           tone="muted"
           title="Can’t check reports"
-          subtitle="Ringwell is out of reach"
+          subtitle="Check your connection"
           trailing={retryButton}
         />
       </CardSection>
@@ -110,7 +111,7 @@ export function ReputationCard({ caller, number, lookup, reputation }: Reputatio
 
   return (
     <Card className="mt-3 gap-2 p-4">
-      <View className="flex-row items-center gap-4 pb-1">
+      <View className={cn("flex-row items-center gap-4", reportCount > 0 && "pb-1")}>
         <ScoreRing score={score} tone={tone} />
         <View className="flex-1">
           <Text variant="label" color={tone === "muted" ? "foreground" : tone} className="font-bold">
@@ -120,7 +121,7 @@ export function ReputationCard({ caller, number, lookup, reputation }: Reputatio
             {describeReports(caller, reportCount)}
           </Text>
         </View>
-        {spam && !isNarrow && <NotSpamButton number={number} className="-mr-3 px-2" />}
+        {spam && !isNarrow && <NotSpamButton number={number} className="-mr-2 px-2" />}
       </View>
       {lookup.data && <CategoryBars reputation={lookup.data} tone={tone} />}
       {spam && isNarrow && <NotSpamButton number={number} className="-mb-2" />}

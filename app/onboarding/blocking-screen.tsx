@@ -26,8 +26,8 @@ export function BlockingScreen({ missingNames }: { missingNames: PermissionName[
 
   return (
     <OnboardingLayout
-      title="Ringwell can’t work without this"
-      message="Open system settings, allow what’s listed below, then come back."
+      title="Ringwell needs access"
+      message="It can’t work without what’s listed below. Allow it in system settings, then come back."
       picture={
         <View className={isCompact ? "px-6 pt-5" : "items-center pt-20"}>
           {isCompact ? <Avatar icon="lock" tone="warning" /> : <Illustration icon="lock" tone="warning" />}

@@ -30,7 +30,7 @@ export function OnboardingLayout({ picture, title, message, children, footer }: 
         </View>
         {children}
       </ScrollView>
-      <View className={isCompact ? "px-6 py-2" : "gap-1 px-6 pb-6 pt-2"}>{footer}</View>
+      <View className={isCompact ? "px-6 pb-3 pt-2" : "gap-1 px-6 pb-6 pt-2"}>{footer}</View>
     </View>
   );
 }

@@ -1,9 +1,11 @@
 import { useMutation } from "@tanstack/react-query";
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { CallDirectoryStatus } from "@/app/system/call-directory-status";
 import { Button } from "@/components/ui/button";
+import { Icon } from "@/components/ui/icon";
+import { Text } from "@/components/ui/text";
 import { useToast } from "@/components/ui/toast";
 import { getErrorMessage } from "@/lib/api/error-message";
 import { getStepPermissions, requestPermissions, type StepName } from "@/lib/onboarding/steps";
@@ -14,16 +16,19 @@ import { STEP_CONTENTS } from "./step-contents";
 import { useIsCompact } from "./use-is-compact";
 
 const PICTURE_WIDTH = 284;
-const FRAME_HEIGHT = 296;
+const COMPACT_FRAME_HEIGHT = 188;
+/** The frame's share of the window's height. */
+const FRAME_HEIGHT_RATIO = 0.4;
 const COMPACT_SCALE = 0.64;
 
 function PictureFrame({ isCompact, children }: { isCompact: boolean; children: ReactNode }) {
+  const { height } = useWindowDimensions();
   const scale = isCompact ? COMPACT_SCALE : 1;
   return (
     <View
       aria-hidden
       className="mx-6 items-center justify-center overflow-hidden rounded-3xl bg-primary-tint"
-      style={{ height: FRAME_HEIGHT * scale }}
+      style={{ height: isCompact ? COMPACT_FRAME_HEIGHT : Math.round(height * FRAME_HEIGHT_RATIO) }}
     >
       <View className="gap-2.5" style={{ width: PICTURE_WIDTH, transform: [{ scale }] }}>
         {children}
@@ -32,10 +37,21 @@ function PictureFrame({ isCompact, children }: { isCompact: boolean; children: R
   );
 }
 
+function PrivacyNote({ text }: { text: string }) {
+  return (
+    <View className="mx-6 mt-1 flex-row items-center gap-3 rounded-2xl border border-border bg-surface p-3">
+      <Icon name="lock" size={20} color="success" />
+      <Text variant="detail" color="muted" className="flex-1">
+        {text}
+      </Text>
+    </View>
+  );
+}
+
 export function OnboardingStep({ step, onAnswered }: { step: StepName; onAnswered(): void }) {
   const { permissions } = useRuntime();
   const showToast = useToast();
-  const { Picture, title, message, actionLabel } = STEP_CONTENTS[step];
+  const { Picture, title, message, privacyNote, actionLabel } = STEP_CONTENTS[step];
   const isCompact = useIsCompact();
   const isCallDirectory = step === "callDirectory";
   const names = getStepPermissions(step);
@@ -71,6 +87,7 @@ export function OnboardingStep({ step, onAnswered }: { step: StepName; onAnswere
         </>
       }
     >
+      {privacyNote && <PrivacyNote text={privacyNote} />}
       {isCallDirectory && (
         <View className="px-2 pt-2">
           <CallDirectoryStatus />

@@ -21,6 +21,7 @@ interface StepContent {
   Picture: ComponentType;
   title: string;
   message: string;
+  privacyNote?: string;
   actionLabel: string;
 }
 
@@ -28,8 +29,9 @@ export const STEP_CONTENTS: Record<StepName, StepContent> = {
   welcome: {
     Picture: WelcomePicture,
     title: "Know who’s calling",
-    message:
-      "Ringwell names businesses and warns you about scams. To do that, it sends unknown numbers and your directory searches to its server, which doesn’t store them. Your contacts and call history stay on this phone.",
+    message: "Ringwell names businesses and warns you about scams before you answer.",
+    privacyNote:
+      "Unknown numbers and your directory searches go to Ringwell’s server, which doesn’t store them. Your contacts and call history stay on this phone.",
     actionLabel: "Get started",
   },
   dialerRole: {
@@ -63,8 +65,8 @@ export const STEP_CONTENTS: Record<StepName, StepContent> = {
   sms: {
     Picture: MessagesPicture,
     title: "See messages beside your calls",
-    message:
-      "Allow SMS to read your history with a number and to chat during a call. Your messages stay on this phone.",
+    message: "Allow SMS to read your history with a number and to chat during a call.",
+    privacyNote: "Your messages stay on this phone.",
     actionLabel: "Allow SMS",
   },
   location: {
@@ -85,21 +87,22 @@ export const STEP_CONTENTS: Record<StepName, StepContent> = {
     Picture: MicrophonePicture,
     title: "Call and answer by voice",
     message:
-      "Allow the microphone for voice commands, recordings, voice messages, and video and roaming calls. Commands are recognized on this phone.",
+      "Allow the microphone for voice commands, recordings, voice messages, and video and roaming calls.",
+    privacyNote: "Commands are recognized on this phone.",
     actionLabel: "Allow microphone",
   },
   camera: {
     Picture: CameraPicture,
     title: "Talk face to face",
-    message:
-      "Allow the camera for video calls with filters and effects. It’s on only while you preview or make one.",
+    message: "Allow the camera for video calls with filters and effects.",
+    privacyNote: "It’s on only during a video call or its preview.",
     actionLabel: "Allow camera",
   },
   nearbyDevices: {
     Picture: HeadsetPicture,
     title: "Use your headset",
     message:
-      "Allow nearby devices to use a Bluetooth headset or your car for video calls, roaming calls and voice commands.",
+      "To use a Bluetooth headset or your car for video calls, roaming calls and voice commands, allow nearby devices.",
     actionLabel: "Allow nearby devices",
   },
 };

@@ -20,7 +20,7 @@ export function RecentsEmptyState({ filter, searchText, onShowAll }: RecentsEmpt
       <EmptyState
         icon="search-off"
         title="No matching calls"
-        message={`No name or number has “${searchText}”.`}
+        message={`No name or number contains “${searchText}”.`}
         action={showAllAction}
       />
     );
@@ -49,7 +49,7 @@ export function RecentsEmptyState({ filter, searchText, onShowAll }: RecentsEmpt
       title="No calls yet"
       message={
         controlsCellularCalls
-          ? "Your calls appear here, with spam already labelled."
+          ? "Calls appear here, with spam labeled."
           : "Calls that you start in Ringwell appear here. iOS keeps the others in its Phone app."
       }
       action={{ label: "Make a call", onPress: () => navigation.navigate("Tabs", { screen: "Keypad" }) }}

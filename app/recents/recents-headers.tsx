@@ -57,7 +57,7 @@ export function SelectionHeader({ selectedCount, onDelete, onClose }: SelectionH
   return (
     <View className={HEADER_CLASSES}>
       <IconButton icon="close" label="Cancel selection" onPress={onClose} />
-      <Text role="heading" variant="label" className="flex-1 font-semibold">
+      <Text role="heading" variant="label" className="flex-1 font-semibold" maxFontSizeMultiplier={1.5}>
         {selectedCount} selected
       </Text>
       <IconButton icon="delete" label="Delete selected" color="danger" onPress={onDelete} />

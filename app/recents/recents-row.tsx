@@ -38,6 +38,14 @@ function describeEntry(entry: CallLogEntry, caller: Caller, simLabel: string | u
   );
 }
 
+function SelectedMark() {
+  return (
+    <View className="h-11 w-11 items-center justify-center rounded-full bg-primary">
+      <Icon name="check" color="on-fill" />
+    </View>
+  );
+}
+
 export interface RecentsRowHandlers {
   onOpen(caller: Caller): void;
   onCall(group: CallGroup, caller: Caller): void;
@@ -100,7 +108,7 @@ export function RecentsRow({
     <SwipeableRow itemKey={group.key} onDelete={() => onDelete(group)}>
       <CallerRow
         caller={caller}
-        {...(isSelected && { leading: <Icon name="check-circle" size={44} color="primary" /> })}
+        {...(isSelected && { leading: <SelectedMark /> })}
         action={renderAction()}
         titleSuffix={entryIds.length > 1 && <Text color="muted">({entryIds.length})</Text>}
         subtitlePrefix={

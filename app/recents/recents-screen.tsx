@@ -4,7 +4,7 @@ import { useEffect, useState } from "react";
 import { VerificationReminder } from "@/app/operator/verification-reminder";
 import { TabScreen } from "@/components/tab-screen";
 import { Chip, ChipRow } from "@/components/ui/chip";
-import { ErrorState } from "@/components/ui/empty-state";
+import { EmptyState } from "@/components/ui/empty-state";
 import { IconButton } from "@/components/ui/icon-button";
 import { ListSkeleton } from "@/components/ui/skeleton";
 import { useNow } from "@/hooks/use-now";
@@ -78,7 +78,16 @@ export function RecentsScreen() {
     // While a filter loads, the data is the previous filter's, whose being empty says nothing about this one.
     const isFilterLoading = recents.isPlaceholderData && items.length === 0 && !searchText;
     if (recents.isPending || isFilterLoading) return <ListSkeleton />;
-    if (recents.isLoadingError) return <ErrorState error={recents.error} onRetry={recents.refetch} />;
+    if (recents.isLoadingError)
+      return (
+        <EmptyState
+          icon="error-outline"
+          tone="warning"
+          title="Recents didn’t load"
+          message="Your call history couldn’t be read."
+          action={{ label: "Try again", onPress: () => recents.refetch() }}
+        />
+      );
     if (items.length === 0)
       return (
         <>

@@ -4,7 +4,7 @@ import { useStore } from "zustand";
 
 import type { RouteProps } from "@/app/navigation/area";
 import { EmptyState } from "@/components/ui/empty-state";
-import { Screen, ScreenScrollView } from "@/components/ui/screen";
+import { Screen } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
 import { useRuntime } from "@/lib/runtime/context";
 import { formatDay, formatDuration, joinDetails } from "@/lib/text/format";
@@ -26,15 +26,15 @@ export function ClipScreen({ route }: RouteProps<"Clip">) {
           action={{ label: "Try again", onPress: () => setHasFailed(false) }}
         />
       ) : (
-        <ScreenScrollView>
-          <View className="aspect-video bg-black">
+        <View className="flex-1">
+          <View className="flex-1 bg-black">
             <services.ClipView url={url} isInterrupted={hasCall} onError={() => setHasFailed(true)} />
           </View>
-          <View className="gap-1 px-5 pt-4">
-            <Text role="heading" variant="title">
+          <View className="gap-1 p-5">
+            <Text role="heading" variant="title" numberOfLines={3} maxFontSizeMultiplier={1.5}>
               {title}
             </Text>
-            <Text color="muted">
+            <Text color="muted" maxFontSizeMultiplier={1.5}>
               {joinDetails(
                 source,
                 durationSec !== null && formatDuration(durationSec),
@@ -42,7 +42,7 @@ export function ClipScreen({ route }: RouteProps<"Clip">) {
               )}
             </Text>
           </View>
-        </ScreenScrollView>
+        </View>
       )}
     </Screen>
   );

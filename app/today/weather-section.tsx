@@ -73,7 +73,9 @@ export function WeatherSection({ now, isLoading, onRetry }: WeatherSectionProps)
         tone="muted"
         title="No weather right now"
         subtitle="Check that location is on."
-        trailing={<IconButton icon="refresh" color="primary" label="Try again" onPress={onRetry} />}
+        trailing={
+          <IconButton icon="refresh" color="primary" label="Try again" className="-mr-2" onPress={onRetry} />
+        }
       />
     </Card>
   );

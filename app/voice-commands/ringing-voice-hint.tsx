@@ -57,11 +57,14 @@ function ListeningHint({ call }: { call: Call }) {
   const text = status === "listening" ? (notice ?? hint) : STATUS_TEXTS[status];
 
   return (
-    <View className="min-h-9 justify-center px-2" aria-live="polite">
+    <View className="max-w-full flex-row items-center gap-1.5" aria-live="polite">
       {text !== "" && (
-        <CallText variant="detail" numberOfLines={3} className="text-center">
-          <Icon name={status === "listening" ? "mic" : "mic-off"} size={13} customColor={textColor} /> {text}
-        </CallText>
+        <>
+          <Icon name={status === "listening" ? "mic" : "mic-off"} size={16} customColor={textColor} />
+          <CallText variant="detail" numberOfLines={3} className="shrink">
+            {text}
+          </CallText>
+        </>
       )}
     </View>
   );

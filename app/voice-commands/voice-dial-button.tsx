@@ -18,7 +18,7 @@ function VoiceDialControl() {
 
   return (
     <>
-      <IconButton icon="mic-none" label="Call by voice" onPress={() => setIsOpen(true)} />
+      <IconButton icon="mic-none" label="Call by voice" color="muted" onPress={() => setIsOpen(true)} />
       {isOpen && <VoiceDialSheet onCall={handleCall} onClose={() => setIsOpen(false)} />}
     </>
   );

@@ -25,6 +25,10 @@ interface CallButtonProps {
   size?: number;
 }
 
+export function useCallButtonSize(): number {
+  return useIsShortScreen() ? 56 : 72;
+}
+
 /** A control of the call screens, in the call theme's colour and shape. */
 export function CallButton({
   icon,
@@ -38,7 +42,7 @@ export function CallButton({
   size,
 }: CallButtonProps) {
   const { textColor, inverseColor, glass, radiusRatio } = useCallStyle();
-  const defaultSize = useIsShortScreen() ? 56 : 72;
+  const defaultSize = useCallButtonSize();
   const diameter = size ?? defaultSize;
   const toggleColors = isOn
     ? { background: textColor, icon: inverseColor }

@@ -18,7 +18,7 @@ export function FollowUpCard({ title, message, children }: FollowUpCardProps) {
       <CallText role="heading" variant="title" className="text-center">
         {title}
       </CallText>
-      <CallText className="text-center">{message}</CallText>
+      <CallText className="max-w-[280px] text-center">{message}</CallText>
       <View className="flex-row flex-wrap justify-center gap-2 pt-3">{children}</View>
     </View>
   );

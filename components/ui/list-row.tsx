@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { Pressable, View, type PressableProps } from "react-native";
+import { Pressable, useWindowDimensions, View, type PressableProps } from "react-native";
 
 import { useIsNarrowScreen } from "@/hooks/use-is-narrow-screen";
 import { cn } from "@/lib/styles/cn";
@@ -7,6 +7,7 @@ import { cn } from "@/lib/styles/cn";
 import { Text } from "./text";
 
 const NO_BREAK_SPACE = "\u00A0";
+const SUBTITLE_LINE_HEIGHT = 18;
 
 interface ListRowProps extends Pick<
   PressableProps,
@@ -18,7 +19,7 @@ interface ListRowProps extends Pick<
   titleSuffix?: ReactNode;
   /** Follows the title, and moves to the next line rather than truncate it. */
   badge?: ReactNode;
-  /** Precedes the subtitle: a small icon. */
+  /** Precedes the first line of the subtitle: a small icon. */
   subtitlePrefix?: ReactNode;
   subtitle?: ReactNode;
   /** A time or a distance. On a narrow screen it ends the subtitle. */
@@ -47,6 +48,7 @@ export function ListRow({
   ...handlers
 }: ListRowProps) {
   const isNarrow = useIsNarrowScreen();
+  const fontScale = Math.min(useWindowDimensions().fontScale, maxFontSizeMultiplier ?? Infinity);
   const canWrap = isNarrow && maxFontSizeMultiplier === undefined;
   const isMetaInSubtitle = isNarrow && Boolean(subtitle && meta);
   return (
@@ -66,7 +68,7 @@ export function ListRow({
                 variant="label"
                 numberOfLines={canWrap ? 2 : 1}
                 maxFontSizeMultiplier={maxFontSizeMultiplier}
-                className="shrink"
+                className="min-w-0 shrink"
               >
                 {title}
               </Text>
@@ -75,14 +77,18 @@ export function ListRow({
             {badge}
           </View>
           {subtitle ? (
-            <View className="flex-row items-center gap-1">
-              {subtitlePrefix}
+            <View className="flex-row items-start gap-1">
+              {subtitlePrefix ? (
+                <View className="justify-center" style={{ height: SUBTITLE_LINE_HEIGHT * fontScale }}>
+                  {subtitlePrefix}
+                </View>
+              ) : null}
               <Text
                 variant="detail"
                 color="muted"
                 numberOfLines={canWrap ? 3 : 1}
                 maxFontSizeMultiplier={maxFontSizeMultiplier}
-                className="shrink"
+                className="min-w-0 shrink"
               >
                 {subtitle}
                 {isMetaInSubtitle && ` · ${meta?.replace(/\s/g, NO_BREAK_SPACE)}`}
