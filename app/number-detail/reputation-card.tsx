@@ -3,7 +3,7 @@ import { View } from "react-native";
 
 import { ScoreRing } from "@/components/score-ring";
 import { Button } from "@/components/ui/button";
-import { Card, CardSection } from "@/components/ui/card";
+import { Card } from "@/components/ui/card";
 import { CardRow } from "@/components/ui/card-row";
 import { Skeleton, SkeletonBlock } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
@@ -94,15 +94,16 @@ export function ReputationCard({ caller, number, lookup, reputation }: Reputatio
     if (!lookup.isEnabled) return null;
     if (!lookup.isError) return <CardSkeleton />;
     return (
-      <CardSection>
+      <Card className="mt-3">
         <CardRow
           icon="cloud-off"
           tone="muted"
           title="Can’t check reports"
-          subtitle="Check your connection"
-          trailing={retryButton}
+          subtitle="No connection to Ringwell"
+          trailing={!isNarrow && retryButton}
         />
-      </CardSection>
+        {isNarrow && <View className="pb-2">{retryButton}</View>}
+      </Card>
     );
   }
 

@@ -39,8 +39,8 @@ function PictureFrame({ isCompact, children }: { isCompact: boolean; children: R
 
 function PrivacyNote({ text }: { text: string }) {
   return (
-    <View className="mx-6 mt-1 flex-row items-center gap-3 rounded-2xl border border-border bg-surface p-3">
-      <Icon name="lock" size={20} color="success" />
+    <View className="flex-row items-start gap-2 px-6 pt-1">
+      <Icon name="lock" size={18} color="success" />
       <Text variant="detail" color="muted" className="flex-1">
         {text}
       </Text>

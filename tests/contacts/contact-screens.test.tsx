@@ -34,6 +34,15 @@ describe("list", () => {
     expect(screen.queryByText(maya.name)).toBeNull();
   });
 
+  test("a search without results leads back to the list", async () => {
+    await renderApp({ contacts: [maya], tab: "Contacts" });
+    await typeText("Search contacts", "zzz");
+
+    await pressButton("Show all contacts");
+
+    expect(await screen.findByText(maya.name)).toBeVisible();
+  });
+
   test("renders one page of 5,000 contacts, and searches all of them", async () => {
     const contacts = Array.from({ length: 5_000 }, (_, index) => createSampleContact(`Person ${index}`));
     await renderApp({ contacts, tab: "Contacts" });

@@ -50,3 +50,14 @@ test("recents while the log loads, and after the read fails", async ({ openPhone
   await expect(phone.getByText("Try again", { exact: true })).toBeVisible();
   await captureScreen(phone, "recents-error");
 });
+
+test("grouped calls with a long name", async ({ openPhone }) => {
+  const phone = await openPhone();
+  await phone.evaluateOnPhone(({ fakes }) => fakes.contacts.setContacts([]));
+  await saveContact(phone, LONG_NAME, "+14155550142");
+  await phone.openTab("Recents");
+  await phone.pressButton("Search calls");
+  await phone.page.getByRole("searchbox").fill("Maximiliana");
+  await expect(phone.getByText("(2)").first()).toBeVisible();
+  await captureScreen(phone, "recents-grouped-long-name");
+});
