@@ -4,7 +4,7 @@ import { useState } from "react";
 import type { RouteParams, RouteProps } from "@/app/navigation/area";
 import { ErrorState } from "@/components/ui/empty-state";
 import { Screen } from "@/components/ui/screen";
-import { ListSkeleton } from "@/components/ui/skeleton";
+import { FormSkeleton } from "@/components/ui/skeleton";
 import { createFormValues } from "@/lib/contacts/contact-form";
 import { createContactRecord, type StoredContactRecord } from "@/lib/contacts/contact-record";
 import { useRuntime } from "@/lib/runtime/context";
@@ -59,7 +59,7 @@ function StoredContactLoader({ contactId, number }: { contactId: string; number?
   if (data) return <StoredContactForm record={data} number={number} />;
   return (
     <Screen title="Edit contact">
-      {error ? <ErrorState error={error} onRetry={refetch} /> : <ListSkeleton rowCount={4} />}
+      {error ? <ErrorState error={error} onRetry={refetch} /> : <FormSkeleton />}
     </Screen>
   );
 }

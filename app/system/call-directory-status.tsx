@@ -37,7 +37,7 @@ const STATUS_DETAILS: Record<
   timedOut: {
     icon: "schedule",
     tone: "warning",
-    title: "Your iPhone didn’t answer",
+    title: "Couldn’t check Caller ID",
     message: "Check in Settings that Ringwell is on, then try again.",
   },
   failed: {

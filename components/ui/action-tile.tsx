@@ -20,7 +20,7 @@ export function ActionTile({ icon, label, onPress, tone = "primary" }: ActionTil
       role="button"
       aria-label={label}
       onPress={onPress}
-      className="min-h-[68px] flex-1 items-center justify-center gap-1 rounded-2xl border border-border bg-surface px-1 active:opacity-60"
+      className="min-h-[68px] flex-1 items-center justify-center gap-1 rounded-2xl border border-border bg-surface px-1 py-2 active:opacity-60"
     >
       <Icon name={icon} color={tone} />
       <Text

@@ -36,3 +36,17 @@ export function ListSkeleton({ rowCount = 7 }: { rowCount?: number }) {
     </Skeleton>
   );
 }
+
+/** The shape of a form of `TextField`s. */
+export function FormSkeleton() {
+  return (
+    <Skeleton>
+      {Array.from({ length: 4 }, (_, index) => (
+        <View key={index} className="gap-2 px-4 pt-5">
+          <SkeletonBlock className="h-3 w-1/4" />
+          <SkeletonBlock className="h-[52px] rounded-xl" />
+        </View>
+      ))}
+    </Skeleton>
+  );
+}

@@ -66,7 +66,7 @@ test("on iOS, a status that never arrives times out and can be retried", async (
   await phone.navigateTo("CallDirectory");
   await setExtensionBehavior(phone, "unresponsive");
   await phone.evaluateOnPhone(({ runtime }) => runtime.system.callDirectory.updateList());
-  await expect(phone.getByText("Your iPhone didn’t answer")).toBeVisible();
+  await expect(phone.getByText("Couldn’t check Caller ID")).toBeVisible();
   await expect(phone.page.getByRole("button", { name: "Open Settings" })).toBeVisible();
 
   await setExtensionBehavior(phone, "enabled");

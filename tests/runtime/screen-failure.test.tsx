@@ -8,6 +8,11 @@ jest.mock("@/app/recents/recents-screen", () => ({
     throw new Error("RecentsScreen failed to render");
   },
 }));
+jest.mock("@/app/settings/settings-screen", () => ({
+  SettingsScreen() {
+    throw new Error("SettingsScreen failed to render");
+  },
+}));
 
 beforeEach(() => {
   jest.spyOn(console, "error").mockImplementation(() => {});
@@ -18,6 +23,14 @@ test("a screen that throws shows the failure screen", async () => {
   await renderApp({ tab: "Recents" });
 
   expect(screen.getByText("Something went wrong")).toBeVisible();
+});
+
+test("a pushed screen that throws can be left with Back", async () => {
+  await renderApp({ route: "Settings" });
+
+  await pressButton("Back");
+
+  expect(screen.queryByText("Something went wrong")).toBeNull();
 });
 
 test("a call can be answered over a screen that threw", async () => {

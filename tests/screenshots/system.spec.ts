@@ -5,7 +5,7 @@ const STATES = [
   { behavior: "disabled", title: "Caller ID is off" },
   { behavior: "failing", title: "The list didn’t load" },
   { behavior: "enabled", title: "Caller ID is on" },
-  { behavior: "unresponsive", title: "Your iPhone didn’t answer" },
+  { behavior: "unresponsive", title: "Couldn’t check Caller ID" },
 ];
 
 test("call directory", async ({ openPhone }) => {

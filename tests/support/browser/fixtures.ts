@@ -17,13 +17,15 @@ export function createTestNumber() {
 /** Signs `number` in through the API, and returns `{ token, user }`. */
 export async function createCredentials(number = createTestNumber(), apiUrl = process.env.TEST_API_URL) {
   const headers = { "Content-Type": "application/json" };
-  await fetch(`${apiUrl}/auth/code`, { method: "POST", headers, body: JSON.stringify({ number }) });
-  const response = await fetch(`${apiUrl}/auth/verify`, {
-    method: "POST",
-    headers,
-    body: JSON.stringify({ number, code: DEV_CODE }),
-  });
-  expect(response.status).toBe(200);
+  const postJson = (path, body) =>
+    fetch(apiUrl + path, { method: "POST", headers, body: JSON.stringify(body) });
+  let response;
+  // A code works once, so a worker that signs in as the same number at the same time can use it up.
+  await expect(async () => {
+    await postJson("/auth/code", { number });
+    response = await postJson("/auth/verify", { number, code: DEV_CODE });
+    expect(response.status).toBe(200);
+  }).toPass({ timeout: 30_000 });
   return response.json();
 }
 
