@@ -18,12 +18,22 @@ interface Notice {
 
 /** Explains whatever is wrong with the sound or the picture, and shows a call that waits on hold. */
 export function VideoNotices({ call }: { call: Call }) {
-  const { calls, video } = useRuntime();
+  const { calls, permissions, video } = useRuntime();
+  const statuses = useStore(permissions.store);
   const { remoteStatus, sendQuality, hasCamera, hasMicrophone } = useStore(video.store);
   const heldCall = listTopLevelCalls(useStore(calls.store).calls).find(({ id }) => id !== call.id);
   const runAction = useAction();
   const isActive = call.state === "active";
   const resumeCall = () => runAction(calls.getTransport("video").resumeCall(call.id));
+
+  /** A call keeps the devices that it started with, so a permission applies from the next one. */
+  function describeMissingDevice(name: "camera" | "microphone") {
+    if (statuses[name] === "granted") return { label: `Ringwell can’t use your ${name}` };
+    return {
+      label: `Allow the ${name} for next time`,
+      onPress: () => runAction(permissions.requestPermission(name)),
+    };
+  }
 
   const notices: Notice[] = [
     { icon: "play-arrow", label: "Resume call", isShown: call.state === "held", onPress: resumeCall },
@@ -34,8 +44,8 @@ export function VideoNotices({ call }: { call: Call }) {
     },
     { icon: "network-check", label: "Weak connection", isShown: isActive && sendQuality === "weak" },
     { icon: "mic-off", label: "They’re muted", isShown: isActive && remoteStatus.isMuted },
-    { icon: "videocam-off", label: "Ringwell can’t use your camera", isShown: !hasCamera },
-    { icon: "mic-off", label: "Ringwell can’t use your microphone", isShown: !hasMicrophone },
+    { icon: "videocam-off", ...describeMissingDevice("camera"), isShown: !hasCamera },
+    { icon: "mic-off", ...describeMissingDevice("microphone"), isShown: !hasMicrophone },
   ];
 
   return (

@@ -132,7 +132,7 @@ test("interrupted video call, without camera access", async ({ openPhone }) => {
   const { caller, callee } = await ringCallee(openPhone, { callerName: LONG_NAME, calleeOptions });
   await callee.pressButton("Answer");
   await waitForNewFrame(callee);
-  await captureWithText(callee, "can’t use your camera", "video-call-no-camera");
+  await captureWithText(callee, "Allow the camera", "video-call-no-camera");
 
   await callee.evaluateOnPhone(({ runtime: { calls } }) =>
     calls.getTransport("video").holdCall(calls.store.getState().calls[0].id),
@@ -143,7 +143,7 @@ test("interrupted video call, without camera access", async ({ openPhone }) => {
   await callee.ringFrom("+12025550190");
   await callee.pressButton(/^(Hold (and|&) )?answer$/i);
   await callee.pressButton("Swap");
-  await captureWithText(callee, "can’t use your camera", "video-call-with-held-call");
+  await captureWithText(callee, "Allow the camera", "video-call-with-held-call");
 
   await caller.page.close();
   await captureWithText(callee, "Reconnecting…", "video-call-reconnecting");

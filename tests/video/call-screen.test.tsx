@@ -116,3 +116,11 @@ test("rejects a blocked caller without ringing, and logs the call", async () => 
     { transport: "video", direction: "rejected" },
   ]);
 });
+
+test("offers the system settings for a blocked microphone", async () => {
+  const { permissions } = await renderConnectedCall({ permissions: { microphone: "blocked" } });
+
+  await pressControl("button", "Allow the microphone for next time");
+
+  expect(permissions.counts.systemSettingsOpened).toBe(1);
+});
