@@ -44,8 +44,7 @@ export const STEP_CONTENTS: Record<StepName, StepContent> = {
   required: {
     Picture: RequiredPicture,
     title: "The essentials for calling",
-    message:
-      "Ringwell needs these to dial, to show who is calling and to keep your recent calls. It can’t work without them.",
+    message: "Ringwell needs this access to call people and show their names. It can’t work without it.",
     actionLabel: "Allow access",
   },
   callDirectory: {
@@ -80,7 +79,7 @@ export const STEP_CONTENTS: Record<StepName, StepContent> = {
     Picture: StoragePicture,
     title: "Keep recordings and photos",
     message:
-      "Allow storage to save recordings and voice messages, and to use your own photos for contacts and call themes.",
+      "Allow storage to save call recordings, and to use your own photos for contacts and call themes.",
     actionLabel: "Allow storage",
   },
   microphone: {

@@ -31,7 +31,7 @@ export const PERMISSION_TEXTS: Record<PermissionName, PermissionText> = {
   storage: {
     icon: "folder",
     name: "Storage",
-    features: "Recordings, themes, photos, voice messages and video calls",
+    features: "Call recordings, and photos for themes and contacts",
   },
   microphone: {
     icon: "mic",

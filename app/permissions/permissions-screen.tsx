@@ -35,7 +35,7 @@ export function PermissionsScreen() {
             </CardSection>
           );
         })}
-        <CardSection footer="Permissions are turned off in system settings.">
+        <CardSection footer="To turn a permission off, use system settings.">
           <CardRow
             icon="settings"
             tone="muted"

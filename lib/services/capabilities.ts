@@ -32,6 +32,6 @@ export const IOS_FIXED_STATUSES: Partial<PermissionStatuses> = {
   callLog: "unavailable",
   notifications: "unavailable",
   sms: "unavailable",
-  storage: "granted",
-  nearbyDevices: "granted",
+  storage: "unavailable",
+  nearbyDevices: "unavailable",
 };

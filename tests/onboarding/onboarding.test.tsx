@@ -105,6 +105,13 @@ test("the Permissions screen says what a refused permission limits", async () =>
   expect(await screen.findByText("Off. Limits message history and chat during a call")).toBeVisible();
 });
 
+test("the Permissions screen omits the permissions that iOS lacks", async () => {
+  await renderApp({ route: "Permissions", platform: "ios" });
+
+  expect(await screen.findByText("Camera")).toBeVisible();
+  expect(screen.queryByText(/^(Storage|Nearby devices)$/)).toBeNull();
+});
+
 test("the Permissions screen asks for a refused permission again", async () => {
   const phone = await renderApp({ route: "Permissions", permissions: { sms: "denied" } });
 

@@ -27,6 +27,7 @@ test("onboarding", async ({ openPhone }) => {
 test("onboarding on iOS", async ({ openPhone }) => {
   const phone = await openPhone({ skipsOnboarding: false, platform: "ios" });
   await phone.pressButton("Get started");
+  await captureScreen(phone, "onboarding-required-ios");
   await phone.pressButton("Allow access");
   await captureScreen(phone, "onboarding-call-directory");
 });
@@ -40,4 +41,10 @@ test("permissions", async ({ openPhone }) => {
   const phone = await openPhone({ permissions: { sms: "denied", location: "blocked" } });
   await phone.navigateTo("Permissions");
   await captureScreen(phone, "permissions");
+});
+
+test("permissions on iOS", async ({ openPhone }) => {
+  const phone = await openPhone({ platform: "ios" });
+  await phone.navigateTo("Permissions");
+  await captureScreen(phone, "permissions-ios");
 });

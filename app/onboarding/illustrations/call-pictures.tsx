@@ -1,7 +1,9 @@
 import { View } from "react-native";
+import { useStore } from "zustand";
 
 import { Avatar } from "@/components/ui/avatar";
 import { Icon } from "@/components/ui/icon";
+import { useRuntime } from "@/lib/runtime/context";
 import { cn } from "@/lib/styles/cn";
 
 import { PictureBubble, PictureCard, PictureRow, PictureText } from "./parts";
@@ -61,28 +63,43 @@ export function IncomingCallPicture() {
   );
 }
 
+const REQUIRED_ROWS = [
+  {
+    permission: "phone",
+    avatar: { icon: "call", tone: "success" },
+    title: "Phone",
+    subtitle: "Make and take calls",
+  },
+  {
+    permission: "contacts",
+    avatar: { icon: "people", tone: "primary" },
+    title: "Contacts",
+    subtitle: "See callers by name",
+  },
+  {
+    permission: "callLog",
+    avatar: { icon: "history", tone: "warning" },
+    title: "Recent calls",
+    subtitle: "Call back in one tap",
+  },
+] as const;
+
+/** The required permissions that exist on this platform. Avatars fill the frame where only Contacts does. */
 export function RequiredPicture() {
-  const check = <Icon name="check-circle" color="success" />;
+  const statuses = useStore(useRuntime().permissions.store);
+  const rows = REQUIRED_ROWS.filter(({ permission }) => statuses[permission] !== "unavailable");
   return (
     <>
-      <PictureRow
-        avatar={{ icon: "call", tone: "success" }}
-        title="Phone"
-        subtitle="Make and take calls"
-        trailing={check}
-      />
-      <PictureRow
-        avatar={{ icon: "people", tone: "primary" }}
-        title="Contacts"
-        subtitle="See callers by name"
-        trailing={check}
-      />
-      <PictureRow
-        avatar={{ icon: "history", tone: "warning" }}
-        title="Recent calls"
-        subtitle="Call back in one tap"
-        trailing={check}
-      />
+      {rows.length === 1 && (
+        <PictureCard className="flex-row justify-evenly py-6">
+          <Avatar name="Jonah Okafor" size={64} />
+          <Avatar name="Maya Alvarez" size={64} />
+          <Avatar name="Carmen Ortiz" size={64} />
+        </PictureCard>
+      )}
+      {rows.map(({ permission, ...row }) => (
+        <PictureRow key={permission} {...row} trailing={<Icon name="check-circle" color="success" />} />
+      ))}
     </>
   );
 }
