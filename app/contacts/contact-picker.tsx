@@ -24,7 +24,7 @@ export function ContactPicker({ entries, onSelect, onCreate }: ContactPickerProp
         <EmptyState
           icon="people"
           title="No contacts yet"
-          message="Save somebody first."
+          message="People you save appear here."
           action={{ label: "Add a contact", onPress: onCreate }}
         />
       ) : (
