@@ -18,7 +18,9 @@ function Identity({ name, title, subtitle }: { name?: string; title: string; sub
         <Text variant="title" numberOfLines={2} maxFontSizeMultiplier={1.4}>
           {title}
         </Text>
-        <Text color="muted">{subtitle}</Text>
+        <Text color="muted" maxFontSizeMultiplier={1.6}>
+          {subtitle}
+        </Text>
       </View>
     </View>
   );

@@ -47,7 +47,7 @@ export function DeletionSheet({ onClose, onDeleted }: { onClose(): void; onDelet
         icon="visibility-off"
         tone="warning"
         title="Made anonymous"
-        subtitle="Your spam reports keep protecting others, without your notes. They are erased from this phone."
+        subtitle="Your spam reports leave this phone, but keep protecting others without your notes."
       />
       <CardRow
         icon="smartphone"

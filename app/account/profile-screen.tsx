@@ -51,7 +51,10 @@ export function ProfileScreen({ navigation }: RouteProps<"Profile">) {
   if (!user) {
     return (
       <Screen title="Your profile">
-        <SignedOutState icon="person" message="Sign in with your phone number to manage your account." />
+        <SignedOutState
+          icon="person"
+          message="Use your phone number to see and manage your profile and data."
+        />
       </Screen>
     );
   }

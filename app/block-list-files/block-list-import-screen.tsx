@@ -62,7 +62,7 @@ export function BlockListImportScreen() {
       {error && <ImportErrorState error={error} onChooseFile={chooseFile} />}
       {!isPending && !error && (
         <EmptyState
-          icon="playlist-add"
+          icon="upload-file"
           title="Block a whole list"
           message="Choose a CSV or text file with one number in each row. You’ll see what’s in it before anything is blocked."
           action={{ label: "Choose a file", onPress: chooseFile }}

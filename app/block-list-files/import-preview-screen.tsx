@@ -17,6 +17,7 @@ import { formatEntryCounts } from "@/lib/screening/entry-counts";
 import { formatCount } from "@/lib/text/format";
 
 export const IMPORT_TITLE = "Import block list";
+const CHOOSE_FILE_LABEL = "Choose another file";
 
 const REASON_TEXTS: Record<SkipReason, ReasonText> = {
   missing: { title: "No number in the row" },
@@ -74,13 +75,10 @@ export function ImportPreviewScreen({
     onError: () => showToast({ message: "The list couldn’t be saved. Try again." }),
   });
 
-  const footer = (
-    <>
-      {countText !== "" && (
-        <Button label={`Block ${countText}`} isLoading={save.isPending} onPress={() => save.mutate()} />
-      )}
-      <Button variant="plain" label="Choose another file" onPress={onChooseFile} />
-    </>
+  const footer = countText ? (
+    <Button label={`Block ${countText}`} isLoading={save.isPending} onPress={() => save.mutate()} />
+  ) : (
+    <Button label={CHOOSE_FILE_LABEL} onPress={onChooseFile} />
   );
 
   return (
@@ -117,6 +115,9 @@ export function ImportPreviewScreen({
           items={numbers}
           describeItem={(number) => ({ title: formatNumber(number, services.config.homeRegion) })}
         />
+        {countText !== "" && (
+          <Button variant="plain" label={CHOOSE_FILE_LABEL} className="mx-4 mt-3" onPress={onChooseFile} />
+        )}
       </ScreenScrollView>
     </Screen>
   );

@@ -37,7 +37,7 @@ export function BlockListScreen({ navigation }: RouteProps<"BlockList">) {
   const actions = (
     <>
       <IconButton
-        icon="playlist-add"
+        icon="upload-file"
         label="Import block list"
         onPress={() => navigation.navigate("BlockListImport")}
       />

@@ -50,7 +50,7 @@ export function CheckNumberScreen() {
           <View className="items-center gap-3 px-10 pt-6">
             <Illustration icon="manage-search" tone="primary" />
             <Text color="muted" className="text-center">
-              See what would happen if it called you now, and why.
+              See what would happen if this number called you now, and why.
             </Text>
           </View>
         )}

@@ -7,7 +7,7 @@ import { Banner } from "@/components/ui/banner";
 import { CardSection } from "@/components/ui/card";
 import { CardRow } from "@/components/ui/card-row";
 import { ErrorState } from "@/components/ui/empty-state";
-import { ListSkeleton } from "@/components/ui/skeleton";
+import { Skeleton, SkeletonBlock } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import { useCaller } from "@/hooks/use-caller";
 import { useRuntime } from "@/lib/runtime/context";
@@ -18,6 +18,20 @@ import { ACTION_DETAILS } from "./action-details";
 
 const CALL_DIRECTORY_NOTE =
   "iPhone checks only full numbers on the offline list, in your reports and on your block list.";
+
+function ResultSkeleton() {
+  return (
+    <CardSection>
+      <Skeleton>
+        <View className="items-center gap-3 p-5">
+          <SkeletonBlock className="h-16 w-16" />
+          <SkeletonBlock className="mt-1 h-5 w-3/5" />
+          <SkeletonBlock className="h-3.5 w-4/5" />
+        </View>
+      </Skeleton>
+    </CardSection>
+  );
+}
 
 /** What a call from `dialString` would get now, and why. */
 export function CheckResult({ dialString }: { dialString: string }) {
@@ -36,7 +50,7 @@ export function CheckResult({ dialString }: { dialString: string }) {
   });
 
   if (check.isError) return <ErrorState error={check.error} onRetry={check.refetch} />;
-  if (!check.data) return <ListSkeleton rowCount={2} />;
+  if (!check.data) return <ResultSkeleton />;
   const { outcome, icon, tone } = ACTION_DETAILS[check.data.action];
   const scoreText =
     !caller.contactMatch &&

@@ -46,7 +46,7 @@ function EntryRow({ list, entry }: { list: ListName; entry: string }) {
   if (isPrefix) {
     return (
       <ListRow
-        leading={<Avatar icon="more-horiz" tone="danger" />}
+        leading={<Avatar icon="dialpad" tone="danger" />}
         title={`Starts with ${entry}`}
         action={action}
       />

@@ -24,7 +24,7 @@ export function MyReportsScreen({ navigation }: RouteProps<"MyReports">) {
           icon="info"
           tone="primary"
           className="mb-1"
-          message="Reports warn only you until you sign in."
+          message="Only you see these reports."
           action={action}
         />
       );
@@ -32,7 +32,7 @@ export function MyReportsScreen({ navigation }: RouteProps<"MyReports">) {
     if (!query.isError) return null;
     const action = { label: "Try again", onPress: () => refresh.mutate() };
     return (
-      <Banner icon="cloud-off" className="mb-1" message="Showing what is on this phone." action={action} />
+      <Banner icon="cloud-off" className="mb-1" message="This list may be out of date." action={action} />
     );
   }
 
@@ -57,7 +57,7 @@ export function MyReportsScreen({ navigation }: RouteProps<"MyReports">) {
       <EmptyState
         icon="flag"
         title="No reports yet"
-        message="Report a spam call to help warn the next person it calls."
+        message="When you report a spam caller, you help warn the next person they call."
         action={{ label: "Open Recents", onPress: () => navigation.popTo("Tabs", { screen: "Recents" }) }}
       />
     );

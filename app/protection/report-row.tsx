@@ -31,7 +31,7 @@ export function ReportRow({ report }: { report: ListedReport }) {
   async function confirmWithdrawal() {
     const isConfirmed = await confirm({
       title: "Withdraw this report?",
-      message: `It will no longer mark ${title} as spam, for you or for others.`,
+      message: `${title} will no longer be marked as spam by your report, for you or for others.`,
       confirmLabel: "Withdraw",
       isDestructive: true,
     });

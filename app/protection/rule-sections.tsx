@@ -90,7 +90,7 @@ export function RuleSections() {
             icon="repeat"
             tone="success"
             title="Urgent repeat calls"
-            subtitle="Ring if they call again within 5 minutes"
+            subtitle="Ring on a second try within 5 min"
             isOn={settings.allowsRepeatCalls}
             onChange={(allowsRepeatCalls) => saveSettings({ allowsRepeatCalls })}
           />

@@ -31,7 +31,7 @@ export function SpamProtectionScreen({ navigation }: RouteProps<"SpamProtection"
           <CardRow
             icon="manage-search"
             title="Check a number"
-            subtitle="See what would happen, and why"
+            subtitle="See if it would ring, and why"
             onPress={() => navigation.navigate("CheckNumber")}
           />
           <BlockListRow />

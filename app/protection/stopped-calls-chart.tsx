@@ -3,7 +3,7 @@ import { View } from "react-native";
 
 import { Avatar } from "@/components/ui/avatar";
 import { Card } from "@/components/ui/card";
-import { ListSkeleton } from "@/components/ui/skeleton";
+import { Skeleton, SkeletonBlock } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import { useStoppedCallCounts } from "@/lib/call-log/statistics";
 import { cn } from "@/lib/styles/cn";
@@ -13,6 +13,23 @@ const MAX_BAR_HEIGHT = 72;
 const MIN_BAR_HEIGHT = 4;
 
 const weekStartFormat = new Intl.DateTimeFormat(undefined, { month: "numeric", day: "numeric" });
+
+function ChartSkeleton() {
+  return (
+    <Card className="p-4">
+      <Skeleton>
+        <View className="flex-row items-center gap-3">
+          <SkeletonBlock className="h-11 w-11" />
+          <View className="flex-1 gap-2">
+            <SkeletonBlock className="h-5 w-1/2" />
+            <SkeletonBlock className="h-3 w-3/4" />
+          </View>
+        </View>
+        <SkeletonBlock className="mt-4 h-[104px] rounded-xl" />
+      </Skeleton>
+    </Card>
+  );
+}
 
 /** Calls that were blocked or silenced in each of the last weeks, from the user's own log. */
 export function StoppedCallsChart() {
@@ -39,7 +56,7 @@ export function StoppedCallsChart() {
           {callCount}
         </Text>
         <View
-          className={cn("w-full max-w-7 rounded-md", weekIndex === 0 ? "bg-success" : "bg-muted-tint")}
+          className={cn("w-3/4 max-w-7 rounded-md bg-success", weekIndex > 0 && "opacity-30")}
           style={{ height: Math.max(MIN_BAR_HEIGHT, (MAX_BAR_HEIGHT * callCount) / maxCount) }}
         />
         <Text color="muted" className="text-[10px]" numberOfLines={1} allowFontScaling={false}>
@@ -50,12 +67,7 @@ export function StoppedCallsChart() {
   }
 
   if (isError) return null;
-  if (isPending)
-    return (
-      <Card>
-        <ListSkeleton rowCount={1} />
-      </Card>
-    );
+  if (isPending) return <ChartSkeleton />;
   return (
     <Card className="gap-3 p-4">
       <View className="flex-row items-center gap-3">
@@ -65,9 +77,7 @@ export function StoppedCallsChart() {
             {hasStoppedCalls ? `${formatCount(counts[0] ?? 0, "call")} stopped` : "No calls stopped"}
           </Text>
           <Text variant="detail" color="muted">
-            {hasStoppedCalls
-              ? "Blocked or silenced in the last 7 days"
-              : "Blocked and silenced calls are counted here by week"}
+            {hasStoppedCalls ? "Blocked or silenced, last 7 days" : "Blocked and silenced calls count here"}
           </Text>
         </View>
       </View>

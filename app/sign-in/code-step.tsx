@@ -38,7 +38,7 @@ export function CodeStep({ number, onChangeNumber, onSignedIn }: CodeStepProps) 
     <SignInLayout
       icon="sms"
       title="Enter your code"
-      message={`We texted it to ${formatNumber(number, services.config.homeRegion)}. It works for 10 minutes.`}
+      message={`Sent to ${formatNumber(number, services.config.homeRegion)}.\nIt works for 10 minutes.`}
       footer={<Button label="Verify" isLoading={formState.isSubmitting} onPress={verifyCode} />}
     >
       <FormField

@@ -27,7 +27,7 @@ export function ResendButton({ number, onError }: { number: string; onError(erro
 
   if (remainingSec > 0) {
     return (
-      <Text color="muted" hasTabularDigits className="px-3 py-2">
+      <Text color="muted" hasTabularDigits maxFontSizeMultiplier={1.4} className="px-3 py-2">
         Send again in {remainingSec} s
       </Text>
     );

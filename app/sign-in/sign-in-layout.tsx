@@ -20,7 +20,7 @@ export function SignInLayout({ icon, title, message, footer, children }: SignInL
   return (
     <Screen footer={footer}>
       <ScreenScrollView>
-        <View className="gap-2 px-5">
+        <View className="gap-2 px-4">
           {!isShort && (
             <View className="items-center pb-2">
               <Illustration icon={icon} tone="primary" />

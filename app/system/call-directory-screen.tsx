@@ -27,7 +27,9 @@ function CountTile({
 }) {
   return (
     <View accessible className="flex-1 gap-1 p-4">
-      <Text variant="headline">{count.toLocaleString()}</Text>
+      <Text variant="headline" maxFontSizeMultiplier={1.2}>
+        {count.toLocaleString()}
+      </Text>
       <View className="flex-row items-center gap-1.5">
         <Icon name={icon} size={16} color={tone} />
         <Text variant="detail" color="muted" className="flex-1">
