@@ -1,6 +1,6 @@
 import { chooseFile } from "../support/browser/files";
 import { expect, test } from "../support/browser/fixtures";
-import { captureScreen } from "../support/browser/screenshots";
+import { captureScreen, captureWithText } from "../support/browser/screenshots";
 
 const ROWS = [
   "2025550180,2025550190",
@@ -28,4 +28,15 @@ test("block list import", async ({ openPhone }) => {
 
   await phone.getByText("Rounded by a spreadsheet").click();
   await captureScreen(phone, "block-list-import-skipped");
+});
+
+test("block list import while it reads the file", async ({ openPhone }) => {
+  const phone = await openPhone();
+  await phone.evaluateOnPhone(({ runtime }) => {
+    const file = { name: "spam.csv", size: 1_000, readBytes: () => new Promise(() => {}) };
+    runtime.services.files.pickFile = async () => file;
+  });
+  await phone.navigateTo("BlockListImport");
+  await phone.pressButton("Choose a file");
+  await captureWithText(phone, "Reading the file", "block-list-import-progress");
 });

@@ -1,5 +1,6 @@
 import { createTestNumber, expect, test } from "../support/browser/fixtures";
-import { captureScreen } from "../support/browser/screenshots";
+import { captureQueryLoading, captureSkeleton } from "../support/browser/query-screenshots";
+import { captureScreen, captureWithText } from "../support/browser/screenshots";
 
 const LONG_NAME = "Maximiliana Wolfeschlegelsteinhausen-Bergerdorff de la Cruz y Fernández Montgomery";
 
@@ -117,4 +118,31 @@ test("my reports without a connection", async ({ openPhone }) => {
     .first()
     .click();
   await captureScreen(phone, "protection-reports-withdraw");
+});
+
+test("the chart while it loads", async ({ openPhone }) => {
+  const phone = await openPhone();
+  await phone.navigateTo("SpamProtection");
+  await captureQueryLoading(phone, "stopped-counts", "protection-loading");
+});
+
+test("a check that is loading or has failed", async ({ openPhone }) => {
+  const phone = await openPhone();
+  await phone.evaluateOnPhone(({ runtime }) => {
+    const pendingCheck = new Promise((_resolve, reject) => (globalThis.rejectCheck = reject));
+    runtime.screener.checkParty = () => pendingCheck;
+  });
+  await phone.navigateTo("CheckNumber");
+  await phone.page.getByLabel("Phone number").fill("(202) 555-0173");
+  await phone.pressButton("Check");
+  await captureSkeleton(phone, "protection-check-loading");
+  await phone.page.evaluate(() => globalThis.rejectCheck(new Error("The database is unreadable")));
+  await captureWithText(phone, "That didn’t load", "protection-check-error");
+});
+
+test("my reports while they load", async ({ openPhone }) => {
+  const phone = await openPhone({ signedInAs: true });
+  await phone.page.route("**/reports", () => {});
+  await phone.navigateTo("MyReports");
+  await captureSkeleton(phone, "protection-reports-loading");
 });
