@@ -33,14 +33,12 @@ export function SettingsScreen({ navigation }: RouteProps<"Settings">) {
         </CardSection>
         <RecordingSettingsSection />
         <CardSection title="Calls">
-          {capabilities.controlsCellularCalls && (
-            <CardRow
+          <CardRow
               icon="chat"
               title="Quick replies"
               subtitle="Texts for declining a call"
               onPress={() => navigation.navigate("QuickReplies")}
             />
-          )}
           <CardRow
             icon="dialpad"
             title="Speed dial"

@@ -40,3 +40,10 @@ test("block list import while it reads the file", async ({ openPhone }) => {
   await phone.pressButton("Choose a file");
   await captureWithText(phone, "Reading the file", "block-list-import-progress");
 });
+
+test("block list import with nothing new", async ({ openPhone }) => {
+  const phone = await openPhone();
+  await phone.navigateTo("BlockListImport");
+  await chooseFile(phone, "Choose a file", { name: "spam.csv", content: "3125550118" });
+  await captureWithText(phone, "Nothing to block", "block-list-import-nothing-new");
+});

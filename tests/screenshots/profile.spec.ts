@@ -9,6 +9,9 @@ test("profile", async ({ openPhone }) => {
   await captureScreen(phone, "profile-name");
   await phone.pressButton("Save");
   await captureScreen(phone, "profile");
+  await phone.pressButton("Sign out");
+  await captureScreen(phone, "profile-sign-out");
+  await phone.pressButton("Cancel");
   await phone.pressButton("Delete account");
   await captureScreen(phone, "profile-deletion");
 });

@@ -36,6 +36,9 @@ test("spam protection without calls", async ({ openPhone }) => {
 
   await phone.navigateTo("BlockList");
   await captureScreen(phone, "protection-block-list-empty");
+
+  await phone.page.getByRole("radio", { name: "Prefixes" }).click();
+  await captureWithText(phone, "No blocked prefixes", "protection-prefixes-empty");
 });
 
 test("spam protection on iOS", async ({ openPhone }) => {
@@ -79,6 +82,9 @@ test("lists", async ({ openPhone }) => {
   await phone.pressButton("Close");
   await phone.navigateTo("AllowList");
   await captureScreen(phone, "protection-allow-list-empty");
+
+  await phone.evaluateOnPhone(({ runtime }) => runtime.lists.addNumbers("allowedNumbers", ["+12125550147", "+14155550126"]));
+  await captureScreen(phone, "protection-allow-list");
 });
 
 test("check a number", async ({ openPhone }) => {

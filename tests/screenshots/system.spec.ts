@@ -1,5 +1,5 @@
 import { expect, test } from "../support/browser/fixtures";
-import { captureScreen } from "../support/browser/screenshots";
+import { captureScreen, captureWithText } from "../support/browser/screenshots";
 
 const STATES = [
   { behavior: "disabled", title: "Caller ID is off" },
@@ -20,4 +20,10 @@ test("call directory", async ({ openPhone }) => {
     await expect(phone.getByText(title)).toBeVisible({ timeout: 20_000 });
     await captureScreen(phone, `call-directory-${behavior}`);
   }
+});
+
+test("empty Recents on iOS", async ({ openPhone }) => {
+  const phone = await openPhone({ platform: "ios", hasSampleData: false });
+  await phone.openTab("Recents");
+  await captureWithText(phone, "No calls yet", "recents-empty-ios");
 });
