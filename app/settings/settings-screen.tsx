@@ -34,11 +34,11 @@ export function SettingsScreen({ navigation }: RouteProps<"Settings">) {
         <RecordingSettingsSection />
         <CardSection title="Calls">
           <CardRow
-              icon="chat"
-              title="Quick replies"
-              subtitle="Texts for declining a call"
-              onPress={() => navigation.navigate("QuickReplies")}
-            />
+            icon="chat"
+            title="Quick replies"
+            subtitle="Texts for declining a call"
+            onPress={() => navigation.navigate("QuickReplies")}
+          />
           <CardRow
             icon="dialpad"
             title="Speed dial"

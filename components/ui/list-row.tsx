@@ -51,6 +51,19 @@ export function ListRow({
   const fontScale = Math.min(useWindowDimensions().fontScale, maxFontSizeMultiplier ?? Infinity);
   const canWrap = isNarrow && maxFontSizeMultiplier === undefined;
   const isMetaInSubtitle = isNarrow && Boolean(subtitle && meta);
+  const titleLine = (
+    <View className="max-w-full flex-row items-center gap-1.5">
+      <Text
+        variant="label"
+        numberOfLines={canWrap ? 2 : 1}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+        className="min-w-0 shrink"
+      >
+        {title}
+      </Text>
+      {titleSuffix}
+    </View>
+  );
   return (
     <View className={cn("flex-row items-center bg-background", action ? "pr-2" : "pr-5", className)}>
       <Pressable
@@ -62,20 +75,14 @@ export function ListRow({
       >
         {leading}
         <View className="flex-1 gap-0.5">
-          <View className="flex-row flex-wrap items-center gap-x-1.5">
-            <View className="max-w-full flex-row items-center gap-1.5">
-              <Text
-                variant="label"
-                numberOfLines={canWrap ? 2 : 1}
-                maxFontSizeMultiplier={maxFontSizeMultiplier}
-                className="min-w-0 shrink"
-              >
-                {title}
-              </Text>
-              {titleSuffix}
+          {badge ? (
+            <View className="flex-row flex-wrap items-center gap-x-1.5">
+              {titleLine}
+              {badge}
             </View>
-            {badge}
-          </View>
+          ) : (
+            titleLine
+          )}
           {subtitle ? (
             <View className="flex-row items-start gap-1">
               {subtitlePrefix ? (

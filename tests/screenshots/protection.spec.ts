@@ -83,7 +83,9 @@ test("lists", async ({ openPhone }) => {
   await phone.navigateTo("AllowList");
   await captureScreen(phone, "protection-allow-list-empty");
 
-  await phone.evaluateOnPhone(({ runtime }) => runtime.lists.addNumbers("allowedNumbers", ["+12125550147", "+14155550126"]));
+  await phone.evaluateOnPhone(({ runtime }) =>
+    runtime.lists.addNumbers("allowedNumbers", ["+12125550147", "+14155550126"]),
+  );
   await captureScreen(phone, "protection-allow-list");
 });
 
