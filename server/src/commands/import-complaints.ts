@@ -1,3 +1,4 @@
+import { constants, setPriority } from "node:os";
 import { parseArgs } from "node:util";
 
 import { z } from "zod";
@@ -24,6 +25,8 @@ await runCommand(async () => {
   );
   if (!result.success) throw new OperatorError(USAGE);
   const { positionals, values } = result.data;
+  // A server on the same machine keeps its latency, and an idle machine still runs the import at full speed.
+  setPriority(constants.priority.PRIORITY_LOW);
 
   const { databaseUrl, homeRegion } = readDatabaseConfig(process.env);
   const summary = await runWithMigratedDatabase(databaseUrl, (database) =>

@@ -54,7 +54,7 @@ export async function storeCounts(transaction: QueryExecutor, numbers: string[],
 
   await transaction.execute(sql`
     with report_groups as (
-      select number, category, count(*) as count, min(created_at) as first_created_at,
+      select number, category, count(*)::integer as count, min(created_at) as first_created_at,
         created_at > ${currentTime} - ${RECENT_WINDOW} as is_recent
       from spam_reports where ${isCounted}
       group by number, category, is_recent
