@@ -33,15 +33,25 @@ function getSwayingPose(centerX: number): FacePose {
 export function openDrawnSource(portrait: Portrait, getCenterX: () => number): FrameSource {
   const drawFrame = createFacePainter(CAPTURE_FORMAT.height, CAPTURE_FORMAT.width, portrait);
   let timer: ReturnType<typeof setInterval>;
+  /** Cancelling a stream discards its queue, and a discarded frame must still be closed. */
+  let queuedFrame: VideoFrame | undefined;
   return new ReadableStream({
     start(controller) {
       function enqueueFrame(): void {
-        if (controller.desiredSize) controller.enqueue(drawFrame(getSwayingPose(getCenterX())));
+        if (!controller.desiredSize) return;
+        queuedFrame = drawFrame(getSwayingPose(getCenterX()));
+        controller.enqueue(queuedFrame);
       }
       enqueueFrame();
       timer = setInterval(enqueueFrame, 1_000 / DRAWN_FRAME_RATE);
     },
-    cancel: () => clearInterval(timer),
+    pull() {
+      queuedFrame = undefined;
+    },
+    cancel() {
+      clearInterval(timer);
+      queuedFrame?.close();
+    },
   });
 }
 
